@@ -1,0 +1,10 @@
+import { z } from 'zod';
+import { daySchema, instantSchema } from '#core/time/day.ts';
+import { defineKind } from '../defineKind.ts';
+
+/** One record per glass, so that glasses logged on two phones add up. */
+export const waterGlass = defineKind({
+  schema: z.object({ date: daySchema, createdAt: instantSchema }),
+  dayOf: ({ date }) => date,
+  orderOf: ({ createdAt }) => createdAt,
+});
