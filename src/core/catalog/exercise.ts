@@ -86,6 +86,12 @@ export interface Exercise {
   /** The neighbouring rungs of this move's ladder. */
   easierId: string | null;
   harderId: string | null;
+  /** A small move for one joint, which comes after the large ones. */
+  accessory: boolean;
+  /** The end of a workout that this move can also open or close. */
+  bookend: 'warmup' | 'cooldown' | null;
+  /** A beginner's first weight for one dumbbell. Null for a move without dumbbells. */
+  startKg: number | null;
   sides: Sides;
   measure: 'reps' | 'seconds';
   /** Enough to follow without the video. */

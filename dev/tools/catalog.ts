@@ -1,0 +1,3 @@
+import { CATALOG } from '#core/catalog/catalog.ts';
+
+console.log(JSON.stringify(CATALOG, null, 2));
