@@ -1,0 +1,64 @@
+import type { Sql, SqlValue } from '#app/ports/Sql.ts';
+import type { Unsubscribe } from '#app/ports/Watched.ts';
+import type { Kind } from '#core/records/kinds.ts';
+
+/** What a committed transaction changed. `everything` follows a wipe. */
+export type Topic = Kind | 'outbox' | 'everything' | `device:${string}`;
+
+export interface Database {
+  query<Row>(statement: string, parameters?: SqlValue[]): Promise<Row[]>;
+  /** Inside `work`, use only its argument: the outer database waits for the commit. */
+  transaction<T>(work: (transaction: Transaction) => Promise<T>): Promise<T>;
+}
+
+export interface Transaction extends Database {
+  /** Tells subscribers of a change, once it is committed. */
+  announce(topic: Topic): void;
+}
+
+export interface WatchedDatabase extends Database {
+  subscribe(onCommit: (topics: ReadonlySet<Topic>) => void): Unsubscribe;
+}
+
+/** Queues transactions on the one connection, and keeps readers from seeing half of one. */
+export function createDatabase(sql: Sql): WatchedDatabase {
+  const subscribers = new Set<(topics: ReadonlySet<Topic>) => void>();
+  let lastTransaction: Promise<unknown> = Promise.resolve();
+
+  async function run<T>(work: (transaction: Transaction) => Promise<T>): Promise<T> {
+    const topics = new Set<Topic>();
+    const transaction: Transaction = {
+      query: (statement, parameters) => sql.execute(statement, parameters),
+      transaction: (innerWork) => innerWork(transaction),
+      announce: (topic) => topics.add(topic),
+    };
+
+    let result: T;
+    await sql.execute('BEGIN IMMEDIATE');
+    try {
+      result = await work(transaction);
+      await sql.execute('COMMIT');
+    } catch (error) {
+      // After a full disk SQLite has already rolled back, and that first error is the one to tell.
+      await sql.execute('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+
+    if (topics.size > 0) for (const onCommit of subscribers) onCommit(topics);
+    return result;
+  }
+
+  return {
+    query: (statement, parameters) =>
+      lastTransaction.then(() => sql.execute(statement, parameters)),
+    transaction(work) {
+      const result = lastTransaction.then(() => run(work));
+      lastTransaction = result.catch(() => undefined);
+      return result;
+    },
+    subscribe(onCommit) {
+      subscribers.add(onCommit);
+      return () => subscribers.delete(onCommit);
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { type Atom, atom, type Getter, useAtomValue } from 'jotai';
+import { unwrap } from 'jotai/utils';
+import { useMemo } from 'react';
+import type { Topic } from '#app/data/store/database.ts';
+import type { Slot } from '#app/data/store/deviceState.ts';
+import type { Records } from '#app/data/store/records.ts';
+import type { Entry, Kind } from '#core/records/kinds.ts';
+import { servicesAtom } from './services.ts';
+
+const revisionsAtom = atom<Partial<Record<Topic, number>>>({});
+
+/** Makes every live atom on these topics read again. */
+export const refreshAtom = atom(null, (get, set, topics: Iterable<Topic>) => {
+  const revisions = { ...get(revisionsAtom) };
+  for (const topic of topics) revisions[topic] = (revisions[topic] ?? 0) + 1;
+  set(revisionsAtom, revisions);
+});
+
+/** One bounded answer from SQLite, read again when a topic changes. Undefined while first loading. */
+export function liveAtom<T>(
+  topics: readonly Topic[],
+  read: (records: Records, get: Getter) => Promise<T>,
+): Atom<T | undefined> {
+  const revisionAtom = atom((get) => {
+    const revisions = get(revisionsAtom);
+    return topics.reduce((sum, topic) => sum + (revisions[topic] ?? 0), revisions.everything ?? 0);
+  });
+  const answerAtom = atom((get) => {
+    get(revisionAtom);
+    return read(get(servicesAtom).records, get);
+  });
+  // Holding the last answer during a re-read stops a chart blinking after each save.
+  return unwrap(answerAtom, (previous) => previous);
+}
+
+export function slotAtom<T>(slot: Slot<T>): Atom<T | undefined> {
+  return liveAtom([slot.topic], (_records, get) => slot.read(get(servicesAtom).database));
+}
+
+/** Undefined while loading, and null when there is no such record. */
+export function useEntry<K extends Kind>(kind: K, id: string | null): Entry<K> | null | undefined {
+  const entryAtom = useMemo(
+    (): Atom<Entry<K> | null | undefined> =>
+      id === null ? atom(null) : liveAtom([kind], (records) => records.get(kind, id)),
+    [kind, id],
+  );
+  return useAtomValue(entryAtom);
+}

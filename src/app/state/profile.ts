@@ -1,0 +1,18 @@
+import { atom } from 'jotai';
+import { readProfile, readSchedule } from '#app/data/profile.ts';
+import { DEFAULT_PROFILE } from '#core/records/kinds/profile.ts';
+import { liveAtom } from './liveAtom.ts';
+
+const storedProfileAtom = liveAtom(['profile'], readProfile);
+
+/** Screens mount only once this is true, so they never see the default profile by mistake. */
+export const isProfileLoadedAtom = atom((get) => get(storedProfileAtom) !== undefined);
+
+export const profileAtom = atom((get) => get(storedProfileAtom) ?? DEFAULT_PROFILE);
+
+export const isOnboardedAtom = atom((get) => get(profileAtom).createdAt !== null);
+
+export const scheduleAtom = liveAtom(['injectionSchedule'], readSchedule);
+
+/** True when onboarding was finished in this run of the app, which then opens on the coach. */
+export const isNewcomerAtom = atom(false);

@@ -1,0 +1,29 @@
+import { atom, useSetAtom } from 'jotai';
+import { safetyReplyTo } from '#core/safety/warningSigns.ts';
+import { liveAtom } from './liveAtom.ts';
+import { servicesAtom } from './services.ts';
+import { todayAtom } from './time.ts';
+
+/** True for the rest of a day with a safety reply: every way to a workout then asks first. */
+export const safetyHoldAtom = liveAtom(
+  ['safetyHold'],
+  async (records, get) => (await records.get('safetyHold', get(todayAtom))) !== null,
+);
+
+/** The safety reply that is showing over the current screen. */
+export const safetyNoticeAtom = atom<string | null>(null);
+
+export const showSafetyNoticeAtom = atom(null, async (get, set, reply: string) => {
+  const date = get(todayAtom);
+  set(safetyNoticeAtom, reply);
+  await get(servicesAtom).records.put('safetyHold', date, { date });
+});
+
+/** Reads a note that was just saved, and shows the safety notice if it holds a warning sign. */
+export function useNoteScreening(): (note: string | null) => Promise<void> {
+  const showNotice = useSetAtom(showSafetyNoticeAtom);
+  return async (note) => {
+    const reply = note && safetyReplyTo(note);
+    if (reply) await showNotice(reply);
+  };
+}

@@ -1,0 +1,16 @@
+import { createStore } from 'jotai';
+import { openStore } from '#app/data/store/openStore.ts';
+import type { Ports } from '#app/ports/Ports.ts';
+import { refreshAtom } from './liveAtom.ts';
+import { servicesAtom } from './services.ts';
+
+export type AppState = ReturnType<typeof createStore>;
+
+/** Opens the database and gives atoms that follow it. */
+export async function startState(ports: Ports): Promise<AppState> {
+  const store = await openStore(ports);
+  const state = createStore();
+  state.set(servicesAtom, { ...store, ports });
+  store.database.subscribe((topics) => state.set(refreshAtom, topics));
+  return state;
+}

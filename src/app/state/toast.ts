@@ -1,0 +1,12 @@
+import { atom, useSetAtom } from 'jotai';
+
+export interface ToastMessage {
+  text: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export const toastAtom = atom<ToastMessage | null>(null);
+
+export function useToast(): (message: ToastMessage) => void {
+  return useSetAtom(toastAtom);
+}

@@ -1,0 +1,46 @@
+import { useRef, useState } from 'react';
+import { usePorts } from './services.ts';
+import { useToast } from './toast.ts';
+
+const NOT_SAVED = "That wasn't saved. Please try again.";
+
+export interface Action<Args extends unknown[]> {
+  run: (...args: Args) => void;
+  isRunning: boolean;
+}
+
+interface Options {
+  /** What the member reads if the work throws. */
+  problem?: string;
+  /** For counters and toggles, where each tap counts. */
+  allowsRepeats?: boolean;
+}
+
+/** Work that a tap starts: a second tap is ignored while it runs, and an error is shown and reported. */
+export function useAction<Args extends unknown[]>(
+  work: (...args: Args) => Promise<unknown>,
+  { problem = NOT_SAVED, allowsRepeats = false }: Options = {},
+): Action<Args> {
+  const { crashes } = usePorts();
+  const toast = useToast();
+  const [isRunning, setIsRunning] = useState(false);
+  // Two taps can land before React renders the first one's state.
+  const isBusy = useRef(false);
+
+  function run(...args: Args) {
+    if (isBusy.current && !allowsRepeats) return;
+    isBusy.current = true;
+    setIsRunning(true);
+    work(...args)
+      .catch((error: unknown) => {
+        crashes.report(error);
+        toast({ text: problem });
+      })
+      .finally(() => {
+        isBusy.current = false;
+        setIsRunning(false);
+      });
+  }
+
+  return { run, isRunning };
+}
