@@ -1,0 +1,50 @@
+import { type ComponentType, Suspense, useState, useSyncExternalStore } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Ports } from './ports/Ports.ts';
+import { Shell } from './shell/Shell.tsx';
+import { startState } from './state/startState.ts';
+import { PickerContext } from './ui/DateTimeField.tsx';
+import { Canvas, Loading, ProblemState } from './ui/states.tsx';
+import { ThemeProvider } from './ui/theme.tsx';
+
+/** The whole app, on whatever device the ports stand for. */
+export function createApp(ports: Ports): ComponentType {
+  return function App() {
+    const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+    const textScale = useSyncExternalStore(ports.textScale.subscribe, ports.textScale.get);
+    const [starting, setStarting] = useState(() => startState(ports));
+    // A store that did open is kept: only a start that went wrong is tried again.
+    const retry = () => setStarting(starting.catch(() => startState(ports)));
+
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <ThemeProvider scheme={scheme} textScale={textScale}>
+            <PickerContext value={ports}>
+              <ErrorBoundary
+                onError={(error) => ports.crashes.report(error)}
+                onReset={retry}
+                fallbackRender={({ resetErrorBoundary }) => (
+                  <ProblemState onRetry={resetErrorBoundary} />
+                )}
+              >
+                <Suspense
+                  fallback={
+                    <Canvas>
+                      <Loading />
+                    </Canvas>
+                  }
+                >
+                  <Shell starting={starting} />
+                </Suspense>
+              </ErrorBoundary>
+            </PickerContext>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

@@ -1,0 +1,31 @@
+import { Provider, useAtomValue } from 'jotai';
+import { type ReactNode, use } from 'react';
+import { RootNavigator } from '#app/navigation/RootNavigator.tsx';
+import { isProfileLoadedAtom } from '#app/state/profile.ts';
+import type { AppState } from '#app/state/startState.ts';
+import { Canvas, Loading } from '#app/ui/states.tsx';
+import { BackgroundWork } from './BackgroundWork.tsx';
+import { Toasts } from './Toasts.tsx';
+
+function LoadedApp(): ReactNode {
+  if (!useAtomValue(isProfileLoadedAtom))
+    return (
+      <Canvas>
+        <Loading />
+      </Canvas>
+    );
+  return (
+    <Toasts>
+      <RootNavigator />
+      <BackgroundWork />
+    </Toasts>
+  );
+}
+
+export function Shell({ starting }: { starting: Promise<AppState> }): ReactNode {
+  return (
+    <Provider store={use(starting)}>
+      <LoadedApp />
+    </Provider>
+  );
+}

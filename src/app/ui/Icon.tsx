@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from './theme.tsx';
+import { type ColorName, size as sizes, type Tone } from './tokens.ts';
+
+/** Import each from `lucide-react-native/icons/<name>`: Metro would bundle the whole index. */
+export type Glyph = LucideIcon;
+
+const BADGE_SIZE = 40;
+const GLYPH_SHARE = 0.55;
+
+interface IconProps {
+  glyph: Glyph;
+  color?: ColorName;
+  size?: number;
+}
+
+export function Icon({ glyph: Drawing, color = 'ink', size = sizes.icon }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Drawing color={colors[color]} size={size} />
+    </View>
+  );
+}
+
+interface BadgeProps {
+  glyph: Glyph;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconBadge({ glyph, tone = 'brand', size = BADGE_SIZE }: BadgeProps): ReactNode {
+  const { colors } = useTheme();
+  const disc = { width: size, height: size, borderRadius: size / 2 };
+  return (
+    <View style={[styles.badge, disc, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <Icon glyph={glyph} color={tone} size={size * GLYPH_SHARE} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'center', justifyContent: 'center' },
+});

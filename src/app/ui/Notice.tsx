@@ -1,0 +1,47 @@
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Glyph, Icon } from './Icon.tsx';
+import { Fill, Row, Stack } from './layout.tsx';
+import { Text } from './Text.tsx';
+import { useTheme } from './theme.tsx';
+import { radius, space, type Tone } from './tokens.ts';
+
+interface Props {
+  /** `danger` is for input errors, deletion and the safety reply. With no tone it is neutral. */
+  tone?: Tone;
+  icon?: Glyph;
+  title?: string;
+  message?: string;
+  /** What to do about it. */
+  children?: ReactNode;
+}
+
+export function Notice({ tone, icon, title, message, children }: Props): ReactNode {
+  const { colors } = useTheme();
+  const isDanger = tone === 'danger';
+  const backgroundColor = tone ? colors[`${tone}Tint`] : colors.sunken;
+  const borderColor = isDanger ? colors.danger : backgroundColor;
+  return (
+    <View
+      role={isDanger ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor, borderColor }]}
+    >
+      <Row align="flex-start" stacks>
+        <Icon glyph={icon ?? (isDanger ? TriangleAlert : Info)} color={tone ?? 'inkSoft'} />
+        <Fill>
+          <Stack gap="xxs">
+            {title !== undefined && <Text variant="button">{title}</Text>}
+            {message !== undefined && <Text>{message}</Text>}
+          </Stack>
+        </Fill>
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: space.sm, padding: space.md, borderRadius: radius.field, borderWidth: 2 },
+});

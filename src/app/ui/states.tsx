@@ -1,0 +1,71 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button } from './Button.tsx';
+import { copy } from './copy.ts';
+import { type Glyph, IconBadge } from './Icon.tsx';
+import { Text } from './Text.tsx';
+import { useTheme } from './theme.tsx';
+import { size, space, type Tone } from './tokens.ts';
+
+export function Loading(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.centred}>
+      <ActivityIndicator aria-label={copy.loading} size="large" color={colors.brand} />
+    </View>
+  );
+}
+
+interface EmptyProps {
+  icon: Glyph;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, tone, title, message, children }: EmptyProps): ReactNode {
+  return (
+    <View style={styles.centred}>
+      <IconBadge glyph={icon} tone={tone} size={size.playerControl} />
+      <Text variant="cardTitle" align="center">
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text color="inkSoft" align="center">
+          {message}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+/** A whole screen's ground, for what shows outside any navigator. */
+export function Canvas({ children }: { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[styles.canvas, { backgroundColor: colors.canvas }]}>{children}</View>;
+}
+
+interface ProblemProps {
+  onRetry: () => void;
+  onBack?: () => void;
+}
+
+export function ProblemState({ onRetry, onBack }: ProblemProps): ReactNode {
+  return (
+    <Canvas>
+      <EmptyState icon={CloudAlert} title={copy.problem.title} message={copy.problem.message}>
+        <Button label={copy.problem.retry} onPress={onRetry} />
+        {onBack && <Button label={copy.back} variant="plain" onPress={onBack} />}
+      </EmptyState>
+    </Canvas>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', gap: space.sm, paddingVertical: space.md },
+  canvas: { flex: 1, justifyContent: 'center', padding: space.lg },
+});
