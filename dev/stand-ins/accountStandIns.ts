@@ -1,0 +1,5 @@
+import type { AccountPorts } from '#app/ports/AccountPorts.ts';
+
+export function accountStandIns(): AccountPorts {
+  return {};
+}

@@ -1,0 +1,31 @@
+import { useSyncExternalStore } from 'react';
+import type { Watched } from '#app/ports/Watched.ts';
+
+export interface Setting<T> extends Watched<T> {
+  set: (value: T) => void;
+}
+
+/** One piece of the pretend phone's state. It outlives a reload, as it would outlive the app. */
+export function setting<T>(name: string, initial: T): Setting<T> {
+  const key = `preview.${name}`;
+  const listeners = new Set<() => void>();
+  const saved = localStorage.getItem(key);
+  let value = saved === null ? initial : (JSON.parse(saved) as T);
+
+  return {
+    get: () => value,
+    set(next) {
+      value = next;
+      localStorage.setItem(key, JSON.stringify(next));
+      for (const onChange of [...listeners]) onChange();
+    },
+    subscribe(onChange) {
+      listeners.add(onChange);
+      return () => listeners.delete(onChange);
+    },
+  };
+}
+
+export function useWatched<T>(watched: Watched<T>): T {
+  return useSyncExternalStore(watched.subscribe, watched.get);
+}

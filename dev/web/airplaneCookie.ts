@@ -1,0 +1,1 @@
+export const AIRPLANE_COOKIE = 'airplane-mode';
