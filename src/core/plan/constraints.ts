@@ -1,0 +1,76 @@
+import { CATALOG } from '#core/catalog/catalog.ts';
+import {
+  type Caution,
+  type Exercise,
+  GEAR,
+  type Gear,
+  type Joint,
+  type Position,
+  POSITIONS,
+} from '#core/catalog/exercise.ts';
+import type { Preferences } from './preferences.ts';
+import type { Wishes } from './wishes.ts';
+
+/** Everything that rules a move in or out of one plan. */
+export interface Constraints {
+  positions: readonly Position[];
+  gear: readonly Gear[];
+  /** Lightest first. Empty when the member has not said which they own. */
+  dumbbellsKg: readonly number[];
+  protect: readonly Joint[];
+  cautions: readonly Caution[];
+  /** Tags and exercise ids. */
+  without: readonly string[];
+  lowImpact: boolean;
+}
+
+const POSITIONS_FOR: Record<NonNullable<Wishes['position']>, readonly Position[]> = {
+  seated: ['seated'],
+  standing: ['standing'],
+  no_floor: ['seated', 'standing'],
+  // A floor workout still warms up upright.
+  floor: POSITIONS,
+};
+
+/** A move is left out when even the lightest dumbbell is this many times a beginner's weight. */
+const TOO_HEAVY_FACTOR = 4;
+
+/** A wish can only narrow the saved limits. Gear is the exception: asking for it means having it. */
+export function constraintsFor(preferences: Preferences, wishes: Wishes): Constraints {
+  const { limits } = preferences;
+  const possible = limits.position ? POSITIONS_FOR[limits.position] : POSITIONS;
+  const wished = wishes.position ? POSITIONS_FOR[wishes.position] : POSITIONS;
+  const agreed = possible.filter((position) => wished.includes(position));
+
+  return {
+    positions: agreed.length > 0 ? agreed : possible,
+    gear: wishes.equipment ?? preferences.gear,
+    dumbbellsKg: [...preferences.dumbbellsKg].sort((a, b) => a - b),
+    protect: [...limits.protect, ...(wishes.protect ?? [])],
+    cautions: limits.cautions,
+    without: [...limits.without, ...preferences.hiddenMoves, ...(wishes.without ?? [])],
+    lowImpact: limits.lowImpact || wishes.lowImpact === true,
+  };
+}
+
+function hasGearFor({ equipment, startKg }: Exercise, { gear, dumbbellsKg }: Constraints): boolean {
+  const lightestKg = dumbbellsKg[0] ?? 0;
+  if (startKg !== null && lightestKg > startKg * TOO_HEAVY_FACTOR) return false;
+  return GEAR.every((item) => !equipment.includes(item) || gear.includes(item));
+}
+
+export function isAllowed(exercise: Exercise, constraints: Constraints): boolean {
+  const { positions, protect, cautions, without, lowImpact } = constraints;
+  return (
+    positions.includes(exercise.position) &&
+    (exercise.lowImpact || !lowImpact) &&
+    hasGearFor(exercise, constraints) &&
+    !protect.some((joint) => exercise.stresses.includes(joint)) &&
+    !cautions.some((caution) => exercise.cautions.includes(caution)) &&
+    !without.some((name) => name === exercise.id || exercise.tags.includes(name))
+  );
+}
+
+export function allowedMoves(constraints: Constraints): Exercise[] {
+  return CATALOG.filter((exercise) => isAllowed(exercise, constraints));
+}
