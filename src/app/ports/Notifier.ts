@@ -1,13 +1,6 @@
-export interface Reminder {
-  /** Scheduling an id again replaces the earlier reminder. */
-  id: string;
-  /** Milliseconds since the epoch. */
-  at: number;
-  title: string;
-  body: string;
-  /** Delivered through `Links` when the reminder is tapped. */
-  link: string;
-}
+import type { Reminder } from '#core/reminders/plannedReminders.ts';
+
+export type { Reminder };
 
 export interface NotifierAccess {
   permission: 'granted' | 'denied' | 'unasked';
@@ -19,7 +12,9 @@ export interface Notifier {
   access(): Promise<NotifierAccess>;
   requestAccess(): Promise<NotifierAccess>;
   openSettings(page: 'notifications' | 'exactAlarms'): Promise<void>;
+  /** Each exactly as it was scheduled. */
   pending(): Promise<Reminder[]>;
+  /** Throws for a time that has passed. A tap delivers the link through `Links`. */
   schedule(reminder: Reminder): Promise<void>;
   cancel(ids: string[]): Promise<void>;
 }

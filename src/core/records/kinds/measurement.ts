@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daySchema, instantSchema } from '#core/time/day.ts';
-import { MEASUREMENT_CM } from '#core/units/units.ts';
+import { LENGTH_UNITS, MEASUREMENT_CM } from '#core/units/units.ts';
 import { defineKind } from '../defineKind.ts';
 
 export const MEASUREMENT_KINDS = ['waist', 'hips', 'chest', 'thigh', 'arm'] as const;
@@ -11,6 +11,7 @@ export const measurement = defineKind({
     date: daySchema,
     kind: z.enum(MEASUREMENT_KINDS),
     cm: z.number().min(MEASUREMENT_CM.min).max(MEASUREMENT_CM.max),
+    typedIn: z.enum(LENGTH_UNITS).optional(),
     createdAt: instantSchema,
   }),
   dayOf: ({ date }) => date,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { clockTimeSchema, daySchema, instantSchema } from '#core/time/day.ts';
-import { weightKgSchema } from '#core/units/units.ts';
+import { WEIGHT_UNITS, weightKgSchema } from '#core/units/units.ts';
 import { defineKind } from '../defineKind.ts';
 
 export const weight = defineKind({
@@ -9,6 +9,7 @@ export const weight = defineKind({
     time: clockTimeSchema.nullable(),
     /** Never rounded, so that pounds and stones come back as they were typed. */
     kg: weightKgSchema,
+    typedIn: z.enum(WEIGHT_UNITS).optional(),
     createdAt: instantSchema,
   }),
   dayOf: ({ date }) => date,

@@ -1,0 +1,43 @@
+import { atom, useAtomValue, useSetAtom } from 'jotai';
+import { createReminderKeeper } from '#app/data/reminders.ts';
+import type { NotifierAccess } from '#app/ports/Notifier.ts';
+import { servicesAtom } from './services.ts';
+
+const keeperAtom = atom((get) => {
+  const { records, ports } = get(servicesAtom);
+  return createReminderKeeper(records, ports);
+});
+
+/** The system remembers the answer and the member can change it there, so it is never stored. */
+const accessAtom = atom<NotifierAccess | undefined>(undefined);
+
+/** True when the phone refused the last attempt to set the reminders. */
+export const areRemindersStuckAtom = atom(false);
+
+export const reconcileRemindersAtom = atom(null, async (get, set) => {
+  try {
+    set(accessAtom, await get(keeperAtom).reconcile());
+    set(areRemindersStuckAtom, false);
+  } catch (error) {
+    get(servicesAtom).ports.crashes.report(error);
+    set(areRemindersStuckAtom, true);
+  }
+});
+
+const requestAtom = atom(null, async (get, set) => {
+  const access = await get(servicesAtom).ports.notifier.requestAccess();
+  set(accessAtom, access);
+  void set(reconcileRemindersAtom);
+  return access;
+});
+
+export interface NotificationAccess {
+  /** Undefined while first loading. */
+  access: NotifierAccess | undefined;
+  /** Asks the system, and sets the reminders if it agrees. */
+  request: () => Promise<NotifierAccess>;
+}
+
+export function useNotificationAccess(): NotificationAccess {
+  return { access: useAtomValue(accessAtom), request: useSetAtom(requestAtom) };
+}

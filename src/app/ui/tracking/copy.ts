@@ -1,0 +1,16 @@
+export const copy = {
+  weekday: 'Injection day',
+  noWeekday: 'Not now',
+  time: 'Injection time',
+  unit: 'Unit',
+  date: 'Date',
+  futureDate: 'Choose today or an earlier date.',
+  save: 'Save',
+  edit: 'Edit',
+  delete: 'Delete',
+  trend: 'Trend',
+  period: 'Period',
+  allTime: 'All',
+  days: (count: number) => `${count} days`,
+  gone: { title: 'This entry was deleted', message: 'It may have been removed on another phone.' },
+};
