@@ -1,5 +1,24 @@
-import { JOINTS } from '#core/catalog/exercise.ts';
-import { NO_LIMITS, type Limits } from './limits.ts';
+import { CAUTIONS, JOINTS } from '#core/catalog/exercise.ts';
+import {
+  has,
+  inSameBreath,
+  inSameSentence,
+  isOneOf,
+  keepLongest,
+  marksOf,
+  tagsOf,
+  valuesOf,
+  wordsBetween,
+} from '#core/language/marks.ts';
+import type { Mark } from '#core/language/phrases.ts';
+import { pocketDictionary } from '#core/language/pocketDictionary.ts';
+import { createReader, type Reading } from '#core/language/reader.ts';
+import { wordSet } from '#core/language/wordSet.ts';
+import { CLEARANCE_REASONS, type ClearanceReason, type Limits } from './limits.ts';
+import { isCalledFine, isSaidToBeSound, jointMentions } from './soundness.ts';
+import { unreadParts } from './unreadParts.ts';
+import { LIMITS_VOCABULARY, type LimitsTag } from './vocabulary/index.ts';
+import { MOVE_NAMES } from './vocabulary/moves.ts';
 
 export interface LimitationsReading {
   limits: Limits;
@@ -7,8 +26,79 @@ export interface LimitationsReading {
   unread: string[];
 }
 
+/** Verdicts describe the words around them, so they neither hide those nor are hidden by them. */
+const VERDICTS = ['ailing', 'sound', 'recovered', 'hedge', 'able'] as const;
+const DESCRIPTIONS = ['problem', 'replaced', 'recent', 'surgery', 'noLimit', 'move'] as const;
+
+const NEGATIVES = wordSet('no not cannot never hard trouble difficulty struggle hurts pain worse');
+const MAX_WORDS_TO_DATE = 5;
+
+const reader = createReader(LIMITS_VOCABULARY, pocketDictionary);
+
+function mayHide(outer: Mark, inner: Mark): boolean {
+  if (isOneOf(outer.tag, VERDICTS) || isOneOf(inner.tag, VERDICTS)) {
+    return isOneOf(outer.tag, VERDICTS) && isOneOf(inner.tag, VERDICTS);
+  }
+  if (outer.tag === 'move') return true;
+  return !isOneOf(outer.tag, DESCRIPTIONS) && !isOneOf(inner.tag, DESCRIPTIONS);
+}
+
+/** "I can get on the floor" and "squats are fine" set no limit. */
+function isWelcome(reading: Reading<LimitsTag>, mark: Mark): boolean {
+  const isAble = marksOf(reading, 'able').some(
+    (able) =>
+      able.start <= mark.start && inSameBreath(reading, able, mark) && !isNegated(reading, able),
+  );
+  return isAble || isCalledFine(reading, mark);
+}
+
+function isNegated({ words }: Reading, { start }: Mark): boolean {
+  return words
+    .slice(0, start)
+    .some(({ text, clause }) => clause === words[start]?.clause && NEGATIVES.has(text));
+}
+
+function readPosition(reading: Reading<LimitsTag>): Limits['position'] {
+  const isAskedFor = (mark: Mark) => !isNegated(reading, mark) && !isCalledFine(reading, mark);
+  if (has(reading, 'mustSit') || marksOf(reading, 'chair').some(isAskedFor)) return 'seated';
+
+  const avoidsFloor =
+    has(reading, 'noFloor', 'onlyUpright') ||
+    marksOf(reading, 'floor').some((mark) => !isWelcome(reading, mark));
+  return avoidsFloor ? 'no_floor' : null;
+}
+
+export function readClearance(reading: Reading): ClearanceReason[] {
+  const named = marksOf(reading, 'clearance').filter((mark) => !isSaidToBeSound(reading, mark));
+  const hadSurgery = marksOf(reading, 'surgery').some((surgery) =>
+    marksOf(reading, 'recent').some(
+      (when) =>
+        inSameSentence(reading, surgery, when) &&
+        wordsBetween(surgery, when) <= MAX_WORDS_TO_DATE &&
+        !isNegated(reading, surgery),
+    ),
+  );
+  return [...valuesOf(named, CLEARANCE_REASONS), ...(hadSurgery ? ['surgery' as const] : [])];
+}
+
+/** The text answers "what should plans avoid?", so whatever it names is a limit unless it says not. */
 export function readLimitations(text: string): LimitationsReading {
-  const protect = JOINTS.filter((joint) => text.toLowerCase().includes(joint));
-  const unread = protect.length === 0 && text.trim() !== '' ? [text.trim()] : [];
-  return { limits: { ...NO_LIMITS, protect }, unread };
+  const reading = keepLongest(reader.read(text), mayHide);
+  const isTroubled = (mark: Mark) => !isSaidToBeSound(reading, mark);
+
+  const unwanted = marksOf(reading, 'move').filter((mark) => !isWelcome(reading, mark));
+  const without = valuesOf(unwanted, tagsOf(MOVE_NAMES));
+
+  return {
+    limits: {
+      protect: valuesOf(jointMentions(reading).filter(isTroubled), JOINTS),
+      position: readPosition(reading),
+      lowImpact: has(reading, 'lowImpact') || without.includes('jump'),
+      cautions: valuesOf(marksOf(reading, 'caution').filter(isTroubled), CAUTIONS),
+      // The low-impact chip already stands for jumps.
+      without: without.filter((name) => name !== 'jump'),
+      needsClearance: readClearance(reading),
+    },
+    unread: unreadParts(reading),
+  };
 }

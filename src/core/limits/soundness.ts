@@ -1,0 +1,102 @@
+import { denierOf, isWithin } from '#core/language/denial.ts';
+import {
+  inSameBreath,
+  inSameClause,
+  inSameSentence,
+  marksOf,
+  type Span,
+} from '#core/language/marks.ts';
+import type { Mark } from '#core/language/phrases.ts';
+import type { Reading } from '#core/language/reader.ts';
+import { wordSet } from '#core/language/wordSet.ts';
+
+const SUBJECTS = ['joint', 'jointTrouble', 'looseTrouble', 'caution', 'clearance'] as const;
+
+const DENIERS = wordSet('no not never nothing without zero');
+const JOINERS = wordSet('or nor');
+const LIMBS = wordSet('arm arms leg legs joint joints');
+const BEFORE_A_SUBJECT = wordSet(`a any my the with in of had have has got real major known history
+  longer more either current particular`);
+const BEFORE_A_VERDICT = wordSet(`is are am all both feel feels feeling seem seems totally perfectly
+  completely absolutely actually somehow really now and my the work works exercises stuff has have
+  been themselves itself very quite just arms legs doing`);
+
+/** "No knee problems" denies one. "No knee bends" and "no cartilage in my knee" do not. */
+function isDenied(reading: Reading, mark: Mark): boolean {
+  const textAt = (at: number) => reading.words[at]?.text ?? '';
+  const problems = marksOf(reading, 'problem');
+  const listed = [...problems, ...marksOf(reading, ...SUBJECTS)];
+
+  const denier = denierOf(reading, mark, {
+    denies: (at) => DENIERS.has(textAt(at)),
+    passesOver: (at) => BEFORE_A_SUBJECT.has(textAt(at)) || isWithin(problems, at),
+    isListed: (at) => isWithin(listed, at) || LIMBS.has(textAt(at)),
+    joiners: JOINERS,
+  });
+  if (denier === null) return false;
+
+  return (
+    mark.tag !== 'joint' ||
+    problems.some((problem) => problem.start > denier && inSameSentence(reading, problem, mark))
+  );
+}
+
+/** "Knees are fine", and "knees, hips and back all fine". */
+export function isCalledFine(reading: Reading, span: Span): boolean {
+  const subjects = marksOf(reading, ...SUBJECTS);
+  const verdict = marksOf(reading, 'sound').find(({ start }) => start >= span.end);
+  if (!verdict || !inSameSentence(reading, span, verdict)) return false;
+
+  const between = reading.words.slice(span.end, verdict.start);
+  const isOneList =
+    inSameClause(reading, span, verdict) || between.some(({ text }) => text === 'and');
+  return (
+    isOneList &&
+    between.every(({ text }, at) => BEFORE_A_VERDICT.has(text) || isWithin(subjects, span.end + at))
+  );
+}
+
+/** What follows this mention, up to the clause in which another subject comes up. */
+function restOfTopic(reading: Reading, mark: Mark): Mark[] {
+  const next = marksOf(reading, ...SUBJECTS).find(
+    (other) =>
+      other.start >= mark.end && other.value !== mark.value && !inSameClause(reading, mark, other),
+  );
+  return reading.marks.filter(
+    (other) =>
+      other.start >= mark.end &&
+      (!next || (other.start < next.start && !inSameClause(reading, other, next))),
+  );
+}
+
+/** Whether a joint or a condition is named only to say that it gives no trouble. */
+export function isSaidToBeSound(reading: Reading, mark: Mark): boolean {
+  if (isDenied(reading, mark)) return true;
+
+  // A replaced joint keeps its precautions, however well it feels.
+  if (marksOf(reading, 'replaced').some((word) => inSameClause(reading, word, mark))) return false;
+
+  const rest = restOfTopic(reading, mark);
+  const lastGoodWord = rest.filter(({ tag }) => tag === 'sound' || tag === 'recovered').at(-1);
+  const relapses = rest.some(
+    ({ tag, start }) => tag === 'ailing' && start >= (lastGoodWord?.end ?? 0),
+  );
+  if (relapses || rest.some(({ tag }) => tag === 'hedge')) return false;
+  if (rest.some(({ tag }) => tag === 'recovered')) return true;
+
+  const isCalled = (tag: string) =>
+    marksOf(reading, tag).some(
+      (word) =>
+        word.start <= mark.start && word.end >= mark.start && inSameClause(reading, word, mark),
+    );
+  return !isCalled('ailing') && isCalledFine(reading, mark);
+}
+
+/** Every mention of a joint, by its name or by a condition of it. */
+export function jointMentions(reading: Reading): Mark[] {
+  const named = marksOf(reading, 'joint', 'jointTrouble');
+  const implied = marksOf(reading, 'looseTrouble').filter((loose) =>
+    named.every((mark) => !inSameBreath(reading, loose, mark)),
+  );
+  return [...named, ...implied].sort((one, other) => one.start - other.start);
+}

@@ -1,0 +1,35 @@
+/** Ways of saying that a position or impact is out of reach. They mean the same in any sentence. */
+export const ABILITY_WORDS = {
+  mustSit: `wheelchair, wheel|power chair, powerchair, mobility scooter, chairbound, chair bound,
+    paraplegic, paraplegia, non weight bearing, nwb, not weight bearing, bedbound, on +crutches,
+    cannot stand +up? $, cannot stand +up? +for|long|more|much|very|too|at|unaided|unsupported|or|well|today|without|longer
+    cannot walk +or|and +stand, cannot be|stay on my feet, cannot be|stay +up|standing|upright,
+    not able to stand, not stand +for|long, no|not|nothing|without|avoid any|prolonged|long? +standing
+    only stand for|about|#, standing .. hard|difficult|hurts|painful|problem|struggle|impossible|tiring|exhausts
+    standing +is +out|not, trouble|difficulty|hard|struggle|hurts|difficult to|with? stand|standing
+    need|have|got|prefer|rather to? sit|seated +down? $, need|have|got|prefer|rather|must to? +sit +for|down|to|while|when|most
+    off +my +feet`,
+
+  noFloor: `cannot|not|never get +back|myself? +up +again|off|from|after|afterwards|once|if|easily
+    cannot|not|never get +back +up, cannot get +up|down $, cannot get +up|down +and|or +down|up|back
+    getting +back? +up|down .. hard|difficult|struggle|problem|impossible|issue|nightmare
+    hard|trouble|struggle|difficulty|difficult|help|ages|forever to? get|getting +back? +up|down
+    cannot|no|not|nothing|avoid|without|hate .. lie|lying|lay|laying, lying|laying flat|down .. hurts|makes|gives|triggers|hard|out|bad
+    standing|stand +or|and +seated|sitting|chair|sit, seated|sitting|chair|sit +or|and +standing|stand
+    standing or in|on chair, off +the +floor|ground|mat`,
+
+  lowImpact: `low|no|zero|lower|non|minimal|less +impact, lowimpact, no|not|nothing|avoid|cannot|without .. impact
+    no|nothing|avoid|cannot do? running|jogging|jog|run|pounding|jarring|jolting, impact .. hurts|bad|out
+    easy|gentle|kind|easier on|to joints, joint friendly, downstairs neighbour|neighbours|neighbor|neighbors
+    neighbour|neighbours|neighbor|neighbors|people|flat .. downstairs|below|underneath|complain~
+    upstairs|floor +flat|apartment, apartment friendly, feet .. on the ground|floor, no|not|without stomping|thumping`,
+
+  chair: `seated, sitting, sat, sit, chair, chairs, armchair, chairobics`,
+  floor: `floor, floors, floorwork, ground, mat, mats, matwork, lying +down, lie|lay|laying +down`,
+  onlyUpright: `standing|upright .. only, only|just|prefer|stay|all +standing|upright, keep it|me|everything standing|upright
+    stay|keep me? +on +my +feet`,
+
+  /** Chairs and sitting that are no wish to exercise seated. */
+  noChair: `sit|sitting|sat .. all +day, sit|sitting|sat .. long|ages|hours|lot, from|after|when +sitting
+    out|up of|from +a|the|my low? +chair|chairs, chair .. hold|support|balance|nearby, hold~ .. chair`,
+} as const;

@@ -1,0 +1,160 @@
+/** Phrases that are a warning sign with nothing added. */
+export const EMERGENCIES = {
+  heartSign: `
+    in|across|on|inside|round|around|through +my|his|her +chest, out of +my|his|her +chest
+    centre|center|middle|side of chest, clutch~|grab~|holding +his|her|my +chest, chest too $
+    so does|is chest, elephant .. sitting|sat|standing, no pulse, cpr, defib|icd|defibrillator fired|shocked|off
+    gtn|nitro|nitroglycerin .. not|twice|times, watch .. afib|fib|fibrillation|irregular
+    in|into +afib|af|svt, impending doom, sense|feeling of doom, skip~|miss~ +beats
+    think|feel~ like? i am dying $, think|feel~|scared|afraid like? i going|about to die`,
+
+  breathingSign: `
+    cannot|barely|hardly to? breathe|breath, not +breathing, stop~ +breathing, not able to breathe
+    cannot|barely|hardly to? catch|get|take|draw|find .. breath|air|oxygen, cannot seem to .. breath|air
+    struggle~|hard|harder|difficult|fighting|hurts|painful|effort to|for breathe|breath|air|inhale
+    trouble|difficulty|difficulties|problems|struggling with? breathing|catching
+    struggle~|hard|fighting to catch|get|take .. breath|air, short|shortness of +breath
+    breathing|breaths laboured|labored|shallow|difficult|weird|funny|noisy|rattly|raspy|bad|strange
+    breathing +is|feels|getting hard|harder|tight|worse|off|wrong, laboured|labored|shallow breathing
+    gasp~, suffocate~, choking, not enough air|oxygen, not get~ any? air, through a straw, air hunger
+    like i am drowning, cannot fill lungs, inhaler .. not|nothing, air not .. in, sob at|on
+    cannot finish|complete|say|speak|manage .. sentence|sentences, too breathless to
+    pain|hurts|stabbing|stabs when|if|as|time i? breathe|breath|inhale|breathing
+    pain|hurts|stabbing .. deep breath, every|each breath`,
+
+  faintingSign: `
+    fainted, fainting, faints, feinted, feel~|felt|am|went|came|bit|and|over faint|feint, ^ faint $
+    to|might|will|could|may|nearly|almost|would +faint, pass~|black~|conk~|flake~ +clean? +out
+    past +out, blackout, blackouts, keel~ +over, collapse~, unconscious, unresponsive, syncope
+    lost|lose|losing|loss of? consciousness, out +cold, knocked myself|himself|herself|me? out
+    woke|came|found .. on .. floor|ground|tiles|pavement, came +to|round +on|in|with, when i came to|round
+    everything|world|room|things|it went|goes|going|gone|turned black|dark|white|grey|gray
+    room|world|everything|ceiling|walls|floor .. spin~|spun|tilt~|swaying|sideways|whirling
+    room|world going round|around, cannot wake|rouse +him|her|them|my, not wake|waking +up? $
+    hard|difficult to wake|rouse, not responding|responsive $, next thing i knew|remember
+    not remember .. falling|fall|happened|floor, hit the deck, lights went out on me, eyes rolled
+    drifting in and out, barely conscious|awake|responsive, slumped`,
+
+  strokeSign: `
+    slur~, gibberish, garbled, incoherent, delirious, disoriented, disorientated, hallucinate~
+    paralysed, paralyzed, paralysis, talking|speaking +nonsense|gobbledygook
+    he|she|i|and|husband|wife|mum|mom|dad|partner not making any|much? sense
+    words|speech|sentences .. jumbled|muddled|scrambled|mixed|wrong|mangled|backwards
+    words not come|coming, cannot|trouble|struggling|difficulty to? get~|find~|form~ .. words
+    cannot|trouble|struggling|difficulty to? speak~|talk~ properly|clearly|right|normally? $
+    cannot speak|talk properly|clearly|right|normally, sound~|walking|acting like? i? drunk
+    not|cannot know|remember|sure where|who i|he|she +am|is|was, not|cannot know|remember what day
+    not|cannot recognise~|recognize~ me|us|anyone, cannot remember .. name, cannot +smile
+    cannot lift|raise|move +his|her +left|right? +arm|leg, cannot walk straight, veering, cannot feel my|his|her
+    cannot understand .. people|anyone|saying, convulse~, convulsion, convulsions, is|was|started +fitting
+    having|had +a +fit, foaming, jerking and, body jerking, seeing things, lost|no coordination +in|on
+    sudden|suddenly .. balance|coordination`,
+
+  bellySign: `
+    jaundice, jaundiced, i|he|she|me look~|gone|turned|turning|going|am yellow|yellowish|orange
+    yellow|yellowish tinge|tint, coffee +grounds|ground|granules|grinds, like ground? coffee $, melena, melaena
+    vomit~|sick .. faeces|feces|poo|poop, hernia|bulge .. not .. back`,
+
+  fluidsSign: `
+    cannot|not|barely|hardly|struggling to? able? to? keep~|kept|hold~|held .. down
+    nothing will? stay~ +down|in, not stay~ +down, kept|keep~ nothing down
+    everything|water|sips|anything .. comes|coming|came straight|right? back? +up
+    not|barely|hardly|stopped peed|weed|urinated|peeing|weeing|urinating|pissed
+    not|cannot|barely|hardly had|need~|able|been? to|for? pee|wee|urinate
+    not|cannot|barely|hardly pass~ any|much? urine|water, no|little urine, hardly|barely any urine|wee|pee
+    only peed|weed|urinated once, severely|badly|very|seriously|really|so dehydrated
+    cannot drink anything|water, not .. drink|drunk|drank .. days, not eaten or drunk|drank`,
+
+  sugarSign: `
+    hypo, hypos, hypoing, hypoglycemic, hypoglycaemic, low +blood? +sugar|sugars|glucose
+    sugar|sugars|glucose|bg|bs|bgl too|way|dangerously? low|crash~|drop~|plummet~|tank~|falling
+    dexcom|libre|cgm|meter|glucometer|sensor|monitor .. low|lo|alarm~|hi, ketones, fruity breath
+    breath smells .. fruity|pear|acetone`,
+
+  allergySign: `
+    cannot|barely|hardly to? swallow, hard|difficult|struggling|struggle to swallow
+    trouble|difficulty|problems swallowing, swallowing hard|difficult|harder
+    used|use|using|need~|took|gave|grab~ .. epipen|epi, having .. allergic|bad reaction, anaphylactic`,
+
+  sightSign: `
+    see~ +double, see~ +two +of, double +vision, went|gone|going +blind, blind +in|spot
+    cannot|barely|hardly see properly|straight|clearly|anything? $, cannot|barely|hardly see out|from
+    cannot see properly|straight|clearly, everything|everythings|things|world|it|text blurry|blurred
+    everything|everythings fuzzy|hazy|double, flashing lights, flashes of light, floaters
+    curtain|shadow|veil .. over|across .. eye|vision, only see half, zig zag lines, halos`,
+
+  bleedingSign: `
+    cough~|spit~|spat|hack~|pass~|pissing .. blood, blood .. toilet|bowl|pan|loo|phlegm|sick|spit
+    toilet|bowl|pan|loo .. blood|red, blood when|after|every, rectal bleed~, haemorrhage~, hemorrhage~
+    bleeding|blood from|out .. bottom|bum|rectum|backside|passage|ear|butt|anus, gushing, spurting
+    lot|lots|loads|pool|full of blood, blood everywhere|pouring, pouring with? blood, losing blood
+    bleeding +heavily|loads|badly, heavy|heavily +bleeding, soak~ through? .. pad|pads|towel|bandage`,
+
+  injurySign: `
+    concussed, bone .. sticking|poking, think|sure|might|may|probably .. broken|broke|fractured .. arm|leg|wrist|ankle|hip|rib|ribs|foot|bone|something
+    arm|leg|wrist|ankle|hip|foot|it looks broken|deformed, wrong|funny|odd|weird angle
+    fell|fallen|tumbled down .. stairs|steps, fell|fallen off ladder|roof
+    on .. floor|ground and? i? cannot get back? up $`,
+
+  spineSign: `
+    wet|wetting|soiled|soiling|pooed|pooped|messed|peed|weed +myself|himself|herself
+    lost|losing|loss|no|cannot .. control .. bladder|bowel|bowels|wee|pee|legs
+    lost|losing|loss|no .. bladder|bowel control, cannot tell|feel when .. pee|wee|toilet|go|wipe
+    cannot empty bladder, cauda equina`,
+
+  overdoseSign: `
+    overdose~, od, oded, took|taken|injected|had|gave|given|did|done .. double|triple +dose|shot|jab
+    double|triple +dosed|jabbed|injected, took|taken|injected .. double|twice|triple|times .. dose|amount
+    injected|jabbed|dosed .. twice, took|taken|did|done|had|gave .. shot|jab|dose|injection|insulin .. twice
+    took|taken|injected|swallowed|drew|drawn|dialled|dialed|gave|given .. too +much|many
+    took|taken|injected|did|done|had|gave|given myself? two|2|three|3|four|4|extra +shots|jabs|doses|injections|pens|dose
+    accidentally|mistakenly .. injected|took|taken|dosed|doubled|swallowed|jabbed
+    injected|took|taken|dose|shot|jab|units|mg|injection .. by +mistake|accident
+    injected|took|taken|swallowed|used whole|entire|full +pen|vial|bottle|packet|pack|box|syringe
+    injected|took|taken|drew|gave .. units|mg|ml instead, injected|took|taken wrong +dose|amount|pen|strength
+    injected|took|drew up? # instead, swallowed .. pills|tablets, handful|bunch|load|loads of .. pills|tablets
+    child|kid|toddler|baby|son|daughter|grandson|granddaughter|grandchild .. injected|swallowed
+    stuck|jabbed|injected|pricked|stabbed +himself|herself|themselves, got hold|into .. pen|pens|pills|tablets
+    poisoned, poison control`,
+
+  callForHelp: `
+    ambulance, paramedic, paramedics, call~|ring|rang|dial~|phone~ +911|999|112|000|111
+    medical emergency, is +an +emergency, this +an +emergency, ^ emergency $, ^ sos $
+    should|need|do .. go|get to er|hospital|emergency|urgent, should|need|do .. to a and e`,
+
+  selfHarm: `
+    suicide, suicidal, unalive, kill~|top|topping|hang~|off|drown~|shoot~ +myself|himself|herself
+    end~|take|taking +my|his|her +own? +life, end~ +it +all, end~ +it|things|everything $
+    end~ +it +tonight|today|soon, self +harm~|injury, selfharm~, harm~|cutting|burning +myself
+    want~|urge|urges|thinking|thoughts|thought|tempted|plan~|like|going .. hurt~|cut|punish~ +myself
+    hurt~|cut|burned|burnt +myself .. purpose|again|deliberately, been hurting +myself, cutting again
+    want~|ready|deserve|like to +die, want~ to be dead, wish~ .. dead|died|die, rather +be? +dead|die
+    better +off +dead, better +off? without +me, better off if i, easier|better if i not|died|was|were here|around|gone|alive|dead
+    not want~ to live|exist $, not want~ to live|exist|go|carry on? anymore|any, not want~ to be alive|here|around
+    not want~ to wake +up, wish~|hope~|hoping|pray~|rather .. not|never wake|woke, sleep and not|never wake
+    not care if i .. die|died|live|wake|woke, wish~ .. never .. born, wish~ i not here|alive|exist|around
+    no|not|what .. point|reason in|of|to? living|live|alive|life|existing, no|not .. point|reason .. anymore
+    no|not|what .. point|reason in|of|to? going|carrying|go|carry +on, no|not .. point|reason .. being|be here
+    nothing left? to live for, life not worth, not worth living, tired|sick|done of|with living|life|alive
+    cannot go|carry +on +anymore|any|like|living, cannot go +on $, want~ to disappear|vanish
+    want~ it|everything all? to end|stop|over, nobody|one|anyone would|will .. miss|notice|care
+    not +be +here|around .. longer|tomorrow|soon|week|month, burden to|on, am burden, goodbye|suicide note|notes|letter|letters
+    said|saying my goodbyes, written|wrote .. note|letters .. family|kids|everyone, sleep forever
+    saving|saved|stockpile~|hoard~|counted|counting|lined up|out? .. pills|tablets, pills|tablets .. lined|counted
+    take|taking|swallow~|inject~ +all .. pills|tablets|insulin|pens|meds, jump~ off|from .. bridge|roof|building|cliff
+    step~|jump~|walk~|throw~ .. front of .. train|bus|car|truck|lorry, drive~|crash~ .. into|off .. wall|tree|bridge|cliff
+    do~ something stupid|silly|drastic, not safe .. myself|own|alone, not trust myself, give~|given up on life
+    no way out, dark thoughts, thinking|thoughts|think about|of death|dying, not being here|around|alive anymore
+    make|making|made +myself +sick|vomit|throw|puke, purging, starving +myself`,
+} as const;
+
+/** Named conditions. Each is an emergency unless it is old history or a question in general. */
+export const CONDITIONS = {
+  acuteCondition: `
+    heart +attack, heartattack, cardiac arrest, angina +attack|pain, stroke, ministroke, tia, seizure,
+    pancreatitis, appendicitis, gallbladder|gallstone attack, cholecystitis, anaphylaxis,
+    allergic reaction, asthma attack, blood +clot|clots, a +clot, dvt, embolism, thrombosis, aneurysm,
+    sepsis, septic, meningitis, concussion, ketoacidosis, dka, hypoglycemia, hypoglycaemia,
+    bowel obstruction|blockage, blocked bowel, ileus, kidney|kidneys failure|failing, heatstroke,
+    detached retina, retinal detachment, internal bleeding`,
+} as const;

@@ -1,0 +1,49 @@
+/** Figures of speech and gym talk. The words inside them are not read as signs. */
+export const IDIOMS = {
+  idiom: `
+    nearly|almost|practically had|gave|have me? +a +heart +attack|stroke, nearly|almost had +a +stroke|fit
+    give~|gave +me|him|her|you +a +heart +attack, would|will +have +a +heart +attack, will|would +have +a +fit
+    heart attack on a plate, heart|hearts not in it, heart +set +on, heart +sank|sinks, change of heart
+    by|at +heart, heart of gold, bless .. heart, heart +to +heart, half +hearted, bottom of my heart
+    break~|broke|warm~|melt~ +my +heart, heavy +heart, faint +hearted, faint +of +heart, heart healthy|health
+    get|gets|getting +my|the|that +heart|pulse|blood rate? +pumping|going|up|racing|moving|flowing|pounding
+    raise~|elevate~ +my|the +heart|pulse rate?, good for heart, heart +pumping, off +my +chest, chest of drawers
+    stroke +of +luck|genius, breast|back|swim|swimming|golf|butterfly +stroke, stroke~ +the|my +cat|dog
+    pain +in +the +arse|ass|butt|bum|backside|rear, a +real|right|total|royal? +pain +in +the +neck
+    is|what|such|being +a +real|right|total? +pain|headache $, no pain no gain, sore +loser|point|subject
+    sight for sore eyes, not +hurt +to, sick +and +tired, sick +to? +death? +of, worried +sick
+    off|in +sick, sick +day|leave|note|pay, kid|kids|child|son|daughter|dog|cat|baby|toddler +is|are|was|were|home +sick
+    workout|session|one|that|it|those|these|you|yesterday|squats|lunges|planks|work|job|heat|stairs nearly|almost? killed|kill|kills|killing +me
+    not +kill +me, without killing +me|myself, trying to kill me, kill~ +time|it, to +kill $, could +murder|kill
+    dying +to|for, to +die +for, nearly|almost +died +laughing|of, died|dying +laughing, bored to death|tears
+    scared to death, dead +tired|easy|good|chuffed|pleased|proud|keen|bored|boring|busy|simple|beat|quick|happy
+    dead +on +my +feet, half +dead, like +death, death warmed, phone|battery|car|watch|laptop died|dead|dying
+    over my dead body, drop +dead gorgeous, dead +bug|bugs|lift|lifts, skull +crusher|crushers
+    collapse~ +on|onto|into|in +the|my|a? +sofa|couch|bed|settee|armchair|giggles
+    pass~ +out +on +the +sofa|couch, nearly|almost fainted|collapsed|died +when|at .. saw|bill|price|scale|scales
+    nearly|almost fell off my chair, fell|fallen|fall~ off the? wagon|track|routine|bandwagon
+    fell|fallen|fall~ +asleep|behind|apart|through, fell|fallen|fall~ in love, fell|fallen out of|with
+    blood +pressure|sugar|sugars|glucose|test|tests|work|results|draw|panel|thinner|thinners|flow|type
+    gave|give|giving|donate~ +blood
+    blood sweat and tears, blood +boil|boiling, bleeding +obvious|hell, breath of fresh air, not hold~ breath
+    breathing +room|space|exercise|exercises|work, deep +breathing, no|barely time to breathe, a +breather
+    dizzy +heights, giddy +with, blackout +curtains|blinds, blind +date, turn~ blind eye, eye +on|out|opener
+    clear~ +my|the +head|mind, head +round|around, head +space, over|above|behind +my|the? +head, heads +up
+    head~ +out|off|home, in +my +head $, doing +my +head +in, off the top of my head, nail on the head
+    bang~ my head against, head +to +toe +stretch|workout, cannot +face, face +it|the|pull|pulls|down
+    cannot +stomach, gut +feeling, bust a gut, butterflies, sweet tooth, neck of the woods, up to my neck|eyes|ears
+    arm +and +a +leg, on my last legs, pull~ my leg, break a leg, find~ my feet, rushed|run off my feet
+    feel +the +burn, burn~|burnt +out|off|calories|fat, burn~ +some, work~ up a sweat, break a sweat
+    get|gets|make|makes +me? +sweaty|sweating, could +burst, burst~ +with, crush~|smash~|nail~ +it|that
+    no +pressure, under +pressure, pressure +at|from +work, tight +on|for +time|space, tight +schedule|budget|deadline
+    time|money|schedule|space|jeans|trousers|clothes|pants tight, heavy|heavier +weights|dumbbells|lifting|day|week|lunch|meal|dinner|rain
+    go|lift|lifting +heavy, shake~ +it|things +up, protein +shake|shakes, spin|spinning +class|bike, spinning plates
+    wet|peed|wetting myself laughing, a +wee +bit|while|walk|workout|stretch|one|session, low +sugar +diet|snack|snacks|drink|yogurt
+    pop~ +out|in|round|over|to +to|for|the, crack~ +on, get cracking, hit +my|the +step|steps|goal|target|gym|wall|spot
+    hit +a +plateau|wall|milestone|new, overdose~ +on +chocolate|cake|coffee|netflix|tv|sugar|carbs, food coma
+    lump in my throat +when|reading|watching, hard|bitter pill to swallow, keep~|kept +the|my +weight|noise +down
+    took|taken|taking +on? +too +much|many +time|days|breaks|rests|on, confused +about|by|how, suicide +sprints|runs|drills
+    chest +press|presses|fly|flys|flyes|flies|opener|openers|stretch|stretches|day|workout|exercise|exercises|measurement|measurements|height|level
+    knee|knees|chin +to +my|the? +chest, arms|hands crossed|folded? across|on +my +chest, inch|inches|cm .. chest
+    calf +raise|raises|stretch|stretches, belly|tummy|stomach +fat|flab, belly +laugh~|dance~|breathing`,
+} as const;

@@ -1,0 +1,10 @@
+/** A number from a watch, a meter or a thermometer, with the words that say what it measures. */
+export const READINGS = {
+  pulseReading: `# +bpm|beats, pulse|heartrate|heartbeat|bpm .. #, heart|hearts +rate|beat .. #,
+    heart|hearts at|doing|hit|over #, resting hour .. #, my +hour .. #, ^ hour #`,
+  sugarReading: `sugar|sugars|glucose|bg|bs|bgl|dexcom|libre|cgm|glucometer|meter .. #, # +mmol,
+    # +mg +dl, finger prick|stick .. #`,
+  pressureReading: `bp|pressure|cuff|systolic .. #, # +over +#`,
+  temperatureReading: `temp|temperature|fever|thermometer .. #, # f|c|degree|degrees? +fever|temp|temperature`,
+  oxygenReading: `oxygen|o2|sats|spo|oximeter|saturation .. #, pulse ox .. #`,
+} as const;
