@@ -1,5 +1,9 @@
-import type { AccountPorts } from '#app/ports/AccountPorts.ts';
+import { openAsync } from '@op-engineering/op-sqlite';
+import type { Http } from '#app/ports/Http.ts';
+import { opSqlite } from '#native/opSqlite.ts';
+import { type LocalAccountPorts, localAccountPorts } from './localAccountPorts.ts';
 
-export function accountStandIns(): AccountPorts {
-  return {};
+export function accountStandIns(http: Http): LocalAccountPorts {
+  const openSql = async () => opSqlite(await openAsync({ name: 'test-store.sqlite' }));
+  return localAccountPorts({ http, openSql });
 }

@@ -1,1 +1,7 @@
-export type AccountPorts = object;
+import type { Entitlements } from './Entitlements.ts';
+import type { Identity } from './Identity.ts';
+
+export interface AccountPorts {
+  entitlements: Entitlements;
+  identity: Identity;
+}

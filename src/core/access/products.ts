@@ -1,3 +1,5 @@
+export const APP_ID = 'com.glp1coach.app';
+
 export const STORES = ['apple', 'google'] as const;
 export type StoreName = (typeof STORES)[number];
 
@@ -6,8 +8,8 @@ export type ProPlan = (typeof PRO_PLANS)[number];
 
 /** The same ids in App Store Connect and the Play Console. */
 export const PRODUCT_IDS: Record<ProPlan, string> = {
-  monthly: 'com.glp1coach.app.pro.monthly',
-  yearly: 'com.glp1coach.app.pro.yearly',
+  monthly: `${APP_ID}.pro.monthly`,
+  yearly: `${APP_ID}.pro.yearly`,
 };
 
 export function planOfProduct(productId: string | undefined): ProPlan | undefined {
