@@ -32,7 +32,11 @@ const DROP_ORDER: readonly [Phase, number][] = [
   ['main', 2],
 ];
 
-function lighterSet({ item, exercise }: PlannedMove, { dumbbellsKg }: Constraints): PlanItem {
+/** A quarter less of a move, with the next lighter dumbbell. */
+export function lighterSet(
+  { item, exercise }: PlannedMove,
+  { dumbbellsKg }: Constraints,
+): PlanItem {
   const amount = amountOf(item, exercise);
   const steps = Math.ceil((amount * CUT) / rangeOf(exercise).step);
   const fewer = Math.min(amount, stepAmount(exercise, amount, -steps));

@@ -1,0 +1,108 @@
+import type { Exercise, Level } from '#core/catalog/exercise.ts';
+import { isStrength, STRENGTH_GROUPS } from '#core/catalog/groups.ts';
+import type { PlannedMove } from '#core/plan/plannedMoves.ts';
+import { DEFAULT_REST_SECONDS, GET_READY_SECONDS, MINUTE_SECONDS } from '#core/plan/timeline.ts';
+import {
+  MAX_MINUTES,
+  MAX_ROUNDS,
+  MIN_ITEMS,
+  MIN_ROUNDS,
+  type Workout,
+} from '#core/plan/workout.ts';
+import { type Bookend, bookendCount, bookendSeconds, pickBookend } from './bookends.ts';
+import type { Brief } from './brief.ts';
+import { candidatesFor } from './candidates.ts';
+import { circuitSeconds, fitCircuit, type RestRange } from './circuit.ts';
+import { lineUp } from './lineUp.ts';
+import { trimToTime } from './trimToTime.ts';
+
+export const RESTS = {
+  strength: { least: 15, usual: DEFAULT_REST_SECONDS, most: 60 },
+  flowing: { least: 10, usual: 15, most: 60 },
+  unhurried: { least: 20, usual: 35, most: 75 },
+} as const satisfies Record<string, RestRange>;
+
+/** Past this a long plan is filled with cardio, balance and mobility. */
+const MAX_STRENGTH_SETS: Record<Level, number> = { 1: 16, 2: 24, 3: 30 };
+const FOCUSED_SET_SHARE = 0.75;
+/** The plan lengths, in minutes, from which each further round is added. */
+const EXTRA_ROUND_FROM: Record<Level, readonly number[]> = {
+  1: [8, 25, 50],
+  2: [8, 20, 42],
+  3: [8, 20, 40],
+};
+const MINUTES_FOR_ALL_GROUPS = 5;
+/** How far a plan may outgrow the preferred length to keep its rounds, when time is not fixed. */
+const MAX_OVERRUN = 1.5;
+
+export interface Design {
+  /** Main moves that are already settled, most important first. */
+  given?: readonly PlannedMove[];
+  minRounds?: number;
+  maxRounds?: number;
+  rest?: RestRange;
+}
+
+/** Large moves come first, while the member is fresh, and the core after the moves that rely on it. */
+function placeInRound(exercise: Exercise): number {
+  if (!isStrength(exercise)) return 3;
+  return exercise.pattern === 'core' ? 2 : Number(exercise.accessory);
+}
+
+/** Builds a whole workout for the brief: warm-up, rounds and cool-down, fitted to the time. */
+export function assemble(brief: Brief, design: Design = {}): Workout {
+  const { given = [], minRounds = MIN_ROUNDS, maxRounds = MAX_ROUNDS } = design;
+  const { difficulty, focus } = brief;
+  const candidates = candidatesFor(brief);
+  const bookends: Record<Bookend, PlannedMove[]> = { warmup: [], cooldown: [] };
+
+  const unused = (main: readonly PlannedMove[]) => {
+    const used = [...main, ...bookends.warmup, ...bookends.cooldown].map(
+      ({ exercise }) => exercise,
+    );
+    return candidates.filter(({ exercise }) => !used.includes(exercise));
+  };
+  const fillBookend = (phase: Bookend, count: number, main: readonly PlannedMove[]) => {
+    for (let place = bookends[phase].length; place < count; place++) {
+      const move = pickBookend(phase, place, unused(main), brief);
+      if (move) bookends[phase].push(move);
+    }
+  };
+
+  // One move is set aside for each end first. When moves are few, the rounds get the rest.
+  fillBookend('warmup', 1, given);
+  fillBookend('cooldown', 1, given);
+  const line = lineUp(given, unused(given), brief);
+
+  const minMoves =
+    brief.minutes >= MINUTES_FOR_ALL_GROUPS && !focus ? STRENGTH_GROUPS.length : MIN_ITEMS;
+  const essentials = line.slice(0, minMoves);
+  const rest =
+    design.rest ??
+    RESTS[essentials.some(({ exercise }) => isStrength(exercise)) ? 'strength' : 'flowing'];
+  const overhead = GET_READY_SECONDS + bookendSeconds(brief.minutes);
+  const needed =
+    (overhead + circuitSeconds({ moves: essentials, rounds: minRounds }, rest.least)) /
+    MINUTE_SECONDS;
+  const longest = brief.isTimeFixed
+    ? brief.minutes
+    : Math.min(MAX_MINUTES, brief.minutes * MAX_OVERRUN);
+  const minutes = Math.round(Math.min(longest, Math.max(brief.minutes, needed)));
+  const usualRounds = 1 + EXTRA_ROUND_FROM[difficulty].filter((from) => minutes >= from).length;
+
+  const { moves, rounds } = fitCircuit(line, {
+    seconds: minutes * MINUTE_SECONDS - overhead,
+    idealRounds: Math.min(maxRounds, Math.max(minRounds, usualRounds)),
+    maxStrengthSets: MAX_STRENGTH_SETS[difficulty] * (focus ? FOCUSED_SET_SHARE : 1),
+    maxRounds,
+    minMoves,
+    rest,
+    focus,
+  });
+  moves.sort((a, b) => placeInRound(a.exercise) - placeInRound(b.exercise));
+  fillBookend('warmup', bookendCount('warmup', brief.minutes), moves);
+  fillBookend('cooldown', bookendCount('cooldown', brief.minutes), moves);
+
+  const items = [...bookends.warmup, ...moves, ...bookends.cooldown].map(({ item }) => item);
+  return trimToTime({ rounds, difficulty, items }, minutes, rest);
+}

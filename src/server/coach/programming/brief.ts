@@ -1,0 +1,103 @@
+import type { Exercise, Focus, Gear, Level } from '#core/catalog/exercise.ts';
+import { isOnFloor } from '#core/catalog/groups.ts';
+import { allowedMoves, type Constraints, constraintsFor } from '#core/plan/constraints.ts';
+import { MIN_ITEMS, type Stage } from '#core/plan/workout.ts';
+import { addDays } from '#core/time/day.ts';
+import { checkInOn } from '#core/training/readiness.ts';
+import { startingStage } from '#core/training/stage.ts';
+import { type Outlook, outlookFor } from './outlook.ts';
+import type { PlanRequest } from './request.ts';
+
+const SHORT_PLAN_MINUTES = 10;
+const LONG_WALK = { steps: 10_000, timesGoal: 1.5 };
+const FEW_STEPS = { days: 3, shareOfGoal: 0.5 };
+
+/** Everything that the choice of moves depends on. */
+export interface Brief extends Outlook {
+  request: PlanRequest;
+  constraints: Constraints;
+  /** The allowed moves that suit the day. */
+  pool: readonly Exercise[];
+  stage: Stage;
+  difficulty: Level;
+  minutes: number;
+  /** The member said today how long they have, so the plan may not run over. */
+  isTimeFixed: boolean;
+  focus: Focus | undefined;
+  gearAsked: readonly Gear[];
+  /** The main moves are all on the floor or all off it, so that rounds add no trips down. */
+  onFloor: boolean;
+  walking: 'much' | 'little' | 'usual';
+}
+
+function walkingOf({ today, history }: PlanRequest): Brief['walking'] {
+  const yesterday = addDays(today, -1);
+  const walkedFar = history.steps.some(
+    ({ date, steps, goal }) =>
+      date >= yesterday && steps >= Math.max(LONG_WALK.steps, goal * LONG_WALK.timesGoal),
+  );
+  if (walkedFar) return 'much';
+
+  const wholeDays = history.steps.filter(({ date }) => date < today);
+  const quietDays = wholeDays.filter(({ steps, goal }) => steps < goal * FEW_STEPS.shareOfGoal);
+  return quietDays.length >= Math.max(FEW_STEPS.days, wholeDays.length / 2) ? 'little' : 'usual';
+}
+
+function suitsFloor(
+  { wishes }: PlanRequest,
+  pool: readonly Exercise[],
+  { protect }: Constraints,
+  level: Level,
+): boolean {
+  const floorMoves = pool.filter(isOnFloor);
+  if (wishes.position === 'floor')
+    return floorMoves.filter((move) => move.level <= level + 1).length >= MIN_ITEMS;
+
+  const getsDownEasily = level > 1 && !protect.includes('knee') && !protect.includes('hip');
+  const coreMoves = floorMoves.filter((move) => move.pattern === 'core' && move.level <= level);
+  return (
+    wishes.focus === 'core' &&
+    !wishes.equipment?.length &&
+    getsDownEasily &&
+    coreMoves.length >= MIN_ITEMS
+  );
+}
+
+export function briefFor(request: PlanRequest): Brief {
+  const { today, preferences, history, wishes } = request;
+  const outlook = outlookFor(request);
+  const constraints = constraintsFor(preferences, wishes);
+  const stage = history.stage ?? startingStage(preferences);
+  const isGentle = outlook.effort === 'gentle';
+  const difficulty = isGentle ? 1 : stage.difficulty;
+
+  // Jumps wait to be asked for, and a queasy day leaves out whatever reflux would.
+  const pool = allowedMoves(constraints).filter(
+    ({ lowImpact, cautions }) =>
+      (lowImpact || wishes.focus === 'cardio') && !(isGentle && cautions.includes('reflux')),
+  );
+
+  const checkedIn = wishes.extra ? undefined : checkInOn(today, history)?.minutesAvailable;
+  const statedMinutes = wishes.minutes ?? checkedIn;
+  const isShort = wishes.extra === true || outlook.cause === 'drained';
+  const usualMinutes = Math.min(
+    preferences.sessionMinutes,
+    isShort ? SHORT_PLAN_MINUTES : Infinity,
+  );
+  const { focus } = wishes;
+
+  return {
+    ...outlook,
+    request,
+    constraints,
+    pool,
+    stage,
+    difficulty,
+    minutes: statedMinutes ?? usualMinutes,
+    isTimeFixed: statedMinutes !== undefined,
+    focus: focus && pool.some((move) => move.focus.includes(focus)) ? focus : undefined,
+    gearAsked: wishes.equipment ?? [],
+    onFloor: outlook.groups.length > 0 && suitsFloor(request, pool, constraints, difficulty),
+    walking: walkingOf(request),
+  };
+}

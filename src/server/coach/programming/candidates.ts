@@ -1,0 +1,116 @@
+import { CATALOG } from '#core/catalog/catalog.ts';
+import type { Exercise } from '#core/catalog/exercise.ts';
+import { groupOf, isOnFloor, isStrength } from '#core/catalog/groups.ts';
+import { harderRungs } from '#core/catalog/rungs.ts';
+import type { PlannedMove } from '#core/plan/plannedMoves.ts';
+import { DAY_MS } from '#core/time/day.ts';
+import type { Brief } from './brief.ts';
+import { firstGo, placeOnLadder } from './progression.ts';
+
+/** A move as it would be prescribed today, and how well it suits. */
+export interface Candidate extends PlannedMove {
+  /** How much the member would get from it, whatever they did lately. */
+  merit: number;
+  score: number;
+}
+
+const POINTS = {
+  outgrown: -3,
+  notReached: -7,
+  perLevelBelow: -1.5,
+  accessory: -3,
+  dumbbells: 1.5,
+  band: 1,
+  wrongPosition: -1,
+  standingWhenDrained: -8,
+  doneLastTime: -2,
+  doneTimeBefore: 0.6,
+  onTheTable: { adjust: 3, replace: -9 },
+  variety: 0.5,
+};
+
+const LADDERS: readonly (readonly Exercise[])[] = CATALOG.filter(
+  ({ easierId }) => easierId === null,
+).map((first) => [first, ...harderRungs(first)]);
+
+/** From 0 to 1, fixed for a day and a place in the list. It only breaks ties. */
+function variety(dayNumber: number, place: number): number {
+  return Math.abs(Math.sin(dayNumber * (place + 1)));
+}
+
+function meritOf(exercise: Exercise, { difficulty, cause }: Brief): number {
+  const isLoaded = exercise.startKg !== null;
+  const hasBand = exercise.equipment.includes('band');
+  const isSeated = exercise.position === 'seated';
+  const position =
+    cause === 'drained'
+      ? POINTS.standingWhenDrained * Number(!isSeated)
+      : POINTS.wrongPosition * Number(isSeated && !isLoaded && !hasBand && cause !== 'lowDay');
+
+  return (
+    position +
+    POINTS.accessory * Number(exercise.accessory) +
+    POINTS.band * Number(hasBand) +
+    (isLoaded ? POINTS.dumbbells : POINTS.perLevelBelow * Math.max(0, difficulty - exercise.level))
+  );
+}
+
+/**
+ * Leans away from last time's moves and toward those of the time before. Two workouts then take
+ * turns, which gives variety and still repeats each move often enough to get better at it.
+ */
+function rotationOf({ request }: Brief): (exercise: Exercise) => number {
+  const { history, current } = request;
+  const strength = history.workouts.filter(({ groups }) => groups.length > 0);
+  const lastTime = [strength.at(-1), history.workouts.at(-1)].flatMap(
+    (done) => done?.exerciseIds ?? [],
+  );
+  const timeBefore = strength.at(-2)?.exerciseIds ?? [];
+  const onTable = current?.workout.items.map(({ exerciseId }) => exerciseId) ?? [];
+
+  return (exercise) => {
+    if (current && onTable.includes(exercise.id)) return POINTS.onTheTable[current.change];
+    if (lastTime.includes(exercise.id)) return POINTS.doneLastTime;
+    return isStrength(exercise) && timeBefore.includes(exercise.id) ? POINTS.doneTimeBefore : 0;
+  };
+}
+
+/** Every move that today's plan could hold, best first. */
+export function candidatesFor(brief: Brief): Candidate[] {
+  const { today, history } = brief.request;
+  const records = new Map(history.moves.map((record) => [record.exerciseId, record]));
+  const pool = new Set(brief.pool);
+  const rotation = rotationOf(brief);
+  const dayNumber = Date.parse(today) / DAY_MS;
+  const candidates: Candidate[] = [];
+
+  const isOpen = (exercise: Exercise) => {
+    const group = groupOf(exercise);
+    if (!pool.has(exercise)) return false;
+    if (!group)
+      return exercise.level <= brief.difficulty && (brief.onFloor || !isOnFloor(exercise));
+    return (
+      brief.groups.includes(group) &&
+      exercise.level <= brief.difficulty + 1 &&
+      isOnFloor(exercise) === brief.onFloor
+    );
+  };
+
+  for (const ladder of LADDERS) {
+    const rungs = ladder.filter(isOpen);
+    const usable = rungs.filter((rung) => isStrength(rung) && rung.level <= brief.difficulty);
+    const place = placeOnLadder(usable, records, brief);
+    let offPlace = place ? POINTS.outgrown : POINTS.notReached;
+
+    for (const exercise of rungs) {
+      const isPlace = exercise === place?.exercise;
+      const { item } = isPlace ? place : firstGo(exercise, brief);
+      const merit = meritOf(exercise, brief) + (isPlace || !isStrength(exercise) ? 0 : offPlace);
+      const score =
+        merit + rotation(exercise) + POINTS.variety * variety(dayNumber, candidates.length);
+      candidates.push({ exercise, item, merit, score });
+      if (isPlace) offPlace = POINTS.notReached;
+    }
+  }
+  return candidates.sort((a, b) => b.score - a.score);
+}

@@ -1,0 +1,91 @@
+import type { Exercise } from '#core/catalog/exercise.ts';
+import { groupOf, isOnFloor, isStrength } from '#core/catalog/groups.ts';
+import { nextRung } from '#core/catalog/rungs.ts';
+import { amountOf } from '#core/plan/amounts.ts';
+import { lighten, lighterSet } from '#core/plan/lighten.ts';
+import { mainMoves, type PlannedMove } from '#core/plan/plannedMoves.ts';
+import { levelAbove, MAX_ROUNDS, type Workout } from '#core/plan/workout.ts';
+import { assemble, type Design, RESTS } from './assemble.ts';
+import type { Brief } from './brief.ts';
+import { advance, BIG_STEP, climb } from './progression.ts';
+
+/** One move from each group comes before any second one, so that a shorter plan stays balanced. */
+function byImportance(moves: readonly PlannedMove[]): PlannedMove[] {
+  const leaders = moves.filter(
+    (move) =>
+      isStrength(move.exercise) &&
+      move === moves.find(({ exercise }) => groupOf(exercise) === groupOf(move.exercise)),
+  );
+  return [...new Set([...leaders, ...moves])];
+}
+
+/** Assembles a plan round the given moves, keeping the old plan's warm-up and cool-down. */
+function rebuild(
+  old: Workout,
+  moves: readonly PlannedMove[],
+  brief: Brief,
+  design: Design = {},
+): Workout {
+  const workout = assemble(
+    {
+      ...brief,
+      request: { ...brief.request, current: { workout: old, change: 'adjust' } },
+      groups: moves.some(({ exercise }) => isStrength(exercise)) ? brief.groups : [],
+      onFloor: moves.some(({ exercise }) => isOnFloor(exercise)),
+    },
+    { ...design, given: byImportance(moves) },
+  );
+  return old.eased ? { ...workout, eased: true } : workout;
+}
+
+export function resized(workout: Workout, brief: Brief): Workout {
+  if (workout.totalMinutes === brief.minutes) return workout;
+  return rebuild(workout, mainMoves(workout.items), { ...brief, difficulty: workout.difficulty });
+}
+
+/** The app's own Lighter. With `keepsTime`, gentle movement and longer rests fill the gap. */
+export function lighter(workout: Workout, brief: Brief, keepsTime: boolean): Workout | null {
+  const light = lighten(workout, brief.constraints);
+  if (!light || !keepsTime || light.totalMinutes === brief.minutes) return light;
+
+  const moves = mainMoves(light.items);
+  const gentle: Brief = { ...brief, effort: 'gentle', groups: [], difficulty: light.difficulty };
+  const filled = rebuild(light, moves, gentle, { maxRounds: light.rounds, rest: RESTS.unhurried });
+  if (filled.totalMinutes >= brief.minutes - 1) return filled;
+
+  // With too few gentle moves to fill the time, the round comes back and every set gets shorter.
+  const shortSets = moves.map((move) => ({ ...move, item: lighterSet(move, brief.constraints) }));
+  return rebuild(light, shortSets, gentle, { rest: RESTS.unhurried });
+}
+
+/** Every move goes up a rung where it can, and otherwise gains reps or weight. */
+export function harder(workout: Workout, brief: Brief): Workout {
+  const difficulty = levelAbove(workout.difficulty);
+  const raised: Brief = { ...brief, effort: 'usual', difficulty };
+  const taken = workout.items.map(({ exerciseId }) => exerciseId);
+
+  const moves = mainMoves(workout.items).map(({ item, exercise }) => {
+    const isStepUp = (rung: Exercise) =>
+      rung.level > exercise.level &&
+      rung.level <= difficulty &&
+      isOnFloor(rung) === isOnFloor(exercise) &&
+      brief.gearAsked.every(
+        (gear) => !exercise.equipment.includes(gear) || rung.equipment.includes(gear),
+      ) &&
+      brief.pool.includes(rung) &&
+      !taken.includes(rung.id);
+
+    const rung = nextRung(exercise, isStepUp);
+    if (!rung) {
+      const done = { amount: amountOf(item, exercise), loadKg: item.loadKg };
+      return advance(exercise, done, BIG_STEP, undefined, raised);
+    }
+    taken.push(rung.id);
+    return climb(exercise, item.loadKg, rung, raised);
+  });
+
+  const addsRound = difficulty === workout.difficulty;
+  return rebuild(workout, moves, raised, {
+    minRounds: Math.min(MAX_ROUNDS, workout.rounds + Number(addsRound)),
+  });
+}
