@@ -8,6 +8,7 @@ import { timed } from './timeline.ts';
 import type { Phase, PlanItem, Workout } from './workout.ts';
 
 const ROUNDS = 2;
+const REST_SECONDS = 20;
 
 type Slot = [phase: Phase, suits: (exercise: Exercise) => boolean];
 
@@ -34,5 +35,11 @@ export function starterWorkout(preferences: Preferences): Workout {
     unused = unused.filter((other) => other !== exercise);
   }
 
-  return timed({ rounds: ROUNDS, difficulty: 1, items, stage: startingStage(preferences) });
+  return timed({
+    rounds: ROUNDS,
+    difficulty: 1,
+    restSeconds: REST_SECONDS,
+    items,
+    stage: startingStage(preferences),
+  });
 }

@@ -2,7 +2,7 @@ import { findExercise } from '#core/catalog/catalog.ts';
 import type { Exercise } from '#core/catalog/exercise.ts';
 import { isOnFloor } from '#core/catalog/groups.ts';
 import type { PlannedMove } from './plannedMoves.ts';
-import { type Phase, PHASES, type Workout } from './workout.ts';
+import { type Phase, PHASES, type PlanItem, type Workout } from './workout.ts';
 
 export const MINUTE_SECONDS = 60;
 export const GET_READY_SECONDS = 20;
@@ -23,6 +23,7 @@ export interface Segment {
   /** Counted from 1. Null in the warm-up and cool-down. */
   round: number | null;
   itemIndex: number;
+  item: PlanItem;
   exercise: Exercise;
   /** Null unless the move is done on each side. The right side mirrors the clip. */
   side: 'left' | 'right' | null;
@@ -82,6 +83,7 @@ function segmentOf(
     phase: item.phase,
     round,
     itemIndex,
+    item,
     exercise,
     side,
     reps: item.reps ?? null,

@@ -1,8 +1,8 @@
 import { groupOf, STRENGTH_GROUPS } from '#core/catalog/groups.ts';
 import { mainMoves } from '#core/plan/plannedMoves.ts';
-import { MINUTE_SECONDS } from '#core/plan/timeline.ts';
 import { MAX_ITEMS } from '#core/plan/workout.ts';
 import type { Value } from '#core/records/kinds.ts';
+import { minutesDone } from '#core/session/workDone.ts';
 import { type Day, lastDays } from '#core/time/day.ts';
 import {
   type DoneWorkout,
@@ -34,7 +34,7 @@ function doneWorkout({ completion, feedback }: Session): DoneWorkout {
   const exercises = [...new Set(mainMoves(completion.moves).map(({ exercise }) => exercise))];
   return {
     date: completion.date,
-    minutes: Math.round(completion.secondsDone / MINUTE_SECONDS),
+    minutes: minutesDone(completion),
     rating: feedback?.rating ?? null,
     groups: STRENGTH_GROUPS.filter((group) => exercises.some((move) => groupOf(move) === group)),
     exerciseIds: exercises.slice(0, MAX_ITEMS).map(({ id }) => id),

@@ -1,5 +1,5 @@
 import type { Exercise, Level } from '#core/catalog/exercise.ts';
-import { isStrength, STRENGTH_GROUPS } from '#core/catalog/groups.ts';
+import { groupOf, isStrength, STRENGTH_GROUPS } from '#core/catalog/groups.ts';
 import type { PlannedMove } from '#core/plan/plannedMoves.ts';
 import { DEFAULT_REST_SECONDS, GET_READY_SECONDS, MINUTE_SECONDS } from '#core/plan/timeline.ts';
 import {
@@ -19,7 +19,8 @@ import { trimToTime } from './trimToTime.ts';
 export const RESTS = {
   strength: { least: 15, usual: DEFAULT_REST_SECONDS, most: 60 },
   flowing: { least: 10, usual: 15, most: 60 },
-  unhurried: { least: 20, usual: 35, most: 75 },
+  gentle: { least: 15, usual: 20, most: 60 },
+  unhurried: { least: 30, usual: 45, most: 75 },
 } as const satisfies Record<string, RestRange>;
 
 /** Past this a long plan is filled with cardio, balance and mobility. */
@@ -44,9 +45,30 @@ export interface Design {
 }
 
 /** Large moves come first, while the member is fresh, and the core after the moves that rely on it. */
-function placeInRound(exercise: Exercise): number {
+function sizeRank(exercise: Exercise): number {
   if (!isStrength(exercise)) return 3;
   return exercise.pattern === 'core' ? 2 : Number(exercise.accessory);
+}
+
+/** Among moves of one size, legs, push and pull take turns, so each rests while the others work. */
+function inRoundOrder(moves: readonly PlannedMove[]): PlannedMove[] {
+  const ranked = moves.map((move, index) => {
+    const group = groupOf(move.exercise);
+    const size = sizeRank(move.exercise);
+    const earlier = moves
+      .slice(0, index)
+      .filter(({ exercise }) => groupOf(exercise) === group && sizeRank(exercise) === size);
+    const turn = group
+      ? earlier.length * STRENGTH_GROUPS.length + STRENGTH_GROUPS.indexOf(group)
+      : 0;
+    return { move, size, turn };
+  });
+  return ranked.sort((a, b) => a.size - b.size || a.turn - b.turn).map(({ move }) => move);
+}
+
+function restFor(moves: readonly PlannedMove[], { effort }: Brief): RestRange {
+  if (moves.some(({ exercise }) => isStrength(exercise))) return RESTS.strength;
+  return effort === 'usual' ? RESTS.flowing : RESTS.gentle;
 }
 
 /** Builds a whole workout for the brief: warm-up, rounds and cool-down, fitted to the time. */
@@ -77,9 +99,7 @@ export function assemble(brief: Brief, design: Design = {}): Workout {
   const minMoves =
     brief.minutes >= MINUTES_FOR_ALL_GROUPS && !focus ? STRENGTH_GROUPS.length : MIN_ITEMS;
   const essentials = line.slice(0, minMoves);
-  const rest =
-    design.rest ??
-    RESTS[essentials.some(({ exercise }) => isStrength(exercise)) ? 'strength' : 'flowing'];
+  const rest = design.rest ?? restFor(essentials, brief);
   const overhead = GET_READY_SECONDS + bookendSeconds(brief.minutes);
   const needed =
     (overhead + circuitSeconds({ moves: essentials, rounds: minRounds }, rest.least)) /
@@ -99,10 +119,12 @@ export function assemble(brief: Brief, design: Design = {}): Workout {
     rest,
     focus,
   });
-  moves.sort((a, b) => placeInRound(a.exercise) - placeInRound(b.exercise));
+
   fillBookend('warmup', bookendCount('warmup', brief.minutes), moves);
   fillBookend('cooldown', bookendCount('cooldown', brief.minutes), moves);
 
-  const items = [...bookends.warmup, ...moves, ...bookends.cooldown].map(({ item }) => item);
+  const items = [...bookends.warmup, ...inRoundOrder(moves), ...bookends.cooldown].map(
+    ({ item }) => item,
+  );
   return trimToTime({ rounds, difficulty, items }, minutes, rest);
 }

@@ -9,6 +9,7 @@ import { type Outlook, outlookFor } from './outlook.ts';
 import type { PlanRequest } from './request.ts';
 
 const SHORT_PLAN_MINUTES = 10;
+const LEG_JOINTS = ['hip', 'knee', 'ankle'] as const;
 const LONG_WALK = { steps: 10_000, timesGoal: 1.5 };
 const FEW_STEPS = { days: 3, shareOfGoal: 0.5 };
 
@@ -27,6 +28,7 @@ export interface Brief extends Outlook {
   gearAsked: readonly Gear[];
   /** The main moves are all on the floor or all off it, so that rounds add no trips down. */
   onFloor: boolean;
+  prefers: 'seated' | 'standing' | 'either';
   walking: 'much' | 'little' | 'usual';
 }
 
@@ -41,6 +43,16 @@ function walkingOf({ today, history }: PlanRequest): Brief['walking'] {
   const wholeDays = history.steps.filter(({ date }) => date < today);
   const quietDays = wholeDays.filter(({ steps, goal }) => steps < goal * FEW_STEPS.shareOfGoal);
   return quietDays.length >= Math.max(FEW_STEPS.days, wholeDays.length / 2) ? 'little' : 'usual';
+}
+
+function preferredPosition(
+  { effort, cause }: Outlook,
+  { protect, cautions }: Constraints,
+): Brief['prefers'] {
+  if (cause === 'drained') return 'seated';
+  const standsEasily =
+    !cautions.includes('balance') && !LEG_JOINTS.some((joint) => protect.includes(joint));
+  return standsEasily && effort !== 'gentle' ? 'standing' : 'either';
 }
 
 function suitsFloor(
@@ -98,6 +110,7 @@ export function briefFor(request: PlanRequest): Brief {
     focus: focus && pool.some((move) => move.focus.includes(focus)) ? focus : undefined,
     gearAsked: wishes.equipment ?? [],
     onFloor: outlook.groups.length > 0 && suitsFloor(request, pool, constraints, difficulty),
+    prefers: preferredPosition(outlook, constraints),
     walking: walkingOf(request),
   };
 }

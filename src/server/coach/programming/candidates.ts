@@ -21,7 +21,7 @@ const POINTS = {
   accessory: -3,
   dumbbells: 1.5,
   band: 1,
-  wrongPosition: -1,
+  sittingNeedlessly: -1,
   standingWhenDrained: -8,
   doneLastTime: -2,
   doneTimeBefore: 0.6,
@@ -38,17 +38,14 @@ function variety(dayNumber: number, place: number): number {
   return Math.abs(Math.sin(dayNumber * (place + 1)));
 }
 
-function meritOf(exercise: Exercise, { difficulty, cause }: Brief): number {
+function meritOf(exercise: Exercise, { difficulty, prefers }: Brief): number {
   const isLoaded = exercise.startKg !== null;
   const hasBand = exercise.equipment.includes('band');
   const isSeated = exercise.position === 'seated';
-  const position =
-    cause === 'drained'
-      ? POINTS.standingWhenDrained * Number(!isSeated)
-      : POINTS.wrongPosition * Number(isSeated && !isLoaded && !hasBand && cause !== 'lowDay');
 
   return (
-    position +
+    POINTS.standingWhenDrained * Number(prefers === 'seated' && !isSeated) +
+    POINTS.sittingNeedlessly * Number(prefers === 'standing' && isSeated && !isLoaded && !hasBand) +
     POINTS.accessory * Number(exercise.accessory) +
     POINTS.band * Number(hasBand) +
     (isLoaded ? POINTS.dumbbells : POINTS.perLevelBelow * Math.max(0, difficulty - exercise.level))

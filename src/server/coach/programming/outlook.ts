@@ -85,8 +85,12 @@ function outlookForMuscles(request: PlanRequest): Outlook {
       : { effort: 'usual', groups, cause: 'ordinary' };
   }
 
-  if (ready.length === STRENGTH_GROUPS.length)
+  const needsNoStrength =
+    (wishes.focus === 'cardio' || wishes.focus === 'mobility') && !wishes.equipment?.length;
+  if (needsNoStrength) return { effort: 'usual', groups: [], cause: 'ordinary' };
+  if (wishes.focus || ready.length === STRENGTH_GROUPS.length) {
     return { effort: 'usual', groups: ready, cause: 'ordinary' };
+  }
 
   const ordinaryDays = countDays(
     week.filter(({ date }) => !preferences.lowDays.includes(weekdayOf(date))),
