@@ -12,7 +12,17 @@ const keeperAtom = atom((get) => {
 const accessAtom = atom<NotifierAccess | undefined>(undefined);
 
 /** True when the phone refused the last attempt to set the reminders. */
-export const areRemindersStuckAtom = atom(false);
+const areRemindersStuckAtom = atom(false);
+
+export type ReminderObstacle = 'unasked' | 'denied' | 'stuck' | 'inexact';
+
+/** What would keep a reminder from arriving on time on this phone, if anything. */
+export const reminderObstacleAtom = atom((get): ReminderObstacle | null => {
+  const access = get(accessAtom);
+  if (access && access.permission !== 'granted') return access.permission;
+  if (get(areRemindersStuckAtom)) return 'stuck';
+  return access?.isExact === false ? 'inexact' : null;
+});
 
 export const reconcileRemindersAtom = atom(null, async (get, set) => {
   try {

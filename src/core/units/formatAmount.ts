@@ -53,6 +53,13 @@ export function formatDifference(stored: number, unit: Unit): string | null {
     : `${amount} ${symbol}`;
 }
 
+/** "Down 2.1 kg", "Up 3 lb" or "No change" */
+export function formatChange(stored: number, unit: Unit): string {
+  const size = formatDifference(stored, unit);
+  if (size === null) return 'No change';
+  return `${stored > 0 ? 'Up' : 'Down'} ${size}`;
+}
+
 /** A short label for a number from `amountIn`, for a chart's axis: "104", "19 st 9". */
 export function formatAxisAmount(amount: number, unit: Unit): string {
   const { size, larger } = UNITS[unit];

@@ -76,3 +76,12 @@ export function isBlankAmount(draft: AmountDraft, unit: Unit): boolean {
   const shown = UNITS[unit].larger ? draft.first + draft.second : draft.first;
   return shown.trim() === '';
 }
+
+/** True when one more digit would put the stones or feet out of range, so typing can move on. */
+export function isFirstPartFull(first: string, quantity: Quantity, unit: Unit): boolean {
+  const { size, larger } = UNITS[unit];
+  return (
+    larger !== undefined &&
+    Number(`${first}0`) * larger.holds * size > QUANTITY_RANGES[quantity].max
+  );
+}

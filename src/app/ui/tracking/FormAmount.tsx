@@ -1,12 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import {
   type Control,
   type FieldPathByValue,
   type FieldValues,
   useController,
 } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { type AmountParts, amountParts } from '#core/units/formatAmount.ts';
-import { type AmountDraft, isBlankAmount, readAmount } from '#core/units/readAmount.ts';
+import {
+  type AmountDraft,
+  isBlankAmount,
+  isFirstPartFull,
+  readAmount,
+} from '#core/units/readAmount.ts';
 import { type Quantity, type Unit, UNITS } from '#core/units/units.ts';
 import { Field } from '../Field.tsx';
 import { Fill, Row } from '../layout.tsx';
@@ -55,6 +61,7 @@ export function FormAmount<Form extends FieldValues>({
     fieldState: { invalid },
   } = useController({ control, name, rules: { validate: problemWith } });
 
+  const secondBox = useRef<TextInput>(null);
   const { symbol, name: unitName, larger } = UNITS[unit];
   const parts = partsOf(value, unit);
   // Worked out afresh, because the unit may have changed since the form last checked.
@@ -70,6 +77,12 @@ export function FormAmount<Form extends FieldValues>({
       autoComplete: 'off',
       maxLength: MAX_LENGTH,
     }) as const;
+
+  function typeFirstOfTwo(first: string) {
+    onChange({ ...parts, first });
+    const isOneMoreDigit = first.length === parts.first.length + 1;
+    if (isOneMoreDigit && isFirstPartFull(first, quantity, unit)) secondBox.current?.focus();
+  }
 
   if (!larger) {
     return (
@@ -95,12 +108,14 @@ export function FormAmount<Form extends FieldValues>({
             isLabelHidden
             unit={larger.symbol}
             inputMode="numeric"
+            onChange={typeFirstOfTwo}
             autoFocus={autoFocus}
           />
         </Fill>
         <Fill>
           <TextField
             {...boxFor('second')}
+            ref={secondBox}
             label={`${label}, ${unitName}`}
             isLabelHidden
             unit={symbol}

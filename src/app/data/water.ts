@@ -1,0 +1,19 @@
+import { type Day, lastDays } from '#core/time/day.ts';
+import type { Moment } from './moment.ts';
+import type { Records } from './store/records.ts';
+
+export async function readGlassCount(records: Records, day: Day): Promise<number> {
+  return (await records.between('waterGlass', lastDays(1, day))).length;
+}
+
+export async function addGlass(records: Records, moment: Moment): Promise<void> {
+  await records.add('waterGlass', moment);
+}
+
+/** Takes the day's newest glass, so two phones that undo the same glass remove only that one. */
+export function removeGlass(records: Records, day: Day): Promise<void> {
+  return records.transaction(async (transaction) => {
+    const newest = (await transaction.between('waterGlass', lastDays(1, day))).at(-1);
+    if (newest) await transaction.remove('waterGlass', newest.id);
+  });
+}

@@ -1,0 +1,83 @@
+import { useAtomValue } from 'jotai';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '#app/navigation/routes.ts';
+import { todayAtom } from '#app/state/time.ts';
+import { Button, IconButton } from '#app/ui/Button.tsx';
+import { Card } from '#app/ui/Card.tsx';
+import { Stack } from '#app/ui/layout.tsx';
+import { Loading } from '#app/ui/states.tsx';
+import { Text } from '#app/ui/Text.tsx';
+import type { InjectionStatus } from '#core/injections/status.ts';
+import type { Day } from '#core/time/day.ts';
+import { formatClockTime } from '#core/time/format.ts';
+import { lastInjectionAtom, obstacleAtom, statusAtom } from './atoms.ts';
+import { copy } from './copy.ts';
+import { describeInjection, describeTime } from './describe.ts';
+
+function headline(status: InjectionStatus, today: Day): string {
+  switch (status.name) {
+    case 'scheduledToday':
+      return copy.status.scheduledToday(formatClockTime(status.time));
+    case 'upcoming':
+      return copy.status.upcoming(describeTime({ date: status.day, time: status.time }, today));
+    default:
+      return copy.status[status.name];
+  }
+}
+
+function Status({ status }: { status: InjectionStatus }): ReactNode {
+  const today = useAtomValue(todayAtom);
+  const last = useAtomValue(lastInjectionAtom);
+  const obstacle = useAtomValue(obstacleAtom);
+  const summary = last && describeInjection(last, today);
+  return (
+    <Stack gap="xxs">
+      <Text variant="button">{headline(status, today)}</Text>
+      {status.name === 'scheduledToday' && <Text>{copy.status.nothingToday}</Text>}
+      {summary && (
+        <Text variant="caption" color="inkSoft">
+          {status.name === 'loggedToday' ? summary : copy.last.line(summary)}
+        </Text>
+      )}
+      {obstacle && (
+        <Text variant="caption" color="injection">
+          {copy.obstacles[obstacle].title}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function InjectionCard(): ReactNode {
+  const navigation = useAppNavigation();
+  const status = useAtomValue(statusAtom);
+  const isLogged = status?.name === 'loggedToday' || status?.name === 'loggedEarly';
+  const openLog = (
+    <IconButton
+      label={copy.open}
+      icon={ChevronRight}
+      tone="injection"
+      onPress={() => navigation.navigate('Injections')}
+    />
+  );
+
+  return (
+    <Card
+      title={copy.card}
+      icon={isLogged ? CalendarCheck : CalendarClock}
+      tone="injection"
+      accessory={openLog}
+    >
+      {status ? <Status status={status} /> : <Loading />}
+      <Button
+        label={copy.log}
+        variant="tinted"
+        tone="injection"
+        onPress={() => navigation.navigate('LogInjection')}
+      />
+    </Card>
+  );
+}

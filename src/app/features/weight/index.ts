@@ -1,0 +1,3 @@
+export { AddWeightScreen } from './AddWeightScreen.tsx';
+export { WeightCard } from './WeightCard.tsx';
+export { WeightsScreen } from './WeightsScreen.tsx';

@@ -1,0 +1,92 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { type Glyph, Icon } from '../Icon.tsx';
+import { LinkRow } from '../rows.tsx';
+import { useGutter } from '../Screen.tsx';
+import { Text } from '../Text.tsx';
+import { useTheme } from '../theme.tsx';
+import { space, type Tone } from '../tokens.ts';
+import { Touchable } from '../Touchable.tsx';
+import { copy } from './copy.ts';
+import { useSwipe } from './useSwipe.ts';
+
+const ACTION_WIDTH = 76;
+
+interface ActionProps {
+  label: string;
+  icon: Glyph;
+  tone: Tone;
+  onPress: () => void;
+}
+
+function Action({ label, icon, tone, onPress }: ActionProps): ReactNode {
+  const { colors, isStacked } = useTheme();
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={[styles.action, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
+      <Icon glyph={icon} color={tone} />
+      {!isStacked && (
+        <Text variant="caption" color={tone}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+interface Props {
+  id: string;
+  label: string;
+  detail: string;
+  onEdit: () => void;
+  onDelete?: () => void;
+}
+
+/** One logged entry, as wide as its card. A tap edits it, and a swipe uncovers Edit and Delete. */
+export function EntryRow({ id, label, detail, onEdit, onDelete }: Props): ReactNode {
+  const { colors } = useTheme();
+  const gutter = useGutter();
+  const { gesture, offset, isClosed, close } = useSwipe(id, ACTION_WIDTH * (onDelete ? 2 : 1));
+
+  function editAndClose() {
+    close();
+    onEdit();
+  }
+
+  return (
+    <View style={styles.row}>
+      {!isClosed && (
+        <View style={[StyleSheet.absoluteFill, styles.actions]}>
+          <Action label={copy.edit} icon={Pencil} tone="brand" onPress={editAndClose} />
+          {onDelete && <Action label={copy.delete} icon={Trash} tone="danger" onPress={onDelete} />}
+        </View>
+      )}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View
+          style={[gutter, { backgroundColor: colors.card, transform: [{ translateX: offset }] }]}
+        >
+          <LinkRow label={label} detail={detail} onPress={isClosed ? onEdit : () => undefined} />
+          {!isClosed && (
+            <View
+              style={StyleSheet.absoluteFill}
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={close}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { overflow: 'hidden' },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: space.xxs },
+});
