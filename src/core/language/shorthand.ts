@@ -51,6 +51,7 @@ const SPELLINGS_OF: Record<string, string> = {
   diarrhea: 'diarrhoea diarea diarhea diahrea diarreah dioreah diahorrea direa',
   dizzy: 'dizy 😵',
   easy: 'ez esy eazy',
+  forty: 'fourty',
   have: 'hav hve',
   heart: 'hart hrt',
   hour: 'hr',

@@ -15,7 +15,7 @@ import { pocketDictionary } from '#core/language/pocketDictionary.ts';
 import { createReader, type Reading } from '#core/language/reader.ts';
 import { wordSet } from '#core/language/wordSet.ts';
 import { CLEARANCE_REASONS, type ClearanceReason, type Limits } from './limits.ts';
-import { isCalledFine, isSaidToBeSound, jointMentions } from './soundness.ts';
+import { isCalledFine, isSaidToBeSound, jointMentions, VERDICTS } from './soundness.ts';
 import { unreadParts } from './unreadParts.ts';
 import { LIMITS_VOCABULARY, type LimitsTag } from './vocabulary/index.ts';
 import { MOVE_NAMES } from './vocabulary/moves.ts';
@@ -26,8 +26,6 @@ export interface LimitationsReading {
   unread: string[];
 }
 
-/** Verdicts describe the words around them, so they neither hide those nor are hidden by them. */
-const VERDICTS = ['ailing', 'sound', 'recovered', 'hedge', 'able'] as const;
 const DESCRIPTIONS = ['problem', 'replaced', 'recent', 'surgery', 'noLimit', 'move'] as const;
 
 const NEGATIVES = wordSet('no not cannot never hard trouble difficulty struggle hurts pain worse');

@@ -10,6 +10,9 @@ import type { Mark } from '#core/language/phrases.ts';
 import type { Reading } from '#core/language/reader.ts';
 import { wordSet } from '#core/language/wordSet.ts';
 
+/** Verdicts describe the words around them, so they neither hide those nor are hidden by them. */
+export const VERDICTS = ['ailing', 'sound', 'recovered', 'hedge', 'able'] as const;
+
 const SUBJECTS = ['joint', 'jointTrouble', 'looseTrouble', 'caution', 'clearance'] as const;
 
 const DENIERS = wordSet('no not never nothing without zero');
@@ -93,7 +96,7 @@ export function isSaidToBeSound(reading: Reading, mark: Mark): boolean {
 }
 
 /** Every mention of a joint, by its name or by a condition of it. */
-export function jointMentions(reading: Reading): Mark[] {
+export function jointMentions(reading: Reading): Mark<'joint' | 'jointTrouble' | 'looseTrouble'>[] {
   const named = marksOf(reading, 'joint', 'jointTrouble');
   const implied = marksOf(reading, 'looseTrouble').filter((loose) =>
     named.every((mark) => !inSameBreath(reading, loose, mark)),

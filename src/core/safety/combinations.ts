@@ -11,7 +11,7 @@ export interface Combination {
 }
 
 const BAD: AnyOf = ['extreme', 'severe', 'strong'];
-const BAD_OR_LASTING: AnyOf = [...BAD, 'lasting'];
+const BAD_OR_LASTING: AnyOf = [...BAD, 'lasting', 'ongoing'];
 const FLUID_LOSS: AnyOf = ['vomiting', 'diarrhea'];
 const IN_SHOCK: AnyOf = ['clammy', 'dizzy', 'breathless', 'confused'];
 

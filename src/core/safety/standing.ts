@@ -97,7 +97,7 @@ function isSupposed(reading: Reading, mark: Mark): boolean {
 }
 
 function isFigurative(reading: Reading, mark: Mark): boolean {
-  return marksOf(reading, 'idiom').some((idiom) => covers(idiom, mark));
+  return marksOf(reading, 'idiom', 'gymTalk').some((idiom) => covers(idiom, mark));
 }
 
 export function standingOf(reading: Reading, mark: Mark): Standing {

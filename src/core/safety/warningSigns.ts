@@ -16,7 +16,7 @@ import { GRAVE_TAGS, standingOf } from './standing.ts';
 import { hasAlarmingReading } from './vitalSigns.ts';
 import { BODY_PARTS } from './vocabulary/bodyParts.ts';
 import { SAFETY_VOCABULARY, type SafetyTag } from './vocabulary/index.ts';
-import { CHECK_ANSWERS, CRISIS_LINE, SAFETY_REPLY } from './wording.ts';
+import { CHECK_ANSWERS, SAFETY_REPLY, SAFETY_REPLY_WITH_CRISIS_LINE } from './wording.ts';
 
 const PARTS = tagsOf(BODY_PARTS);
 const MAX_WORDS_APART = 12;
@@ -44,14 +44,25 @@ function shows(reading: Reading<SafetyTag>, combination: Combination): boolean {
   });
 }
 
+/** "A slight tummy ache since the jab" has gone on for a while, but is no lasting pain yet. */
+function isPlayedDown(reading: Reading<SafetyTag>, mark: Mark): boolean {
+  return (
+    mark.tag === 'ongoing' &&
+    marksOf(reading, 'mild').some((mild) => inSameClause(reading, mild, mark))
+  );
+}
+
 /** The fixed reply if the text reports a warning sign, or else null. */
 export function safetyReplyTo(text: string): string | null {
   const reading = reader.read(text);
-  const reported = keepMarks(reading, (mark) => standingOf(reading, mark) === 'reported');
+  const reported = keepMarks(
+    reading,
+    (mark) => standingOf(reading, mark) === 'reported' && !isPlayedDown(reading, mark),
+  );
 
   // The check question names self-harm among its signs, so a yes to it may mean that.
   if (has(reported, 'selfHarm') || text.trim() === CHECK_ANSWERS.warning) {
-    return `${SAFETY_REPLY}\n\n${CRISIS_LINE}`;
+    return SAFETY_REPLY_WITH_CRISIS_LINE;
   }
 
   const isWarning =

@@ -8,6 +8,8 @@ export const CRISIS_LINE =
   'in the US and Canada, call Samaritans on 116 123 in the UK and Ireland, or find a crisis line ' +
   'near you at findahelpline.com.';
 
+export const SAFETY_REPLY_WITH_CRISIS_LINE = `${SAFETY_REPLY}\n\n${CRISIS_LINE}`;
+
 export const STOP_SIGNS = [
   'Pain or pressure in your chest, jaw or arm',
   'Feeling faint or dizzy',

@@ -1,16 +1,75 @@
 import type { CoachReply, CoachRequest } from '#core/api/coach.ts';
+import { has } from '#core/language/marks.ts';
+import { awaitsClearance } from '#core/plan/preferences.ts';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
+import { SAFETY_REPLY_WITH_CRISIS_LINE } from '#core/safety/wording.ts';
 import type { Coach } from '#server/ports/Coach.ts';
-import { planWorkout } from './programming/planWorkout.ts';
+import { answerIn, combineRequests, heldRequests } from './openCheck.ts';
+import {
+  CHECK_OPENINGS,
+  checkReply,
+  clearanceReply,
+  leftoverReply,
+  medicalReply,
+} from './replies/cautionReplies.ts';
+import { offerFor } from './replies/offers.ts';
+import { planReply } from './replies/planReply.ts';
+import { replyOf } from './replies/reply.ts';
+import { INVITATION } from './replies/stockAnswers.ts';
+import { say, talkReply } from './replies/talkReply.ts';
+import { readMessage, type Message } from './understanding/message.ts';
+import { ANY_WORKOUT, type WorkoutRequest } from './understanding/request.ts';
+import { understand } from './understanding/understand.ts';
 
-function replyTo({ text, today, preferences, history }: CoachRequest): CoachReply {
-  const blank = { understood: {}, plan: null, answers: [], offer: null };
-  const safetyReply = safetyReplyTo(text ?? '');
-  if (safetyReply !== null) return { ...blank, kind: 'safety', reply: safetyReply };
+const AFTER_ALL_CLEAR = `Thank you. If something keeps bothering you, tell your clinician. ${INVITATION}`;
+const CAN_BE_SAVED = 'I can plan your weeks around that, if you would like it saved.';
 
-  const planned = planWorkout({ today, preferences, history, wishes: {}, current: null });
-  if (planned === null) return { ...blank, kind: 'talk', reply: 'Too few moves fit your limits.' };
-  return { ...blank, kind: 'plan', reply: planned.reason, plan: planned.workout };
+function planOnceCleared(asked: WorkoutRequest, request: CoachRequest): CoachReply {
+  const { preferences } = request;
+  return awaitsClearance(preferences) ? clearanceReply(preferences) : planReply(asked, request);
+}
+
+/** Every way to a plan but an all-clear answer goes through here. */
+function planOnceChecked(asked: WorkoutRequest, request: CoachRequest): CoachReply {
+  if (request.safetyHold) return checkReply(CHECK_OPENINGS.afterSafety);
+  if (heldRequests(request.thread)) return checkReply(CHECK_OPENINGS.unanswered);
+  return planOnceCleared(asked, request);
+}
+
+function acceptsInvitation({ found }: Message, { thread }: CoachRequest): boolean {
+  return has(found, 'accepts') && thread.at(-1)?.text.endsWith(INVITATION) === true;
+}
+
+function replyToMessage(message: Message, request: CoachRequest): CoachReply {
+  const held = heldRequests(request.thread);
+  const answer = held && answerIn(message);
+  if (answer === 'warning') return replyOf('safety', SAFETY_REPLY_WITH_CRISIS_LINE);
+
+  const understood = understand(message, request.preferences.clearedFor);
+  if (understood.kind === 'check') return leftoverReply(understood.leftover, message);
+  if (understood.kind === 'medical') {
+    return medicalReply(understood.needsClearance, request.preferences);
+  }
+
+  const asked = understood.kind === 'plan' ? understood.request : null;
+  const offer = offerFor(message, asked, request);
+  const withOffer = (reply: CoachReply) => (reply.kind === 'plan' ? { ...reply, offer } : reply);
+
+  if (held && answer === 'clear') {
+    const resumed = combineRequests([...held, asked]);
+    return resumed ? withOffer(planOnceCleared(resumed, request)) : say(AFTER_ALL_CLEAR);
+  }
+  if (understood.kind === 'plan') return withOffer(planOnceChecked(understood.request, request));
+  if (acceptsInvitation(message, request)) return planOnceChecked(ANY_WORKOUT, request);
+  return offer ? { ...say(CAN_BE_SAVED), offer } : talkReply(understood.topic, request);
+}
+
+function replyTo(request: CoachRequest): CoachReply {
+  if (request.text === null) return planOnceChecked(ANY_WORKOUT, request);
+
+  const safetyReply = safetyReplyTo(request.text);
+  if (safetyReply !== null) return replyOf('safety', safetyReply);
+  return replyToMessage(readMessage(request.text), request);
 }
 
 export function ruleBasedCoach(): Coach {

@@ -42,7 +42,9 @@ export const IDIOMS = {
     pop~ +out|in|round|over|to +to|for|the, crack~ +on, get cracking, hit +my|the +step|steps|goal|target|gym|wall|spot
     hit +a +plateau|wall|milestone|new, overdose~ +on +chocolate|cake|coffee|netflix|tv|sugar|carbs, food coma
     lump in my throat +when|reading|watching, hard|bitter pill to swallow, keep~|kept +the|my +weight|noise +down
-    took|taken|taking +on? +too +much|many +time|days|breaks|rests|on, confused +about|by|how, suicide +sprints|runs|drills
+    took|taken|taking +on? +too +much|many +time|days|breaks|rests|on, confused +about|by|how, suicide +sprints|runs|drills`,
+
+  gymTalk: `
     chest +press|presses|fly|flys|flyes|flies|opener|openers|stretch|stretches|day|workout|exercise|exercises|measurement|measurements|height|level
     knee|knees|chin +to +my|the? +chest, arms|hands crossed|folded? across|on +my +chest, inch|inches|cm .. chest
     calf +raise|raises|stretch|stretches, belly|tummy|stomach +fat|flab, belly +laugh~|dance~|breathing`,

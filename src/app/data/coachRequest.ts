@@ -1,0 +1,82 @@
+import { type CoachRequest, MAX_THREAD_LENGTH, type ThreadMessage } from '#core/api/coach.ts';
+import type { Facts } from '#core/coach/facts.ts';
+import { preferencesSchema } from '#core/plan/preferences.ts';
+import type { Profile } from '#core/records/kinds/profile.ts';
+import type { Day } from '#core/time/day.ts';
+import { readPlanOnTable } from './plans.ts';
+import { readProfile, readSchedule } from './profile.ts';
+import type { Records } from './store/records.ts';
+import { readStreak } from './streak.ts';
+import { readTrainingHistory } from './trainingHistory.ts';
+
+async function readWeighIns(records: Records): Promise<Facts['weighIns']> {
+  const [first, [latest]] = await Promise.all([
+    records.earliest('weight'),
+    records.latest('weight', 1),
+  ]);
+  if (!first || !latest) return null;
+  return {
+    first: { date: first.date, kg: first.kg },
+    latest: { date: latest.date, kg: latest.kg },
+  };
+}
+
+async function readFacts(records: Records, profile: Profile, today: Day): Promise<Facts> {
+  const [streakDays, weighIns, glasses, [injection], schedule] = await Promise.all([
+    readStreak(records, today),
+    readWeighIns(records),
+    records.between('waterGlass', { from: today, to: today }),
+    records.latest('injection', 1),
+    readSchedule(records),
+  ]);
+
+  return {
+    streakDays,
+    stepGoal: profile.stepGoal,
+    weightUnit: profile.weightUnit,
+    goalWeightKg: profile.goalWeightKg,
+    weighIns,
+    glassesToday: glasses.length,
+    waterGoalGlasses: profile.waterGoalGlasses,
+    lastInjection: injection
+      ? { date: injection.taken.date, site: injection.site, side: injection.side }
+      : null,
+    injectionSlot: schedule.slot,
+  };
+}
+
+/** Yesterday's sore knee and yesterday's unanswered question have no say today. */
+async function readThread(records: Records, today: Day): Promise<ThreadMessage[]> {
+  const newestFirst = await records.latest('chatMessage', MAX_THREAD_LENGTH);
+  return newestFirst
+    .filter(({ date }) => date >= today)
+    .map(({ role, text, kind, understood }) => ({ role, text, kind, understood }))
+    .reverse();
+}
+
+/** Call it before the new message is stored, so that the thread holds only what came earlier. */
+export async function readCoachRequest(
+  records: Records,
+  { text, today }: Pick<CoachRequest, 'text' | 'today'>,
+): Promise<CoachRequest> {
+  const profile = await readProfile(records);
+  const [history, facts, thread, plan, hold] = await Promise.all([
+    readTrainingHistory(records, today),
+    readFacts(records, profile, today),
+    readThread(records, today),
+    readPlanOnTable(records, today),
+    records.get('safetyHold', today),
+  ]);
+
+  return {
+    text,
+    today,
+    // Parsing leaves out the rest of the profile, which the coach has no need to see.
+    preferences: preferencesSchema.parse(profile),
+    history,
+    facts,
+    thread,
+    current: plan && { workout: plan.workout, wishes: plan.wishes, reason: plan.reason },
+    safetyHold: hold !== null,
+  };
+}

@@ -1,0 +1,90 @@
+import type { AppTopic, TrainingTerm } from '../understanding/vocabulary/questions.ts';
+import type { SmallTalk } from '../understanding/vocabulary/smallTalk.ts';
+import type { Wordings } from './reply.ts';
+
+/** A "yes" to a reply that ends with this is a request for a plan. */
+export const INVITATION = 'Would you like a plan for today?';
+
+export const APP_ANSWERS: Record<AppTopic, string> = {
+  units: 'Units are in Settings. Weight can be shown in kg, lb, or stones and pounds.',
+  subscription:
+    'After the 7-day trial, coaching needs Pro, monthly or yearly. Logging and charts stay free. ' +
+    'To change or cancel it, open Settings, then Manage subscription. Restore purchases is there too.',
+  reminders:
+    'Turn reminders on or off in Settings. They follow your injection schedule, which is there too.',
+  injectionLog:
+    'Log an injection from its card on Today. That card also opens your past entries and your ' +
+    'schedule, where you can edit either.',
+  weightLog:
+    'Add a weight or a measurement in Progress, and swipe an entry to edit or delete it. Your goal ' +
+    'weight is in Settings.',
+  steps:
+    'Steps come from Apple Health or Health Connect, so a watch counts if it writes there. Tap the ' +
+    'steps on Today to connect or to enter them yourself. Your step goal is in Settings.',
+  water:
+    'Set a water goal in Settings. Then tap + on Today to add a glass, or hold it to remove one.',
+  account:
+    'Create an account or sign in from Settings. An account carries your history and Pro to ' +
+    'another phone.',
+  data:
+    'Settings can export your data, import history from another app, or delete everything from ' +
+    'this phone and the server.',
+  limits:
+    'Your limits, equipment, usual length and hidden moves are all in Settings. Every plan follows them.',
+  player:
+    'During a workout you can pause, skip and turn the voice off. A video that has not loaded yet ' +
+    'shows its written steps, so workouts also run offline.',
+  appearance: "The app follows your phone's own settings for text size and dark mode.",
+  overview:
+    'Tell me your time, your energy and anything sore, and I will plan a workout for you to review. ' +
+    'I can also explain a move or sum up your progress.',
+  identity:
+    'I am an automated coach that follows written rules, not a person or a clinician. I plan ' +
+    'workouts from what you tell me and from your recent activity.',
+};
+
+export const TRAINING_ANSWERS: Record<TrainingTerm, string> = {
+  rounds:
+    'A rep is a move done once, and a round is one pass through the main moves. The player counts ' +
+    'both and times your rests. Pause whenever you want longer.',
+  load:
+    'A firm chair and a wall are all you need. With dumbbells, choose a weight that leaves two or ' +
+    'three reps in reserve. I suggest the next one when you reach the top of your reps.',
+  breathing: 'Breathe out on the effort and in as you return. Try not to hold your breath.',
+  warmUp:
+    'The warm-up eases your joints into the work, and the cool-down lets you settle gradually.',
+  strength:
+    'Both count. Walking builds stamina, and strength work on two or more days a week makes ' +
+    'stairs, chairs and carrying easier.',
+};
+
+export const SMALL_TALK_ANSWERS: Record<SmallTalk, Wordings> = {
+  resting: ['Resting is fine. Come back when you are ready.', 'Rest is part of the routine too.'],
+  lapse: [
+    `There is nothing to make up. We start from today. ${INVITATION}`,
+    `Breaks happen, and a short workout is a good way back. ${INVITATION}`,
+  ],
+  discouraged: [
+    `That is a hard place to be. A few easy minutes still count. ${INVITATION}`,
+    `It rarely goes in a straight line, and small is fine. ${INVITATION}`,
+  ],
+  win: ['That is good to hear. Thank you for telling me.', 'That is worth noticing.'],
+  finished: [
+    'Good to hear. How you rate each workout shapes the next one.',
+    'Thanks for telling me. Take it easy for a bit.',
+  ],
+  logged: ['Thanks for telling me. If you feel flat later, ask me for something gentle.'],
+  misfire: ['No problem.', 'No harm done.'],
+  criticism: [
+    'Sorry about that. I do best with plain requests, such as “15 minutes, seated, no squats”.',
+  ],
+  thanks: ['You are welcome.', 'Any time.', 'Glad to help.'],
+  farewell: ['See you next time.', 'Take care.'],
+  greeting: [`Hello. ${INVITATION}`, `Good to see you. ${INVITATION}`],
+  agreement: ['All right. I am here when you need me.', 'Good. Just say if you want anything.'],
+};
+
+export const OFF_TOPIC_ANSWERS: Wordings = [
+  `I only know about your workouts, your progress and this app. ${INVITATION}`,
+  `That is outside what I can help with, but I can plan some movement. ${INVITATION}`,
+];

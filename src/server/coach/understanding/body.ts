@@ -1,0 +1,133 @@
+import { FOCUSES, JOINTS, type Focus, type Joint } from '#core/catalog/exercise.ts';
+import {
+  inSameClause,
+  marksOf,
+  valuesOf,
+  wordsBetween,
+  wordsOf,
+  type Span,
+} from '#core/language/marks.ts';
+import { wordSet } from '#core/language/wordSet.ts';
+import { isCalledFine, isSaidToBeSound, jointMentions } from '#core/limits/soundness.ts';
+import type { CoachMark, CoachReading } from './message.ts';
+import { isAboutAnotherTime, isRefused } from './stance.ts';
+
+/** What the member says about parts of the body: which to train, and which to spare. */
+export interface BodyWishes {
+  focus: Focus | undefined;
+  protect: Joint[];
+  /** Catalog tags of the areas that are ruled out. */
+  without: string[];
+  hasSoreMuscles: boolean;
+}
+
+const REGIONS: readonly string[] = ['upper', 'lower', 'core'];
+const TAG_OF_FOCUS: Record<Focus, string> = {
+  upper: 'arms',
+  lower: 'legs',
+  core: 'core',
+  cardio: 'cardio',
+  mobility: 'stretch',
+  balance: 'balance',
+};
+const FOCUS_OF_JOINT: Partial<Record<string, Focus>> = {
+  back: 'upper',
+  shoulder: 'upper',
+  hip: 'lower',
+};
+
+const STIFFNESS = wordSet('stiff tight');
+/** These turn up in too many sayings to mean a joint without a word of pain or care. */
+const EXTREMITIES = wordSet('hand hands finger fingers thumb thumbs foot feet toe toes heels');
+const LIST_WORDS = wordSet('and or my the left right');
+
+const says = (reading: CoachReading, span: Span, words: ReadonlySet<string>) =>
+  wordsOf(reading, span).some(({ text }) => words.has(text));
+
+function areListed(reading: CoachReading, one: Span, other: Span): boolean {
+  const between = reading.words.slice(
+    Math.min(one.end, other.end),
+    Math.max(one.start, other.start),
+  );
+  return (
+    inSameClause(reading, one, other) &&
+    between.length > 0 &&
+    between.every(({ text }) => LIST_WORDS.has(text))
+  );
+}
+
+/** A cue such as "sore" is about the nearest part in its clause, and any listed with that one. */
+function partsCuedBy(reading: CoachReading, cues: CoachMark[], parts: CoachMark[]): CoachMark[] {
+  return cues.flatMap((cue) => {
+    const remoteness = (part: CoachMark) =>
+      2 * wordsBetween(cue, part) + (part.tag === 'focus' ? 1 : 0);
+    const [nearest] = parts
+      .filter((part) => inSameClause(reading, cue, part))
+      .sort((one, other) => remoteness(one) - remoteness(other));
+
+    return parts.filter(
+      (part) => part === nearest || (nearest && areListed(reading, part, nearest)),
+    );
+  });
+}
+
+/** "Back and shoulders" and "hip mobility" name what to train; "my back" alone, what to spare. */
+function isTarget(reading: CoachReading, joint: CoachMark): boolean {
+  const beside = marksOf(reading, 'focus', 'wholeBody', 'trainIt').filter((mark) =>
+    inSameClause(reading, mark, joint),
+  );
+  if (beside.some(({ value }) => value === 'mobility')) return true;
+  if (!FOCUS_OF_JOINT[joint.value]) return false;
+
+  const isOwned = joint.end - joint.start > 1 || reading.words[joint.start - 1]?.text === 'my';
+  return beside.length > 0 || !isOwned;
+}
+
+function chooseFocus(wanted: Focus[]): Focus | undefined {
+  if (wanted.includes('upper') && wanted.includes('lower')) {
+    return wanted.find((focus) => !REGIONS.includes(focus));
+  }
+  return wanted[0];
+}
+
+export function readBody(reading: CoachReading): BodyWishes {
+  const focuses = marksOf(reading, 'focus');
+  const joints = jointMentions(reading).filter((joint) => !isSaidToBeSound(reading, joint));
+  const parts = [...joints, ...focuses.filter(({ value }) => REGIONS.includes(value))];
+
+  const stretches = focuses.filter(({ value }) => value === 'mobility');
+  const complaints = marksOf(reading, 'ailing');
+  const stiffness = complaints.filter((cue) => says(reading, cue, STIFFNESS));
+  // Someone who asks to stretch a tight hip wants it moved, not spared.
+  const aches = complaints.filter((cue) => stretches.length === 0 || !stiffness.includes(cue));
+
+  const sore = partsCuedBy(reading, aches, parts);
+  const spared = [...sore, ...partsCuedBy(reading, marksOf(reading, 'care'), parts)];
+  const isSpared = (part: CoachMark) => spared.includes(part) || isRefused(reading, part);
+
+  const protectedJoints = joints.filter(
+    (joint) =>
+      joint.tag !== 'joint' ||
+      isSpared(joint) ||
+      !(isTarget(reading, joint) || says(reading, joint, EXTREMITIES)),
+  );
+
+  const wanted = [...focuses, ...joints.filter((joint) => !protectedJoints.includes(joint))]
+    .filter((mark) => !isSpared(mark) && !isCalledFine(reading, mark))
+    .filter((mark) => !isAboutAnotherTime(reading, mark))
+    // "Leg stretches" are mobility work.
+    .filter(
+      (mark) => !parts.includes(mark) || !stretches.some((one) => inSameClause(reading, one, mark)),
+    )
+    .map((mark) => ({ ...mark, value: FOCUS_OF_JOINT[mark.value] ?? mark.value }));
+
+  const ruledOut = focuses.filter((mark) => !sore.includes(mark) && isRefused(reading, mark));
+  const isStiffAllOver = stiffness.length > 0 && joints.length === 0;
+
+  return {
+    focus: chooseFocus(valuesOf(wanted, FOCUSES)) ?? (isStiffAllOver ? 'mobility' : undefined),
+    protect: valuesOf(protectedJoints, JOINTS),
+    without: valuesOf(ruledOut, FOCUSES).map((focus) => TAG_OF_FOCUS[focus]),
+    hasSoreMuscles: sore.some(({ tag }) => tag === 'focus'),
+  };
+}

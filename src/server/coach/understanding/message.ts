@@ -1,0 +1,60 @@
+import { isOneOf, keepLongest, keepMarks, tagsOf } from '#core/language/marks.ts';
+import type { Mark } from '#core/language/phrases.ts';
+import { createReader, type Reading } from '#core/language/reader.ts';
+import { VERDICTS } from '#core/limits/soundness.ts';
+import { SAFETY_VOCABULARY } from '#core/safety/vocabulary/index.ts';
+import { COMMON_WORDS, REAL_WORDS } from './english.ts';
+import { PLAIN_WORDS } from './vocabulary/everyday.ts';
+import { COACH_VOCABULARY, type CoachTag } from './vocabulary/index.ts';
+import { WORRY_WORDS } from './vocabulary/worries.ts';
+
+export type CoachReading = Reading<CoachTag>;
+export type CoachMark = Mark<CoachTag>;
+
+export interface Message {
+  /** Every phrase that was found, overlaps included, so that nothing worrying is hidden. */
+  found: CoachReading;
+  /** What the member asks and tells. Where phrases overlap, the longer one says what is meant. */
+  meant: CoachReading;
+}
+
+const ALARM_TAGS: ReadonlySet<CoachTag> = new Set(
+  [...tagsOf(SAFETY_VOCABULARY), ...tagsOf(WORRY_WORDS)].filter((tag) => tag !== 'idiom'),
+);
+
+/** The words inside one of these mean nothing by themselves: "lower back" asks for no leg work. */
+const WHOLE_PHRASES: readonly CoachTag[] = [
+  ...(['aside', 'noJoint', 'noChair', 'otherCount', 'namedLength', 'timesAWeek', 'place'] as const),
+  ...(['effort', 'verdict', 'energy', 'energyScore', 'offColour', 'care', 'clearance'] as const),
+  ...(['focus', 'gear', 'noGear', 'move', 'absentMove', 'joint', 'jointTrouble'] as const),
+  ...(['mustSit', 'noFloor', 'lowImpact', 'seat', 'upright', 'floor', 'caution'] as const),
+];
+
+const HIDES_ONLY: Partial<Record<CoachTag, readonly CoachTag[]>> = {
+  idiom: ['focus', 'joint', 'ailing', 'clearance', 'caution'],
+  minutes: ['number'],
+  hours: ['number'],
+  brief: ['ailing', 'refusal'],
+  longer: ['brief'],
+  different: ['swap', 'another'],
+  swap: ['different', 'another'],
+};
+
+const reader = createReader(COACH_VOCABULARY, () => ({
+  isRealWord: (word) => REAL_WORDS.has(word) || PLAIN_WORDS.has(word),
+  targets: [...PLAIN_WORDS, ...COMMON_WORDS],
+}));
+
+export const isKnownWord = reader.knows;
+
+function mayHide(outer: CoachMark, inner: CoachMark): boolean {
+  if (outer.tag === inner.tag || HIDES_ONLY[outer.tag]?.includes(inner.tag)) return true;
+  if (isOneOf(inner.tag, VERDICTS)) return isOneOf(outer.tag, VERDICTS);
+  return WHOLE_PHRASES.includes(outer.tag);
+}
+
+export function readMessage(text: string): Message {
+  const found = reader.read(text);
+  const calm = keepMarks(found, ({ tag }) => !ALARM_TAGS.has(tag));
+  return { found, meant: keepLongest(calm, mayHide) };
+}

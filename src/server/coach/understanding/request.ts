@@ -1,0 +1,132 @@
+import {
+  covers,
+  has,
+  inSameClause,
+  keepMarks,
+  marksOf,
+  overlaps,
+  type Span,
+} from '#core/language/marks.ts';
+import type { Wishes } from '#core/plan/wishes.ts';
+import { readBody } from './body.ts';
+import { readEffort, readEnergy } from './effort.ts';
+import { readLength, type Length } from './length.ts';
+import { ordinaryTroubles } from './lowDay.ts';
+import type { CoachMark, CoachReading, Message } from './message.ts';
+import { readEquipment, readPosition } from './setting.ts';
+import { isAboutAnotherTime, isRefused, refusedMoves } from './stance.ts';
+
+export interface WorkoutRequest {
+  /** Without the minutes, which `length` decides once it is known what they start from. */
+  wishes: Wishes;
+  length: Length | null;
+  /** Which main move to swap: its place from 1, the last one, or one that is yet to be named. */
+  swap: number | 'last' | 'any' | null;
+  wantsDifferent: boolean;
+}
+
+export const ANY_WORKOUT: WorkoutRequest = {
+  wishes: {},
+  length: null,
+  swap: null,
+  wantsDifferent: false,
+};
+
+/** A wish that was not stated is absent, so that it cannot overwrite an earlier one. */
+export function statedOnly(wishes: Wishes): Wishes {
+  const entries = Object.entries<unknown>(wishes).filter(([, value]) => value !== undefined);
+  return Object.fromEntries(entries);
+}
+
+export function listOrNothing<Item>(items: readonly Item[]): Item[] | undefined {
+  return items.length > 0 ? [...new Set(items)] : undefined;
+}
+
+function isAskedNow(reading: CoachReading, mark: CoachMark): boolean {
+  return !isRefused(reading, mark) && !isAboutAnotherTime(reading, mark);
+}
+
+/** By kind where the words name one ("wall push-ups" rules out push-ups), and otherwise by id. */
+function namesOf(moves: CoachMark[]): string[] {
+  const kinds = moves.filter(({ tag }) => tag !== 'exercise');
+  const others = moves.filter((move) => !kinds.some((kind) => overlaps(kind, move)));
+  return [...kinds, ...others].map(({ value }) => value);
+}
+
+function readExtra(reading: CoachReading): boolean {
+  const isAsked = (tag: 'extra' | 'another') =>
+    marksOf(reading, tag).some((mark) => isAskedNow(reading, mark));
+  return isAsked('extra') || (isAsked('another') && has(reading, 'alreadyTrained'));
+}
+
+function readSwap(reading: CoachReading, wishes: Wishes): WorkoutRequest['swap'] {
+  const [place] = marksOf(reading, 'place');
+  if (place && (has(reading, 'swap') || isRefused(reading, place))) {
+    return place.value === 'last' ? 'last' : Number(place.value);
+  }
+  return has(reading, 'swapAMove') && !wishes.without && !wishes.protect ? 'any' : null;
+}
+
+function readWishes(message: Message): Wishes {
+  const unwanted = refusedMoves(message.meant);
+  // "No seated rows" says nothing about sitting.
+  const meant = keepMarks(
+    message.meant,
+    (mark) => unwanted.includes(mark) || !unwanted.some((move) => covers(move, mark)),
+  );
+
+  const body = readBody(meant);
+  const energy = readEnergy({ ...message, meant });
+  const troubles = ordinaryTroubles(message);
+  // Sore legs need no lighter plan from someone who asks to train their arms.
+  const isOffColour =
+    troubles.some(({ tag }) => tag !== 'pain') ||
+    ((troubles.length > 0 || body.hasSoreMuscles) && body.focus === undefined);
+  const without = [...namesOf(unwanted), ...body.without];
+
+  return statedOnly({
+    energy,
+    effort: readEffort(meant, { energy, isOffColour }),
+    extra: readExtra(meant) || undefined,
+    focus: body.focus,
+    position: readPosition(meant),
+    equipment: readEquipment(meant),
+    protect: listOrNothing(body.protect),
+    without: listOrNothing(without),
+    lowImpact: has(meant, 'lowImpact', 'quiet') || without.includes('jump') || undefined,
+  });
+}
+
+/** What is asked of a workout, leaving out the clauses of `questions`. Null if none is asked for. */
+export function readRequest(message: Message, questions: readonly Span[]): WorkoutRequest | null {
+  const meant = keepMarks(
+    message.meant,
+    (mark) => !questions.some((question) => inSameClause(message.meant, question, mark)),
+  );
+
+  const wishes = readWishes({ ...message, meant });
+  const swap = readSwap(meant, wishes);
+  const request = {
+    wishes: swap === null ? wishes : statedOnly({ ...wishes, extra: undefined }),
+    length: readLength(meant),
+    swap,
+    wantsDifferent: !wishes.extra && !wishes.without && has(meant, 'different', 'another'),
+  };
+
+  // Feeling good is news. Feeling low is a reason for a different plan.
+  const { energy, effort, ...specifics } = wishes;
+  const statesWish =
+    Object.keys(specifics).length > 0 ||
+    (effort === 'lighter' && questions.length === 0) ||
+    (effort !== undefined && has(meant, 'effort', 'verdict'));
+
+  const isAsked =
+    statesWish ||
+    request.length !== null ||
+    request.swap !== null ||
+    request.wantsDifferent ||
+    marksOf(meant, 'ask', 'workout', 'wholeBody', 'move', 'effort', 'verdict').some((mark) =>
+      isAskedNow(meant, mark),
+    );
+  return isAsked ? request : null;
+}

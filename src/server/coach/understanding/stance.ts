@@ -1,0 +1,118 @@
+import { denierOf, isWithin } from '#core/language/denial.ts';
+import {
+  inSameBreath,
+  inSameClause,
+  inSameSentence,
+  marksOf,
+  wordsBetween,
+  type Span,
+} from '#core/language/marks.ts';
+import { wordSet } from '#core/language/wordSet.ts';
+import type { CoachMark, CoachReading } from './message.ts';
+
+const MOVES = ['move', 'absentMove', 'exercise'] as const;
+const LISTABLE = [...MOVES, 'gear', 'anyGear', 'floor', 'focus', 'joint', 'upright'] as const;
+
+const JOINERS = wordSet('or nor');
+
+/** A bare "no" reaches less far than other refusals, because of "no make it easier". */
+const AFTER_NO = wordSet(`more any too of the my exercises moves work stuff on getting going down
+  using with access to need for deep full heavy high real`);
+const AFTER_A_REFUSAL = wordSet(`${[...AFTER_NO].join(' ')} a an do doing want use have got own in
+  that which is are so as very overly really particularly anything all those these involves
+  involving involve needs requires get go onto me give giving make makes making show showing include
+  put putting puts like fancy keen big fan it be at ever even handle manage where i bring pack take
+  enjoy super such see bloody damn stupid awful horrible near able allowed`);
+
+const MAX_WORDS_TO_VERDICT = 3;
+const MAX_WORDS_TO_TIME = 3;
+const MAX_WORDS_FROM_VERB = 7;
+
+function isRefusedBefore(reading: CoachReading, span: Span): boolean {
+  const textAt = (at: number) => reading.words[at]?.text ?? '';
+  const refusals = marksOf(reading, 'refusal');
+  const listed = marksOf(reading, ...LISTABLE);
+  const named = marksOf(reading, 'exercise').filter(({ end }) => end > span.start);
+
+  const denier = denierOf(reading, span, {
+    denies: (at) => isWithin(refusals, at),
+    passesOver: (at) => AFTER_A_REFUSAL.has(textAt(at)) || isWithin(named, at),
+    isListed: (at) => isWithin(listed, at),
+    joiners: JOINERS,
+  });
+  if (denier === null) return false;
+
+  const next = denier + 1;
+  const isNextToIt = next === span.start || isWithin(listed, next);
+  return textAt(denier) !== 'no' || isNextToIt || AFTER_NO.has(textAt(next));
+}
+
+/** "Lunges are out", and "squats and lunges hurt". */
+function isRefusedAfter(reading: CoachReading, mark: CoachMark): boolean {
+  return marksOf(reading, 'refusedAfter').some((verdict) => {
+    const listedWords = marksOf(reading, mark.tag)
+      .filter(({ start, end }) => start >= mark.end && end <= verdict.start)
+      .reduce((count, { start, end }) => count + end - start + 1, 0);
+    return (
+      verdict.start >= mark.end &&
+      inSameClause(reading, mark, verdict) &&
+      wordsBetween(mark, verdict) - listedWords <= MAX_WORDS_TO_VERDICT
+    );
+  });
+}
+
+/** The mark that this one is listed straight after, as "lunges" is in "squats and lunges". */
+export function listedAfter(
+  reading: CoachReading,
+  mark: Span,
+  among: readonly CoachMark[],
+): CoachMark | undefined {
+  return among.find(
+    (earlier) =>
+      earlier.end <= mark.start &&
+      inSameSentence(reading, earlier, mark) &&
+      reading.words
+        .slice(earlier.end, mark.start)
+        .every(({ text }) => ['and', 'or', 'the', 'my'].includes(text)),
+  );
+}
+
+export function isRefused(reading: CoachReading, mark: CoachMark): boolean {
+  if (isRefusedBefore(reading, mark)) return true;
+
+  // "Stretch it out" refuses nothing.
+  const isThing = (LISTABLE as readonly string[]).includes(mark.tag) && mark.value !== 'mobility';
+  return isThing && isRefusedAfter(reading, mark);
+}
+
+/** The moves that are ruled out. A refusal runs on through a list of them, commas and all. */
+export function refusedMoves(reading: CoachReading): CoachMark[] {
+  const refused: CoachMark[] = [];
+  for (const move of marksOf(reading, ...MOVES)) {
+    const isDroppedLater = marksOf(reading, 'dropThem').some(({ start }) => start >= move.end);
+    if (isDroppedLater || listedAfter(reading, move, refused) || isRefused(reading, move)) {
+      refused.push(move);
+    }
+  }
+  return refused;
+}
+
+/** "Did arms yesterday" and "legs tomorrow" ask nothing of today's plan. */
+export function isAboutAnotherTime(reading: CoachReading, span: Span): boolean {
+  const cues = marksOf(reading, 'pastVerb', 'otherTime', 'thisTime', 'wanting').filter((cue) =>
+    inSameClause(reading, cue, span),
+  );
+  const before = cues.filter(({ start }) => start <= span.start);
+  const after = cues.find(
+    (cue) => cue.start >= span.end && wordsBetween(span, cue) <= MAX_WORDS_TO_TIME,
+  );
+  const nearest = before.at(-1);
+
+  if (nearest?.tag === 'wanting') return false;
+  if (nearest?.tag === 'pastVerb') {
+    const isAskedFor = after && reading.words[after.start]?.text === 'please';
+    return !isAskedFor && wordsBetween(nearest, span) <= MAX_WORDS_FROM_VERB;
+  }
+  if (nearest?.tag === 'otherTime') return before.length === 1 && after === undefined;
+  return after?.tag === 'otherTime' && inSameBreath(reading, span, after) && !nearest;
+}

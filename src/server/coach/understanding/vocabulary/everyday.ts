@@ -1,0 +1,78 @@
+import { eachOf } from '#core/language/phrases.ts';
+import { wordSet } from '#core/language/wordSet.ts';
+
+/** What people's days are made of. A clause about one of these is understood to be about that. */
+export const EVERYDAY_WORDS = {
+  everyday: {
+    people:
+      eachOf(`coach family kid kids kiddo kiddos child children baby toddler teen teenager twins
+      son daughter grandkid grandkids grandchildren grandson granddaughter grandbaby grandbabies
+      husband hubby wife partner boyfriend girlfriend mum mom dad mother father parents sister
+      brother niece nephew aunt auntie uncle cousin gran grandma nan grandad laws friend friends mate
+      neighbour neighbours neighbor neighbors visitors guests company boss colleague colleagues
+      coworker client clients roommate flatmate dog dogs puppy cat cats pet physio pt trainer doctor
+      doc dr gp nurse dentist vet hairdresser plumber electrician builders`),
+    work: eachOf(`work~ job office shift shifts nights meeting meetings call calls zoom teams deadline
+      deadlines emails desk laptop computer screen screens presentation conference project overtime
+      commute~ school class classes college uni homework exam exams teach~ study~ retired retirement
+      volunteer~ interview appointment appointments appt wfh break paperwork spreadsheet busy hectic
+      manic swamped chaos chaotic stress stressful destress relax~ calm calming`),
+    home: eachOf(`home house apartment kitchen lounge bedroom garage basement garden~ yard lawn mow~
+      boiler dishwasher laundry washing ironing clean~ hoover~ vacuum~ tidy~ chores errands housework
+      decorate~ paint~ boxes furniture sofa couch carpet rug telly tv netflix radio podcast phone wifi
+      delivery parcel amazon aldi lidl costco walmart tesco shop~ groceries supermarket bill bills
+      money bank shower bath bedtime nap space stairs`),
+    food: eachOf(`breakfast brunch lunch lunchtime dinner supper tea coffee cuppa kettle oven cook~
+      bake~ meal meals snack~ biscuit biscuits cookie cookies cake chocolate pizza pasta rice roast
+      takeaway takeout restaurant pub cafe barbecue bbq recipe recipes salad soup sandwich curry hungry`),
+    outings: eachOf(`holiday holidays vacation trip travel~ travelling hotel airbnb motel caravan
+      camping cruise beach park flight flights plane airport bus car drive driving drove traffic
+      wedding married birthday party anniversary christmas xmas thanksgiving easter church choir
+      concert cinema movie film book club game match football soccer golf tennis pickleball swim
+      swimming swam backstroke pool bike cycling hike~ walk~ jog~ gym pilates zumba weekend reunion`),
+    weather:
+      eachOf(`weather rain~ rainy pouring snow~ icy sunny sunshine sun windy storm stormy humid
+      heatwave chilly outside outdoors indoors indoor winter summer spring autumn`),
+  },
+
+  /** Phrases whose words would otherwise be taken for a wish or a worry. */
+  aside: `hard +to|time|work|floor|floors|wood, working|worked|trying|tried +hard, easy +to +follow|do|say, not +easy +being|to,
+    light +bulb|switch|lunch|dinner|meal|breakfast, long story short, quick +question, at a stretch, home stretch, no +longer, in +a +row
+    give it a shot|go|try|bash, one thing after another, another +day|time|thing|week|meeting|question, extra +tired|gentle|easy|careful|hard|sore|time|shift|weight|energy|light|short|long|slow
+    no +idea|worries|problem|rush|excuses|joke|kidding|wonder, not +sure|know|worry|fussed|bothered|care|mind, why +not, if +not, or +not, cannot +complain|decide|lie +to? $
+    cannot +go|get +out|outside|to, cannot +make +it|the|my|class, cannot +afford, keep +up +with, keep +it|me|things|to|this|everything|that|them, to +keep, keep +fit|active|moving
+    first|second|third|top|ground|th|rd|nd +floor, mop~|sweep~|scrub~ floor|floors, rock|brass|wedding|gastric|lap +band, band +practice, the|a|my +train, train +station|leaves
+    plan|plans +to|on, moving +house|day, change~ my mind, in +mind, mind +you, feel +free, feel~ +like +a|some|doing|moving|something|stretching|working|trying|going|pushing|being|it, feel~ +up +to|for
+    to +feel, feel +it $, just +woke, woke +up +early|late, barely|hardly +any? +room|space|moved, freezing|boiling|baking +outside|out|here, it +is +freezing, fresh +air, air +con|conditioning|fryer
+    my +watch, apple +watch, watch~ +tv|telly|the +kids|news|game? $, work|works|shift|job .. hospital, reading +a|my +book, seeing +my|friends|as|results
+    ill +never|do|be|try|take|have|go|get|just|give|need|start|see|let|stick|skip|probably|manage|use|leave|come|check|keep|make|pass`,
+} as const;
+
+/** Words that say nothing worrying whatever stands around them. */
+export const PLAIN_WORDS = wordSet(`
+  a an the this that these those some any each every both either all much many more most few little
+  lot lots bit other own same such i me my mine myself we us our you your he him his she her it they
+  them their who what which when where why how whatever whichever one ones thing things stuff something
+  anything everything nothing someone anyone everyone id ill am is are was were be been being have has
+  had having do does did doing done will would shall should can could may might must not no yes get gets
+  getting got go goes going gone went come comes coming came make makes making made take takes taking took
+  give gives giving gave put puts let lets say says said tell told ask asked asking think thinks thought
+  thinking know knew guess suppose reckon mean meant hope hoping wish want wants wanted need needs needed
+  like likes love prefer try trying tried use using used start starts starting started finish stay
+  staying stick leave leaving left fit fits squeeze manage bring add include including involve involves
+  involving require requires needing focus focused focusing based help helps see look looking find found
+  pick choose set sort kind type style version option idea way ways part point case reason chance
+  and or but so because if unless while whilst though although however anyway anyways then than as also
+  too either else otherwise plus instead to of in on at by for from with without about around over
+  under up down out off into onto through between before after until till during within near back
+  away again still yet already just only even ever never always usually normally often sometimes
+  maybe perhaps probably possibly possible ideally preferably hopefully actually honestly basically
+  literally definitely obviously apparently mainly mostly especially really very quite pretty rather
+  fairly super totally absolutely kinda sorta ish roughly approx max tops exactly enough almost nearly
+  please thanks sorry oh ah um er well right ok now today tonight tomorrow yesterday morning afternoon
+  evening night day days week weeks month months year years time times minute minutes hour hours
+  moment soon later early late first second last next half couple here there new old good better best
+  nice great fine big small long full whole free spare ready sure able normal regular usual proper
+  decent solid fun happy glad keen excited available handy real total general medium moderate
+  tbh btw fyi imo omg lol asap etc x xx xxx mate hun love dear bro man
+  january february march april may june july august september october november december`);

@@ -1,0 +1,50 @@
+import { eachOf } from '#core/language/phrases.ts';
+
+const SHOT = 'dose|doses|shot|shots|jab|jabs|injection|injections|pen|meds|medication';
+
+export const MEDICAL_WORDS = {
+  /** Members mention these in passing all the time. They are medical only in a question. */
+  medicine: `${eachOf(`ozempic wegovy mounjaro zepbound rybelsus saxenda victoza trulicity semaglutide
+    tirzepatide liraglutide retatrutide orforglipron sema tirz zep mj ozzy reta glp dose doses dosage
+    dosing shot shots jab jabs injection injections inject~ pen pens kwikpen needle needles vial vials
+    syringe mg ml clicks medication medications medicine medicines meds med drug drugs pill pills tablet
+    tablets prescription insulin metformin gliclazide glipizide jardiance statin statins levothyroxine
+    thyroxine hrt antidepressant antidepressants sertraline antibiotic antibiotics steroids prednisone
+    lisinopril ramipril amlodipine warfarin ibuprofen advil nurofen naproxen aleve aspirin paracetamol
+    tylenol acetaminophen codeine painkiller painkillers zofran ondansetron omeprazole gaviscon pepto
+    imodium miralax senna laxative laxatives antacid antacids antihistamine antihistamines phentermine
+    supplement supplements vitamin vitamins multivitamin b12 magnesium creatine collagen berberine
+    probiotic probiotics electrolytes melatonin cbd vaccine contraception contraceptive cortisone`)},
+    birth control, beta blocker|blockers, this +stuff, pre +workout, anti sickness|nausea|inflammatories`,
+
+  /** The same: medical in a question, and otherwise small talk. */
+  healthTopic: `${eachOf(`alcohol wine booze fasting keto carbs calories calorie macros protein diet
+    fibre fiber appetite cholesterol thyroid kidney kidneys liver pancreas gallbladder fertility
+    menopause periods libido insomnia arthritis anesthesia anaesthetic colonoscopy surgery operation
+    plateau plateaued stall stalled`)}, side effect|effects, food noise, blood pressure|sugar|sugars,
+    i +eat|drink|fast, to +eat|drink, be +eating|drinking, not +losing, stopped +losing|working, muscle loss, loose skin`,
+
+  /** Medical however it is put. */
+  medicalMatter: `miss~|skip~|forgot|forgotten|forget|delay~|split~|double~|halve~ to? take|do? this|last|next|week|weeks? week|weeks? ${SHOT}
+    forgot to inject, ${SHOT} .. days|day late|early, late .. ${SHOT} .. take, microdose~, titrate~, titration, reconstitute~
+    should|can|shall|when|to|do|could i? increase|up|raise|lower|reduce|decrease|change|stop|pause|quit|restart|stretch ${SHOT}|dosage|taking|insulin
+    should|can|shall|when|ready|time .. go|move|step|going|moving +up|down +to +#, should|shall i go|move|stay up|down|on
+    max|maximum|right|correct|best|starting|maintenance|what|which|equivalent|lowest|highest +dose|dosage
+    how many units|clicks|mg, come|coming|wean~|taper~|get|getting +off .. ${SHOT}|stuff|ozempic|wegovy|mounjaro|zepbound
+    what .. +take|use +for, something|anything|remedy|remedies|tips|cure|helps|help|advice for|with|on nausea|constipation|diarrhea|heartburn|reflux|burps|bloating|headaches|sickness
+    how .. stop|treat|cure|fix|ease|relieve|rid|manage|deal|reduce .. nausea|constipation|diarrhea|heartburn|reflux|burps|bloating|headaches|sickness|pain|sick
+    interact~, interaction, interactions, diagnose, a1c, hba, enzymes, lipase, egfr, creatinine, tsh, bloodwork, labs, bloods, mri, x +ray, xray, ecg, ekg
+    blood|lab|test|scan +test|tests|work|results|result, hair +is|has? +been|started|keeps? +loss|falling|thinning|shedding|coming, losing hair
+    breastfeed~, breast feeding, trying to|for conceive|baby, ttc, ivf, missed|late +my? +period, period +is +late, positive +test
+    pen|pens|vial .. fridge|frozen|froze|expired|cloudy|leaked|warm|car|jammed|overnight, left .. pen +out, compounded
+    injection|jab|shot +site .. red|itchy|lump|sore|swollen|bruise|bruised|hot, lump|bruise|bump|redness|rash|patch|welt .. injected|injection|jab|site
+    how many|much calories|protein|carbs|fibre|fiber, meal|diet|eating plan, what|foods should|can|to i? eat, do|could|might +i +have +diabetes|cancer|gallstones|arthritis
+    should|need|do .. see|call|tell|ring doctor|gp|dr|physio|nurse|someone, is|could it|this|that be? torn|broken|infected|serious|sprained|arthritis
+    safe|ok|allowed|cleared .. exercise|train|lift|workout|work .. after .. surgery|operation|op|replacement`,
+
+  /** Asking for a judgement, as opposed to asking for a workout. */
+  seeksAdvice: `should +i, is +it|this|that safe|ok|normal|bad|dangerous|alright|common|true|fine, safe +to|with|for|while, normal $
+    ok|alright +to|with|if, can|could|may +i +still? +take|drink|eat|mix|inject|fast|stop|combine|drive, do +i +need, am i allowed
+    worried|worry|concerned, what .. mean|means, advice, advise, what causes|causing, how long .. last, wondering if|whether, thinking of|about
+    how many|much .. can|should|do +i`,
+} as const;

@@ -1,0 +1,67 @@
+const SHOT = 'shot|jab|injection|injections|shots|jabs|dose';
+const FIND = 'change|set|edit|update|adjust|switch|lower|raise|turn|add|where|find|see|put';
+
+/** What a member may ask about their own records. */
+const record = {
+  progress: `how +am +i +doing|getting, how +have|did +i +done|do|been, how +i +am +doing, progress, my +stats|numbers|summary|history|week $
+    am i improving|progressing, am i getting stronger|fitter|better|anywhere, on +track, summary, recap, how was|is|did my week|month, am +i doing ok|well|enough|alright`,
+  workouts: `how many workouts|sessions|minutes|times, how much|often .. exercised|trained|done|worked, when .. last workout|session|train|exercise|work
+    what did i do, did|have +i work|worked|train|trained|exercise|exercised, weekly goal $`,
+  streak: `streak, days in a row`,
+  steps: `how many steps, my +steps, step +count|total|average, steps +today|yesterday|this, hit|reach~|meet|met|make|made .. step|steps goal?, average steps`,
+  weight: `have|did +i +lost|lose|gained|gain, how much .. lost|lose|weigh|down, how many pounds|lbs|kg|kilos|stone, what .. weigh|weight $, weight trend|change|chart|graph
+    how .. my weight, how far|close .. goal|target, my last|current|latest|starting weight|weigh`,
+  water: `how much|many water|glasses, my +water $, water +intake|count|today`,
+  injection: `when +is|was|did|do .. ${SHOT}|inject $, when .. next|last ${SHOT}|inject|injected, what|which day .. ${SHOT}, where|side|site did i .. last|inject|use
+    did|have +i +log|logged|take|taken|do|done|had .. ${SHOT}, how long|many .. since .. ${SHOT}, when .. ${SHOT} due`,
+  schedule: `what|which days .. train|work|workout|exercise, my +schedule, when .. next workout|session, how often should, how many days|times .. week should
+    when should i train|work|workout|exercise|rest, best time .. train|work|workout|exercise, is today .. rest, need rest days, ok .. every day`,
+};
+
+/** What a member may ask about the app. */
+const appTopic = {
+  units: `units $, unit +setting|settings, metric, imperial, to|in|use|show +kg|kgs|kilos|kilograms|lb|lbs|pounds|stone|stones|cm|inches, ${FIND} .. units`,
+  subscription: `subscription, subscribe~, unsubscribe, cancel~, refund, billing, billed, charged, trial, pro, premium, membership, renew~,
+    how much .. cost|costs|app|month|year, price, pricing, restore .. purchase|purchases, is .. app|this free, have to pay, yearly|monthly|annual plan`,
+  reminders: `reminder, reminders, notification, notifications, remind +me, alerts`,
+  injectionLog: `log|record|add|enter|edit|delete|track .. ${SHOT}, ${FIND} .. ${SHOT} day|time|schedule .. app, where|how .. ${FIND} .. ${SHOT} day|time|schedule`,
+  weightLog: `log|record|add|enter|edit|delete|update|track|put|fix|change +in? +my|a|the|today|yesterday +weight|weigh|measurement|measurements|waist
+    log|record|enter|track weight|measurements, weight +entry, wrong weight, goal +weight`,
+  steps: `${FIND}|increase|reduce .. step|steps goal|target, apple health|watch, health connect|app, healthkit, fitbit, garmin, google fit, samsung, pedometer
+    steps not .. sync~|show~|count~|update~, log|enter|add|connect|sync .. steps, steps wrong|missing`,
+  water: `${FIND}|log|track|remove|record .. water|glass, water +goal|tracker|counter`,
+  account: `account, sign~|log~ +in|out|up +on|to|with? $, sign~ +in|out|up, login, logout, password, new|another|second|other +phone|device|ipad, sync~, backup, my email`,
+  data: `export~, import~, download~, csv, pdf, delete|erase|wipe .. data|everything|history, privacy, private, my +data, share|print|show|report .. doctor|clinician|gp`,
+  limits: `${FIND}|remove .. limitations|limits|injuries|preferences|profile, where|how .. ${FIND} .. equipment|length, hidden moves, unhide`,
+  player: `video, videos, sound $, audio, mute, music, timer, voice +cues|guidance|off|over, the +voice, pause .. workout|session, offline, without internet|wifi, cast .. tv`,
+  appearance: `dark|light +mode|theme, text|font size|bigger|larger, bigger|larger text|font`,
+  overview: `what can|do +you +do|help, how does|do .. app|this|it|you work, how .. use .. app|this, what can i ask|say, settings, the|this +app`,
+  identity: `are +you .. real|human|bot|robot|ai|person|doctor|chatgpt|trainer|qualified, who|what +are|made|built +you, your +name, talking|speaking to .. person|bot|human|robot|ai, is this .. bot|ai|person|human`,
+};
+
+export type RecordTopic = keyof typeof record;
+export type AppTopic = keyof typeof appTopic;
+export type TrainingTerm = keyof typeof QUESTION_WORDS.trainingTerm;
+
+export const QUESTION_WORDS = {
+  record,
+  appTopic,
+
+  aboutMove: `how +do|does|should|would +i|you|one|we +do|perform, how +to +do|perform?, how .. done, ^ what +is|are +a|an|the?, explain, describe, demonstrate,
+    show|teach|tell|remind me how, talk|walk me through, form, technique, what .. look|looks like, what|which muscles, what do|does .. work|target|do|for
+    doing .. right|correctly|properly|wrong, how low|deep|far|high|wide|fast|slow, where should .. feel|go|be, supposed|meant to feel|be|go, tips for|on, good for $
+    should +my, how +do +i, never heard of, not know what|how`,
+  aboutPlan: `why +this|these|that|those|so|only|no|the, why +did|do|have|are|would +you, why +is|are|was|am|does|do .. plan|workout|session|today|moves|exercises|doing|rounds|it|this|there
+    how come, reason|thinking|reasoning for|behind, how +did|do +you choose|pick|decide, ^ why $, explain .. plan|workout, how long is|will .. workout|session|this|it|plan`,
+
+  trainingTerm: {
+    rounds: `what .. rep|reps|round|rounds|set|sets mean|means? $, how many reps|sets|rounds, how long .. rest`,
+    load: `how heavy, what|which weight|weights|size|dumbbells should|do, when .. heavier, do i need .. equipment|weights|dumbbells|mat|band|shoes, what equipment|shoes`,
+    breathing: `how|when should|do|to i? breathe, breathe in or out`,
+    warmUp: `why .. warm|warmup|cool|cooldown, do i need|have to warm|cool|stretch`,
+    strength: `why .. strength|weights|muscle|lift, cardio or weights|strength, weights|strength or cardio, is walking enough, does walking|swimming|gardening count`,
+  },
+
+  question: `^ what|how|why|when|where|who|which|is|are|can|could|does|should|shall|will|would|any|anyone, ^ do|did|am|have|has +i|you|we|it|they|people|anyone|these
+    what +is|are|do|does|should|can|would|happens, how +do|does|much|many|long|can|to, tell +me, want to know, question, wondering`,
+} as const;

@@ -1,0 +1,42 @@
+import { eachOf } from '#core/language/phrases.ts';
+
+/** In the order in which they are answered, when a message holds several. */
+const smallTalk = {
+  resting: `rest +day, day +off $, take|taking .. day|today|tonight off, not +today|tonight|now $, maybe later|tomorrow, skip~ +today|tonight|it +workout|session? $
+    no +workout|exercise|session +for|today|tonight, not +going +to +work|workout|exercise|train|make, will|ill do it later|tomorrow, no +thanks $
+    cannot +work +out +today|tonight, cannot +workout|exercise|train +today|tonight, not want to work|workout|exercise|train out? today? $, never +mind, nevermind`,
+  lapse: `sorry .. missed|away|been|not, missed .. workout|workouts|session|sessions|days|week|yesterday, fell|fallen off .. wagon|track, slacking, feel~ guilty|bad about|for`,
+  discouraged: `discouraged, frustrated, frustrating, disheartened, disappointed, deflated, gutted, fed +up $, scale|scales not .. move~|budge~
+    gained|put +on? +#|a|weight, embarrassed, nervous, intimidated, motivate me, motivation, pep talk, encouragement`,
+  win: `lost|down|dropped +another|a|over|about? +#|stone|pound|size|dress|two|three|five|ten, proud, chuffed, milestone, nsv, onederland, personal best, first time
+    jeans|trousers|clothes|pants|dress|belt|ring|rings .. fit|fits|loose|looser|big|notch|baggy, fit|fitted|got +back? +into, feel~|getting|am|look~ much? stronger|fitter|toned|slimmer
+    getting easier, without stopping, hit|reached|smashed|met .. goal|target|steps, noticed, compliment~, wanted to say|share|tell, got heart rate up
+    i +can +now|finally|actually, never .. believed|thought, cannot +believe|wait, could burst`,
+  finished: `^ done|finished|completed $, all +done, did +it, just +did|finished|done|completed, workout|session done|complete|finished, finished|completed|did .. workout|session
+    nailed|smashed|crushed|made +it|that, phew, that +was, that +felt, loved|enjoyed|liked, great|good|nice|lovely|brilliant +workout|session, after that one`,
+  logged: `logged, did|took|done|had .. shot|jab|injection, shot|jab|injection +done|taken, weighed`,
+  misfire: `wrong chat|person|number|window|app, meant +for, ignore that|me|this, oops, whoops, my +bad $, typo, pocket dial|text, sorry, ^ test|testing $`,
+  criticism: `you|this|app useless|stupid|rubbish|terrible|suck|sucks|crap|dumb|annoying, not +helpful|listening, not what i asked|meant|said, you not understand`,
+  thanks: `thanks, thank, thankyou, ta, cheers, appreciate~, grateful, love +this|it|you|that, you +are +the? +best|great|star|amazing|awesome, helpful`,
+  farewell: `bye, byee, goodnight, good +night $, night +night, ^ night $, see +you, talk|speak|catch you? later|soon|tomorrow, ttyl, cya, off to bed`,
+  greeting: `${eachOf('hi hello hey hiya heya howdy yo sup hullo')}, ^ morning|afternoon|evening, good +morning|afternoon|evening, how +are +you, you there`,
+  agreement: `${eachOf(`ok alright yes yeah yep yup sure cool great good nice perfect lovely brilliant fab
+    awesome fine noted understood gotcha righto lol haha hahaha lmao wow yay woohoo hmm amazing excellent
+    fantastic nope nah`)}, got +it, will +do $, sounds|looks good|great, makes sense, fair enough, i +see, ^ no $, ^ right $`,
+};
+
+export type SmallTalk = keyof typeof smallTalk;
+
+export const SMALL_TALK_WORDS = {
+  smallTalk,
+
+  offTopic: `tell|know .. joke|jokes|story, write|sing me? poem|song|email|essay|story, capital of, who +won, favourite, favorite, forecast, lottery, bitcoin, translate`,
+
+  accepts: `^ yes|yeah|yep|yup|sure|ok|alright|please please|then? $, go +on|ahead then? $, why +not $, sounds good`,
+
+  /** Typed answers to the check question. */
+  allClear: `^ no|nope|nah|none|neither|nothing $, none of these|those|them|that|above, nothing like that, nothing serious, all +clear|good|fine
+    i +am|feel fine|ok|alright|good|well, no symptoms, not +at +all, ^ no +i +not $, no to all`,
+  admits: `^ yes|yeah|yep|yup|y|maybe|possibly|kinda $, ^ yes|yeah|yep +i|a|one|some|the, ^ i +do|have $, one|some|two|couple of these|those|them
+    i think +so, ^ a +bit|little $, ^ sort|kind +of $, the first|second|last one $`,
+} as const;

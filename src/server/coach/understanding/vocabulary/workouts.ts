@@ -1,0 +1,114 @@
+import type { Focus, Gear } from '#core/catalog/exercise.ts';
+import { eachOf } from '#core/language/phrases.ts';
+
+const focus: Record<Focus, string> = {
+  upper: `upper, upper|top +body|half, upperbody, waist +up, above the waist, arm, arms, bicep, biceps,
+    tricep, triceps, bingo|bat +wings, guns, lats, delts, chest, pecs, posture, push and? pull, push|pull +day`,
+  lower: `lower, lower|bottom +body|half, lowerbody, waist +down, below the waist, leg, legs, glute,
+    glutes, thigh, thighs, quad, quads, hamstring, hamstrings, hammies, calves, bum, bums, butt, booty, buttocks`,
+  core: `core, ab, abs, abdominals, obliques, midsection, mid section, midriff, tummy, tum, tums, belly,
+    stomach, trunk, waist, waistline, six +pack, my +middle, love handles, muffin top`,
+  cardio: `cardio, aerobic, aerobics, cardiovascular, hiit, stamina, endurance, conditioning, dance, dancy, boxing
+    get|gets|getting my|the|that? heart|pulse|blood rate? +pumping|going|up|racing|moving|flowing|pounding
+    raise~|elevate~ heart|pulse rate?, heart|blood +pumping, heart +rate +up, get|gets me puffing|breathless|puffed
+    get|gets me? out of breath|puff, indoor walk|walking, walking workout, walk~ in place|doors, get .. steps +in|up`,
+  mobility: `mobility, mobilise, mobilize, stretch~, stretchy, flexibility, flexible, yoga, yogaish, limber,
+    loosen~, loosener, supple, bendy, range of motion|movement, unwind, wind +down, unkink, kinks, unstiffen, unknot`,
+  balance: `balance, balancing, stability, steadier, steadiness, more +steady|stable, steady on my feet,
+    less +wobbly|unsteady, coordination, fall|falls prevention, prevent~|avoid +falls|falling, tai chi, stop wobbling`,
+};
+
+const gear: Record<Gear, string> = {
+  band: `band, bands, theraband, therabands, elastic, elastics
+    stretchy|stretch|rubber|resistance|exercise|booty +elastic? +band|bands|thing|things|tube|tubes|loop|loops|strap|cord`,
+  dumbbells: `dumbbell, dumbbells, dumb +bell|bells, db, dbs, weights, hand|free|light|heavy|heavier +weights|dumbbells,
+    handweights, kettlebell, kettlebells, pounders, weighted`,
+};
+
+export const WORKOUT_WORDS = {
+  focus,
+  wholeBody: `full|whole|total|entire +body, fullbody, all +over, bit of everything, head to toe, top to toe,
+    strength, strengthen~, toning, tone, resistance, lifting, build|keep|maintain .. muscle, all +round|rounder`,
+
+  trainIt: `work +on? +my|the, train, target, focus, hit +my|the, build, sculpt, stronger`,
+  ownPart: `my|left|right|one|both +left|right|whole|lower|upper? +arm|arms|leg|legs|hand|hands|foot|feet|toe|toes|finger|fingers|thigh|calves
+    my|left|right|one|both +left|right|whole|lower|upper? +knee|ankle|ankles|hip|shoulder|wrist|neck|back|chest|stomach|tummy|belly|body`,
+
+  gear,
+  acquired: `bought, purchased, ordered, arrived, picked +up, treated myself, now +have|own, i +own, just +got, got +some|myself, new +set|pair|dumbbells|weights|band|bands|resistance, for christmas|birthday`,
+  anyGear: `equipment, equip, gear, kit, props, apparatus`,
+  noGear: `bodyweight, body +weight, calisthenics, equipment +free, empty handed, just me and, just|only my own? body
+    only|just +have|got? +a|my|the +chair|wall|mat +and|here|available, nothing +with +me, nothing but a chair, nothing to lift`,
+
+  seat: `at|from my|the +desk, desk +workout|exercises|friendly|stretches|stretch|session|based, from +the|my +sofa|couch|settee|recliner|seat
+    do .. on +the|my +sofa|couch|settee|recliner|plane, couch|sofa +workout|friendly, without|not get~|stand~ +up $, in +my +seat
+    not want|have to stand|get +up, not want|have to +stand, not make me stand|get, sit +down, edge of bed`,
+  upright: `standing, stood, upright, stand, stand +up, stay|staying|keep|keeps|be|something|do|all|everything|remain me|it? +on +my +feet
+    ^ on +my +feet +only|please|today? $`,
+  floorWork: `floor|mat +work|workout|exercises|based|session|routine|stuff|moves|only|core|abs|stretch|stretches|pilates, floorwork, matwork
+    something|do|workout|session|minutes|mins|core|abs|stretch|stretches|stretching|all|happy|everything|stay to? on|lying|laying floor|mat|down`,
+  quiet: `quiet, quietly, silent, no +noise, not|without wake|waking +the|my|anyone, baby|kids|everyone|husband|wife asleep|sleeping|napping`,
+
+  care: `easy|easier|gentle|gentler|light|kind|kinder|soft|hard|careful +on|to|with|of|around, friendly, safe +for,
+    ${eachOf('mind watch protect~ spare~ careful rest~ nursing aggravate~ sparing safe')}, look after,
+    pressure|weight|strain|stress|load +on|off|through, work around, stay +off, go +off, lay +off, give .. break|rest`,
+
+  extra: `extra, bonus, additional, encore, finisher, top +up, double +up|session|day, round +two|2
+    second|nd|third|rd +little|short|quick? +workout|session|one|round|go|helping|lot, one +more, go +again, some +more $
+    another +little|short|quick|small? +workout|session|round|go|#|five|ten|fifteen|twenty, do +another, for +another
+    #|five|ten|fifteen|twenty +more +min|mins|minutes, want|do|fancy|for +a? +bit|little? +more $, on top of .. today|morning|earlier|usual
+    not +done +yet, still .. energy|tank|juice, twice today, more +please $, ^ more $, keep +going $`,
+  another: `another, another +one`,
+  alreadyTrained: `already, finished|completed, did|done .. today|morning|earlier|workout|session|first`,
+
+  different: `different, something +else|new|fresh, new +plan|one|workout|routine|session|moves, another +plan|option|idea,
+    mix|switch|change|shake it|things up, change it|this|plan|workout $, change +the|my|this +plan|workout|routine, boring, bored, variety,
+    start over|again, try again, redo, regenerate, shuffle, not +this|that +one, not like|want|fancy|keen on? this|that|it +one|plan|workout? $,
+    anything|what +else, alternative, same +old, other +options|ideas`,
+  swap: `swap~, swop~, replace~, substitute~, sub, switch +out, switch|change +the|a|one|that|this|out, exchange, trade,
+    different|another +move|exercise`,
+  swapAMove: `^ swap|swop $, swap|swop|replace|substitute|switch|change|sub out? a|one|that|this|some .. move|moves|exercise|exercises
+    swap|swop|replace|switch|change out? move|moves|exercise|exercises, different|another +move|exercise, swap|swop|replace something|one out? $`,
+  place: {
+    1: `first +move|exercise|one, 1 +st +move|exercise|one, move|exercise|number +1|one`,
+    2: `second +move|exercise, the +second +one, 2 +nd +move|exercise, move|exercise|number +2|two`,
+    3: `third +move|exercise, the +third +one, 3 +rd +move|exercise, move|exercise|number +3|three`,
+    4: `fourth +move|exercise|one, 4 +th +move|exercise|one, move|exercise|number +4|four`,
+    5: `fifth +move|exercise|one, 5 +th +move|exercise|one, move|exercise|number +5|five`,
+    last: `last|final +move|exercise, swap|replace|change the last one`,
+  },
+
+  /** A word for a workout, which asks for one unless it is said of the past. */
+  workout: `workout, work|working +out, session, sesh, routine, plan, circuit, exercise, exercises,
+    exercising, train, training, movement, moves, move, moving, warm +up, warmup, cool +down, cooldown, program, programme`,
+  ask: `what should|shall|can|do|are|am|will i|we do|doing +today|now|tonight|next|this? $, what should|shall|can|are i|we do|doing today|tonight|this
+    what .. got|have +for +me|today|us, what you got, what on today, what .. agenda|menu|cards|docket, what +is +next|today, what +is +the|today|my +plan|workout
+    what do|would? you suggest|recommend, lets +go|do|start|begin|move|get|try|crack|have|roll, let +us? +go|do|start|begin|get|try, ^ ready, am +ready, ready +when|to|for
+    give|get|make|build|find|send|show|suggest|pick|recommend me|us? something|anything|one, surprise|hit +me, you +choose|pick|decide, up to you
+    set|hook|sort me up|out, get +me? +moving|going|started, ^ start|begin|go $, same +again|as, the +usual, repeat, back to normal|it, crack on
+    want|need|like|should|better to? do something|anything, where .. start|begin, any suggestions|ideas $, up for it|anything|something, do +something`,
+
+  wanting: `want, wants, wanted, need, needs, fancy, give, make, lets, let, please, prefer, rather, something, anything,
+    nothing, can|could|shall|may +i|we|you, would +like|love, id +like|love, how|what +about, keep +it|me|things, time +for,
+    feel +like, up|ready|looking|mood|hoping|go +for, focus, target, maybe, only +have|got, have +got|only, i +have, thinking, try, stick +to|with`,
+  pastVerb: `${eachOf(`did done was were had been went walked ran swam cycled worked trained spent took
+    managed finished completed tried slept drove played carried climbed loved enjoyed liked used`)}, sat +in|at|on|through .. all|for
+    thanks|thank +you? +for, great|good|nice|lovely|brilliant|fab|awesome +workout|session|plan|stretch $, usually|normally +do
+    got +my +heart|blood|steps`,
+  thisTime: `today, tonight, now, this +time|morning|afternoon|evening, than, from|after +yesterday`,
+  otherTime: `yesterday, earlier, ago, last +time|week|night|session|workout, the other day, tomorrow, next +week|time,
+    all +day|morning|week|weekend|afternoon`,
+
+  refusal: `${eachOf(`no not never without nothing none cannot zero non skip~ avoid~ hate hates loathe
+    detest despise dislike dread except minus sans bar drop ditch remove lose scrap bin nix ban omit
+    exclude~ forget forgot stop swap~ swop replace substitute sub`)}, instead +of, rather +than, other +than, anything|everything +but,
+    apart +from, leave|cut|take|miss|switch +out, get rid, sick|tired|bored +of|with, fed up, enough +with|of, had +enough, done +with,
+    steer|stay|keep clear|away, fewer, less, break from, lay|hold +off, change|switch|cut|hold +the, left +my|the, spare +me
+    cannot +stand|face|bear, not in the mood for, not +really? +up +for|to, not +really? +feel|feeling +like?, no time|energy|room|space for, too tired for|to`,
+  dropThem: `leave|take|cut|swap|switch|miss them|those|these|it|that|em +out, skip|drop|ditch|remove|lose|scrap|bin|swap|replace|avoid|hate|change +them|those|these|em
+    skip|drop|ditch|remove|swap|replace +it|that, none|rid|more of those|them|these, none of that, without +them|those, never +again, no +thanks $, cannot do them|those`,
+  refusedAfter: `out $, out +of +it|the +question|plan? $, out +please|today|for|thanks, no +go|no|thanks, is|are +a +no, not happening|possible|option|available,
+    not for me, off limits|table, can +go|wait $, alone, at +home $, broke, broken, snapped, in storage, packed, missing, impossible,
+    suck, sucks, evil, worst, horrible, awful, gross, filthy, dirty, disgusting, hurt, hurts, kill, kills, killing, bother~, aggravate~,
+    too +hard|much|difficult|cold|heavy, not +agree, a +miss|rest|break|struggle|nightmare|problem, nope`,
+} as const;
