@@ -1,10 +1,13 @@
 import type { Speech } from '#app/ports/Speech.ts';
 
-export function browserSpeech(): Speech {
+export function browserSpeech(): Speech & { lastSaid(): string | null } {
+  let lastSaid: string | null = null;
   return {
+    lastSaid: () => lastSaid,
     say(text) {
+      lastSaid = text;
       speechSynthesis.cancel();
-      speechSynthesis.speak(new SpeechSynthesisUtterance(text));
+      speechSynthesis.speak(Object.assign(new SpeechSynthesisUtterance(text), { lang: 'en' }));
     },
     stop: () => speechSynthesis.cancel(),
   };

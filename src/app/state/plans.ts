@@ -1,8 +1,21 @@
-import { readPlanOnTable } from '#app/data/plans.ts';
+import { atom, useAtomValue } from 'jotai';
+import { useMemo } from 'react';
+import { type Plan, readPlanOnTable } from '#app/data/plans.ts';
+import { type Constraints, constraintsFor } from '#core/plan/constraints.ts';
 import { liveAtom } from './liveAtom.ts';
+import { profileAtom } from './profile.ts';
 import { todayAtom } from './time.ts';
 
 /** Today's plan that waits to be started, or null. */
 export const planOnTableAtom = liveAtom(['plan'], (records, get) =>
   readPlanOnTable(records, get(todayAtom)),
 );
+
+/** The plan that just passed the gate. The player opens paused on any other, as after a link. */
+export const admittedPlanIdAtom = atom<string | null>(null);
+
+/** Today's limits, together with what was asked of this plan. */
+export function useConstraints({ wishes }: Plan): Constraints {
+  const profile = useAtomValue(profileAtom);
+  return useMemo(() => constraintsFor(profile, wishes), [profile, wishes]);
+}

@@ -1,0 +1,28 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { usePagedEntries } from '#app/state/usePagedEntries.ts';
+import { Divider } from '#app/ui/layout.tsx';
+import { ScreenFrame, ScreenTitle, useGutter } from '#app/ui/Screen.tsx';
+import { Loading } from '#app/ui/states.tsx';
+import { copy } from './copy.ts';
+import { NoWorkouts } from './NoWorkouts.tsx';
+import { WorkoutRow } from './WorkoutRow.tsx';
+
+export function WorkoutsScreen(): ReactNode {
+  const gutter = useGutter();
+  const { entries, loadMore } = usePagedEntries('plan', { facet: 'completed' });
+  return (
+    <ScreenFrame>
+      <FlashList
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <WorkoutRow plan={item} />}
+        contentContainerStyle={gutter}
+        ListHeaderComponent={<ScreenTitle title={copy.title} />}
+        ListEmptyComponent={entries ? NoWorkouts : Loading}
+        ItemSeparatorComponent={Divider}
+        onEndReached={loadMore}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import { useAtomValue } from 'jotai';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import type { ScreenProps } from '#app/navigation/routes.ts';
+import { profileAtom } from '#app/state/profile.ts';
+import { Button } from '#app/ui/Button.tsx';
+import { Chip } from '#app/ui/Chip.tsx';
+import { Divider, Row, Stack } from '#app/ui/layout.tsx';
+import { ScreenFrame, ScreenTitle, useGutter } from '#app/ui/Screen.tsx';
+import { EmptyState } from '#app/ui/states.tsx';
+import { Text } from '#app/ui/Text.tsx';
+import { TextField } from '#app/ui/TextField.tsx';
+import { describeMove, dotted } from '#app/ui/workout/copy.ts';
+import { MoveRow } from '#app/ui/workout/MoveRow.tsx';
+import { searchMoves } from '#core/catalog/searchMoves.ts';
+import { constraintsFor } from '#core/plan/constraints.ts';
+import { copy } from './copy.ts';
+import { countFilters, NO_FILTERS, passesFilters } from './filters.ts';
+import { FilterSheet } from './FilterSheet.tsx';
+import { namesHiding } from './namesHiding.ts';
+
+/** A new search is a new list, so the old one's first row must not be held in view. */
+const FREE_SCROLLING = { disabled: true };
+
+export function MovesScreen({ navigation }: ScreenProps<'Moves'>): ReactNode {
+  const gutter = useGutter();
+  const profile = useAtomValue(profileAtom);
+  const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isFiltering, setIsFiltering] = useState(false);
+  const query = useDeferredValue(typed);
+
+  const moves = useMemo(() => {
+    const constraints = constraintsFor(profile, {});
+    return searchMoves(query).filter((exercise) => passesFilters(exercise, filters, constraints));
+  }, [query, filters, profile]);
+
+  function showAll() {
+    setTyped('');
+    setFilters(NO_FILTERS);
+  }
+
+  const header = (
+    <Stack gap="sm">
+      <ScreenTitle title={copy.title} />
+      <TextField
+        label={copy.search}
+        isLabelHidden
+        placeholder={copy.searchExample}
+        value={typed}
+        onChange={setTyped}
+        inputMode="search"
+        autoCorrect={false}
+      />
+      <Row justify="space-between" wraps>
+        <Text variant="caption" color="inkSoft" isLive>
+          {copy.count(moves.length)}
+        </Text>
+        <Chip label={copy.filters(countFilters(filters))} onPress={() => setIsFiltering(true)} />
+      </Row>
+    </Stack>
+  );
+  const empty = (
+    <EmptyState icon={SearchX} title={copy.empty.title} message={copy.empty.message}>
+      <Button label={copy.empty.clear} variant="tinted" onPress={showAll} />
+    </EmptyState>
+  );
+
+  return (
+    <ScreenFrame>
+      <FlashList
+        data={moves}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={FREE_SCROLLING}
+        contentContainerStyle={gutter}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item }) => (
+          <MoveRow
+            exerciseId={item.id}
+            label={item.name}
+            detail={dotted(
+              describeMove(item),
+              namesHiding(item, profile).length > 0 && copy.hidden,
+            )}
+            onPress={() => navigation.navigate('Move', { exerciseId: item.id })}
+          />
+        )}
+      />
+      {isFiltering && (
+        <FilterSheet
+          filters={filters}
+          matchCount={moves.length}
+          onChange={setFilters}
+          onClose={() => setIsFiltering(false)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,2 @@
+export { MoveScreen } from './MoveScreen.tsx';
+export { MovesScreen } from './MovesScreen.tsx';

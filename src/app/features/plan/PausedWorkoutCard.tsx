@@ -1,0 +1,52 @@
+import Play from 'lucide-react-native/icons/play';
+import { type ReactNode, useState } from 'react';
+import { abandonPlan, type Plan } from '#app/data/plans.ts';
+import { useRecords } from '#app/state/services.ts';
+import { useToast } from '#app/state/toast.ts';
+import { useAction } from '#app/state/useAction.ts';
+import { useWorkoutGate } from '#app/state/workoutGate.ts';
+import { Button } from '#app/ui/Button.tsx';
+import { Card } from '#app/ui/Card.tsx';
+import { Stack } from '#app/ui/layout.tsx';
+import { ConfirmSheet } from '#app/ui/Sheet.tsx';
+import { copy as workoutCopy } from '#app/ui/workout/copy.ts';
+import { GateSheet } from '#app/ui/workout/GateSheet.tsx';
+import { copy } from './copy.ts';
+import { FittedSummary } from './FittedSummary.tsx';
+import { usePlanNavigation } from './usePlanNavigation.ts';
+
+const { quit } = workoutCopy;
+
+export function PausedWorkoutCard({ plan }: { plan: Plan }): ReactNode {
+  const records = useRecords();
+  const toast = useToast();
+  const gate = useWorkoutGate();
+  const { play } = usePlanNavigation();
+  const [isAsking, setIsAsking] = useState(false);
+
+  const end = useAction(async () => {
+    setIsAsking(false);
+    await abandonPlan(records, plan.id);
+    toast({ text: quit.ended });
+  });
+
+  return (
+    <Card isTinted title={copy.card.pausedTitle}>
+      <FittedSummary plan={plan} />
+      <Stack gap="xxs">
+        <Button label={copy.resume} icon={Play} onPress={() => gate.pass(() => play(plan.id))} />
+        <Button label={copy.card.end} variant="plain" onPress={() => setIsAsking(true)} />
+      </Stack>
+      {gate.question && <GateSheet {...gate.question} />}
+      {isAsking && (
+        <ConfirmSheet
+          title={quit.title}
+          message={quit.message}
+          confirmLabel={quit.end}
+          onConfirm={end.run}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}

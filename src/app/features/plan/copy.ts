@@ -1,0 +1,65 @@
+import { describeMinutes } from '#app/ui/workout/copy.ts';
+import { LEVEL_NAMES } from '#core/catalog/names.ts';
+import type { Workout } from '#core/plan/workout.ts';
+import type { PlanStatus } from '#core/records/kinds/plan.ts';
+import { capitalised, counted } from '#core/words.ts';
+
+const NOT_STARTED = 'Not started';
+
+const statuses: Record<PlanStatus, string> = {
+  proposed: NOT_STARTED,
+  approved: NOT_STARTED,
+  discarded: NOT_STARTED,
+  in_progress: 'Paused',
+  abandoned: 'Stopped early',
+  completed: 'Completed',
+};
+
+export const copy = {
+  title: "Today's plan",
+  extra: 'Extra workout',
+  undo: 'Undo',
+  resume: 'Resume workout',
+  rate: 'Rate workout',
+  getPlan: "Get today's plan",
+  card: {
+    invitation: 'A workout that fits your energy, your time and your body today.',
+    review: 'Review plan',
+    pausedTitle: 'Workout paused',
+    end: 'End it here',
+    doneTitle: 'Done for today',
+    rateTitle: 'How did it feel?',
+    minutes: (minutes: number) => capitalised(describeMinutes(minutes)),
+    movedToday: (workouts: number) =>
+      workouts === 1 ? 'of movement today' : `of movement, in ${workouts} workouts`,
+    rateReason: 'Your answer shapes the next plan.',
+    locked: 'New plans need Pro. Your logs, charts and past workouts stay free.',
+    seePro: 'See Pro',
+  },
+  review: {
+    lighter: 'Lighter',
+    approve: 'Approve',
+    discard: 'Discard',
+    swap: 'Swap',
+    swapMove: (name: string) => `Swap ${name}`,
+    rounds: (rounds: number) => counted(rounds, 'round'),
+    main: (rounds: number) => (rounds === 1 ? 'Main moves' : `Main moves, ${rounds} times through`),
+    reason: 'From your coach',
+    lightened: ({ totalMinutes, rounds, difficulty }: Workout) =>
+      `Now ${counted(totalMinutes, 'minute')}, ${counted(rounds, `${LEVEL_NAMES[difficulty].toLowerCase()} round`)}.`,
+    lightest: 'This is the lightest plan. Resting today is fine too.',
+    swapped: 'Move swapped.',
+    discarded: 'Plan discarded.',
+    refitted: 'Some moves were changed to fit your limits as they are now.',
+    unfit: 'This plan no longer fits your limits.',
+    askAgain: 'Ask for a new plan',
+    browse: 'Browse all moves',
+  },
+  past: {
+    title: 'Workout',
+    statuses,
+    felt: 'How it felt',
+    repeat: 'Do this again',
+    repeatReason: (date: string) => `A repeat of your workout from ${date}.`,
+  },
+};

@@ -1,0 +1,3 @@
+export { PlanCard } from './PlanCard.tsx';
+export { PlanReviewScreen } from './PlanReviewScreen.tsx';
+export { StartWorkoutScreen } from './StartWorkoutScreen.tsx';

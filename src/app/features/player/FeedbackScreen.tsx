@@ -1,0 +1,136 @@
+import { useAtomValue } from 'jotai';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactNode, useMemo } from 'react';
+import { Controller } from 'react-hook-form';
+import { readLastLoads } from '#app/data/feedback.ts';
+import type { Plan } from '#app/data/plans.ts';
+import { type ScreenProps, useAppNavigation } from '#app/navigation/routes.ts';
+import { liveAtom } from '#app/state/liveAtom.ts';
+import { profileAtom } from '#app/state/profile.ts';
+import { Button } from '#app/ui/Button.tsx';
+import { Card } from '#app/ui/Card.tsx';
+import { FormText } from '#app/ui/FormText.tsx';
+import { IconBadge } from '#app/ui/Icon.tsx';
+import { Stack } from '#app/ui/layout.tsx';
+import { Screen } from '#app/ui/Screen.tsx';
+import { Text } from '#app/ui/Text.tsx';
+import { size } from '#app/ui/tokens.ts';
+import { UnsavedGuard } from '#app/ui/UnsavedGuard.tsx';
+import { dotted } from '#app/ui/workout/copy.ts';
+import { DoneMoves } from '#app/ui/workout/DoneMoves.tsx';
+import { MissingPlan } from '#app/ui/workout/MissingPlan.tsx';
+import type { PlanItem } from '#core/plan/workout.ts';
+import { MAX_NOTE_LENGTH } from '#core/records/defineKind.ts';
+import type { Completion } from '#core/records/kinds/plan.ts';
+import { dumbbellUnitOf, formatLoad, type LoadsKg, readLoad } from '#core/session/dumbbells.ts';
+import { minutesDone } from '#core/session/workDone.ts';
+import { copy } from './copy.ts';
+import { RatingField } from './RatingField.tsx';
+import { useFeedbackForm } from './useFeedbackForm.ts';
+
+const words = copy.feedback;
+
+interface FormProps {
+  plan: Plan;
+  completion: Completion;
+  lastLoadsKg: LoadsKg;
+}
+
+function FeedbackForm({ plan, completion, lastLoadsKg }: FormProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { weightUnit } = useAtomValue(profileAtom);
+  const { control, dumbbellMoves, hasChanges, isSaved, save } = useFeedbackForm(plan, lastLoadsKg);
+
+  function loadHint({ exerciseId, loadKg }: PlanItem): string | undefined {
+    const lastKg = lastLoadsKg[exerciseId];
+    const planned = loadKg !== undefined && words.planned(formatLoad(loadKg, weightUnit));
+    const lastTime = lastKg !== undefined && words.lastTime(formatLoad(lastKg, weightUnit));
+    return dotted(planned, lastTime) || undefined;
+  }
+
+  return (
+    <Screen
+      exit="close"
+      footer={<Button label={words.save} isBusy={save.isRunning} onPress={save.run} />}
+    >
+      <Stack gap="xl">
+        <Stack gap="xs" align="center">
+          <IconBadge glyph={Check} size={size.playerControl} />
+          <Text variant="title" align="center">
+            {words.title}
+          </Text>
+          <Text color="inkSoft" align="center">
+            {words.summary(minutesDone(completion))}
+          </Text>
+        </Stack>
+        <Controller
+          control={control}
+          name="rating"
+          rules={{ required: words.needsRating }}
+          render={({ field, fieldState }) => (
+            <RatingField
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        {dumbbellMoves.length > 0 && (
+          <Card title={words.loads}>
+            {dumbbellMoves.map(({ item, exercise }) => (
+              <FormText
+                key={exercise.id}
+                control={control}
+                name={`loads.${exercise.id}`}
+                label={exercise.name}
+                hint={loadHint(item)}
+                unit={dumbbellUnitOf(weightUnit)}
+                inputMode="decimal"
+                problemWith={(text) =>
+                  text.trim() === '' ? undefined : readLoad(text, weightUnit).problem
+                }
+              />
+            ))}
+          </Card>
+        )}
+        <FormText
+          control={control}
+          name="note"
+          label={words.note}
+          placeholder={words.noteExample}
+          lines={2}
+          maxLength={MAX_NOTE_LENGTH}
+        />
+      </Stack>
+      <DoneMoves
+        items={completion.moves}
+        weightUnit={weightUnit}
+        onOpen={(exerciseId) => navigation.navigate('Move', { exerciseId })}
+      />
+      <UnsavedGuard hasChanges={hasChanges} isSaved={isSaved} />
+    </Screen>
+  );
+}
+
+export function FeedbackScreen({ route }: ScreenProps<'Feedback'>): ReactNode {
+  const { planId } = route.params;
+  const subjectAtom = useMemo(
+    () =>
+      liveAtom(['plan'], async (records) => ({
+        plan: await records.get('plan', planId),
+        lastLoadsKg: await readLastLoads(records),
+      })),
+    [planId],
+  );
+  const subject = useAtomValue(subjectAtom);
+  if (!subject?.plan?.completion) return <MissingPlan isLoading={!subject} />;
+
+  return (
+    <FeedbackForm
+      key={planId}
+      plan={subject.plan}
+      completion={subject.plan.completion}
+      lastLoadsKg={subject.lastLoadsKg}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Plan } from '#app/data/plans.ts';
+import { useAppNavigation } from '#app/navigation/routes.ts';
+import { useSetHidden } from '#app/state/hiddenMoves.ts';
+import { useConstraints } from '#app/state/plans.ts';
+import { usePorts } from '#app/state/services.ts';
+import { useWorkoutGate } from '#app/state/workoutGate.ts';
+import { ScreenFrame } from '#app/ui/Screen.tsx';
+import { useTheme } from '#app/ui/theme.tsx';
+import { space } from '#app/ui/tokens.ts';
+import { GateSheet } from '#app/ui/workout/GateSheet.tsx';
+import { SwapSheet } from '#app/ui/workout/SwapSheet.tsx';
+import type { Workout } from '#core/plan/workout.ts';
+import { fitted } from '#core/session/fitted.ts';
+import { changeWorkout, pause, type Playback, resume } from '#core/session/playback.ts';
+import { sceneOf } from '#core/session/scene.ts';
+import { partOf, spokenAt } from './captions.ts';
+import { copy } from './copy.ts';
+import { Finishing } from './Finishing.tsx';
+import { PlayerBody } from './PlayerBody.tsx';
+import { PlayerControls } from './PlayerControls.tsx';
+import { PlayerHeader } from './PlayerHeader.tsx';
+import { QuitGuard } from './QuitGuard.tsx';
+import { usePlayback } from './usePlayback.ts';
+import { useVoice } from './useVoice.ts';
+
+const COMPACT_BELOW_HEIGHT = 700;
+
+export function Player({ plan, initial }: { plan: Plan; initial: Playback }): ReactNode {
+  const navigation = useAppNavigation();
+  const { haptics } = usePorts();
+  const { isStacked } = useTheme();
+  const constraints = useConstraints(plan);
+  const setHidden = useSetHidden();
+  const gate = useWorkoutGate({ hasJustPassed: initial.clockMs !== null });
+  const [playback, apply] = usePlayback(plan.id, initial);
+  const [isSwapping, setIsSwapping] = useState(false);
+  const [isShort, setIsShort] = useState(false);
+
+  const { workout, index } = playback;
+  const scene = sceneOf(playback);
+  const line = scene ? spokenAt(scene, workout) : copy.spoken.finished;
+  const voice = useVoice(scene?.isPaused ? null : line);
+  useEffect(() => haptics.play('tap'), [index, haptics]);
+
+  if (!scene) return <Finishing planId={plan.id} playback={playback} />;
+
+  const isCompact = isShort || isStacked;
+  const carryOn = () => gate.pass(() => apply(resume));
+
+  function startSwap() {
+    apply(pause);
+    setIsSwapping(true);
+  }
+
+  function endSwap(next: Workout) {
+    setIsSwapping(false);
+    apply((current) => changeWorkout(current, next));
+    carryOn();
+  }
+
+  return (
+    <View
+      style={styles.player}
+      onLayout={({ nativeEvent }) => setIsShort(nativeEvent.layout.height < COMPACT_BELOW_HEIGHT)}
+    >
+      <ScreenFrame exit="none">
+        <PlayerHeader
+          part={partOf(scene.segment, workout)}
+          progress={scene.progress}
+          voice={voice}
+          onQuit={() => navigation.goBack()}
+        />
+        <PlayerBody scene={scene} workout={workout} isCompact={isCompact} />
+        <View style={[styles.controls, isCompact && styles.compactControls]}>
+          <PlayerControls
+            scene={scene}
+            isCompact={isCompact}
+            apply={apply}
+            onResume={carryOn}
+            onSwap={startSwap}
+          />
+        </View>
+      </ScreenFrame>
+      <QuitGuard planId={plan.id} onAsk={() => apply(pause)} onStay={carryOn} />
+      {gate.question && <GateSheet {...gate.question} />}
+      {isSwapping && (
+        <SwapSheet
+          target={{ ...scene.segment, workout }}
+          constraints={constraints}
+          onSetHidden={setHidden}
+          onSwap={endSwap}
+          onClose={() => endSwap(fitted(workout, constraints) ?? workout)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { flex: 1 },
+  controls: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  compactControls: { paddingHorizontal: space.xs, paddingTop: space.xs },
+});

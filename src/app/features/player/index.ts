@@ -1,0 +1,2 @@
+export { FeedbackScreen } from './FeedbackScreen.tsx';
+export { PlayerScreen } from './PlayerScreen.tsx';

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Ports } from '#app/ports/Ports.ts';
+import type { Exercise } from '#core/catalog/exercise.ts';
+import { radius, VIDEO_BACKDROP } from '../tokens.ts';
+import { copy } from './copy.ts';
+import { LoopingVideo } from './LoopingVideo.tsx';
+import { MovePoster } from './MovePoster.tsx';
+import { useClipStatus } from './useClipStatus.ts';
+
+interface Props {
+  exercise: Exercise;
+  ports: Pick<Ports, 'http' | 'clock'>;
+  isPaused: boolean;
+  isMirrored?: boolean;
+  /** When the first repetition began by the clock, if repetitions are being counted. */
+  startedAtMs?: number | null;
+  /** Drawn over the poster while the clip is missing or slow. */
+  fallback: ReactNode;
+}
+
+/** A move's looping clip, in a square as high as its parent. */
+export function MoveClip({
+  exercise,
+  ports,
+  isPaused,
+  isMirrored,
+  startedAtMs = null,
+  fallback,
+}: Props): ReactNode {
+  const { picture, isVideoMounted, onStatus } = useClipStatus();
+  return (
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={copy.clip.label(exercise.name)}
+        style={[styles.square, isMirrored && styles.mirrored]}
+      >
+        {isVideoMounted && (
+          <LoopingVideo
+            uri={ports.http.baseUrl + exercise.videoUrl}
+            loopSeconds={exercise.durationSec}
+            isPaused={isPaused}
+            clock={ports.clock}
+            startedAtMs={startedAtMs}
+            onStatus={onStatus}
+          />
+        )}
+        {picture !== 'video' && <MovePoster exerciseId={exercise.id} />}
+      </View>
+      {picture === 'steps' && fallback}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: {
+    alignSelf: 'center',
+    height: '100%',
+    aspectRatio: 1,
+    borderRadius: radius.card,
+    backgroundColor: VIDEO_BACKDROP,
+    overflow: 'hidden',
+  },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});
