@@ -31,7 +31,7 @@ const claimsSchema = z
     aud: z.string(),
     exp: z.number(),
     nonce: z.string().optional(),
-    email: z.string().optional(),
+    email: z.string().toLowerCase().optional(),
     // Apple writes this as a boolean or as text.
     email_verified: z.union([z.boolean(), z.stringbool()]).default(false),
   })

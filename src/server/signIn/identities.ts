@@ -1,0 +1,40 @@
+import type { SignedInAs, SignInResult } from '#core/api/account.ts';
+import { completeSignIn } from '#server/account/completeSignIn.ts';
+import type { Caller } from '#server/auth/authenticate.ts';
+import { Refusal } from '#server/http/Refusal.ts';
+import type { Services } from '#server/services.ts';
+
+/**
+ * Signs the caller in to the identity's account, which is the caller's own if the identity is new.
+ * `services.db` is the transaction that used up the proof.
+ */
+export async function signInAs(
+  services: Services,
+  caller: Caller,
+  subject: string,
+  signedInAs: SignedInAs,
+): Promise<SignInResult> {
+  const { db } = services;
+  const { method, email } = signedInAs;
+
+  if (caller.isGuest) {
+    await db
+      .insertInto('identities')
+      .values({ method, subject, email, uid: caller.uid })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  const { uid } = await db
+    .selectFrom('identities')
+    .select('uid')
+    .where(({ and }) => and({ method, subject }))
+    .executeTakeFirstOrThrow(() => new Refusal('already_signed_in'));
+
+  const result = await completeSignIn(services, caller, { uid, signedInAs });
+  await db
+    .updateTable('identities')
+    .set({ email })
+    .where(({ and }) => and({ method, subject }))
+    .execute();
+  return result;
+}
