@@ -131,7 +131,7 @@ export const MOBILITY_MOVES: readonly Move[] = [
     bookend: 'cooldown',
     steps: [
       'Sit near the front of the chair with your left leg straight, heel on the floor and toes up.',
-      'Rest your hands on your right thigh and tip forward a little from your hips.',
+      'Rest your hands lightly on your thighs and tip forward a little from your hips.',
       'Hold where you feel a mild stretch behind the leg.',
     ],
     cues: ['Keep your back long', 'A mild stretch is enough'],
