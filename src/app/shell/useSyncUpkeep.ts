@@ -1,1 +1,17 @@
-export function useSyncUpkeep(): void {}
+import { useAtomValue, useSetAtom } from 'jotai';
+import { useEffect } from 'react';
+import { keepInSync } from '#app/data/sync/keepInSync.ts';
+import { accountAtom } from '#app/state/account.ts';
+import { servicesAtom } from '#app/state/services.ts';
+import { syncAtom, syncStatusAtom } from '#app/state/sync.ts';
+
+export function useSyncUpkeep(): void {
+  const { database, ports } = useAtomValue(servicesAtom);
+  const sync = useAtomValue(syncAtom);
+  const setStatus = useSetAtom(syncStatusAtom);
+  const pseudonym = useAtomValue(accountAtom)?.pseudonym ?? null;
+
+  useEffect(() => sync.status.subscribe(() => setStatus(sync.status.get())), [sync, setStatus]);
+  useEffect(() => keepInSync(sync, database, ports), [sync, database, ports]);
+  useEffect(() => ports.crashes.identify(pseudonym), [ports, pseudonym]);
+}

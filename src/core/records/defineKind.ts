@@ -4,7 +4,8 @@ import type { Day } from '#core/time/day.ts';
 export const MAX_NOTE_LENGTH = 1000;
 export const noteSchema = z.string().max(MAX_NOTE_LENGTH).nullable();
 
-export const recordIdSchema = z.string().min(1).max(100);
+export const MAX_ID_LENGTH = 100;
+export const recordIdSchema = z.string().min(1).max(MAX_ID_LENGTH);
 
 /** The id of a kind that has one record per member. Such a record is never deleted. */
 export const ONLY_ID = 'only';

@@ -1,4 +1,3 @@
-import type { Day } from '#core/time/day.ts';
 import { definitionOf, type Kind, type Value } from './kinds.ts';
 import { type StampedFields, valuesOf } from './stamped.ts';
 
@@ -17,22 +16,4 @@ export function readValue<K extends Kind>(kind: K, fields: StampedFields): Value
     result = schema.safeParse(values);
   }
   return result.success ? (result.data as Value<K>) : null;
-}
-
-/** Where a record stands among others of its kind. */
-export interface Place {
-  day: Day | null;
-  order: string;
-  facet: string | null;
-}
-
-export const NO_PLACE: Place = { day: null, order: '', facet: null };
-
-export function placeOf(kind: Kind, value: Record<string, unknown>): Place {
-  const definition = definitionOf(kind);
-  return {
-    day: definition.dayOf?.(value) ?? null,
-    order: definition.orderOf?.(value) ?? '',
-    facet: definition.facetOf?.(value) ?? null,
-  };
 }

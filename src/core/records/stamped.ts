@@ -10,6 +10,12 @@ export interface StampedRecord {
   deleted: boolean;
 }
 
+export type RecordKey = Pick<StampedRecord, 'kind' | 'id'>;
+
+export function keyText({ kind, id }: RecordKey): string {
+  return `${kind}/${id}`;
+}
+
 export function valuesOf(fields: StampedFields): Record<string, unknown> {
   const values: Record<string, unknown> = {};
   for (const name in fields) values[name] = fields[name]?.[0];

@@ -1,9 +1,9 @@
 import { definitionOf, type Kind, type Value } from '#core/records/kinds.ts';
 import { readValue } from '#core/records/readValue.ts';
 import { stampChanges } from '#core/records/stampChanges.ts';
-import type { StampedRecord } from '#core/records/stamped.ts';
+import { keyText, type StampedRecord } from '#core/records/stamped.ts';
 import type { Transaction } from './database.ts';
-import { keyText, markUnsent, readRows, writeRows } from './recordRows.ts';
+import { markUnsent, readRows, writeRows } from './recordRows.ts';
 
 export interface ChangeOf<K extends Kind> {
   kind: K;

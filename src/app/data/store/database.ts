@@ -1,6 +1,7 @@
 import type { Sql, SqlValue } from '#app/ports/Sql.ts';
 import type { Unsubscribe } from '#app/ports/Watched.ts';
 import type { Kind } from '#core/records/kinds.ts';
+import { takeTurns } from './takeTurns.ts';
 
 /** What a committed transaction changed. `everything` follows a wipe. */
 export type Topic = Kind | 'outbox' | 'everything' | `device:${string}`;
@@ -23,7 +24,7 @@ export interface WatchedDatabase extends Database {
 /** Queues transactions on the one connection, and keeps readers from seeing half of one. */
 export function createDatabase(sql: Sql): WatchedDatabase {
   const subscribers = new Set<(topics: ReadonlySet<Topic>) => void>();
-  let lastTransaction: Promise<unknown> = Promise.resolve();
+  const inTurn = takeTurns();
 
   async function run<T>(work: (transaction: Transaction) => Promise<T>): Promise<T> {
     const topics = new Set<Topic>();
@@ -49,13 +50,14 @@ export function createDatabase(sql: Sql): WatchedDatabase {
   }
 
   return {
-    query: (statement, parameters) =>
-      lastTransaction.then(() => sql.execute(statement, parameters)),
-    transaction(work) {
-      const result = lastTransaction.then(() => run(work));
-      lastTransaction = result.catch(() => undefined);
-      return result;
+    async query<Row>(statement: string, parameters?: SqlValue[]) {
+      // A read only waits its turn to be sent, so that a screen's reads reach SQLite together.
+      const [rows] = await inTurn(() =>
+        Promise.resolve([sql.execute<Row>(statement, parameters)] as const),
+      );
+      return rows;
     },
+    transaction: (work) => inTurn(() => run(work)),
     subscribe(onCommit) {
       subscribers.add(onCommit);
       return () => subscribers.delete(onCommit);

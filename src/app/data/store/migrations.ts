@@ -11,11 +11,13 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       day TEXT,
       day_order TEXT NOT NULL,
       facet TEXT,
+      is_placed INTEGER NOT NULL,
       PRIMARY KEY (kind, id)
     )`,
     'CREATE INDEX records_by_day ON records (kind, day, day_order, id) WHERE day IS NOT NULL',
     `CREATE INDEX records_by_facet ON records (kind, facet, day, day_order, id)
       WHERE facet IS NOT NULL`,
+    'CREATE INDEX records_unplaced ON records (kind, id) WHERE NOT is_placed',
     `CREATE TABLE outbox (
       kind TEXT NOT NULL,
       id TEXT NOT NULL,

@@ -1,6 +1,7 @@
 import type { Ports } from '#app/ports/Ports.ts';
 import { createDatabase, type WatchedDatabase } from './database.ts';
 import { migrate } from './migrations.ts';
+import { placeAgain } from './recordRows.ts';
 import { createRecords, type Records } from './records.ts';
 
 export interface Store {
@@ -15,6 +16,7 @@ export async function openStore({
 }: Pick<Ports, 'openSql' | 'clock' | 'ids'>): Promise<Store> {
   const database = createDatabase(await openSql());
   await migrate(database);
+  await placeAgain(database);
   const records = createRecords(database, { now: () => clock.now(), newId: () => ids.uuid() });
   return { database, records };
 }

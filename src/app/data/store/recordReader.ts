@@ -34,6 +34,8 @@ export interface RecordReader {
   ): Promise<Page<K>>;
   /** The last entry on or before each of `days`, oldest first: a sample for a chart of years. */
   asOf<K extends Kind>(kind: K, days: readonly Day[], filter?: Filter): Promise<Entry<K>[]>;
+  /** The days that have an entry, oldest first. Read from the index alone. */
+  days(kind: Kind, days: DayRange, filter?: Filter): Promise<Day[]>;
 }
 
 interface Row {
@@ -99,6 +101,14 @@ export function createRecordReader(database: Database): RecordReader {
       const [scope, ...parameters] = scopeOf(kind, filter);
       const rows = await select(`${scope} ${OLDEST_FIRST} LIMIT 1`, parameters);
       return entriesOf(kind, rows)[0] ?? null;
+    },
+    async days(kind, { from, to }, filter) {
+      const [scope, ...parameters] = scopeOf(kind, filter);
+      const rows = await database.query<Pick<Row, 'day'>>(
+        `SELECT DISTINCT day FROM records WHERE ${scope} AND day BETWEEN ? AND ? ORDER BY day`,
+        [...parameters, from, to],
+      );
+      return rows.map(({ day }) => day);
     },
     async asOf(kind, days, filter) {
       const [scope, ...parameters] = scopeOf(kind, filter);

@@ -1,19 +1,20 @@
-import { isKind } from '#core/records/kinds.ts';
-import { NO_PLACE, type Place, placeOf, readValue } from '#core/records/readValue.ts';
-import type { StampedFields, StampedRecord } from '#core/records/stamped.ts';
+import { isKind, KINDS } from '#core/records/kinds.ts';
+import { placeOf } from '#core/records/place.ts';
+import {
+  keyText,
+  type RecordKey,
+  type StampedFields,
+  type StampedRecord,
+} from '#core/records/stamped.ts';
 import type { Database, Transaction } from './database.ts';
 
 // Each function sends its whole batch as one JSON parameter: one crossing to SQLite, however many rows.
 
-export type RecordKey = Pick<StampedRecord, 'kind' | 'id'>;
+const REPLACING_BATCH = 500;
 
 export interface RecordRow extends RecordKey {
   fields: string;
   deleted: number;
-}
-
-export function keyText({ kind, id }: RecordKey): string {
-  return `${kind}/${id}`;
 }
 
 export function recordOf({ kind, id, fields, deleted }: RecordRow): StampedRecord {
@@ -29,6 +30,7 @@ export async function readRows(
   database: Database,
   keys: readonly RecordKey[],
 ): Promise<Map<string, StampedRecord>> {
+  if (keys.length === 0) return new Map();
   const rows = await database.query<RecordRow>(
     `SELECT kind, records.id, fields, deleted FROM json_each(?) AS wanted
      CROSS JOIN records ON kind = wanted.value ->> 0 AND records.id = wanted.value ->> 1`,
@@ -37,29 +39,40 @@ export async function readRows(
   return new Map(rows.map((row) => [keyText(row), recordOf(row)]));
 }
 
-/** A tombstone, or a record that this release cannot read, has no place and so joins no list. */
-function placeOfRecord({ kind, fields, deleted }: StampedRecord): Place {
-  if (deleted || !isKind(kind)) return NO_PLACE;
-  const value = readValue(kind, fields);
-  return value ? placeOf(kind, value) : NO_PLACE;
-}
-
 export async function writeRows(
   transaction: Transaction,
   records: readonly StampedRecord[],
 ): Promise<void> {
   if (records.length === 0) return;
   const rows = records.map((record) => {
-    const { day, order, facet } = placeOfRecord(record);
-    return [record.kind, record.id, record.fields, Number(record.deleted), day, order, facet];
+    const { kind, id, fields, deleted } = record;
+    const { day, order, facet, isFinal } = placeOf(record);
+    return [kind, id, fields, Number(deleted), day, order, facet, Number(isFinal)];
   });
   await transaction.query(
-    `INSERT OR REPLACE INTO records (kind, id, fields, deleted, day, day_order, facet)
-     SELECT value ->> 0, value ->> 1, value -> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+    `INSERT OR REPLACE INTO records (kind, id, fields, deleted, day, day_order, facet, is_placed)
+     SELECT value ->> 0, value ->> 1, value -> 2, value ->> 3,
+       value ->> 4, value ->> 5, value ->> 6, value ->> 7
      FROM json_each(?)`,
     [JSON.stringify(rows)],
   );
   for (const { kind } of records) if (isKind(kind)) transaction.announce(kind);
+}
+
+/** A release may be able to read what an older one could only store, so each start tries again. */
+export async function placeAgain(database: Database): Promise<void> {
+  for (let after = ['', '']; ;) {
+    const rows = await database.query<RecordRow>(
+      `SELECT kind, id, fields, deleted FROM records INDEXED BY records_unplaced
+       WHERE NOT is_placed AND (kind, id) > (?, ?) AND +kind IN (SELECT value FROM json_each(?))
+       ORDER BY kind, id LIMIT ?`,
+      [...after, JSON.stringify(KINDS), REPLACING_BATCH],
+    );
+    const last = rows.at(-1);
+    if (!last) return;
+    await database.transaction((transaction) => writeRows(transaction, rows.map(recordOf)));
+    after = [last.kind, last.id];
+  }
 }
 
 export async function markUnsent(

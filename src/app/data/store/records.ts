@@ -1,5 +1,6 @@
 import type { Kind, Value } from '#core/records/kinds.ts';
 import { applyChanges, type Change, type ChangeOf } from './applyChanges.ts';
+import { clockErrorSlot } from './clockError.ts';
 import type { Database } from './database.ts';
 import { createRecordReader, type RecordReader } from './recordReader.ts';
 
@@ -24,7 +25,10 @@ export interface Stamping {
 
 export function createRecords(database: Database, stamping: Stamping): Records {
   const apply = (changes: readonly ChangeOf<Kind>[]) =>
-    database.transaction((transaction) => applyChanges(transaction, changes, stamping.now()));
+    database.transaction(async (transaction) => {
+      const serverNow = stamping.now() - (await clockErrorSlot.read(transaction));
+      await applyChanges(transaction, changes, serverNow);
+    });
 
   return {
     ...createRecordReader(database),

@@ -1,0 +1,87 @@
+import { ApiError, isRefusal } from '#app/data/api/ApiError.ts';
+import { readProfile } from '#app/data/profile.ts';
+import type { Device } from '#app/data/session/device.ts';
+import { finishFarewells } from '#app/data/session/leave.ts';
+import { ownerSlot } from '#app/data/session/owner.ts';
+import { takeTurns } from '#app/data/store/takeTurns.ts';
+import type { Watched } from '#app/ports/Watched.ts';
+import { forgetRefusals } from './outbox.ts';
+import { fullPace, syncAll } from './syncAll.ts';
+
+/** `retrying`: the server is busy, or something else went wrong that another try may get past. */
+export type SyncOutcome = 'idle' | 'offline' | 'retrying' | 'signInNeeded' | 'upgradeNeeded';
+export type SyncStatus = SyncOutcome | 'syncing';
+
+export interface Sync {
+  status: Watched<SyncStatus>;
+  /** Never throws. One runs at a time, and calls made meanwhile share the run that follows it. */
+  run(options?: { retriesRefused?: boolean }): Promise<SyncOutcome>;
+}
+
+/** Someone in the middle of onboarding has nothing to keep yet, and is not to be pulled out of it. */
+async function isReady({ database, records }: Device): Promise<boolean> {
+  const owner = await ownerSlot.read(database);
+  if (owner?.signedInAs || owner?.isTrialReported) return true;
+  return (await readProfile(records)).createdAt !== null;
+}
+
+function outcomeOf(error: ApiError): SyncOutcome {
+  if (isRefusal(error, 'account_deleted', 'no_consent')) return 'idle';
+  if (isRefusal(error, 'unauthenticated')) return 'signInNeeded';
+  if (isRefusal(error, 'upgrade_required')) return 'upgradeNeeded';
+  return error.reason === 'offline' ? 'offline' : 'retrying';
+}
+
+export function createSync(device: Device): Sync {
+  const listeners = new Set<() => void>();
+  const inTurn = takeTurns();
+  let status: SyncStatus = 'idle';
+  let pace = fullPace();
+  let nextRun: Promise<SyncOutcome> | null = null;
+  let nextRetriesRefused = false;
+
+  function setStatus(changed: SyncStatus): void {
+    status = changed;
+    for (const onChange of listeners) onChange();
+  }
+
+  async function attempt(retriesRefused: boolean): Promise<SyncOutcome> {
+    try {
+      const hasLeft = await finishFarewells(device);
+      if (retriesRefused) await forgetRefusals(device.database);
+      if (await isReady(device)) await syncAll(device, pace);
+      pace = fullPace();
+      return hasLeft ? 'idle' : 'retrying';
+    } catch (error) {
+      if (error instanceof ApiError) return outcomeOf(error);
+      device.crashes.report(error);
+      return 'retrying';
+    }
+  }
+
+  async function runNext(): Promise<SyncOutcome> {
+    const retriesRefused = nextRetriesRefused;
+    nextRun = null;
+    nextRetriesRefused = false;
+
+    setStatus('syncing');
+    const outcome = await attempt(retriesRefused);
+    setStatus(outcome);
+    return outcome;
+  }
+
+  return {
+    status: {
+      get: () => status,
+      subscribe(onChange) {
+        listeners.add(onChange);
+        return () => listeners.delete(onChange);
+      },
+    },
+    run({ retriesRefused = false } = {}) {
+      nextRetriesRefused ||= retriesRefused;
+      nextRun ??= inTurn(runNext);
+      return nextRun;
+    },
+  };
+}

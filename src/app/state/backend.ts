@@ -1,0 +1,15 @@
+import { atom, useAtomValue } from 'jotai';
+import { type Api, createApi } from '#app/data/api/createApi.ts';
+import { createDevice } from '#app/data/session/device.ts';
+import { servicesAtom } from './services.ts';
+
+export const deviceAtom = atom((get) => {
+  const { ports, ...store } = get(servicesAtom);
+  return createDevice(store, ports);
+});
+
+export const apiAtom = atom((get) => createApi(get(deviceAtom)));
+
+export function useApi(): Api {
+  return useAtomValue(apiAtom);
+}
