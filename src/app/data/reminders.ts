@@ -1,4 +1,3 @@
-import type { NotifierAccess } from '#app/ports/Notifier.ts';
 import type { Ports } from '#app/ports/Ports.ts';
 import { daysAround } from '#core/injections/nearby.ts';
 import {
@@ -6,17 +5,14 @@ import {
   plannedReminders,
   type Reminder,
 } from '#core/reminders/plannedReminders.ts';
-import { dayAt, HOUR_MS } from '#core/time/day.ts';
+import { dayAt } from '#core/time/day.ts';
 import { createQueue } from './createQueue.ts';
 import { readSchedule } from './profile.ts';
 import type { Records } from './store/records.ts';
 
-/** Android may hold an inexact alarm this long, and opening the app meanwhile must not lose it. */
-const LATE_DELIVERY_MS = HOUR_MS;
-
 export interface ReminderKeeper {
   /** Makes the phone's pending reminders the planned ones. Calls run one at a time. */
-  reconcile(): Promise<NotifierAccess>;
+  reconcile(): Promise<void>;
 }
 
 function missingFrom(others: readonly Reminder[], reminders: readonly Reminder[]): Reminder[] {
@@ -28,9 +24,6 @@ export function createReminderKeeper(
   { notifier, clock }: Pick<Ports, 'notifier' | 'clock'>,
 ): ReminderKeeper {
   const inTurn = createQueue();
-  // Android drops alarms on a force stop or a change of alarm access, and still lists them. So all
-  // are set again once per launch, and whenever that access differs from what they were set with.
-  let armedWith: NotifierAccess | undefined;
 
   async function readPlanned(): Promise<Reminder[]> {
     const zone = clock.zone();
@@ -39,26 +32,21 @@ export function createReminderKeeper(
       readSchedule(records),
       records.between('injection', daysAround(dayAt(now, zone))),
     ]);
-    return plannedReminders({ schedule, injections, after: now - LATE_DELIVERY_MS, zone });
+    return plannedReminders({ schedule, injections, after: now, zone });
   }
 
-  async function reconcile(): Promise<NotifierAccess> {
-    const [access, pending, planned] = await Promise.all([
-      notifier.access(),
-      notifier.pending(),
-      readPlanned(),
-    ]);
+  async function reconcile(): Promise<void> {
+    // Planning comes first, so that a reminder falling due meanwhile is never taken for stale.
+    const planned = await readPlanned();
+    const [{ permission }, pending] = await Promise.all([notifier.access(), notifier.pending()]);
 
     const stale = missingFrom(planned, pending);
     if (stale.length > 0) await notifier.cancel(stale.map(({ id }) => id));
-    if (access.permission !== 'granted') return access;
+    if (permission !== 'granted') return;
 
-    const unset = armedWith?.isExact === access.isExact ? missingFrom(pending, planned) : planned;
-    for (const reminder of unset) {
+    for (const reminder of missingFrom(pending, planned)) {
       if (reminder.at > clock.now()) await notifier.schedule(reminder);
     }
-    armedWith = access;
-    return access;
   }
 
   return { reconcile: () => inTurn(reconcile) };

@@ -12,7 +12,7 @@ export interface Notifier {
   access(): Promise<NotifierAccess>;
   requestAccess(): Promise<NotifierAccess>;
   openSettings(page: 'notifications' | 'exactAlarms'): Promise<void>;
-  /** Each exactly as it was scheduled. */
+  /** Those still to come, each exactly as it was scheduled. */
   pending(): Promise<Reminder[]>;
   /** Throws for a time that has passed. A tap delivers the link through `Links`. */
   schedule(reminder: Reminder): Promise<void>;

@@ -25,11 +25,13 @@ export const reminderObstacleAtom = atom((get): ReminderObstacle | null => {
 });
 
 export const reconcileRemindersAtom = atom(null, async (get, set) => {
+  const { notifier, crashes } = get(servicesAtom).ports;
   try {
-    set(accessAtom, await get(keeperAtom).reconcile());
+    set(accessAtom, await notifier.access());
+    await get(keeperAtom).reconcile();
     set(areRemindersStuckAtom, false);
   } catch (error) {
-    get(servicesAtom).ports.crashes.report(error);
+    crashes.report(error);
     set(areRemindersStuckAtom, true);
   }
 });

@@ -2,7 +2,7 @@ import { loggedShortlyBefore, type Timed } from '#core/injections/nearby.ts';
 import { nextSlotDay } from '#core/injections/status.ts';
 import { appLink } from '#core/links.ts';
 import type { InjectionSchedule } from '#core/records/kinds/injectionSchedule.ts';
-import { addDays, type Day, dayAt, HOUR_MS, WEEKDAYS } from '#core/time/day.ts';
+import { addDays, type Day, DAY_MS, dayAt, HOUR_MS, WEEKDAYS } from '#core/time/day.ts';
 import { epochAt } from '#core/time/epochAt.ts';
 import { wording } from './wording.ts';
 
@@ -39,6 +39,7 @@ export function plannedReminders({ schedule, injections, after, zone }: Situatio
   const { slot, remindersOn, followUpOn } = schedule;
   if (!slot || !remindersOn) return [];
   const link = appLink('logInjection');
+  const isFollowUpNextDay = (parseInt(slot.time, 10) + FOLLOW_UP_HOURS) * HOUR_MS >= DAY_MS;
 
   const remindersFor = (day: Day): Reminder[] => {
     const at = epochAt(day, slot.time, zone);
@@ -49,7 +50,9 @@ export function plannedReminders({ schedule, injections, after, zone }: Situatio
     const weekly = { id: `injection-${day}`, at, link, ...words };
     if (logged || !followUpOn) return [weekly];
 
-    const followUpWords = wording.followUp(day, dayAt(followUpAt, zone));
+    const followUpWords = isFollowUpNextDay
+      ? wording.followUpAbout(slot.weekday)
+      : wording.followUp;
     return [weekly, { id: `${weekly.id}-follow-up`, at: followUpAt, link, ...followUpWords }];
   };
 

@@ -1,5 +1,5 @@
 import type { Taken } from '#core/injections/nearby.ts';
-import { type Day, weekdayOf } from '#core/time/day.ts';
+import type { Weekday } from '#core/time/day.ts';
 import { formatClockTime, formatLongDate, WEEKDAY_NAMES } from '#core/time/format.ts';
 
 const TITLE = 'Your injection log';
@@ -14,8 +14,10 @@ export const wording = {
     return { title: TITLE, body: `You already logged an injection on ${when}.` };
   },
 
-  followUp: (scheduledDay: Day, shownOn: Day) => {
-    const day = shownOn === scheduledDay ? 'today' : WEEKDAY_NAMES[weekdayOf(scheduledDay)];
-    return { title: TITLE, body: `Nothing is logged for ${day} yet.` };
-  },
+  followUp: { title: TITLE, body: 'Nothing is logged for today yet.' },
+
+  followUpAbout: (weekday: Weekday) => ({
+    title: TITLE,
+    body: `Nothing is logged for ${WEEKDAY_NAMES[weekday]} yet.`,
+  }),
 };

@@ -51,8 +51,10 @@ export function readNumber(text: string, range: Range, outOfRange: string): Read
   return { problem: `That could be ${whole} or ${decimal}. Type ${whole}, or use fewer decimals.` };
 }
 
-/** Nobody gives a count three decimals, so "6.000" is six thousand. */
+const WHOLE_NUMBER = /^(\d+|\d{1,3}([., ']\d{3})+)$/;
+
+/** A count has no decimals, so "6.000" is six thousand, and "6.00" is a slip rather than six. */
 export function readCount(text: string, range: Range, outOfRange: string): Reading {
-  const value = Math.max(...meaningsOf(text));
+  const value = WHOLE_NUMBER.test(tidied(text)) ? Math.max(...meaningsOf(text)) : NaN;
   return Number.isInteger(value) && isWithin(value, range) ? { value } : { problem: outOfRange };
 }

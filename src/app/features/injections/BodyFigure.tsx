@@ -1,6 +1,6 @@
 import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Defs, Ellipse, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, Ellipse, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '#app/ui/theme.tsx';
 import { INJECTION_SIDES, INJECTION_SITES } from '#core/records/kinds/injection.ts';
 import type { Place } from './describe.ts';
@@ -16,13 +16,13 @@ const HALF_BODY = [
   'C51 114 57 126 58 142 C59 156 63 168 62 186 C61 210 54 232 50 256',
   'H14 C11 234 5 212 3 190 Q3 186 0 186',
 ].join(' ');
-const CONTOURS = 'M-34 166 Q0 180 34 166 M0 140 v3';
+const NAVEL = 'M0 140 v3';
 const FADE_HEIGHT = 30;
 
 const SITE_CENTRES = {
   abdomen: { x: 27, y: 141 },
   thigh: { x: 32, y: 206 },
-  arm: { x: 64, y: 92 },
+  arm: { x: 65, y: 90 },
 };
 
 /** Drawn as in a mirror, so the member's left is on the left. */
@@ -75,7 +75,7 @@ export function BodyFigure({ scale = 1, children }: Props): ReactNode {
         <Path d={filledHalf} fill={colors.injectionTint} transform="scale(-1 1)" />
         <Path d={HALF_BODY} fill="none" {...line} />
         <Path d={HALF_BODY} fill="none" {...line} transform="scale(-1 1)" />
-        <Path d={CONTOURS} fill="none" {...line} />
+        <Path d={NAVEL} fill="none" {...line} />
         <Ellipse cx={0} cy={22} rx={18} ry={21} fill={colors.injectionTint} {...line} />
         <Rect
           x={-width / 2}

@@ -1,7 +1,8 @@
+import { useSetAtom } from 'jotai';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import { usePorts } from '#app/state/services.ts';
-import { useHealthAccess } from '#app/state/steps.ts';
+import { refreshStepsAtom, useHealthAccess } from '#app/state/steps.ts';
 import { useToast } from '#app/state/toast.ts';
 import { useAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';
@@ -12,15 +13,18 @@ import { copy } from './copy.ts';
 export function ConnectBanner(): ReactNode {
   const { steps } = usePorts();
   const { link, request } = useHealthAccess();
+  const refresh = useSetAtom(refreshStepsAtom);
   const toast = useToast();
 
   const connect = useAction(
     async () => {
       const outcome = await request();
       if (outcome !== link) return;
-      if (outcome === 'unavailable') toast({ text: copy.connect.stillUnavailable });
+      if (outcome === 'unavailable') return toast({ text: copy.connect.stillUnavailable });
+
       // Both systems stop asking after a refusal, and then only their settings can change it.
-      else await steps.openSettings();
+      await steps.openSettings();
+      await refresh();
     },
     { problem: copy.connect.problem },
   );

@@ -59,6 +59,7 @@ export function LineChart<P extends DayValue>({
       marks={marks}
       legend={<Legend trend={shownTrend?.label} goal={shownGoal?.label} />}
     >
+      {shownTrend && <GuideLine guide="trend" path={linePath(trendPoints.map(place))} />}
       {shownGoal && (
         <GuideLine guide="goal" path={`M${plot.left} ${yOf(shownGoal.value)}H${plot.right}`} />
       )}
@@ -73,7 +74,6 @@ export function LineChart<P extends DayValue>({
       {marks.length <= MAX_DOTS && (
         <Path testID="chart-dots" d={dotsPath(marks, DOT_RADIUS)} fill={colors[tone]} />
       )}
-      {shownTrend && <GuideLine guide="trend" path={linePath(trendPoints.map(place))} />}
     </ChartFrame>
   );
 }

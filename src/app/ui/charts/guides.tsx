@@ -8,7 +8,8 @@ import { space } from '../tokens.ts';
 
 const LOOKS = {
   goal: { color: 'inkSoft', strokeWidth: 1.5, strokeDasharray: '4 5' },
-  trend: { color: 'streak', strokeWidth: 2, strokeDasharray: undefined },
+  // A soft band behind the data, since a second thin line would tangle with it.
+  trend: { color: 'brand', strokeWidth: 14, strokeOpacity: 0.24 },
 } as const;
 
 type Guide = keyof typeof LOOKS;
@@ -31,10 +32,10 @@ export function GuideLine({ guide, path }: { guide: Guide; path: string }): Reac
 
 function Key({ guide, label }: { guide: Guide; label: string }): ReactNode {
   return (
-    <Row gap="xs">
+    <Row gap="xxs">
       <View aria-hidden>
-        <Svg width={space.xl} height={space.xs}>
-          <GuideLine guide={guide} path={`M1 ${space.xxs}H${space.xl - 1}`} />
+        <Svg width={space.xxl} height={space.md}>
+          <GuideLine guide={guide} path={`M${space.xs} ${space.xs}H${space.xl}`} />
         </Svg>
       </View>
       <Text variant="small" color="inkSoft">

@@ -26,6 +26,12 @@ interface Props {
   today: Day;
 }
 
+/** Entries at both ends of a 30-day chart are 29 days apart, which anyone would call 30. */
+function lengthInDays({ span }: Series<DayValue>, from: Day, to: Day): number {
+  const apart = daysBetween(from, to);
+  return apart + 1 === span ? span : apart;
+}
+
 /** A weight or a measurement over time, under a sentence that says the same. */
 export function AmountChart({ name, series, unit, minSpan, goal, today }: Props): ReactNode {
   const first = series.points[0];
@@ -34,7 +40,9 @@ export function AmountChart({ name, series, unit, minSpan, goal, today }: Props)
 
   const change = formatChange(last.value - first.value, unit);
   const sentence =
-    first === last ? copy.oneEntry : copy.change(change, daysBetween(first.date, last.date));
+    first === last
+      ? copy.oneEntry
+      : copy.change(change, lengthInDays(series, first.date, last.date));
   const ends = [...new Set([first, last])].map(({ date, value }) =>
     copy.amountOn(formatAmount(value, unit), formatFullDate(date)),
   );

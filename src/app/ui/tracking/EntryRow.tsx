@@ -54,17 +54,19 @@ export function EntryRow({ id, label, detail, onEdit, onDelete }: Props): ReactN
   const gutter = useGutter();
   const { gesture, offset, isClosed, close } = useSwipe(id, ACTION_WIDTH * (onDelete ? 2 : 1));
 
-  function editAndClose() {
+  const closingFor = (action: () => void) => () => {
     close();
-    onEdit();
-  }
+    action();
+  };
 
   return (
     <View style={styles.row}>
       {!isClosed && (
         <View style={[StyleSheet.absoluteFill, styles.actions]}>
-          <Action label={copy.edit} icon={Pencil} tone="brand" onPress={editAndClose} />
-          {onDelete && <Action label={copy.delete} icon={Trash} tone="danger" onPress={onDelete} />}
+          <Action label={copy.edit} icon={Pencil} tone="brand" onPress={closingFor(onEdit)} />
+          {onDelete && (
+            <Action label={copy.delete} icon={Trash} tone="danger" onPress={closingFor(onDelete)} />
+          )}
         </View>
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
