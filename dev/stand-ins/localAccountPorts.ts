@@ -33,7 +33,7 @@ export function localAccountPorts(parts: LocalStoreParts): LocalAccountPorts {
 
   return {
     entitlements: storeEntitlements(testStore),
-    identity: { apple: sheetOf('apple'), google: sheetOf('google') },
+    identity: { apple: { ask: sheetOf('apple') }, google: { ask: sheetOf('google') } },
     testStore,
     endSignInsAs: (next) => (signIn = next),
   };

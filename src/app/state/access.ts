@@ -1,11 +1,19 @@
 import { atom } from 'jotai';
-import { entitlementSlot } from '#app/data/entitlementCache.ts';
+import { ApiError } from '#app/data/api/ApiError.ts';
+import { createPro, entitlementSlot } from '#app/data/pro.ts';
 import { type Access, accessAt, assumedTrial, isEntitled } from '#core/access/access.ts';
-import { refreshAtom, slotAtom } from './liveAtom.ts';
+import type { ProPlan } from '#core/access/products.ts';
+import { apiAtom, deviceAtom } from './backend.ts';
+import { slotAtom } from './liveAtom.ts';
 import { profileAtom } from './profile.ts';
+import { servicesAtom } from './services.ts';
 import { nowAtom } from './time.ts';
 
 const cacheAtom = slotAtom(entitlementSlot);
+
+const proAtom = atom((get) =>
+  createPro(get(deviceAtom), get(apiAtom), get(servicesAtom).ports.entitlements),
+);
 
 /** Undefined while the cache is first read. */
 export const entitlementAtom = atom((get): Access | undefined => {
@@ -21,7 +29,24 @@ export const isEntitledAtom = atom((get) => {
   return access === undefined || isEntitled(access);
 });
 
-export const refreshEntitlementAtom = atom(null, (_get, set): Promise<void> => {
-  set(refreshAtom, [entitlementSlot.topic]);
-  return Promise.resolve();
+/** Checks in a row that did not get through. Above zero, the app keeps trying. */
+export const missedChecksAtom = atom(0);
+
+/** Never rejects: without an answer the cache stands. */
+export const refreshEntitlementAtom = atom(null, async (get, set): Promise<void> => {
+  try {
+    await get(proAtom).check();
+    set(missedChecksAtom, 0);
+  } catch (error) {
+    if (!(error instanceof ApiError)) get(servicesAtom).ports.crashes.report(error);
+    set(missedChecksAtom, (count) => count + 1);
+  }
 });
+
+export const purchaseAtom = atom(null, async (get, set, plan: ProPlan) => {
+  const outcome = await get(proAtom).purchase(plan);
+  if (outcome === 'unconfirmed') set(missedChecksAtom, 1);
+  return outcome;
+});
+
+export const restoreAtom = atom(null, (get) => get(proAtom).restore());

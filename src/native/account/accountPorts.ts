@@ -3,11 +3,12 @@ import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { Platform } from 'react-native';
 import * as iap from 'react-native-iap';
 import type { AccountPorts } from '#app/ports/AccountPorts.ts';
-import type { AskProvider } from '#app/ports/Identity.ts';
+import type { ProviderSignIn } from '#app/ports/Identity.ts';
 import { APPLE_RETURN_PATH } from '#core/access/signIn.ts';
 import { appleSignIn, appleWebSignIn } from './appleSignIn.ts';
 import { googleSignIn } from './googleSignIn.ts';
 import { iapStorefront } from './iapStorefront.ts';
+import { ContinueWithApple, SignInWithGoogle } from './providerButtons.tsx';
 import { storeEntitlements } from './storeEntitlements.ts';
 
 /** A way to sign in whose id is missing or empty is not offered. */
@@ -21,24 +22,20 @@ export interface AccountSettings {
 
 const isIos = Platform.OS === 'ios';
 
-function apple({ serverUrl, appleServicesId }: AccountSettings): AskProvider | undefined {
-  if (isIos) return appleSignIn(appleAuth);
+function apple({ serverUrl, appleServicesId }: AccountSettings): ProviderSignIn | undefined {
+  if (isIos) return { ask: appleSignIn(appleAuth), Button: ContinueWithApple };
   if (!appleServicesId || !appleAuthAndroid.isSupported) return undefined;
-  return appleWebSignIn(appleAuthAndroid, {
-    clientId: appleServicesId,
-    redirectUri: serverUrl + APPLE_RETURN_PATH,
-  });
+  const client = { clientId: appleServicesId, redirectUri: serverUrl + APPLE_RETURN_PATH };
+  return { ask: appleWebSignIn(appleAuthAndroid, client) };
 }
 
 function google({
   googleWebClientId,
   googleIosClientId,
-}: AccountSettings): AskProvider | undefined {
+}: AccountSettings): ProviderSignIn | undefined {
   if (!googleWebClientId || (isIos && !googleIosClientId)) return undefined;
-  return googleSignIn(GoogleSignin, {
-    webClientId: googleWebClientId,
-    iosClientId: googleIosClientId,
-  });
+  const clients = { webClientId: googleWebClientId, iosClientId: googleIosClientId };
+  return { ask: googleSignIn(GoogleSignin, clients), Button: SignInWithGoogle };
 }
 
 export function accountPorts(settings: AccountSettings): AccountPorts {

@@ -72,7 +72,14 @@ export function storeEntitlements(storefront: Storefront): Entitlements {
     return ledger.entitlement();
   }
 
-  const claimHeld = async () => handIn(await storefront.held(), 'asked');
+  /** The ledger is read afterwards, so that the app knows of Pro by the time it hears the outcome. */
+  async function claimAll(purchases: StorePurchase[]): Promise<LiveVerdict | undefined> {
+    const verdict = await handIn(purchases, 'asked');
+    if (verdict) await currentBuyer().ledger.entitlement();
+    return verdict;
+  }
+
+  const claimHeld = async () => claimAll(await storefront.held());
 
   async function purchase(plan: ProPlan): Promise<PurchaseOutcome> {
     // Asking the server and the store first means that nobody pays twice, also after a reinstall.
@@ -84,7 +91,7 @@ export function storeEntitlements(storefront: Storefront): Entitlements {
     if (checkout === 'alreadyOwned') return (await claimHeld()) ?? 'refused';
     if (typeof checkout === 'string') return checkout;
     // Money may have moved by now, so whatever goes wrong must not read as "nothing was charged".
-    return (await handIn([checkout], 'asked').catch(() => undefined)) ?? 'unconfirmed';
+    return (await claimAll([checkout]).catch(() => undefined)) ?? 'unconfirmed';
   }
 
   async function restore(): Promise<RestoreOutcome> {

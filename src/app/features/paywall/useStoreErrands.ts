@@ -1,0 +1,41 @@
+import { useSetAtom } from 'jotai';
+import { useState } from 'react';
+import { purchaseAtom, restoreAtom } from '#app/state/access.ts';
+import { usePorts } from '#app/state/services.ts';
+import { useAction } from '#app/state/useAction.ts';
+import type { ProPlan } from '#core/access/products.ts';
+import { copy, type Setback } from './copy.ts';
+
+type Errand = ProPlan | 'restore';
+
+export interface StoreErrands {
+  /** Buys a plan or restores. One runs at a time. */
+  run: (errand: Errand) => void;
+  running: Errand | null;
+  setback: Setback | null;
+}
+
+export function useStoreErrands(onActive: () => void): StoreErrands {
+  const { haptics } = usePorts();
+  const purchase = useSetAtom(purchaseAtom);
+  const restore = useSetAtom(restoreAtom);
+  const [latest, setLatest] = useState<Errand | null>(null);
+  const [setback, setSetback] = useState<Setback | null>(null);
+
+  const { run, isRunning } = useAction(
+    async (errand: Errand) => {
+      setLatest(errand);
+      setSetback(null);
+      const outcome = await (errand === 'restore' ? restore() : purchase(errand));
+      if (outcome === 'active') {
+        haptics.play('success');
+        onActive();
+      } else if (outcome !== 'cancelled') {
+        setSetback(outcome);
+      }
+    },
+    { problem: copy.setbacks.unreachable.title },
+  );
+
+  return { run, running: isRunning ? latest : null, setback };
+}
