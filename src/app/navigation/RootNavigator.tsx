@@ -39,6 +39,11 @@ function useNavigationTheme(): Theme {
   );
 }
 
+/** A shortcut that arrives while an older entry is being edited opens a form of its own. */
+function entryIdOf({ params }: { params?: object }): string | undefined {
+  return params && 'id' in params ? String(params.id) : undefined;
+}
+
 export function RootNavigator(): ReactNode {
   const { crashes } = usePorts();
   const { isMotionReduced } = useTheme();
@@ -79,6 +84,7 @@ export function RootNavigator(): ReactNode {
               name={name}
               component={component as ComponentType}
               options={options}
+              getId={entryIdOf}
             />
           ))}
         </Stack.Group>

@@ -9,7 +9,7 @@ import type { MeasurementKind } from '#core/records/kinds/measurement.ts';
 
 export type TabRoutes = Record<'Today' | 'Coach' | 'Progress' | 'Settings', undefined>;
 
-/** Parameters hold ids only, because they appear in links. */
+/** Parameters appear in links, so they never hold a health value. */
 export type Routes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -31,6 +31,7 @@ export type Routes = {
   Measurements: undefined;
   AddMeasurement: { id?: string; kind?: MeasurementKind } | undefined;
   Steps: undefined;
+  AddSteps: { date?: string } | undefined;
 
   Paywall: undefined;
   CreateAccount: undefined;

@@ -1,5 +1,6 @@
 import { Provider, useAtomValue } from 'jotai';
 import { type ReactNode, use } from 'react';
+import { SafetyNotice } from '#app/features/chat/index.ts';
 import { RootNavigator } from '#app/navigation/RootNavigator.tsx';
 import { isProfileLoadedAtom } from '#app/state/profile.ts';
 import type { AppState } from '#app/state/startState.ts';
@@ -17,6 +18,7 @@ function LoadedApp(): ReactNode {
   return (
     <Toasts>
       <RootNavigator />
+      <SafetyNotice />
       <BackgroundWork />
     </Toasts>
   );

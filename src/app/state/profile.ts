@@ -1,7 +1,9 @@
 import { atom } from 'jotai';
-import { readProfile, readSchedule } from '#app/data/profile.ts';
-import { DEFAULT_PROFILE } from '#core/records/kinds/profile.ts';
+import { readProfile, readSchedule, saveProfile } from '#app/data/profile.ts';
+import { DEFAULT_PROFILE, type Profile } from '#core/records/kinds/profile.ts';
 import { liveAtom } from './liveAtom.ts';
+import { useRecords } from './services.ts';
+import { useAction } from './useAction.ts';
 
 const storedProfileAtom = liveAtom(['profile'], readProfile);
 
@@ -16,3 +18,9 @@ export const scheduleAtom = liveAtom(['injectionSchedule'], readSchedule);
 
 /** True when onboarding was finished in this run of the app, which then opens on the coach. */
 export const isNewcomerAtom = atom(false);
+
+export function useSaveProfile(): (changes: Partial<Profile>) => void {
+  const records = useRecords();
+  const save = (changes: Partial<Profile>) => saveProfile(records, changes);
+  return useAction(save, { allowsRepeats: true }).run;
+}

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button.tsx';
@@ -13,6 +13,8 @@ import { Text } from './Text.tsx';
 import { useTheme } from './theme.tsx';
 import { ToastOutlet } from './Toast.tsx';
 import { space } from './tokens.ts';
+
+const HasTopBarContext = createContext(false);
 
 const EXIT_ICONS = { back: ChevronLeft, close: X };
 
@@ -56,7 +58,7 @@ export function ScreenFrame({ exit, onExit, topBar, footer, children }: FramePro
           </View>
         )}
         <View style={styles.fill}>
-          {children}
+          <HasTopBarContext value={way !== 'none'}>{children}</HasTopBarContext>
           <ToastOutlet />
         </View>
         {footer && (
@@ -75,9 +77,9 @@ interface TitleProps {
 }
 
 export function ScreenTitle({ title, subtitle, accessory }: TitleProps): ReactNode {
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isTopmost = !use(HasTopBarContext);
   return (
-    <View style={[styles.title, isTab && styles.tabTitle]}>
+    <View style={[styles.title, isTopmost && styles.topmostTitle]}>
       <Row>
         <Fill>
           <Text variant="title">{title}</Text>
@@ -122,7 +124,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   topBar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs },
   title: { gap: space.xxs },
-  tabTitle: { paddingTop: space.xl },
+  topmostTitle: { paddingTop: space.lg },
   content: { flexGrow: 1, gap: space.md, paddingBottom: space.xl },
   footer: { gap: space.xs, paddingVertical: space.sm, borderTopWidth: 1 },
 });

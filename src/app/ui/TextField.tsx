@@ -28,6 +28,8 @@ export interface TextFieldProps extends FieldProps, InputProps {
   unit?: string;
   /** Makes the field wrap, starting this many lines high. */
   lines?: number;
+  /** Large numerals, for the one number that a screen is about. */
+  isFigure?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -38,12 +40,13 @@ export function TextField({
   error,
   unit,
   lines,
+  isFigure,
   onChange,
   onBlur,
   ...input
 }: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
-  const { lineHeight, ...font } = useFont('body');
+  const { lineHeight, ...font } = useFont(isFigure ? 'figure' : 'body');
   const [isFocused, setIsFocused] = useState(false);
   const restingEdge = isFocused ? 'brand' : 'outline';
   const wrapping = lines !== undefined && {

@@ -13,6 +13,13 @@ export interface Option<T> {
   spokenLabel?: string;
 }
 
+export function optionsOf<T extends PropertyKey>(
+  values: readonly T[],
+  names: Record<NoInfer<T>, string>,
+): Option<T>[] {
+  return values.map((value) => ({ value, label: names[value] }));
+}
+
 export interface OneOfProps<T> extends FieldProps {
   options: readonly Option<T>[];
   value: NoInfer<T> | null;

@@ -1,13 +1,13 @@
 import type { Screens } from '../routes.ts';
 import { accountScreens } from './account.ts';
-import { homeScreens } from './home.ts';
+import { settingsScreens } from './settings.ts';
 import { strengthScreens } from './strength.ts';
 import { trackingScreens } from './tracking.ts';
 import { transferScreens } from './transfer.ts';
 import { workoutScreens } from './workout.ts';
 
 const screens: Screens = {
-  ...homeScreens,
+  ...settingsScreens,
   ...workoutScreens,
   ...strengthScreens,
   ...trackingScreens,

@@ -1,0 +1,51 @@
+import type { CoachReply } from '#core/api/coach.ts';
+import { coachReplyContract } from '#core/api/coachReply.ts';
+import type { Preferences } from '#core/plan/preferences.ts';
+import { starterWorkout } from '#core/plan/starter.ts';
+import { validateWorkout } from '#core/plan/validate.ts';
+import type { Day } from '#core/time/day.ts';
+import type { Api } from './api/createApi.ts';
+import { ApiError } from './api/ApiError.ts';
+import { readCoachRequest } from './coachRequest.ts';
+import type { Records } from './store/records.ts';
+
+export type CoachProblem = 'offline' | 'busy' | 'unusable' | 'locked';
+
+export type CoachOutcome =
+  { reply: CoachReply; problem?: never } | { reply?: never; problem: CoachProblem };
+
+function problemOf({ reason, code }: ApiError): CoachProblem {
+  if (reason === 'offline' || reason === 'busy') return reason;
+  return code === 'pro_required' ? 'locked' : 'unusable';
+}
+
+/** The server's catalog may be newer than this app's, so its plan is checked against ours. */
+function checked(reply: CoachReply): CoachOutcome {
+  if (reply.kind !== 'plan') return { reply: { ...reply, plan: null } };
+  const plan = reply.plan && validateWorkout(reply.plan);
+  return plan ? { reply: { ...reply, plan } } : { problem: 'unusable' };
+}
+
+export async function askCoach(
+  api: Api,
+  records: Records,
+  question: { text: string | null; today: Day },
+): Promise<CoachOutcome> {
+  try {
+    return checked(await api.call(coachReplyContract, await readCoachRequest(records, question)));
+  } catch (error) {
+    if (error instanceof ApiError) return { problem: problemOf(error) };
+    throw error;
+  }
+}
+
+export function starterReply(preferences: Preferences): CoachOutcome {
+  return checked({
+    kind: 'plan',
+    reply: 'Here is a gentle starter plan that keeps to your limits and needs no connection.',
+    understood: {},
+    plan: starterWorkout(preferences),
+    answers: [],
+    offer: null,
+  });
+}

@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { DEFAULT_PREFERENCES } from '#core/plan/preferences.ts';
+import { DAY_MS } from '#core/time/day.ts';
+import { testStore } from '#test/support/testStore.ts';
+import { starterReply } from './askCoach.ts';
+import { safetyReplyOf, saveExchange } from './chat.ts';
+import { momentOf } from './moment.ts';
+
+test('the thread keeps its order when the clock is set back', async () => {
+  const { records, clock } = await testStore();
+  await saveExchange(records, { id: 'z', text: '1' }, safetyReplyOf('2'), momentOf(clock));
+  clock.advance(-2 * DAY_MS);
+  await saveExchange(records, { id: 'a', text: '3' }, safetyReplyOf('4'), momentOf(clock));
+
+  const newestFirst = await records.latest('chatMessage', 10);
+  expect(newestFirst.map(({ text }) => text)).toEqual(['4', '3', '2', '1']);
+});
+
+test('each plan names its source and replaces the proposal before it', async () => {
+  const { records, clock } = await testStore();
+  const { reply } = starterReply(DEFAULT_PREFERENCES);
+  for (const understood of [{}, {}, { extra: true }]) {
+    clock.advance(1);
+    await saveExchange(records, null, { ...reply, understood }, momentOf(clock));
+  }
+
+  expect(await records.latest('plan', 10)).toMatchObject([
+    { source: 'extra', status: 'proposed' },
+    { source: 'chat', status: 'discarded' },
+    { source: 'onboarding', status: 'discarded' },
+  ]);
+});

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import type { CoachReply } from '#core/api/coach.ts';
+import type { Value } from '#core/records/kinds.ts';
+import { instantAt } from '#core/time/day.ts';
+import type { Moment } from './moment.ts';
+import { type Proposal, proposePlan } from './plans.ts';
+import { defineSlot } from './store/deviceState.ts';
+import type { Records } from './store/records.ts';
+
+const outgoingSchema = z.object({ id: z.string(), text: z.string() });
+export type OutgoingMessage = z.infer<typeof outgoingSchema>;
+
+/** Messages with no reply yet. They stay on this phone, and only a tap sends one again. */
+export const unsentMessagesSlot = defineSlot('unsentMessages', z.array(outgoingSchema), []);
+
+const NO_EXTRAS = { answers: [], offer: null };
+
+export function safetyReplyOf(reply: string): CoachReply {
+  return { ...NO_EXTRAS, kind: 'safety', reply, understood: {}, plan: null };
+}
+
+async function sourceOf(records: Records, { understood }: CoachReply): Promise<Proposal['source']> {
+  if (understood.extra) return 'extra';
+  return (await records.earliest('plan')) ? 'chat' : 'onboarding';
+}
+
+/** Each message is timed after the one before it, so a clock set back cannot shuffle the thread. */
+async function append(
+  records: Records,
+  id: string | null,
+  message: Value<'chatMessage'>,
+): Promise<void> {
+  const [last] = await records.latest('chatMessage', 1);
+  const isBehind = last !== undefined && last.createdAt >= message.createdAt;
+  const timed = isBehind
+    ? { ...message, createdAt: instantAt(Date.parse(last.createdAt) + 1) }
+    : message;
+  await (id === null ? records.add('chatMessage', timed) : records.put('chatMessage', id, timed));
+}
+
+/** Stores a message, its reply and what follows from the reply, all or nothing. */
+export function saveExchange(
+  records: Records,
+  sent: OutgoingMessage | null,
+  reply: CoachReply,
+  moment: Moment,
+): Promise<void> {
+  const { kind, reply: text, understood, plan, answers, offer } = reply;
+
+  return records.transaction(async (inside) => {
+    const planId =
+      plan &&
+      (await proposePlan(inside, {
+        ...moment,
+        source: await sourceOf(inside, reply),
+        workout: plan,
+        wishes: understood,
+        reason: text,
+      }));
+
+    if (sent) {
+      await append(inside, sent.id, {
+        ...moment,
+        ...NO_EXTRAS,
+        role: 'user',
+        text: sent.text,
+        kind: null,
+        planId: null,
+        understood: null,
+      });
+    }
+    await append(inside, null, {
+      ...moment,
+      role: 'coach',
+      text,
+      kind,
+      planId,
+      understood,
+      answers,
+      offer,
+    });
+    if (kind === 'safety') await inside.put('safetyHold', moment.date, { date: moment.date });
+  });
+}

@@ -1,0 +1,87 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { readLastApprovedPlan } from '#app/data/plans.ts';
+import { useAppNavigation } from '#app/navigation/routes.ts';
+import {
+  askAtom,
+  awaitedQuestionsAtom,
+  type CoachSetback,
+  coachSetbackAtom,
+  proposeStarterAtom,
+} from '#app/state/coach.ts';
+import { liveAtom } from '#app/state/liveAtom.ts';
+import { useAction } from '#app/state/useAction.ts';
+import { Button } from '#app/ui/Button.tsx';
+import { Row } from '#app/ui/layout.tsx';
+import { Notice } from '#app/ui/Notice.tsx';
+import { Text } from '#app/ui/Text.tsx';
+import { useTheme } from '#app/ui/theme.tsx';
+import { Bubble } from './Bubble.tsx';
+import { copy } from './copy.ts';
+
+const lastApprovedPlanAtom = liveAtom(['plan'], readLastApprovedPlan);
+
+function PlanWithoutCoach(): ReactNode {
+  const navigation = useAppNavigation();
+  const lastPlan = useAtomValue(lastApprovedPlanAtom);
+  const proposeStarter = useAction(useSetAtom(proposeStarterAtom));
+
+  if (lastPlan === undefined) return null;
+  if (lastPlan === null)
+    return <Button label={copy.starterPlan} variant="outlined" onPress={proposeStarter.run} />;
+  return (
+    <Button
+      label={copy.lastPlan}
+      variant="outlined"
+      onPress={() => navigation.navigate('PlanReview', { planId: lastPlan.id })}
+    />
+  );
+}
+
+function Setback({ problem, question }: CoachSetback): ReactNode {
+  const retry = useAction(useSetAtom(askAtom));
+  return (
+    <Notice {...copy.problems[problem]} icon={problem === 'offline' ? WifiOff : undefined}>
+      {/* A message that was not sent has its own button. */}
+      {!question && (
+        <Button label={copy.retry} variant="outlined" onPress={() => retry.run(null)} />
+      )}
+      {problem !== 'locked' && <PlanWithoutCoach />}
+    </Notice>
+  );
+}
+
+function Waiting(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Bubble from="coach">
+      <Row>
+        <ActivityIndicator aria-hidden color={colors.brand} />
+        <Text color="inkSoft" isLive>
+          {copy.waiting}
+        </Text>
+      </Row>
+    </Bubble>
+  );
+}
+
+/** The end of the thread: a reply on its way, or why there is none. */
+export function CoachStatus({ isOnline }: { isOnline: boolean }): ReactNode {
+  const isWaiting = useAtomValue(awaitedQuestionsAtom).length > 0;
+  const setback = useAtomValue(coachSetbackAtom);
+
+  if (isWaiting) return <Waiting />;
+  if (setback) return <Setback {...setback} />;
+  return isOnline ? null : <Notice title={copy.problems.offline.title} icon={WifiOff} />;
+}
+
+/** For a screen that asked for today's plan without opening the chat. */
+export function PlanRequestStatus(): ReactNode {
+  const isWaiting = useAtomValue(awaitedQuestionsAtom).includes(null);
+  const setback = useAtomValue(coachSetbackAtom);
+
+  if (isWaiting) return <Waiting />;
+  return setback?.question === null ? <Setback {...setback} /> : null;
+}

@@ -1,0 +1,90 @@
+import { useAtomValue } from 'jotai';
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsOnline } from '#app/state/device.ts';
+import { todayAtom } from '#app/state/time.ts';
+import { unsentMessagesAtom } from '#app/state/unsentMessages.ts';
+import { Button } from '#app/ui/Button.tsx';
+import { ScreenTitle, useGutter } from '#app/ui/Screen.tsx';
+import { space } from '#app/ui/tokens.ts';
+import { formatDay } from '#core/time/format.ts';
+import { CoachStatus } from './CoachStatus.tsx';
+import { copy } from './copy.ts';
+import { MessageView } from './MessageView.tsx';
+import { NextStep } from './NextStep.tsx';
+import { UnsentMessage } from './UnsentMessage.tsx';
+import type { Thread } from './useThread.ts';
+
+interface Props {
+  thread: Thread;
+  /** Follows the last message. */
+  children: ReactNode;
+}
+
+export function Conversation({
+  thread: { messages, hasEarlier, showEarlier },
+  children,
+}: Props): ReactNode {
+  const gutter = useGutter();
+  const isOnline = useIsOnline();
+  const today = useAtomValue(todayAtom);
+  const outgoing = useAtomValue(unsentMessagesAtom) ?? [];
+  const scroller = useRef<ScrollView>(null);
+  const shown = useRef({ id: '', y: 0 });
+
+  const unsent = outgoing.filter(({ id }) => !messages.some((message) => message.id === id));
+  const newest = unsent.at(-1) ?? messages.at(-1);
+
+  // Going to the newest message's top, not the thread's end, keeps a long reply's start in view.
+  const scrollToNewest = () =>
+    scroller.current?.scrollTo({ y: shown.current.y - space.xxxl, animated: false });
+
+  function place(id: string, y: number) {
+    if (id !== newest?.id) return;
+    const isNew = id !== shown.current.id;
+    shown.current = { id, y };
+    if (isNew) scrollToNewest();
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      onLayout={scrollToNewest}
+      contentContainerStyle={[styles.content, gutter]}
+    >
+      <ScreenTitle title={copy.title} />
+      {hasEarlier && <Button label={copy.earlier} variant="plain" onPress={showEarlier} />}
+      {messages.map((message, index) => (
+        <View
+          key={message.id}
+          onLayout={({ nativeEvent }) => place(message.id, nativeEvent.layout.y)}
+        >
+          <MessageView
+            message={message}
+            dayName={
+              message.date === messages[index - 1]?.date ? null : formatDay(message.date, today)
+            }
+            isOpen={message === newest && message.date === today}
+          />
+        </View>
+      ))}
+      {unsent.map((message) => (
+        <View
+          key={message.id}
+          onLayout={({ nativeEvent }) => place(message.id, nativeEvent.layout.y)}
+        >
+          <UnsentMessage message={message} />
+        </View>
+      ))}
+      <CoachStatus isOnline={isOnline} />
+      <NextStep hasTalkedToday={unsent.length > 0 || messages.at(-1)?.date === today} />
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.sm, paddingBottom: space.md },
+});

@@ -1,0 +1,35 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { isOnTable, type Plan } from '#app/data/plans.ts';
+import { useAppNavigation } from '#app/navigation/routes.ts';
+import { todayAtom } from '#app/state/time.ts';
+import { Button } from '#app/ui/Button.tsx';
+import { Card } from '#app/ui/Card.tsx';
+import { LinkRow, RowGroup } from '#app/ui/rows.tsx';
+import { WorkoutSummary } from '#app/ui/workout/WorkoutSummary.tsx';
+import { copy } from './copy.ts';
+
+/** A card while the plan waits to be started, and a single line after that. */
+export function ProposedPlan({ plan }: { plan: Plan }): ReactNode {
+  const navigation = useAppNavigation();
+  const today = useAtomValue(todayAtom);
+  const review = () => navigation.navigate('PlanReview', { planId: plan.id });
+
+  if (!isOnTable(plan, today)) {
+    return (
+      <RowGroup>
+        <LinkRow
+          label={copy.pastPlan(plan.workout.totalMinutes)}
+          detail={copy.planStatuses[plan.status]}
+          onPress={review}
+        />
+      </RowGroup>
+    );
+  }
+  return (
+    <Card>
+      <WorkoutSummary workout={plan.workout} />
+      <Button label={copy.review} onPress={review} />
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { type ReactNode, useState } from 'react';
+import { saveProfile } from '#app/data/profile.ts';
+import { useAppNavigation } from '#app/navigation/routes.ts';
+import { usePorts, useRecords } from '#app/state/services.ts';
+import { useAction } from '#app/state/useAction.ts';
+import { Button } from '#app/ui/Button.tsx';
+import { Fill, Row } from '#app/ui/layout.tsx';
+import { Disclaimer } from '#app/ui/profile/Disclaimer.tsx';
+import { Screen } from '#app/ui/Screen.tsx';
+import { ConfirmSheet } from '#app/ui/Sheet.tsx';
+import { useTheme } from '#app/ui/theme.tsx';
+import { MovePoster } from '#app/ui/workout/MovePoster.tsx';
+import { instantAt } from '#core/time/day.ts';
+import { copy } from './copy.ts';
+
+const PICTURED_MOVES = ['seated-march', 'wall-push-up', 'goblet-squat'];
+
+export function Welcome({ onAccepted }: { onAccepted: () => void }): ReactNode {
+  const { clock, http } = usePorts();
+  const { isStacked } = useTheme();
+  const records = useRecords();
+  const navigation = useAppNavigation();
+  const [isSigningIn, setIsSigningIn] = useState(false);
+
+  const accept = useAction(async (goOn: () => void) => {
+    await saveProfile(records, { disclaimerAcceptedAt: instantAt(clock.now()) });
+    setIsSigningIn(false);
+    goOn();
+  });
+
+  // Large text pushes the notes out of view, so there the buttons come after them.
+  const actions = (
+    <>
+      <Button label={copy.accept} onPress={() => accept.run(onAccepted)} />
+      <Button label={copy.haveAccount} variant="plain" onPress={() => setIsSigningIn(true)} />
+    </>
+  );
+
+  return (
+    <Screen exit="none" title={copy.headline} subtitle={copy.lead} footer={!isStacked && actions}>
+      <Row gap="xs">
+        {PICTURED_MOVES.map((id) => (
+          <Fill key={id}>
+            <MovePoster exerciseId={id} />
+          </Fill>
+        ))}
+      </Row>
+      <Disclaimer serverUrl={http.baseUrl} />
+      {isStacked && actions}
+      {isSigningIn && (
+        <ConfirmSheet
+          title={copy.signInTitle}
+          message={copy.signIn}
+          confirmLabel={copy.accept}
+          onConfirm={() => accept.run(() => navigation.navigate('SignIn'))}
+          onCancel={() => setIsSigningIn(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useSetAtom } from 'jotai';
+import { momentOf } from '#app/data/moment.ts';
+import { saveProfile, saveSchedule } from '#app/data/profile.ts';
+import { useAskForPlan } from '#app/state/coach.ts';
+import { isNewcomerAtom } from '#app/state/profile.ts';
+import { useNoteScreening } from '#app/state/safety.ts';
+import { usePorts, useRecords } from '#app/state/services.ts';
+import { type ProfileDraft, profileOf } from '#app/ui/profile/profileDraft.ts';
+import { clockTimeAt } from '#core/time/day.ts';
+import { readAmount } from '#core/units/readAmount.ts';
+
+/** Creates the guest's profile, which starts the trial, and asks for the first plan. */
+export function useFinishOnboarding(): (draft: ProfileDraft) => Promise<void> {
+  const { clock } = usePorts();
+  const records = useRecords();
+  const setIsNewcomer = useSetAtom(isNewcomerAtom);
+  const screenNote = useNoteScreening();
+  const askForPlan = useAskForPlan();
+
+  return async (draft) => {
+    const moment = momentOf(clock);
+    const { disclaimerAcceptedAt, ...answers } = profileOf(draft);
+    const { slot, weightKg } = draft.firstEntries;
+    const kg = readAmount(weightKg, 'weight', draft.weightUnit).value;
+
+    setIsNewcomer(true);
+    await records.transaction(async (inside) => {
+      await saveProfile(inside, { ...answers, createdAt: moment.createdAt });
+      if (slot) await saveSchedule(inside, { slot, timezone: clock.zone() });
+      if (kg !== undefined) {
+        await inside.add('weight', {
+          ...moment,
+          kg,
+          typedIn: draft.weightUnit,
+          time: clockTimeAt(clock.now(), clock.zone()),
+        });
+      }
+    });
+    await screenNote(draft.limitations);
+    askForPlan();
+  };
+}

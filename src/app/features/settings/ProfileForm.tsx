@@ -1,0 +1,57 @@
+import { useAtomValue } from 'jotai';
+import { type ComponentType, type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { saveProfile } from '#app/data/profile.ts';
+import { profileAtom } from '#app/state/profile.ts';
+import { useNoteScreening } from '#app/state/safety.ts';
+import { useRecords } from '#app/state/services.ts';
+import { useAction } from '#app/state/useAction.ts';
+import { Button } from '#app/ui/Button.tsx';
+import { Stack } from '#app/ui/layout.tsx';
+import { draftOf, type ProfileFieldsProps, profileOf } from '#app/ui/profile/profileDraft.ts';
+import { Screen } from '#app/ui/Screen.tsx';
+import { UnsavedGuard } from '#app/ui/UnsavedGuard.tsx';
+import type { Profile } from '#core/records/kinds/profile.ts';
+import { canonicalJson } from '#core/records/stamped.ts';
+import { copy } from './copy.ts';
+
+/** Saving only these keeps a form from undoing what another phone changed while it was open. */
+function changedFrom(opened: Profile, edited: Partial<Profile>): Partial<Profile> {
+  const isChanged = ([name, value]: [string, unknown]) =>
+    canonicalJson(value) !== canonicalJson(opened[name as keyof Profile]);
+  return Object.fromEntries(Object.entries(edited).filter(isChanged));
+}
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  Fields: ComponentType<ProfileFieldsProps>;
+}
+
+export function ProfileForm({ title, subtitle, Fields }: Props): ReactNode {
+  const records = useRecords();
+  const screenNote = useNoteScreening();
+  const [opened] = useState(useAtomValue(profileAtom));
+  const { control, handleSubmit, formState } = useForm({ defaultValues: draftOf(opened) });
+
+  const save = useAction(
+    handleSubmit(async (draft) => {
+      const changes = changedFrom(opened, profileOf(draft));
+      await saveProfile(records, changes);
+      await screenNote(changes.limitations ?? null);
+    }),
+  );
+
+  return (
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      footer={<Button label={copy.save} onPress={save.run} />}
+    >
+      <Stack gap="xl">
+        <Fields control={control} />
+      </Stack>
+      <UnsavedGuard hasChanges={formState.isDirty} isSaved={formState.isSubmitSuccessful} />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Energy } from '#core/plan/wishes.ts';
+import { counted } from '#core/words.ts';
+
+const energies: Record<Energy, string> = {
+  1: 'Drained',
+  2: 'Low',
+  3: 'Okay',
+  4: 'Good',
+  5: 'Great',
+};
+
+export const copy = {
+  title: 'Today',
+  streak: (days: number) => `${counted(days, 'day')} in a row`,
+  noStreak: 'A walk or a workout can start a new streak.',
+  offline: 'Offline. What you log is saved on this phone.',
+
+  checkIn: 'How is your energy?',
+  energy: 'Energy',
+  energies,
+  time: 'Time you have',
+  minutes: (count: number) => counted(count, 'minute'),
+  save: 'Check in',
+  checkedIn: (energy: Energy, minutes: number) =>
+    `Feeling ${energies[energy].toLowerCase()} · ${minutes} min`,
+  change: 'Change check-in',
+
+  moves: 'All moves',
+  movesDetail: (count: number) => `${count} moves, each on video`,
+};

@@ -1,3 +1,0 @@
-import type { Screens } from '../routes.ts';
-
-export const homeScreens: Screens = {};

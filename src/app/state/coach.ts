@@ -1,0 +1,86 @@
+import { atom, useSetAtom } from 'jotai';
+import {
+  askCoach,
+  type CoachOutcome,
+  type CoachProblem,
+  starterReply,
+} from '#app/data/askCoach.ts';
+import { type OutgoingMessage, safetyReplyOf, saveExchange } from '#app/data/chat.ts';
+import { createQueue } from '#app/data/createQueue.ts';
+import { momentOf } from '#app/data/moment.ts';
+import { readProfile } from '#app/data/profile.ts';
+import { awaitsClearance } from '#core/plan/preferences.ts';
+import { safetyReplyTo } from '#core/safety/warningSigns.ts';
+import { refreshEntitlementAtom } from './access.ts';
+import { apiAtom } from './backend.ts';
+import { servicesAtom, usePorts } from './services.ts';
+import { todayAtom } from './time.ts';
+import { markMessageAtom } from './unsentMessages.ts';
+import { useAction } from './useAction.ts';
+
+/** With no message, the app itself is asking for today's plan. */
+type Question = OutgoingMessage | null;
+
+export interface CoachSetback {
+  problem: CoachProblem;
+  question: Question;
+}
+
+const queueAtom = atom(createQueue);
+
+export const awaitedQuestionsAtom = atom<Question[]>([]);
+export const coachSetbackAtom = atom<CoachSetback | null>(null);
+
+const settleAtom = atom(
+  null,
+  async (get, set, question: Question, { reply, problem }: CoachOutcome) => {
+    const { records, ports } = get(servicesAtom);
+    if (problem === 'locked') await set(refreshEntitlementAtom);
+    set(coachSetbackAtom, problem ? { problem, question } : null);
+    if (!reply) return;
+
+    await saveExchange(records, question, reply, momentOf(ports.clock));
+    if (question) await set(markMessageAtom, question, 'settled');
+  },
+);
+
+export const proposeStarterAtom = atom(null, async (get, set) => {
+  await set(settleAtom, null, starterReply(await readProfile(get(servicesAtom).records)));
+});
+
+const askServerAtom = atom(null, async (get, set, question: Question) => {
+  const { records } = get(servicesAtom);
+  if (!question && awaitsClearance(await readProfile(records))) return;
+
+  const outcome = await askCoach(get(apiAtom), records, {
+    text: question?.text ?? null,
+    today: get(todayAtom),
+  });
+  const needsStarter =
+    !question && outcome.problem === 'offline' && !(await records.earliest('plan'));
+  await (needsStarter ? set(proposeStarterAtom) : set(settleAtom, question, outcome));
+});
+
+/** A warning sign is answered on the phone, at once. Other questions go to the server in turn. */
+export const askAtom = atom(null, async (get, set, question: Question) => {
+  const safetyReply = question && safetyReplyTo(question.text);
+  if (safetyReply) return set(settleAtom, question, { reply: safetyReplyOf(safetyReply) });
+  if (get(awaitedQuestionsAtom).some((other) => other?.id === question?.id)) return;
+
+  set(coachSetbackAtom, null);
+  set(awaitedQuestionsAtom, (awaited) => [...awaited, question]);
+  try {
+    if (question) await set(markMessageAtom, question, 'unsent');
+    await get(queueAtom)(() => set(askServerAtom, question));
+  } finally {
+    set(awaitedQuestionsAtom, (awaited) => awaited.filter((other) => other !== question));
+  }
+});
+
+/** Sends the text to the coach or, with none, asks for today's plan. */
+export function useAskForPlan(): (text?: string) => void {
+  const { ids } = usePorts();
+  const ask = useSetAtom(askAtom);
+  const send = (text?: string) => ask(text === undefined ? null : { id: ids.uuid(), text });
+  return useAction(send, { allowsRepeats: true }).run;
+}

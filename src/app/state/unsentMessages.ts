@@ -1,0 +1,17 @@
+import { atom } from 'jotai';
+import { type OutgoingMessage, unsentMessagesSlot } from '#app/data/chat.ts';
+import { slotAtom } from './liveAtom.ts';
+import { servicesAtom } from './services.ts';
+
+export const unsentMessagesAtom = slotAtom(unsentMessagesSlot);
+
+export const markMessageAtom = atom(
+  null,
+  (get, _set, message: OutgoingMessage, as: 'unsent' | 'settled') =>
+    get(servicesAtom).database.transaction(async (transaction) => {
+      const others = (await unsentMessagesSlot.read(transaction)).filter(
+        ({ id }) => id !== message.id,
+      );
+      await unsentMessagesSlot.write(transaction, as === 'unsent' ? [...others, message] : others);
+    }),
+);

@@ -1,0 +1,40 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { Button } from '../Button.tsx';
+import { Card } from '../Card.tsx';
+import { Icon } from '../Icon.tsx';
+import { Row, Stack } from '../layout.tsx';
+import { Text } from '../Text.tsx';
+import { disclaimerCopy as copy } from './copy.ts';
+
+const NOTES = [
+  { glyph: Stethoscope, title: copy.medicalTitle, text: copy.medical },
+  { glyph: Lock, title: copy.storageTitle, text: copy.storage },
+];
+
+export function Disclaimer({ serverUrl }: { serverUrl: string }): ReactNode {
+  return (
+    <>
+      <Card>
+        {NOTES.map(({ glyph, title, text }) => (
+          <Stack key={title} gap="xxs">
+            <Row gap="xs">
+              <Icon glyph={glyph} color="brand" />
+              <Text variant="button">{title}</Text>
+            </Row>
+            <Text variant="caption" color="inkSoft">
+              {text}
+            </Text>
+          </Stack>
+        ))}
+      </Card>
+      <Button
+        label={copy.privacy}
+        variant="tinted"
+        onPress={() => void Linking.openURL(`${serverUrl}/privacy`)}
+      />
+    </>
+  );
+}
