@@ -54,7 +54,15 @@ module.exports = {
         pathNot: [
           '^src/core/',
           '^assets/videos/manifest\\.json$',
-          packages('@types', 'luxon', 'zod', 'papaparse', 'fastest-levenshtein', 'd3-scale'),
+          packages(
+            '@types',
+            'luxon',
+            'zod',
+            'papaparse',
+            'fastest-levenshtein',
+            'd3-scale',
+            '@noble',
+          ),
         ],
       },
     ),

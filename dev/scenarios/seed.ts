@@ -23,4 +23,9 @@ export async function plantPendingSeed(ports: Ports): Promise<void> {
   pendingSeed.set(null);
   const { records } = await openStore(ports);
   await records.apply(seed.changes);
+  if (seed.sampleDays === 0) return;
+
+  // Loaded on demand, since it brings the server's planner with it.
+  const { addSampleHistory } = await import('./sampleHistory.ts');
+  await addSampleHistory(records, ports.clock, seed.sampleDays);
 }

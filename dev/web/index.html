@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>
-    <main id="phone"></main>
+    <main id="app"></main>
     <aside id="panel" aria-label="Preview controls"></aside>
     <script type="module" src="./main.tsx"></script>
   </body>

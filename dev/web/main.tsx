@@ -13,7 +13,7 @@ function rootAt(id: string) {
   return createRoot(element);
 }
 
-const screen = rootAt('phone');
+const screen = rootAt('app');
 
 async function start(): Promise<never> {
   const phone = await previewPhone();
@@ -30,6 +30,13 @@ async function start(): Promise<never> {
   // Never settling holds the lock until the tab closes.
   return new Promise(() => undefined);
 }
+
+// react-native-video's web build drops the promise of play(), which a pause or a skip then rejects.
+addEventListener('unhandledrejection', (event) => {
+  const reason: unknown = event.reason;
+  const isInterrupted = reason instanceof DOMException && reason.name === 'AbortError';
+  if (isInterrupted && reason.message.includes('play()')) event.preventDefault();
+});
 
 // A browser lets only one tab open the database.
 const { held = [] } = await navigator.locks.query();

@@ -32,7 +32,7 @@ body {
     sans-serif;
 }
 
-#phone {
+#app {
   position: fixed;
   inset: 0;
   display: flex;
@@ -43,7 +43,7 @@ body {
 
 @media (min-width: 840px) {
   /* Sheets open in a new child of the body, which has to lie over the phone too. */
-  #phone,
+  #app,
   body > div {
     position: fixed;
     inset: var(--top) auto auto var(--left);
@@ -52,7 +52,7 @@ body {
     border-radius: 36px;
     contain: paint;
   }
-  #phone {
+  #app {
     box-shadow: 0 0 0 10px light-dark(#1f2a28, #36423f);
   }
   body > div {
@@ -108,4 +108,9 @@ body {
 }
 #panel button {
   cursor: pointer;
+}
+
+/* A phone's multi-line field grows with its text. */
+textarea {
+  field-sizing: content;
 }

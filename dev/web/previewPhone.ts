@@ -27,7 +27,7 @@ export async function previewPhone() {
 
   const ports = {
     ...network,
-    ...accountStandIns(),
+    ...accountStandIns(network.http),
     openSql: () => Promise.resolve(opSqlite(connection)),
     clock,
     ids: randomIds(),
