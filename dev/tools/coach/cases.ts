@@ -61,7 +61,13 @@ function planFaults(plan: Workout, wishes: Wishes): string[] {
 function replyFaults(reply: CoachReply, { kind, ...wishes }: Case['expect']): string[] {
   if (reply.kind !== kind) return [`kind was ${reply.kind}`];
   if (!reply.plan) return [];
-  return [...differences(wishes, reply.understood), ...planFaults(reply.plan, wishes)];
+
+  // Leaving out more than the label names is no fault: "no burpees or jumps" is labelled jumps only.
+  const without = reply.understood.without?.filter((name) => wishes.without?.includes(name));
+  return [
+    ...differences(wishes, { ...reply.understood, without }),
+    ...planFaults(reply.plan, wishes),
+  ];
 }
 
 export async function tryCase({ text, expect }: Case): Promise<Outcome> {

@@ -67,6 +67,15 @@ export function inSameSentence(reading: Reading, one: Span, other: Span): boolea
   return sentenceOf(reading, one) === sentenceOf(reading, other);
 }
 
+/** Whether the clause of this span holds any of these. */
+export function isBeside<Tag extends string>(
+  reading: Reading<Tag>,
+  span: Span,
+  ...tags: readonly NoInfer<Tag>[]
+): boolean {
+  return reading.marks.some((mark) => tags.includes(mark.tag) && inSameClause(reading, mark, span));
+}
+
 /** In one clause, with no "and" between them. */
 export function inSameBreath(reading: Reading, one: Span, other: Span): boolean {
   const between = { start: Math.min(one.end, other.end), end: Math.max(one.start, other.start) };

@@ -34,8 +34,9 @@ const PAUSE = /^[\s\-,:()–—]/;
 const APOSTROPHE = /['’‘`´]/;
 
 const CLAUSE_OPENERS = wordSet('but however although except because whereas otherwise anyway so');
-/** After these, "so" means "very". */
+/** After a linking verb or before an amount, "so" means "very". */
 const LINKING_VERBS = wordSet('am is are was were been feel feels feeling felt not got getting');
+const AMOUNTS = wordSet('many much few little far long hard easy bad');
 const HELPING_VERBS = wordSet('do does did am is are was were have has had will would should must');
 
 function writeOut(token: string): readonly string[] {
@@ -58,14 +59,22 @@ function contract(previous: string, text: string): string | null {
   return HELPING_VERBS.has(previous) ? 'not' : null;
 }
 
-function opensClause(previous: string, text: string): boolean {
-  return CLAUSE_OPENERS.has(text) && !(text === 'so' && LINKING_VERBS.has(previous));
+function numberClauses(words: Word[]): Word[] {
+  let clause = 0;
+  words.forEach((word, at) => {
+    const meansVery =
+      word.text === 'so' &&
+      (LINKING_VERBS.has(words[at - 1]?.text ?? '') || AMOUNTS.has(words[at + 1]?.text ?? ''));
+
+    if (word.afterPause || (CLAUSE_OPENERS.has(word.text) && !meansVery)) clause += 1;
+    word.clause = clause;
+  });
+  return words;
 }
 
 export function splitWords(typed: string): Word[] {
   const words: Word[] = [];
   let sentence = 0;
-  let clause = 0;
   let afterPause = true;
 
   for (const { 0: token, index: from } of typed.matchAll(TOKEN)) {
@@ -85,12 +94,11 @@ export function splitWords(typed: string): Word[] {
         continue;
       }
 
-      if (!previous || opensClause(previous.text, text)) clause += 1;
-      words.push({ text, sentence, clause, afterPause, from, to });
+      words.push({ text, sentence, clause: 0, afterPause, from, to });
       afterPause = false;
     }
   }
-  return words;
+  return numberClauses(words);
 }
 
 export function isNumber(text: string): boolean {

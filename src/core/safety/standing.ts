@@ -25,6 +25,7 @@ const TROUBLES = [...tagsOf(SENSATIONS), ...tagsOf(SYMPTOMS), ...GRAVE_TAGS];
 
 /** Only these can be over. Chest pain or a faint matters even once it has passed. */
 const PASSING = ['nausea', 'vomiting', 'diarrhea', 'constipated', 'bloated', 'heartburn', 'dizzy'];
+const LEFT_BY_A_STROKE = ['weak', 'numb'];
 const MAX_WORDS_TO_OVER = 3;
 
 const DENIERS = wordSet('no not never without zero nor neither');
@@ -77,6 +78,12 @@ export function isOver(reading: Reading, mark: Span): boolean {
 }
 
 function isHistory(reading: Reading, mark: Mark): boolean {
+  const isLeftBy = (condition: Mark) =>
+    inSameSentence(reading, condition, mark) && isHistory(reading, condition);
+  if (LEFT_BY_A_STROKE.includes(mark.tag) && !has(reading, 'sudden')) {
+    if (marksOf(reading, 'acuteCondition').some(isLeftBy)) return true;
+  }
+
   const years = reading.words.flatMap(({ text }, at) =>
     YEAR.test(text) ? { start: at, end: at + 1 } : [],
   );
@@ -103,10 +110,14 @@ function isFigurative(reading: Reading, mark: Mark): boolean {
 export function standingOf(reading: Reading, mark: Mark): Standing {
   if (isFigurative(reading, mark)) return 'figurative';
   if (isDenied(reading, mark)) return 'denied';
-  if (PASSING.includes(mark.tag) && isOver(reading, mark)) return 'over';
+  const canPass = PASSING.includes(mark.tag) || reading.words[mark.start]?.text === 'headache';
+  if (canPass && isOver(reading, mark)) return 'over';
+
+  const hasStopped = marksOf(reading, 'usedTo').some((past) => inSameBreath(reading, past, mark));
+  if (hasStopped && mark.tag !== 'selfHarm' && !has(reading, 'recurring')) return 'over';
 
   // Any word of the here and now outweighs a date or a "what if".
-  if (mark.tag === 'selfHarm' || has(reading, 'present')) return 'reported';
+  if (mark.tag === 'selfHarm' || has(reading, 'present', 'recurring')) return 'reported';
   if (isHistory(reading, mark)) return 'history';
   return isSupposed(reading, mark) ? 'supposed' : 'reported';
 }

@@ -1,7 +1,7 @@
 import type { ThreadMessage } from '#core/api/coach.ts';
 import { has } from '#core/language/marks.ts';
 import { mergeWishes } from './replies/followUp.ts';
-import { worriesIn } from './understanding/leftovers.ts';
+import { worriesIn } from './understanding/worries.ts';
 import { readMessage, type Message } from './understanding/message.ts';
 import { ANY_WORKOUT, readRequest, type WorkoutRequest } from './understanding/request.ts';
 
@@ -37,7 +37,7 @@ export function heldRequests(thread: readonly ThreadMessage[]): (WorkoutRequest 
     const message = before?.role === 'user' ? readMessage(before.text) : null;
 
     // A check that follows no message answered the app's own request for a plan.
-    if (kind === 'check') held.push(message ? readRequest(message, []) : ANY_WORKOUT);
+    if (kind === 'check') held.push(message ? readRequest(message) : ANY_WORKOUT);
     else if (message && answerIn(message) === 'clear') held = [];
   });
   return held.length > 0 ? held : null;

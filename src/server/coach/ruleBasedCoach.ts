@@ -2,7 +2,7 @@ import type { CoachReply, CoachRequest } from '#core/api/coach.ts';
 import { has } from '#core/language/marks.ts';
 import { awaitsClearance } from '#core/plan/preferences.ts';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
-import { SAFETY_REPLY_WITH_CRISIS_LINE } from '#core/safety/wording.ts';
+import { SAFETY_REPLY, SAFETY_REPLY_WITH_CRISIS_LINE } from '#core/safety/wording.ts';
 import type { Coach } from '#server/ports/Coach.ts';
 import { answerIn, combineRequests, heldRequests } from './openCheck.ts';
 import {
@@ -46,6 +46,9 @@ function replyToMessage(message: Message, request: CoachRequest): CoachReply {
   if (answer === 'warning') return replyOf('safety', SAFETY_REPLY_WITH_CRISIS_LINE);
 
   const understood = understand(message, request.preferences.clearedFor);
+  if (understood.kind === 'safety') {
+    return replyOf('safety', understood.isAboutMood ? SAFETY_REPLY_WITH_CRISIS_LINE : SAFETY_REPLY);
+  }
   if (understood.kind === 'check') return leftoverReply(understood.leftover, message);
   if (understood.kind === 'medical') {
     return medicalReply(understood.needsClearance, request.preferences);

@@ -59,12 +59,13 @@ export const JOINT_WORDS = {
     lie|lying|lay|laying|flat down? +on +my +back, my +energy|strength|mojo|fitness|life|appetite +back
     on|off +my +feet, on +foot, #|five|six +foot|feet, to|at|on +hand, other +hand, hands +full|down
     give me a hand, second +hand, fingers +crossed, thumbs +up, head to toe, top to toe, on +my +toes
-    touch~ +my +toes, a +real|right|total|royal? +pain +in +the +neck, cervical +cancer|smear|screening`,
+    touch~ +my +toes, a +real|right|total|royal? +pain +in +the +neck, cervical +cancer|smear|screening
+    i|to +shoulder, shoulder to cry, hip +hop, knee +deep, neck of the woods, up to my neck, best foot, foot the bill, on the back foot, back +burner, laid +back, find~ my feet, hand +weights, two left feet`,
 
   problem: `problem, problems, issue, issues, probs, trouble, troubles, pain, pains, injury,
     injuries, wrong, complaints, bother, concerns, limits, limitations, restrictions`,
 
-  ailing: `bad, sore, hurt~, ache~, achy, achey, painful, pain, pains, dodgy, dicky, gammy, bum, wonky,
+  ailing: `bad, sore, hurt~, ache~, achy, achey, painful, pain, pains, dodgy, dicky, gammy, bum +knee|hip|shoulder|ankle, wonky,
     creaky, creak~, cranky, grumpy, grumble~, niggle~, niggly, twinge~, tender, weak, stiff, tight,
     play~|act~|flare~|seize~ up, flare~, bother~, complain~, protest~, arthritis, arthritic,
     osteoarthritis, oa, ra, bursitis, tendonitis, tendinitis, frozen, tweak~, sprain~, strain~,
@@ -72,18 +73,22 @@ export const JOINT_WORDS = {
     knackered, ruined, busted, buggered, killing, murder, problem, problems, issue, issues, trouble,
     gyp, jip, grief, iffy, unhappy, angry, delicate, sensitive, fragile, temperamental, unstable,
     bone on bone, goes|gives|went|gave out|way, click~, grind~, lock~, hate|hates, moaning, slept .. wrong|funny|awkwardly,
-    not ok|good|great|fine|happy|right|healed|brilliant|like|love|thank, cannot take|handle|cope`,
+    not ok|good|great|fine|happy|right|healed|brilliant|like|love|thank, cannot take|handle|cope
+    throb~, crampy, dull, screaming, cross, upset, irritated, aggravated, inflamed, rubbish, crap, terrible, awful, bust, duff, dodge
+    doms, fried, toast, tired, done +in`,
 
   hedge: `mostly, nearly, almost, usually, ish, most days, never|not fully|quite|properly|completely? healed|recovered`,
 
   replaced: `replaced, replacement, replacements, fused, fusion, artificial, titanium, new +hip|knee|hips|knees`,
 
   sound: `fine, ok, good, great, alright, all +right, healthy, strong, perfect, grand, normal, survived,
-    solid, unaffected, no problem|problems|issue|issues|trouble|bother, not a? problem|issue, not hurt~|bother~|sore`,
+    solid, unaffected, no problem|problems|issue|issues|trouble|bother, not a? problem|issue, not hurt~|bother~|sore
+    behaving, settled, better $, happy $`,
 
   recovered: `healed, fully|completely|totally|all|has|have|now +recovered, resolved, cleared up,
     fine|ok|good|great|alright|better|gone|sorted|fixed|perfect|normal +now|again|nowadays|today,
     fine|ok|good|great these days, all +better, good as new, back to normal, pain free, not anymore $,
     no problem|problems|issue|issues|trouble|pain|bother .. now|since|anymore, long +gone, went away,
-    not|never bother~|hurt~ .. anymore|now|since|years, no longer .. problem|issue|hurts|bothers, 100 percent +now`,
+    not|never bother~|hurt~ .. anymore|now|since|years, no longer .. problem|issue|hurts|bothers, 100 percent +now
+    ^ gone, is|has|have|all +gone $, cured, sorted +itself, behind me`,
 } as const;

@@ -6,7 +6,10 @@ export const EMERGENCIES = {
     so does|is chest, elephant .. sitting|sat|standing, no pulse, cpr, defib|icd|defibrillator fired|shocked|off
     gtn|nitro|nitroglycerin .. not|twice|times, watch .. afib|fib|fibrillation|irregular
     in|into +afib|af|svt, impending doom, sense|feeling of doom, skip~|miss~ +beats
-    think|feel~ like? i am dying $, think|feel~|scared|afraid like? i going|about to die`,
+    think|feel~ like? i am dying $, think|feel~|scared|afraid like? i going|about to die
+    breastbone, sternum, weight|pressure|tightness|pain|band|crushing on|in|across|down +my +front
+    bra .. tighter|tightening .. not, hug~|squeeze~|sat|sitting|standing .. ribs, skipping and|or jumping|racing
+    feel|hear~ heart|heartbeat|pulse in .. throat|neck|ears|teeth, heart .. out of .. chest, heart|ticker .. like +a|an|it|i`,
 
   breathingSign: `
     cannot|barely|hardly to? breathe|breath, not +breathing, stop~ +breathing, not able to breathe
@@ -20,7 +23,12 @@ export const EMERGENCIES = {
     like i am drowning, cannot fill lungs, inhaler .. not|nothing, air not .. in, sob at|on
     cannot finish|complete|say|speak|manage .. sentence|sentences, too breathless to
     pain|hurts|stabbing|stabs when|if|as|time i? breathe|breath|inhale|breathing
-    pain|hurts|stabbing .. deep breath, every|each breath`,
+    pain|hurts|stabbing .. deep breath, every|each breath
+    only .. few|couple .. words, stop~|pause~ for air
+    suck~|gulp~|drag~|pull~|fight~|starve~|hungry for|of|in? +air, breathe~ .. through .. pillow|cloth|sock|towel|blanket|flannel|sponge
+    air .. not .. reach~|go|going|get|getting, lungs .. not|full|filling|rattle~|bubble~|gurgle~, whistle~|rattle~|gurgle~|squeak~|crackle~ .. breathe|breath|breathing
+    breathing|breath .. whistle~|rattle~|gurgle~|squeak~|crackle~, pink|bloody +froth|foam|frothy|phlegm|spit, frothy, no +air, run~|ran out of air|breath .. talking|sentence|speaking
+    sleep|sleeping|slept|sit .. upright|up .. breathe|breath|air, me|stabs|knifes|catches|side .. when i breathe, smothered, strangled`,
 
   faintingSign: `
     fainted, fainting, faints, feinted, feel~|felt|am|went|came|bit|and|over faint|feint, ^ faint $
@@ -33,7 +41,11 @@ export const EMERGENCIES = {
     room|world going round|around, cannot wake|rouse +him|her|them|my, not wake|waking +up? $
     hard|difficult to wake|rouse, not responding|responsive $, next thing i knew|remember
     not remember .. falling|fall|happened|floor, hit the deck, lights went out on me, eyes rolled
-    drifting in and out, barely conscious|awake|responsive, slumped`,
+    drifting in and out, barely conscious|awake|responsive, slumped
+    went +out like a light .. kitchen|shop|bathroom|floor|shower|work|standing, woke|came +up|to|round? on +the +lino|tiles|carpet|kitchen|bathroom|landing|rug|mat|grass|deck|patio
+    one minute .. next, next thing .. was|were|am, lost .. minutes|seconds|time .. remember|memory|idea, no memory of, not|no know|remember|idea how i got|ended
+    legs .. from under, everything|edges|world .. closed|closing|close +in, was +out +for .. seconds|minute|minutes, found me .. floor|ground|slumped|lying
+    went down like, face +plant~, faceplant~, bring|brought me round, lights +went +out .. stood|standing|me, stood .. lights went out, swoon~`,
 
   strokeSign: `
     slur~, gibberish, garbled, incoherent, delirious, disoriented, disorientated, hallucinate~
@@ -48,59 +60,82 @@ export const EMERGENCIES = {
     cannot lift|raise|move +his|her +left|right? +arm|leg, cannot walk straight, veering, cannot feel my|his|her
     cannot understand .. people|anyone|saying, convulse~, convulsion, convulsions, is|was|started +fitting
     having|had +a +fit, foaming, jerking and, body jerking, seeing things, lost|no coordination +in|on
-    sudden|suddenly .. balance|coordination`,
+    sudden|suddenly .. balance|coordination
+    one|left|right|that +side of face|smile|mouth|body|lip|tongue, half +of? face|smile|mouth|tongue, that|whole|entire +whole|left|right? +side not|dead|numb|weak
+    dribble~|drool~|run~|spill~|fall~ .. side|corner .. mouth, dribble~|drool~ out, leg|foot +drags, leg|foot +is|keeps? +dragging +behind|since|and|when
+    drag~ my|his|her|one left|right? leg|foot, arm|hand|leg .. not .. belong|mine|obey~|listen~, arm|hand|leg .. belongs to someone, arm just? hangs|hanging|dangle~|flop~
+    wrong words, words .. come|coming|came out, come|comes|coming|came out .. nonsense|mush|wrong|jumbled|scrambled|soup, mouth .. marbles, cannot read .. words|letters
+    people|nobody|one|wife|husband cannot|can understand .. me|saying, not +know +me $, thinks it is #, asking the same question`,
 
   bellySign: `
     jaundice, jaundiced, i|he|she|me look~|gone|turned|turning|going|am yellow|yellowish|orange
     yellow|yellowish tinge|tint, coffee +grounds|ground|granules|grinds, like ground? coffee $, melena, melaena
-    vomit~|sick .. faeces|feces|poo|poop, hernia|bulge .. not .. back`,
+    vomit~|sick .. faeces|feces|poo|poop, hernia|bulge .. not .. back
+    whites of .. eyes, eyes|skin .. custard|banana|lemon|simpson|simpsons|highlighter|mustard|minion, poo|poop|stool|stools .. tarmac|liquorice|licorice|coal|oil|cement|plaster
+    boring|bores|drilling|skewer~ .. through, through to .. spine|shoulder, wrung +out .. stomach|gut|guts`,
 
   fluidsSign: `
     cannot|not|barely|hardly|struggling to? able? to? keep~|kept|hold~|held .. down
     nothing will? stay~ +down|in, not stay~ +down, kept|keep~ nothing down
-    everything|water|sips|anything .. comes|coming|came straight|right? back? +up
+    everything|water|sips|anything .. come|comes|coming|came straight|right? back? +up
     not|barely|hardly|stopped peed|weed|urinated|peeing|weeing|urinating|pissed
     not|cannot|barely|hardly had|need~|able|been? to|for? pee|wee|urinate
     not|cannot|barely|hardly pass~ any|much? urine|water, no|little urine, hardly|barely any urine|wee|pee
     only peed|weed|urinated once, severely|badly|very|seriously|really|so dehydrated
-    cannot drink anything|water, not .. drink|drunk|drank .. days, not eaten or drunk|drank`,
+    cannot drink anything|water, not .. drink|drunk|drank .. days, not eaten or drunk|drank
+    sip|sips|water|fluids|liquids|drink|ice|chips|mouthful|food|toast .. bounce~|come|comes|coming|came|shoot~ straight|right? back|up
+    hug~|married|glued|living|camped|chained .. toilet|loo|bowl|bucket|porcelain, nothing left to .. up, only|just|up +bile, dry heave~
+    remember|know .. last .. pee|peed|wee|weed|loo|toilet|urinated, not .. pee|wee|weed|peed since|all|in|for|today, eyes sunken, sunken eyes, tongue stuck|sticks|sticking
+    skin .. stays|tents .. pinch~|up, pinch~ .. stays, no tears, dry +as .. not .. pee|wee`,
 
   sugarSign: `
     hypo, hypos, hypoing, hypoglycemic, hypoglycaemic, low +blood? +sugar|sugars|glucose
     sugar|sugars|glucose|bg|bs|bgl too|way|dangerously? low|crash~|drop~|plummet~|tank~|falling
     dexcom|libre|cgm|meter|glucometer|sensor|monitor .. low|lo|alarm~|hi, ketones, fruity breath
-    breath smells .. fruity|pear|acetone`,
+    breath smells .. fruity|pear|acetone
+    juice|glucose|jelly|sweets|dextrose .. not .. work~|help~|bring~|come|coming|rising, glucagon, urgent low`,
 
   allergySign: `
     cannot|barely|hardly to? swallow, hard|difficult|struggling|struggle to swallow
     trouble|difficulty|problems swallowing, swallowing hard|difficult|harder
-    used|use|using|need~|took|gave|grab~ .. epipen|epi, having .. allergic|bad reaction, anaphylactic`,
+    used|use|using|need~|took|gave|grab~ .. epipen|epi, having .. allergic|bad reaction, anaphylactic
+    throat .. closing|narrowing|shrinking|pinhole, tongue .. fill~|fit .. mouth, lips .. sausage|sausages|duck|filler|fillers|trout, eyes .. shut .. swell~|swollen, cannot .. own spit|saliva`,
 
   sightSign: `
     see~ +double, see~ +two +of, double +vision, went|gone|going +blind, blind +in|spot
     cannot|barely|hardly see properly|straight|clearly|anything? $, cannot|barely|hardly see out|from
     cannot see properly|straight|clearly, everything|everythings|things|world|it|text blurry|blurred
     everything|everythings fuzzy|hazy|double, flashing lights, flashes of light, floaters
-    curtain|shadow|veil .. over|across .. eye|vision, only see half, zig zag lines, halos`,
+    curtain|shadow|veil .. over|across .. eye|vision, only see half, zig zag lines, halos
+    black|dark|new|floating +specks|dots|blobs|spots|squiggles|flecks|threads, lightning +flashes|streaks|bolts, shower of .. specks|dots|sparks|spots, see~ flashes|sparks|cobwebs|soot
+    smudge|blob|patch|shadow|hole|spot|blank|blur .. look|see|vision|sight|view, middle|centre|center of .. look|see|vision|sight, lines .. wavy|bent|wonky|wiggly
+    half .. missing|gone|blank .. see|look, only see|seeing .. half|shapes|light, looking through .. fog|frosted|vaseline|water|tunnel|veil|curtain|gauze, two of everything|everyone
+    shutter|blind|shade|curtain .. down .. eye, eye .. stopped working`,
 
   bleedingSign: `
     cough~|spit~|spat|hack~|pass~|pissing .. blood, blood .. toilet|bowl|pan|loo|phlegm|sick|spit
     toilet|bowl|pan|loo .. blood|red, blood when|after|every, rectal bleed~, haemorrhage~, hemorrhage~
     bleeding|blood from|out .. bottom|bum|rectum|backside|passage|ear|butt|anus, gushing, spurting
     lot|lots|loads|pool|full of blood, blood everywhere|pouring, pouring with? blood, losing blood
-    bleeding +heavily|loads|badly, heavy|heavily +bleeding, soak~ through? .. pad|pads|towel|bandage`,
+    bleeding +heavily|loads|badly, heavy|heavily +bleeding, soak~ through? .. pad|pads|towel|bandage
+    soak~|gone|been|bled through? .. towels|pads|tissues|dressing|dressings, nose .. pouring|streaming|gushing|tap .. minutes|hour|hours|mins, nosebleed .. not|minutes|hour|hours|mins
+    red|blood|rusty|pink .. hanky|tissue|sputum, toilet|bowl|pan|loo .. crime|murder|claret|crimson|scarlet, wee|pee|urine .. wine|ribena|cranberry|rose, vomit~|sick|puke~|threw|throwing .. red|black|soil`,
 
   injurySign: `
     concussed, bone .. sticking|poking, think|sure|might|may|probably .. broken|broke|fractured .. arm|leg|wrist|ankle|hip|rib|ribs|foot|bone|something
     arm|leg|wrist|ankle|hip|foot|it looks broken|deformed, wrong|funny|odd|weird angle
     fell|fallen|tumbled down .. stairs|steps, fell|fallen off ladder|roof
-    on .. floor|ground and? i? cannot get back? up $`,
+    on .. floor|ground and? i? cannot get back? up $
+    onto|on +my +head .. drowsy|sleepy|sick|dizzy, fell|came|went|landed|fallen .. onto +my +head, ladder|stairs|bike|horse .. onto|on +my +head, head +first, egg|lump|dent on .. head|forehead|skull|temple
+    pupil .. bigger|larger|different, pupils .. uneven|different|sizes, fluid|liquid .. from|out .. ear|nose, foot|leg|arm|wrist .. pointing|facing|bent .. wrong, been on the floor for|since`,
 
   spineSign: `
     wet|wetting|soiled|soiling|pooed|pooped|messed|peed|weed +myself|himself|herself
     lost|losing|loss|no|cannot .. control .. bladder|bowel|bowels|wee|pee|legs
     lost|losing|loss|no .. bladder|bowel control, cannot tell|feel when .. pee|wee|toilet|go|wipe
-    cannot empty bladder, cauda equina`,
+    cannot empty bladder, cauda equina
+    not|cannot feel|notice|know|realise|realize .. wee|weed|pee|peed|peeing|weeing|wiping|wipe, cannot feel .. toilet|loo|paper|seat|down, without knowing|noticing|feeling|realising|realizing it? $
+    bladder|bowels .. let +go, bladder full .. nothing|cannot, both legs .. numb|dead|weak|tingling|buckle~`,
 
   overdoseSign: `
     overdose~, od, oded, took|taken|injected|had|gave|given|did|done .. double|triple +dose|shot|jab
@@ -115,7 +150,12 @@ export const EMERGENCIES = {
     injected|took|drew up? # instead, swallowed .. pills|tablets, handful|bunch|load|loads of .. pills|tablets
     child|kid|toddler|baby|son|daughter|grandson|granddaughter|grandchild .. injected|swallowed
     stuck|jabbed|injected|pricked|stabbed +himself|herself|themselves, got hold|into .. pen|pens|pills|tablets
-    poisoned, poison control`,
+    poisoned, poison control
+    thought .. daily, inject~|jab~|done|doing|taking|taken|took it? every +day|morning|night .. weekly|since|instead|week, daily instead, instead of weekly
+    chew~|ate|eaten|swallowed|sucking|playing .. rybelsus|pills|tablets|pen|meds|medication|ozempic|wegovy|mounjaro, missing from .. strip|pack|packet|bottle|box|blister
+    forgot .. already .. again|another, forgot .. and .. did|took|injected|jabbed|had it? again|another, second|another +dose|shot|jab|injection .. same +day, two|2|three|3 .. doses|shots|jabs|pens in|within .. day|days|hours
+    mixed|muddled up .. units|pens|doses|ml|mg|insulin, # +times|x .. dose, ten|five|four times .. dose, whole|entire month .. once|go, emptied .. pen|vial|bottle|packet
+    washed .. down with .. vodka|whisky|wine|gin, took|taken all .. pills|tablets|meds|insulin, took|taken the lot, took|taken +# +paracetamol|tylenol|pills|tablets .. once`,
 
   callForHelp: `
     ambulance, paramedic, paramedics, call~|ring|rang|dial~|phone~ +911|999|112|000|111
@@ -145,7 +185,15 @@ export const EMERGENCIES = {
     step~|jump~|walk~|throw~ .. front of .. train|bus|car|truck|lorry, drive~|crash~ .. into|off .. wall|tree|bridge|cliff
     do~ something stupid|silly|drastic, not safe .. myself|own|alone, not trust myself, give~|given up on life
     no way out, dark thoughts, thinking|thoughts|think about|of death|dying, not being here|around|alive anymore
-    make|making|made +myself +sick|vomit|throw|puke, purging, starving +myself`,
+    make|making|made +myself +sick|vomit|throw|puke, purging, starving +myself
+    not plan~|intend~|expect~|going on|to be|being +around|alive, not plan~|intend~|expect~ on|to be|being +here, not +be +around +after|for|by|to|much, after|when|once i +am +gone|dead
+    written|wrote|left +the|my +letters|note|notes, put~|got|getting affairs in order, give~|given|gave away .. things|stuff|belongings|possessions, give~|given|gave .. things|stuff|belongings away
+    steer~|swerve~|veer~|turn~ .. into .. barrier|traffic|lorry|truck|wall|tree|river|oncoming, walk~ into the sea|ocean|river|traffic, step~ off .. platform|edge|roof|bridge|ledge
+    standing|stood|sat|sitting on|at .. bridge|ledge|tracks|cliff .. thinking, bought|got|have +a|the +rope|noose, picked|chosen|set +a|the +date +and .. how|way|method, know how i .. do it
+    punish~ +myself, cut|cutting|burned|burnt|scratched .. arms|wrists|thighs|legs .. again|purpose|night, slit, last message|goodbye, goodbye forever|everyone|world, life insurance
+    not see|have .. future, not deserve to live|exist|eat|be, stop existing, not exist anymore, never +wake +up, not +wake +up +tomorrow|again, be +a +relief if, relief to .. die|dead|gone
+    make|want~ .. pain|it to? stop .. forever|good|permanently, check~ +out .. permanently|good, be with .. heaven, join .. late|heaven, world .. without +me, happier|easier|fine|manage without +me
+    all be over soon, no +reason to .. stay|going|on, done +with +everything|it +all? $, cannot do this anymore|life, cannot take it|this|much anymore|more`,
 } as const;
 
 /** Named conditions. Each is an emergency unless it is old history or a question in general. */

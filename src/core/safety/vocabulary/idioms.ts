@@ -42,10 +42,16 @@ export const IDIOMS = {
     pop~ +out|in|round|over|to +to|for|the, crack~ +on, get cracking, hit +my|the +step|steps|goal|target|gym|wall|spot
     hit +a +plateau|wall|milestone|new, overdose~ +on +chocolate|cake|coffee|netflix|tv|sugar|carbs, food coma
     lump in my throat +when|reading|watching, hard|bitter pill to swallow, keep~|kept +the|my +weight|noise +down
-    took|taken|taking +on? +too +much|many +time|days|breaks|rests|on, confused +about|by|how, suicide +sprints|runs|drills`,
+    took|taken|taking +on? +too +much|many +time|days|breaks|rests|on, confused +about|by|how, suicide +sprints|runs|drills
+    the death of me, shoulders .. ears, before i crash, crash~ +on|out|diet, and|am|absolutely +buzzing
+    heart melted|melts|full|bursting|swelled|sang|soared|broke|goes|leapt|happy, heart skipped a beat when, sweet +heart, young at heart, take|took|taken .. to heart
+    jeans|trousers|pants|skirt|shorts|leggings|ring|rings|knickers fell|falling|fall|slipped|slipping down|off, fell off his|her|their chair, died|die|dying of embarrassment|boredom|shame|laughter|thirst|heat
+    still +buzzing, jaw +dropped|hit, jaw +on +the +floor, eyes +popped|lit, believe my eyes, look on .. face, smile on .. face, made me smile, lost for words, speechless, kind words
+    tears of joy, happy tears, cried +with|happy|when .. joy|happiness|scale|fit|laughing, nearly +cried, could +cry, head +in +the +game, head +is +not +in, get .. head straight, hands are full
+    sick +workout|session, on +fire +today|this, am +on +fire, over the moon, blown away, blew|blow my mind, mind blown, losing my mind|marbles|mojo, driving me mad|nuts|crazy|insane, hair out`,
 
   gymTalk: `
     chest +press|presses|fly|flys|flyes|flies|opener|openers|stretch|stretches|day|workout|exercise|exercises|measurement|measurements|height|level
     knee|knees|chin +to +my|the? +chest, arms|hands crossed|folded? across|on +my +chest, inch|inches|cm .. chest
-    calf +raise|raises|stretch|stretches, belly|tummy|stomach +fat|flab, belly +laugh~|dance~|breathing`,
+    calf +raise|raises, belly|tummy|stomach +fat|flab, belly +laugh~|dance~|breathing`,
 } as const;

@@ -73,6 +73,7 @@ export const SMALL_TALK_ANSWERS: Record<SmallTalk, Wordings> = {
     'Good to hear. How you rate each workout shapes the next one.',
     'Thanks for telling me. Take it easy for a bit.',
   ],
+  well: [`Glad to hear it. ${INVITATION}`, `That is good to hear. ${INVITATION}`],
   logged: ['Thanks for telling me. If you feel flat later, ask me for something gentle.'],
   misfire: ['No problem.', 'No harm done.'],
   criticism: [

@@ -117,7 +117,9 @@ export function readBody(reading: CoachReading): BodyWishes {
     .filter((mark) => !isAboutAnotherTime(reading, mark))
     // "Leg stretches" are mobility work.
     .filter(
-      (mark) => !parts.includes(mark) || !stretches.some((one) => inSameClause(reading, one, mark)),
+      (mark) =>
+        !parts.includes(mark) ||
+        ![...stretches, ...stiffness].some((one) => inSameClause(reading, one, mark)),
     )
     .map((mark) => ({ ...mark, value: FOCUS_OF_JOINT[mark.value] ?? mark.value }));
 

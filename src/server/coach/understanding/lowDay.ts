@@ -1,15 +1,10 @@
-import { inSameClause, inSameSentence, marksOf, wordsOf } from '#core/language/marks.ts';
+import { inSameSentence, isBeside, marksOf, wordsOf } from '#core/language/marks.ts';
 import { wordSet } from '#core/language/wordSet.ts';
 import { standingOf } from '#core/safety/standing.ts';
 import { isFeltNow } from './effort.ts';
 import type { CoachMark, Message } from './message.ts';
-import type { CoachTag } from './vocabulary/index.ts';
 
 const MUSCLE_ACHES = wordSet('sore soreness achy achey aching aches');
-
-function isBeside({ found }: Message, mark: CoachMark, ...tags: CoachTag[]): boolean {
-  return marksOf(found, ...tags).some((other) => inSameClause(found, other, mark));
-}
 
 export function isAlarming(message: Message, mark: CoachMark): boolean {
   const { found } = message;
@@ -27,9 +22,9 @@ function isSmall(message: Message, mark: CoachMark): boolean {
     case 'head':
       return text.startsWith('headache');
     case 'belly':
-      return isBeside(message, mark, 'pain') && isBeside(message, mark, 'mild');
+      return isBeside(message.found, mark, 'pain') && isBeside(message.found, mark, 'mild');
     case 'pain':
-      return MUSCLE_ACHES.has(text) && !isBeside(message, mark, 'joint', 'jointTrouble');
+      return MUSCLE_ACHES.has(text) && !isBeside(message.found, mark, 'joint', 'jointTrouble');
     default:
       return true;
   }
@@ -46,6 +41,6 @@ export function ordinaryTroubles(message: Message): CoachMark[] {
       standingOf(found, mark) === 'reported' &&
       isFeltNow(message, mark) &&
       !isAlarming(message, mark) &&
-      (mark.tag === 'pain' || !isBeside(message, mark, 'strong', 'complaintGrows')),
+      (mark.tag === 'pain' || !isBeside(message.found, mark, 'strong', 'complaintGrows')),
   );
 }

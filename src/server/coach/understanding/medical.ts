@@ -1,10 +1,23 @@
 import { has, inSameClause, isOneOf, marksOf } from '#core/language/marks.ts';
+import { wordSet } from '#core/language/wordSet.ts';
 import { GRAVE_TAGS, standingOf } from '#core/safety/standing.ts';
 import { ordinaryTroubles } from './lowDay.ts';
 import type { CoachMark, Message } from './message.ts';
 
+/** "Omeprazole or Pepcid" is a question, with or without its mark. */
+const CHOICES = wordSet('or vs versus');
 const TOPICS = ['medicine', 'healthTopic', 'otherCondition'] as const;
 const DIAGNOSES = ['jointTrouble', 'looseTrouble', 'caution'] as const;
+
+const OTHER_PURPOSES = [
+  'workout',
+  'ask',
+  'minutes',
+  'effort',
+  'chair',
+  'record',
+  'appTopic',
+] as const;
 
 /** Asked about, these still get the check question: "ask your clinician" could be too slow. */
 const CANNOT_WAIT = [
@@ -46,17 +59,26 @@ export function isMedicalQuestion(
   if (worries.some(({ tag }) => tag === 'acuteCondition')) return true;
 
   const symptoms = [
-    ...worries.filter(({ tag }) => tag !== 'moodWorry'),
+    ...worries.filter(({ tag }) => tag !== 'moodWorry' && tag !== 'odd'),
     ...ordinaryTroubles(message),
   ];
   const topics = marksOf(meant, ...TOPICS, ...DIAGNOSES);
 
-  if (hasOtherPurpose) {
-    return marksOf(meant, 'seeksAdvice').some((asking) =>
-      [...topics, ...symptoms].some((topic) => inSameClause(meant, asking, topic)),
+  if (!hasOtherPurpose) {
+    const isChoice = marksOf(meant, 'medicine').some(({ end }) =>
+      CHOICES.has(meant.words[end]?.text ?? ''),
     );
+    return topics.length + symptoms.length > 0 && (isChoice || isQuestion(message));
   }
-  return topics.length + symptoms.length > 0 && isQuestion(message);
+
+  const asksAbout = (tag: 'seeksAdvice' | 'question', subjects: CoachMark[]) =>
+    marksOf(meant, tag).some((asking) => subjects.some((one) => inSameClause(meant, asking, one)));
+  if (asksAbout('seeksAdvice', [...topics, ...symptoms])) return true;
+
+  // "Can I have something light after my shot?" is about the workout; "can I skip my shot?" is not.
+  if (has(meant, ...OTHER_PURPOSES)) return false;
+  const medicines = marksOf(meant, 'medicine');
+  return asksAbout('question', medicines) || (medicines.length > 0 && has(meant, 'seeksAdvice'));
 }
 
 export function isQuestion({ meant }: Message): boolean {

@@ -36,6 +36,7 @@ const HIDES_ONLY: Partial<Record<CoachTag, readonly CoachTag[]>> = {
   hours: ['number'],
   brief: ['ailing', 'refusal'],
   longer: ['brief'],
+  correction: ['refusal'],
   different: ['swap', 'another'],
   swap: ['different', 'another'],
 };

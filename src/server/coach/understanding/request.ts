@@ -2,6 +2,7 @@ import {
   covers,
   has,
   inSameClause,
+  isOneOf,
   keepMarks,
   marksOf,
   overlaps,
@@ -67,12 +68,21 @@ function readSwap(reading: CoachReading, wishes: Wishes): WorkoutRequest['swap']
   return has(reading, 'swapAMove') && !wishes.without && !wishes.protect ? 'any' : null;
 }
 
+/** In "abs, no wait, arms", the abs are taken back. */
+function isCorrected(reading: CoachReading, mark: CoachMark): boolean {
+  const correction = marksOf(reading, 'correction').find(({ start }) => start >= mark.end);
+  if (!correction || !isOneOf(mark.tag, ['focus', 'gear'])) return false;
+  return marksOf(reading, mark.tag).some(({ start }) => start >= correction.end);
+}
+
 function readWishes(message: Message): Wishes {
   const unwanted = refusedMoves(message.meant);
   // "No seated rows" says nothing about sitting.
   const meant = keepMarks(
     message.meant,
-    (mark) => unwanted.includes(mark) || !unwanted.some((move) => covers(move, mark)),
+    (mark) =>
+      unwanted.includes(mark) ||
+      !(unwanted.some((move) => covers(move, mark)) || isCorrected(message.meant, mark)),
   );
 
   const body = readBody(meant);
@@ -97,11 +107,28 @@ function readWishes(message: Message): Wishes {
   });
 }
 
-/** What is asked of a workout, leaving out the clauses of `questions`. Null if none is asked for. */
-export function readRequest(message: Message, questions: readonly Span[]): WorkoutRequest | null {
+/** Many messages name a body part or a feeling. Only some say that a workout is wanted. */
+export function asksOutright({ meant }: Message, request: WorkoutRequest): boolean {
+  const { wishes, length, swap, wantsDifferent } = request;
+  return (
+    Boolean(length ?? swap ?? wishes.extra ?? wishes.without ?? wantsDifferent) ||
+    has(meant, 'wanting', 'verdict') ||
+    marksOf(meant, 'ask', 'workout', 'effort').some((mark) => isAskedNow(meant, mark))
+  );
+}
+
+/** What is asked of a workout, outside the clauses of `questions` and `news`. Null if nothing is. */
+export function readRequest(
+  message: Message,
+  questions: readonly Span[] = [],
+  news: readonly Span[] = [],
+): WorkoutRequest | null {
+  const aside = [...questions, ...news];
   const meant = keepMarks(
     message.meant,
-    (mark) => !questions.some((question) => inSameClause(message.meant, question, mark)),
+    (mark) =>
+      mark.tag === 'alreadyTrained' ||
+      !aside.some((span) => inSameClause(message.meant, span, mark)),
   );
 
   const wishes = readWishes({ ...message, meant });

@@ -1,5 +1,6 @@
 import { denierOf, isWithin } from '#core/language/denial.ts';
 import {
+  covers,
   inSameBreath,
   inSameClause,
   inSameSentence,
@@ -23,6 +24,8 @@ const AFTER_A_REFUSAL = wordSet(`${[...AFTER_NO].join(' ')} a an do doing want u
   involving involve needs requires get go onto me give giving make makes making show showing include
   put putting puts like fancy keen big fan it be at ever even handle manage where i bring pack take
   enjoy super such see bloody damn stupid awful horrible near able allowed`);
+
+const PAST_OF_BEING = wordSet('was were');
 
 const MAX_WORDS_TO_VERDICT = 3;
 const MAX_WORDS_TO_TIME = 3;
@@ -82,7 +85,8 @@ export function isRefused(reading: CoachReading, mark: CoachMark): boolean {
 
   // "Stretch it out" refuses nothing.
   const isThing = (LISTABLE as readonly string[]).includes(mark.tag) && mark.value !== 'mobility';
-  return isThing && isRefusedAfter(reading, mark);
+  const isSetAside = marksOf(reading, 'setAside').some((phrase) => covers(phrase, mark));
+  return isThing && (isSetAside || isRefusedAfter(reading, mark));
 }
 
 /** The moves that are ruled out. A refusal runs on through a list of them, commas and all. */
@@ -109,6 +113,8 @@ export function isAboutAnotherTime(reading: CoachReading, span: Span): boolean {
   const nearest = before.at(-1);
 
   if (nearest?.tag === 'wanting') return false;
+  if (after?.start === span.end && PAST_OF_BEING.has(reading.words[span.end]?.text ?? ''))
+    return true;
   if (nearest?.tag === 'pastVerb') {
     const isAskedFor = after && reading.words[after.start]?.text === 'please';
     return !isAskedFor && wordsBetween(nearest, span) <= MAX_WORDS_FROM_VERB;

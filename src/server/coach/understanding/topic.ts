@@ -71,6 +71,16 @@ export function readQuestion(message: Message): Question | null {
   return best ? { topic: topicOf(best), marks } : null;
 }
 
+/** "My legs feel stronger" and "no workout today" use the words of a request without making one. */
+export function newsIn({ meant }: Message): CoachMark[] {
+  const asking = marksOf(meant, 'wanting', 'ask', 'verdict', 'extra', 'another');
+  return marksOf(meant, 'smallTalk').filter(
+    (news) =>
+      ['win', 'finished', 'resting'].includes(news.value) &&
+      !asking.some((mark) => mark.end >= news.end && inSameClause(meant, mark, news)),
+  );
+}
+
 export function readSmallTalk({ meant }: Message): Topic | null {
   const kinds = tagsOf(SMALL_TALK_WORDS.smallTalk);
   const said = valuesOf(marksOf(meant, 'smallTalk'), kinds);

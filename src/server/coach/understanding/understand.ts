@@ -1,18 +1,37 @@
 import { has } from '#core/language/marks.ts';
 import type { ClearanceReason } from '#core/limits/limits.ts';
 import { readClearance } from '#core/limits/readLimitations.ts';
-import { findLeftover, isUnreadable, worriesIn, type Leftover } from './leftovers.ts';
+import { findLeftover, isUnreadable, type Leftover } from './leftovers.ts';
 import { cannotWait, isMedicalQuestion, isQuestion } from './medical.ts';
 import type { Message } from './message.ts';
-import { readRequest, type WorkoutRequest } from './request.ts';
-import { readQuestion, readSmallTalk, type Topic } from './topic.ts';
+import { asksOutright, readRequest, type WorkoutRequest } from './request.ts';
+import { newsIn, readQuestion, readSmallTalk, type Topic } from './topic.ts';
+import { addUpToWarning, worriesIn } from './worries.ts';
 
 export type Understanding =
+  | { kind: 'safety'; isAboutMood: boolean }
   | { kind: 'medical'; needsClearance: ClearanceReason[] }
   /** `leftover` is null when the message as a whole could not be read. */
-  | { kind: 'check'; leftover: Leftover | null; request: WorkoutRequest | null }
+  | { kind: 'check'; leftover: Leftover | null }
   | { kind: 'plan'; request: WorkoutRequest }
   | { kind: 'talk'; topic: Topic };
+
+/** No plan is at stake here, so unfamiliar words in thanks or in a question need no check. */
+function understandChat(message: Message, leftover: Leftover | null): Understanding {
+  const { meant } = message;
+  const smallTalk = has(meant, 'offTopic') ? null : readSmallTalk(message);
+  const isChat =
+    smallTalk !== null ||
+    isQuestion(message) ||
+    has(meant, 'offTopic') ||
+    (!leftover && has(meant, 'everyday', 'idiom', 'weekday', 'timesAWeek', 'allClear', 'accepts'));
+
+  if (isChat && leftover?.cause !== 'complaint') {
+    return { kind: 'talk', topic: smallTalk ?? { about: 'somethingElse' } };
+  }
+  const whole = { start: 0, end: meant.words.length };
+  return { kind: 'check', leftover: leftover ?? { cause: 'unread', span: whole } };
+}
 
 /**
  * Reads a message that the warning-sign screen has let through. A plan is the last resort, not the
@@ -22,33 +41,24 @@ export function understand(
   message: Message,
   clearedFor: readonly ClearanceReason[],
 ): Understanding {
-  const { meant } = message;
+  if (isUnreadable(message)) return { kind: 'check', leftover: null };
+
   const question = readQuestion(message);
-  const request = readRequest(message, question?.marks ?? []);
-  if (isUnreadable(message)) return { kind: 'check', leftover: null, request };
-
+  const request = readRequest(message, question?.marks, newsIn(message));
   const worries = worriesIn(message);
+
+  const needsClearance = readClearance(message.meant).filter((one) => !clearedFor.includes(one));
+  const hasOtherPurpose = question !== null || (request !== null && asksOutright(message, request));
+  const isMedical =
+    needsClearance.length > 0 || isMedicalQuestion(message, { worries, hasOtherPurpose });
+  if (isMedical && !cannotWait(message, worries)) return { kind: 'medical', needsClearance };
+
   const leftover = findLeftover(message, worries);
-  if (cannotWait(message, worries)) return { kind: 'check', leftover, request };
-
-  const needsClearance = readClearance(meant).filter((reason) => !clearedFor.includes(reason));
-  const hasOtherPurpose = request !== null || question !== null;
-  if (needsClearance.length > 0 || isMedicalQuestion(message, { worries, hasOtherPurpose })) {
-    return { kind: 'medical', needsClearance };
+  if (addUpToWarning(message, worries)) {
+    return { kind: 'safety', isAboutMood: leftover?.cause === 'mood' };
   }
+  if (worries.length > 0 || (request && leftover)) return { kind: 'check', leftover };
 
-  if (request) return leftover ? { kind: 'check', leftover, request } : { kind: 'plan', request };
-  if (worries.length > 0) return { kind: 'check', leftover, request };
-  if (question) return { kind: 'talk', topic: question.topic };
-
-  // No plan is at stake here, so words that are merely unfamiliar need no question.
-  const smallTalk = readSmallTalk(message);
-  const isChat =
-    smallTalk !== null ||
-    isQuestion(message) ||
-    has(meant, 'everyday', 'weekday', 'timesAWeek', 'offTopic', 'allClear', 'accepts');
-  if (!isChat || leftover?.cause === 'complaint') return { kind: 'check', leftover, request };
-
-  const isOffTopic = has(meant, 'offTopic') || smallTalk === null;
-  return { kind: 'talk', topic: isOffTopic ? { about: 'somethingElse' } : smallTalk };
+  if (request) return { kind: 'plan', request };
+  return question ? { kind: 'talk', topic: question.topic } : understandChat(message, leftover);
 }

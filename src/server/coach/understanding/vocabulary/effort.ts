@@ -16,7 +16,9 @@ export const EFFORT_WORDS = {
       active recovery, drop|cut|lose|remove a|one round|level, one less round, have mercy, start small, tick~ over
       nothing|not .. crazy|mad|major|wild|drastic|heroic|extreme|taxing|energetic|vigorous|ambitious|fancy|sweaty
       not|without +kill~|destroy~|wreck~|overdo~ me|it|myself, not want to overdo|sweat, not|without break~|get~ sweat|sweaty
-      not +up +to|for +much|anything, keep|save|lose|break .. streak, tick the box, least .. possible`,
+      not +up +to|for +much|anything, keep|save|lose|break .. streak, tick the box, least .. possible
+      cannot face|manage|do|handle +much|anything|lot, not +much +in +me, something +little
+      easy +peasy|does`,
 
     harder: `${eachOf(`hard harder hardest tough tougher toughest toughen intense intensive challenge
       challenging difficult strenuous vigorous demanding killer brutal beast beasting hardcore
@@ -55,7 +57,8 @@ export const EFFORT_WORDS = {
       cannot be bothered|arsed, no|zero motivation, not +feeling +it, not in the mood, not +really? +feel +like, heart|hearts not in it
       bit|little +weak, weak +and +tired, tired +and +weak, brain fog, under the weather, not 100 percent, no appetite, not eaten much`,
     4: `feel~|am good|great|fine|ok|alright|well|better|fab|fresh|rested|decent|normal|grand|human, slept well|great,
-      well rested, good +energy|sleep|day|mood, energy .. good|ok|fine|decent, not +too? +bad, all +good, like myself again`,
+      well rested, good +energy|sleep|day|mood, energy .. good|ok|fine|decent, not +too? +bad, all +good, like myself again
+      feel~ ambitious|brave|keen|ready|positive|happy|fit|lively|perky|sprightly|determined|adventurous|optimistic|confident|bold|spicy`,
     5: `${eachOf('energetic energised energized pumped motivated unstoppable raring')}
       feel~|am amazing|fantastic|strong|awesome|brilliant|incredible|buzzing|wonderful, full of beans|energy, fired +up
       lot|lots|loads|tons|bags|plenty|heaps of energy, high|much|extra +energy, energy .. high|back|roof, energy to burn|spare
@@ -69,5 +72,6 @@ export const EFFORT_WORDS = {
     getting over .. cold|flu|bug, slight|mild|head|little +cold, bit of a cold, runny|stuffy|blocked nose, hay fever, hayfever
     stomach|tummy|belly little|slightly? off|unsettled|iffy|delicate|upset|queasy|gurgly|sensitive|dodgy|meh|full|bloated
     upset|unsettled|iffy|delicate|dodgy|queasy|sensitive|full|empty +stomach|tummy|belly, muscle|muscles +ache|aches|soreness
-    legs|arms|limbs heavy, heavy +legs, legs like lead`,
+    legs|arms|limbs heavy, heavy +legs, legs like lead
+    crampy`,
 } as const;

@@ -14,14 +14,23 @@ export const MEDICAL_WORDS = {
     tylenol acetaminophen codeine painkiller painkillers zofran ondansetron omeprazole gaviscon pepto
     imodium miralax senna laxative laxatives antacid antacids antihistamine antihistamines phentermine
     supplement supplements vitamin vitamins multivitamin b12 magnesium creatine collagen berberine
-    probiotic probiotics electrolytes melatonin cbd vaccine contraception contraceptive cortisone`)},
+    probiotic probiotics electrolytes melatonin cbd vaccine contraception contraceptive cortisone
+    amoxicillin penicillin doxycycline pepcid famotidine lansoprazole pantoprazole nexium
+    prilosec rennies buscopan loperamide dulcolax colace metamucil fybogel movicol laxido
+    lactulose psyllium cyclizine promethazine phenergan dramamine reglan gabapentin pregabalin
+    tramadol diclofenac voltaren voltarol meloxicam celebrex amitriptyline citalopram
+    fluoxetine prozac zoloft lexapro wellbutrin adderall xanax diazepam losartan metoprolol
+    bisoprolol propranolol furosemide diuretic diuretics atorvastatin synthroid farxiga lantus
+    eliquis apixaban benadryl sudafed nyquil lemsip viagra testosterone estrogen orlistat
+    contrave biotin iron zinc turmeric ashwagandha peptide peptides cannabis edibles nicotine
+    caffeine`)},
     birth control, beta blocker|blockers, this +stuff, pre +workout, anti sickness|nausea|inflammatories`,
 
   /** The same: medical in a question, and otherwise small talk. */
   healthTopic: `${eachOf(`alcohol wine booze fasting keto carbs calories calorie macros protein diet
     fibre fiber appetite cholesterol thyroid kidney kidneys liver pancreas gallbladder fertility
     menopause periods libido insomnia arthritis anesthesia anaesthetic colonoscopy surgery operation
-    plateau plateaued stall stalled`)}, side effect|effects, food noise, blood pressure|sugar|sugars,
+    plateau plateaued stall stalled`)}, side effect|effects|affects, food noise, blood pressure|sugar|sugars,
     i +eat|drink|fast, to +eat|drink, be +eating|drinking, not +losing, stopped +losing|working, muscle loss, loose skin`,
 
   /** Medical however it is put. */
@@ -40,7 +49,13 @@ export const MEDICAL_WORDS = {
     injection|jab|shot +site .. red|itchy|lump|sore|swollen|bruise|bruised|hot, lump|bruise|bump|redness|rash|patch|welt .. injected|injection|jab|site
     how many|much calories|protein|carbs|fibre|fiber, meal|diet|eating plan, what|foods should|can|to i? eat, do|could|might +i +have +diabetes|cancer|gallstones|arthritis
     should|need|do .. see|call|tell|ring doctor|gp|dr|physio|nurse|someone, is|could it|this|that be? torn|broken|infected|serious|sprained|arthritis
-    safe|ok|allowed|cleared .. exercise|train|lift|workout|work .. after .. surgery|operation|op|replacement`,
+    safe|ok|allowed|cleared .. exercise|train|lift|workout|work .. after .. surgery|operation|op|replacement
+    can|ok|could|should i|to move|change|switch|shift .. injection|shot|jab|dose +day
+    do you think i|it|this|my
+    restart~|resume|start~|stay~|go|going|back|jump|drop back? at|on|to +2.5|7.5|12.5|0.25|0.5|1.7|2.4, can|should +i +restart, shortage
+    any problem|problems|issue|issues|risk|danger with .. ${SHOT}, stretch|space~|spread it|them|doses|shots .. every|out .. days|weeks
+    side +effect|effects|affect|affects .. less|fewer|worse|long|normal, less|fewer|worse side +effects|affects
+    can|could|should|ok i|to move|take|do|have|bring|push .. ${SHOT} .. early|earlier|late|later|forward|back|tonight|morning`,
 
   /** Asking for a judgement, as opposed to asking for a workout. */
   seeksAdvice: `should +i, is +it|this|that safe|ok|normal|bad|dangerous|alright|common|true|fine, safe +to|with|for|while, normal $

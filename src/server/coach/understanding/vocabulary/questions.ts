@@ -56,7 +56,7 @@ export const QUESTION_WORDS = {
 
   trainingTerm: {
     rounds: `what .. rep|reps|round|rounds|set|sets mean|means? $, how many reps|sets|rounds, how long .. rest`,
-    load: `how heavy, what|which weight|weights|size|dumbbells should|do, when .. heavier, do i need .. equipment|weights|dumbbells|mat|band|shoes, what equipment|shoes`,
+    load: `how heavy, what|which weight|weights|size|dumbbells|band .. should|do, when .. heavier, do i need .. equipment|weights|dumbbells|mat|band|shoes, what equipment|shoes`,
     breathing: `how|when should|do|to i? breathe, breathe in or out`,
     warmUp: `why .. warm|warmup|cool|cooldown, do i need|have to warm|cool|stretch`,
     strength: `why .. strength|weights|muscle|lift, cardio or weights|strength, weights|strength or cardio, is walking enough, does walking|swimming|gardening count`,

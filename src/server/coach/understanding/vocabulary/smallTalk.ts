@@ -13,7 +13,8 @@ const smallTalk = {
     getting easier, without stopping, hit|reached|smashed|met .. goal|target|steps, noticed, compliment~, wanted to say|share|tell, got heart rate up
     i +can +now|finally|actually, never .. believed|thought, cannot +believe|wait, could burst`,
   finished: `^ done|finished|completed $, all +done, did +it, just +did|finished|done|completed, workout|session done|complete|finished, finished|completed|did .. workout|session
-    nailed|smashed|crushed|made +it|that, phew, that +was, that +felt, loved|enjoyed|liked, great|good|nice|lovely|brilliant +workout|session, after that one`,
+    nailed|smashed|crushed|made +it|that, phew, that +was, that +felt, loved|enjoyed|liked, ^ great|good|nice|lovely|brilliant +workout|session today? $, after that one`,
+  well: `feel~|am good|great|fine|amazing|fantastic|wonderful|brilliant|fab|better|happy, all +good`,
   logged: `logged, did|took|done|had .. shot|jab|injection, shot|jab|injection +done|taken, weighed`,
   misfire: `wrong chat|person|number|window|app, meant +for, ignore that|me|this, oops, whoops, my +bad $, typo, pocket dial|text, sorry, ^ test|testing $`,
   criticism: `you|this|app useless|stupid|rubbish|terrible|suck|sucks|crap|dumb|annoying, not +helpful|listening, not what i asked|meant|said, you not understand`,

@@ -12,10 +12,11 @@ const focus: Record<Focus, string> = {
     get|gets|getting my|the|that? heart|pulse|blood rate? +pumping|going|up|racing|moving|flowing|pounding
     raise~|elevate~ heart|pulse rate?, heart|blood +pumping, heart +rate +up, get|gets me puffing|breathless|puffed
     get|gets me? out of breath|puff, indoor walk|walking, walking workout, walk~ in place|doors, get .. steps +in|up`,
-  mobility: `mobility, mobilise, mobilize, stretch~, stretchy, flexibility, flexible, yoga, yogaish, limber,
+  mobility: `mobility, mobilise, mobilize, stretch~, stretchy, flexibility, flexible, yoga, yogaish, limber~,
     loosen~, loosener, supple, bendy, range of motion|movement, unwind, wind +down, unkink, kinks, unstiffen, unknot`,
   balance: `balance, balancing, stability, steadier, steadiness, more +steady|stable, steady on my feet,
-    less +wobbly|unsteady, coordination, fall|falls prevention, prevent~|avoid +falls|falling, tai chi, stop wobbling`,
+    less +wobbly|unsteady, coordination, fall|falls prevention, prevent~|avoid +falls|falling, tai chi, stop wobbling
+    not|less|stop +wobbling|toppling|tipping, wobble less, stand~ on one leg|foot +without|for|longer|better, sure +footed`,
 };
 
 const gear: Record<Gear, string> = {
@@ -31,8 +32,8 @@ export const WORKOUT_WORDS = {
     strength, strengthen~, toning, tone, resistance, lifting, build|keep|maintain .. muscle, all +round|rounder`,
 
   trainIt: `work +on? +my|the, train, target, focus, hit +my|the, build, sculpt, stronger`,
-  ownPart: `my|left|right|one|both +left|right|whole|lower|upper? +arm|arms|leg|legs|hand|hands|foot|feet|toe|toes|finger|fingers|thigh|calves
-    my|left|right|one|both +left|right|whole|lower|upper? +knee|ankle|ankles|hip|shoulder|wrist|neck|back|chest|stomach|tummy|belly|body`,
+  bodyPart: `${eachOf(`arm arms leg legs hand hands foot feet toe toes finger fingers thigh calves knee
+    ankle ankles hip shoulder wrist neck chest stomach tummy belly`)}, my +back|body|middle|front|side`,
 
   gear,
   acquired: `bought, purchased, ordered, arrived, picked +up, treated myself, now +have|own, i +own, just +got, got +some|myself, new +set|pair|dumbbells|weights|band|bands|resistance, for christmas|birthday`,
@@ -49,7 +50,7 @@ export const WORKOUT_WORDS = {
     something|do|workout|session|minutes|mins|core|abs|stretch|stretches|stretching|all|happy|everything|stay to? on|lying|laying floor|mat|down`,
   quiet: `quiet, quietly, silent, no +noise, not|without wake|waking +the|my|anyone, baby|kids|everyone|husband|wife asleep|sleeping|napping`,
 
-  care: `easy|easier|gentle|gentler|light|kind|kinder|soft|hard|careful +on|to|with|of|around, friendly, safe +for,
+  care: `easy|easier|gentle|gentler|light|kind|kinder|soft|hard|careful +on|to|with|around, careful +of, friendly, safe +for,
     ${eachOf('mind watch protect~ spare~ careful rest~ nursing aggravate~ sparing safe')}, look after,
     pressure|weight|strain|stress|load +on|off|through, work around, stay +off, go +off, lay +off, give .. break|rest`,
 
@@ -90,24 +91,28 @@ export const WORKOUT_WORDS = {
 
   wanting: `want, wants, wanted, need, needs, fancy, give, make, lets, let, please, prefer, rather, something, anything,
     nothing, can|could|shall|may +i|we|you, would +like|love, id +like|love, how|what +about, keep +it|me|things, time +for,
-    feel +like, up|ready|looking|mood|hoping|go +for, focus, target, maybe, only +have|got, have +got|only, i +have, thinking, try, stick +to|with`,
+    feel +like, up|ready|looking|mood|hoping|go +for, focus, target, maybe, only +have|got, have +got|only, i +have, thinking, try, stick +to|with
+    could +do +with, could +use, dying +for, craving, would +be +nice|good|great|lovely|perfect|ideal, help +me, after +something`,
   pastVerb: `${eachOf(`did done was were had been went walked ran swam cycled worked trained spent took
     managed finished completed tried slept drove played carried climbed loved enjoyed liked used`)}, sat +in|at|on|through .. all|for
-    thanks|thank +you? +for, great|good|nice|lovely|brilliant|fab|awesome +workout|session|plan|stretch $, usually|normally +do
+    thanks|thank +you? +for, ^ great|good|nice|lovely|brilliant|fab|awesome +workout|session|plan|stretch $, usually|normally +do
     got +my +heart|blood|steps`,
   thisTime: `today, tonight, now, this +time|morning|afternoon|evening, than, from|after +yesterday`,
   otherTime: `yesterday, earlier, ago, last +time|week|night|session|workout, the other day, tomorrow, next +week|time,
     all +day|morning|week|weekend|afternoon`,
 
+  correction: `no +wait, wait +no, ^ wait $, actually +no, no +actually, ^ actually, scratch|scrap|forget +that, i +mean|meant, second thoughts|thought, changed my mind, make +that`,
   refusal: `${eachOf(`no not never without nothing none cannot zero non skip~ avoid~ hate hates loathe
     detest despise dislike dread except minus sans bar drop ditch remove lose scrap bin nix ban omit
     exclude~ forget forgot stop swap~ swop replace substitute sub`)}, instead +of, rather +than, other +than, anything|everything +but,
     apart +from, leave|cut|take|miss|switch +out, get rid, sick|tired|bored +of|with, fed up, enough +with|of, had +enough, done +with,
     steer|stay|keep clear|away, fewer, less, break from, lay|hold +off, change|switch|cut|hold +the, left +my|the, spare +me
-    cannot +stand|face|bear, not in the mood for, not +really? +up +for|to, not +really? +feel|feeling +like?, no time|energy|room|space for, too tired for|to`,
+    cannot +stand|face|bear, not in the mood for, not +really? +up +for|to, not +really? +feel|feeling +like?, no time|energy|room|space for, too tired for|to
+    sick to death of, sick and tired of, do without, not +a +fan`,
+  setAside: `leave|take|cut|miss|swap|switch|sub|rule .. out, put|pack|packed .. away, give .. miss|rest|break`,
   dropThem: `leave|take|cut|swap|switch|miss them|those|these|it|that|em +out, skip|drop|ditch|remove|lose|scrap|bin|swap|replace|avoid|hate|change +them|those|these|em
-    skip|drop|ditch|remove|swap|replace +it|that, none|rid|more of those|them|these, none of that, without +them|those, never +again, no +thanks $, cannot do them|those`,
-  refusedAfter: `out $, out +of +it|the +question|plan? $, out +please|today|for|thanks, no +go|no|thanks, is|are +a +no, not happening|possible|option|available,
+    skip|drop|ditch|remove|swap|replace +it|that, none|rid|more of those|them|these, none of that, without +them|those|it|that, never +again, no +thanks $, cannot do them|those`,
+  refusedAfter: `is|are +out, out +of +the +question, no +go|no|thanks, is|are +a +no, not happening|possible|option|available,
     not for me, off limits|table, can +go|wait $, alone, at +home $, broke, broken, snapped, in storage, packed, missing, impossible,
     suck, sucks, evil, worst, horrible, awful, gross, filthy, dirty, disgusting, hurt, hurts, kill, kills, killing, bother~, aggravate~,
     too +hard|much|difficult|cold|heavy, not +agree, a +miss|rest|break|struggle|nightmare|problem, nope`,
