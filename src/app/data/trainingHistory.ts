@@ -4,10 +4,10 @@ import { LOW_DAY_WINDOW_DAYS } from '#core/training/lowDays.ts';
 import { type Session, sessionsOf } from '#core/training/sessions.ts';
 import { SESSIONS_READ, summariseTraining } from '#core/training/summarise.ts';
 import { readStepTotals } from './steps.ts';
-import type { RecordReader } from './store/recordReader.ts';
+import type { Records } from './store/records.ts';
 
 /** The latest completed workouts with their feedback, oldest first. */
-export async function readSessions(records: RecordReader): Promise<Session[]> {
+export async function readSessions(records: Records): Promise<Session[]> {
   const [plans, feedback] = await Promise.all([
     records.latest('plan', SESSIONS_READ, { facet: 'completed' }),
     records.latest('feedback', SESSIONS_READ),
@@ -15,10 +15,7 @@ export async function readSessions(records: RecordReader): Promise<Session[]> {
   return sessionsOf(plans, feedback);
 }
 
-export async function readTrainingHistory(
-  records: RecordReader,
-  today: Day,
-): Promise<TrainingHistory> {
+export async function readTrainingHistory(records: Records, today: Day): Promise<TrainingHistory> {
   const recent = lastDays(RECENT_DAYS, today);
   const [sessions, checkIns, steps, injections] = await Promise.all([
     readSessions(records),

@@ -40,14 +40,21 @@ function describe(exercise: Exercise): string {
   ].join(' ');
 }
 
+/** Built at the first search, to keep it out of the app's start. */
+let index: { exercise: Exercise; name: string[]; description: string[] }[] | undefined;
+
 function matching(typedWords: string[], matches: Matcher): Exercise[] {
-  const isIn = (text: string) => {
-    const words = wordsOf(text);
-    return typedWords.every((typed) => words.some((word) => matches(typed, word)));
-  };
-  const byName = CATALOG.filter(({ name }) => isIn(name));
-  const byDescription = CATALOG.filter((exercise) => isIn(describe(exercise)));
-  return [...new Set([...byName, ...byDescription])];
+  index ??= CATALOG.map((exercise) => ({
+    exercise,
+    name: wordsOf(exercise.name),
+    description: [...new Set(wordsOf(describe(exercise)))],
+  }));
+  const areIn = (words: string[]) =>
+    typedWords.every((typed) => words.some((word) => matches(typed, word)));
+
+  const byName = index.filter(({ name }) => areIn(name));
+  const byDescription = index.filter(({ description }) => areIn(description));
+  return [...new Set([...byName, ...byDescription])].map(({ exercise }) => exercise);
 }
 
 /** Moves that match every word, those with the words in their name first. No words gives all. */

@@ -44,8 +44,11 @@ export function itemFor(
   amount: number,
   loadKg?: number,
 ): PlanItem {
-  const item: PlanItem = { exerciseId: exercise.id, phase };
-  item[exercise.measure] = amount;
+  const { id: exerciseId, measure } = exercise;
+  const item: PlanItem =
+    measure === 'reps'
+      ? { exerciseId, phase, reps: amount }
+      : { exerciseId, phase, seconds: amount };
   if (loadKg !== undefined) item.loadKg = loadKg;
   return item;
 }

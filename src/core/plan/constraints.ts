@@ -15,6 +15,8 @@ import type { Wishes } from './wishes.ts';
 export interface Constraints {
   positions: readonly Position[];
   gear: readonly Gear[];
+  /** The part of `gear` that the member asked for, which the plan has to use. */
+  gearAsked: readonly Gear[];
   /** Lightest first. Empty when the member has not said which they own. */
   dumbbellsKg: readonly number[];
   protect: readonly Joint[];
@@ -45,6 +47,7 @@ export function constraintsFor(preferences: Preferences, wishes: Wishes): Constr
   return {
     positions: agreed.length > 0 ? agreed : possible,
     gear: wishes.equipment ?? preferences.gear,
+    gearAsked: wishes.equipment ?? [],
     dumbbellsKg: [...preferences.dumbbellsKg].sort((a, b) => a - b),
     protect: [...limits.protect, ...(wishes.protect ?? [])],
     cautions: limits.cautions,
@@ -68,6 +71,17 @@ export function isAllowed(exercise: Exercise, constraints: Constraints): boolean
     !protect.some((joint) => exercise.stresses.includes(joint)) &&
     !cautions.some((caution) => exercise.cautions.includes(caution)) &&
     !without.some((name) => name === exercise.id || exercise.tags.includes(name))
+  );
+}
+
+/** True unless changing to `next` would put down gear that the member asked for. */
+export function keepsAskedGear(
+  exercise: Exercise,
+  next: Exercise,
+  { gearAsked }: Constraints,
+): boolean {
+  return gearAsked.every(
+    (gear) => !exercise.equipment.includes(gear) || next.equipment.includes(gear),
   );
 }
 

@@ -2,12 +2,19 @@ import type { Exercise, Level } from '#core/catalog/exercise.ts';
 import { groupOf } from '#core/catalog/groups.ts';
 import { easierRungs } from '#core/catalog/rungs.ts';
 import { amountOf, itemFor, rangeOf, stepAmount } from './amounts.ts';
-import type { Constraints } from './constraints.ts';
+import { type Constraints, keepsAskedGear } from './constraints.ts';
 import { lighterLoad } from './loads.ts';
 import { type PlannedMove, plannedMoves } from './plannedMoves.ts';
 import { refit } from './refit.ts';
 import { substituteItem, substitutesFor } from './substitutes.ts';
-import { DEFAULT_REST_SECONDS, timed, totalSeconds } from './timeline.ts';
+import {
+  CHANGEOVER_SECONDS,
+  DEFAULT_REST_SECONDS,
+  REST_STEP_SECONDS,
+  setSeconds,
+  timed,
+  totalSeconds,
+} from './timeline.ts';
 import {
   levelBelow,
   MAX_REST_SECONDS,
@@ -52,9 +59,24 @@ function easierMove(
 ): Exercise | undefined {
   if (move.exercise.level <= level) return undefined;
   const choices = substitutesFor(move, items, constraints).filter(
-    (other) => other.level <= level && groupOf(other) === groupOf(move.exercise),
+    (other) =>
+      other.level <= level &&
+      groupOf(other) === groupOf(move.exercise) &&
+      keepsAskedGear(move.exercise, other, constraints),
   );
   return easierRungs(move.exercise).find((rung) => choices.includes(rung)) ?? choices[0];
+}
+
+/** The easier move takes no longer than the one it replaces, where its range allows. */
+function easierItem(old: PlannedMove, exercise: Exercise, constraints: Constraints): PlanItem {
+  const matching = substituteItem(old, exercise, constraints);
+  const { loadKg } = lighterSet({ item: matching, exercise }, constraints);
+  const { least, step } = rangeOf(exercise);
+
+  let amount = amountOf(matching, exercise);
+  const item = () => itemFor(exercise, matching.phase, amount, loadKg);
+  while (amount > least && setSeconds({ item: item(), exercise }) > setSeconds(old)) amount -= step;
+  return item();
 }
 
 function lowerDifficulty(workout: Workout, constraints: Constraints): Workout {
@@ -63,8 +85,8 @@ function lowerDifficulty(workout: Workout, constraints: Constraints): Workout {
 
   for (const move of plannedMoves(workout.items)) {
     const exercise = easierMove(move, difficulty, [...workout.items, ...items], constraints);
-    const next = exercise ? { exercise, item: substituteItem(move, exercise, constraints) } : move;
-    items.push(move.item.phase === 'main' ? lighterSet(next, constraints) : next.item);
+    if (exercise) items.push(easierItem(move, exercise, constraints));
+    else items.push(move.item.phase === 'main' ? lighterSet(move, constraints) : move.item);
   }
 
   // The time saved goes to longer rests, so the member keeps the minutes they set aside.
@@ -83,8 +105,17 @@ function dropMove(workout: Workout): Workout | null {
   const [phase] = DROP_ORDER.find(([name, least]) => countIn(name) >= least) ?? [];
   if (!phase || items.length <= MIN_ITEMS) return null;
 
-  const last = items.findLast((item) => item.phase === phase);
+  const moves = plannedMoves(items.filter((item) => item.phase === phase));
+  const groups = moves.map(({ exercise }) => groupOf(exercise));
+  const spare = groups.findLastIndex((group, index) => !group || groups.indexOf(group) < index);
+  // With no spare move, the index is -1, which takes the last.
+  const last = moves.at(spare)?.item;
   return timed({ ...workout, items: items.filter((item) => item !== last) });
+}
+
+function trimRest(workout: Workout): Workout | null {
+  const restSeconds = (workout.restSeconds ?? DEFAULT_REST_SECONDS) - REST_STEP_SECONDS;
+  return restSeconds < CHANGEOVER_SECONDS ? null : timed({ ...workout, restSeconds });
 }
 
 function shorten(workout: Workout, constraints: Constraints): Workout | null {
@@ -95,8 +126,9 @@ function shorten(workout: Workout, constraints: Constraints): Workout | null {
   let shorter = timed({ ...workout, items });
 
   while (shorter.totalMinutes > goalMinutes) {
-    const next = dropMove(shorter);
-    if (!next || next.totalMinutes < MIN_MINUTES) break;
+    const options: (Workout | null)[] = [dropMove(shorter), trimRest(shorter)];
+    const next = options.find((option) => option && option.totalMinutes >= MIN_MINUTES);
+    if (!next) break;
     shorter = next;
   }
   return totalSeconds(shorter) < totalSeconds(workout) ? shorter : null;

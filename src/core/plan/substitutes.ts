@@ -1,13 +1,21 @@
 import type { Exercise } from '#core/catalog/exercise.ts';
 import { groupOf, isOnFloor, isStrength } from '#core/catalog/groups.ts';
-import { itemFor, rangeOf } from './amounts.ts';
+import { amountOf, itemFor, rangeOf, stepAmount } from './amounts.ts';
 import { allowedMoves, type Constraints, isAllowed } from './constraints.ts';
 import { loadFactor, loadFor } from './loads.ts';
 import { mainMoves, type PlannedMove } from './plannedMoves.ts';
-import { setSeconds } from './timeline.ts';
 import type { PlanItem } from './workout.ts';
 
-const LIKENESS = { group: 8, pattern: 4, bookend: 4, size: 2, level: 2, tag: 1, position: 1 };
+const LIKENESS = {
+  group: 8,
+  pattern: 4,
+  bookend: 4,
+  size: 2,
+  load: 2,
+  level: 2,
+  tag: 1,
+  position: 1,
+};
 
 export function sharedTags(one: Exercise, other: Exercise): number {
   return one.tags.filter((tag) => other.tags.includes(tag)).length;
@@ -19,6 +27,7 @@ function likeness({ item, exercise }: PlannedMove, other: Exercise): number {
     LIKENESS.pattern * Number(other.pattern === exercise.pattern) +
     LIKENESS.bookend * Number(other.bookend === item.phase) +
     LIKENESS.size * Number(other.accessory === exercise.accessory) +
+    LIKENESS.load * Number((other.startKg === null) === (exercise.startKg === null)) +
     LIKENESS.position * Number(other.position === exercise.position) +
     LIKENESS.tag * sharedTags(exercise, other) -
     LIKENESS.level * Math.abs(other.level - exercise.level)
@@ -52,21 +61,25 @@ export function substitutesFor(
     .map(({ other }) => other);
 }
 
-/** An item for the new move that takes no longer than the old one, where its range allows. */
+/** An item for the new move, as far through its range as the old one was, at a matching weight. */
 export function substituteItem(
   old: PlannedMove,
   exercise: Exercise,
   constraints: Constraints,
 ): PlanItem {
-  const { least, start, top, most, step } = rangeOf(exercise);
-  const factor = loadFactor(old.exercise, old.item.loadKg);
-  const loadKg = loadFor(exercise, factor, constraints.dumbbellsKg);
-  const itemWith = (amount: number) => itemFor(exercise, old.item.phase, amount, loadKg);
-
-  const fullAmount = isStrength(exercise) ? top : most;
-  let amount = exercise.level > old.exercise.level ? start : fullAmount;
-  while (amount > least && setSeconds({ item: itemWith(amount), exercise }) > setSeconds(old)) {
-    amount -= step;
-  }
-  return itemWith(amount);
+  const { start, top } = rangeOf(exercise);
+  const oldRange = rangeOf(old.exercise);
+  const steps = Math.round((amountOf(old.item, old.exercise) - oldRange.start) / oldRange.step);
+  const most = exercise.level > old.exercise.level ? start : top;
+  const loadKg = loadFor(
+    exercise,
+    loadFactor(old.exercise, old.item.loadKg),
+    constraints.dumbbellsKg,
+  );
+  return itemFor(
+    exercise,
+    old.item.phase,
+    Math.min(most, stepAmount(exercise, start, steps)),
+    loadKg,
+  );
 }

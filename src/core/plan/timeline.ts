@@ -8,6 +8,7 @@ export const MINUTE_SECONDS = 60;
 export const GET_READY_SECONDS = 20;
 export const SWITCH_SIDES_SECONDS = 5;
 export const DEFAULT_REST_SECONDS = 25;
+export const REST_STEP_SECONDS = 5;
 /** The pause around each warm-up and cool-down move. */
 export const CHANGEOVER_SECONDS = 10;
 /** Added to the rest before a new round. */

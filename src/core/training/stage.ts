@@ -7,8 +7,8 @@ import type { Rating } from '#core/records/kinds/feedback.ts';
 import type { Session } from './sessions.ts';
 
 const RUN_LENGTH = 3;
-/** Full workouts, none of them too hard, after which a level has been outgrown. */
-const WORKOUTS_TO_OUTGROW: Record<Level, number> = { 1: 12, 2: 18, 3: Infinity };
+/** Full workouts, none too hard, after which a level is outgrown. A too easy one counts twice. */
+const WORKOUTS_TO_OUTGROW: Record<Level, number> = { 1: 12, 2: 24, 3: Infinity };
 
 function stageAt(difficulty: Level, change: Stage['change'] = null): Stage {
   return { difficulty, minRounds: MIN_ROUNDS, run: 0, steadyWorkouts: 0, change, ratedAt: null };
@@ -44,8 +44,8 @@ function stageAfter(stage: Stage, session: Session, rating: Rating): Stage {
     return { ...stageAt(difficulty, 'roundAdded'), minRounds };
   }
 
-  const steadyWorkouts =
-    rating === 'hard' ? 0 : stage.steadyWorkouts + Number(isFullStrengthWorkout(session));
+  const credit = isFullStrengthWorkout(session) ? 1 + Number(rating === 'easy') : 0;
+  const steadyWorkouts = rating === 'hard' ? 0 : stage.steadyWorkouts + credit;
   return steadyWorkouts >= WORKOUTS_TO_OUTGROW[difficulty]
     ? stageAt(levelAbove(difficulty), 'outgrown')
     : { ...stage, run, steadyWorkouts, change: null };

@@ -159,7 +159,7 @@ export const CORE_MOVES: readonly Move[] = [
     focus: ['core'],
     muscles: ['abs', 'shoulders'],
     tags: ['core', 'plank'],
-    stresses: ['shoulder', 'wrist', 'back', 'ankle'],
+    stresses: ['shoulder', 'wrist', 'back', 'knee', 'ankle'],
     cautions: ['bloodPressure', 'pelvicFloor', 'balance'],
     durationSec: 4,
     measure: 'seconds',

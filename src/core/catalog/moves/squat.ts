@@ -32,7 +32,7 @@ export const SQUAT_MOVES: readonly Move[] = [
     equipment: ['chair', 'band'],
     focus: ['lower'],
     muscles: ['quads', 'glutes'],
-    tags: ['legs', 'leg-press'],
+    tags: ['legs', 'press', 'leg-press'],
     stresses: ['knee', 'hip'],
     cautions: [],
     durationSec: 4,

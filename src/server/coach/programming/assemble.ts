@@ -1,5 +1,5 @@
-import type { Exercise, Level } from '#core/catalog/exercise.ts';
-import { groupOf, isStrength, STRENGTH_GROUPS } from '#core/catalog/groups.ts';
+import type { Level } from '#core/catalog/exercise.ts';
+import { isStrength, STRENGTH_GROUPS } from '#core/catalog/groups.ts';
 import type { PlannedMove } from '#core/plan/plannedMoves.ts';
 import { DEFAULT_REST_SECONDS, GET_READY_SECONDS, MINUTE_SECONDS } from '#core/plan/timeline.ts';
 import {
@@ -12,8 +12,9 @@ import {
 import { type Bookend, bookendCount, bookendSeconds, pickBookend } from './bookends.ts';
 import type { Brief } from './brief.ts';
 import { candidatesFor } from './candidates.ts';
-import { circuitSeconds, fitCircuit, type RestRange } from './circuit.ts';
+import { type Circuit, circuitSeconds, fitCircuit, type RestRange } from './circuit.ts';
 import { lineUp } from './lineUp.ts';
+import { inRoundOrder } from './roundOrder.ts';
 import { trimToTime } from './trimToTime.ts';
 
 export const RESTS = {
@@ -44,31 +45,27 @@ export interface Design {
   rest?: RestRange;
 }
 
-/** Large moves come first, while the member is fresh, and the core after the moves that rely on it. */
-function sizeRank(exercise: Exercise): number {
-  if (!isStrength(exercise)) return 3;
-  return exercise.pattern === 'core' ? 2 : Number(exercise.accessory);
-}
-
-/** Among moves of one size, legs, push and pull take turns, so each rests while the others work. */
-function inRoundOrder(moves: readonly PlannedMove[]): PlannedMove[] {
-  const ranked = moves.map((move, index) => {
-    const group = groupOf(move.exercise);
-    const size = sizeRank(move.exercise);
-    const earlier = moves
-      .slice(0, index)
-      .filter(({ exercise }) => groupOf(exercise) === group && sizeRank(exercise) === size);
-    const turn = group
-      ? earlier.length * STRENGTH_GROUPS.length + STRENGTH_GROUPS.indexOf(group)
-      : 0;
-    return { move, size, turn };
-  });
-  return ranked.sort((a, b) => a.size - b.size || a.turn - b.turn).map(({ move }) => move);
-}
-
 function restFor(moves: readonly PlannedMove[], { effort }: Brief): RestRange {
   if (moves.some(({ exercise }) => isStrength(exercise))) return RESTS.strength;
   return effort === 'usual' ? RESTS.flowing : RESTS.gentle;
+}
+
+/** The brief's minutes, or more when time is not fixed and that buys rounds the circuit wants. */
+function minutesToHold(
+  wanted: Circuit,
+  rest: RestRange,
+  overheadSeconds: number,
+  brief: Brief,
+): number {
+  const longest = brief.isTimeFixed
+    ? brief.minutes
+    : Math.min(MAX_MINUTES, brief.minutes * MAX_OVERRUN);
+  for (let { rounds } = wanted; rounds > MIN_ROUNDS; rounds--) {
+    const seconds = overheadSeconds + circuitSeconds({ ...wanted, rounds }, rest.least);
+    const minutes = Math.round(seconds / MINUTE_SECONDS);
+    if (minutes <= longest) return Math.max(brief.minutes, minutes);
+  }
+  return brief.minutes;
 }
 
 /** Builds a whole workout for the brief: warm-up, rounds and cool-down, fitted to the time. */
@@ -101,13 +98,7 @@ export function assemble(brief: Brief, design: Design = {}): Workout {
   const essentials = line.slice(0, minMoves);
   const rest = design.rest ?? restFor(essentials, brief);
   const overhead = GET_READY_SECONDS + bookendSeconds(brief.minutes);
-  const needed =
-    (overhead + circuitSeconds({ moves: essentials, rounds: minRounds }, rest.least)) /
-    MINUTE_SECONDS;
-  const longest = brief.isTimeFixed
-    ? brief.minutes
-    : Math.min(MAX_MINUTES, brief.minutes * MAX_OVERRUN);
-  const minutes = Math.round(Math.min(longest, Math.max(brief.minutes, needed)));
+  const minutes = minutesToHold({ moves: essentials, rounds: minRounds }, rest, overhead, brief);
   const usualRounds = 1 + EXTRA_ROUND_FROM[difficulty].filter((from) => minutes >= from).length;
 
   const { moves, rounds } = fitCircuit(line, {

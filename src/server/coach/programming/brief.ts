@@ -1,5 +1,5 @@
-import type { Exercise, Focus, Gear, Level } from '#core/catalog/exercise.ts';
-import { isOnFloor } from '#core/catalog/groups.ts';
+import type { Exercise, Focus, Level } from '#core/catalog/exercise.ts';
+import { groupOf, isOnFloor } from '#core/catalog/groups.ts';
 import { allowedMoves, type Constraints, constraintsFor } from '#core/plan/constraints.ts';
 import { MIN_ITEMS, type Stage } from '#core/plan/workout.ts';
 import { addDays } from '#core/time/day.ts';
@@ -9,8 +9,9 @@ import { type Outlook, outlookFor } from './outlook.ts';
 import type { PlanRequest } from './request.ts';
 
 const SHORT_PLAN_MINUTES = 10;
+const MAX_FLOOR_CORE_MINUTES = 20;
 const LEG_JOINTS = ['hip', 'knee', 'ankle'] as const;
-const LONG_WALK = { steps: 10_000, timesGoal: 1.5 };
+const LONG_WALK = { steps: 10_000, timesUsual: 1.5 };
 const FEW_STEPS = { days: 3, shareOfGoal: 0.5 };
 
 /** Everything that the choice of moves depends on. */
@@ -25,7 +26,6 @@ export interface Brief extends Outlook {
   /** The member said today how long they have, so the plan may not run over. */
   isTimeFixed: boolean;
   focus: Focus | undefined;
-  gearAsked: readonly Gear[];
   /** The main moves are all on the floor or all off it, so that rounds add no trips down. */
   onFloor: boolean;
   prefers: 'seated' | 'standing' | 'either';
@@ -34,9 +34,11 @@ export interface Brief extends Outlook {
 
 function walkingOf({ today, history }: PlanRequest): Brief['walking'] {
   const yesterday = addDays(today, -1);
+  const earlier = history.steps.filter(({ date }) => date < yesterday);
+  const usualSteps = earlier.reduce((sum, { steps }) => sum + steps / earlier.length, 0);
   const walkedFar = history.steps.some(
-    ({ date, steps, goal }) =>
-      date >= yesterday && steps >= Math.max(LONG_WALK.steps, goal * LONG_WALK.timesGoal),
+    ({ date, steps }) =>
+      date >= yesterday && steps >= Math.max(LONG_WALK.steps, usualSteps * LONG_WALK.timesUsual),
   );
   if (walkedFar) return 'much';
 
@@ -49,30 +51,34 @@ function preferredPosition(
   { effort, cause }: Outlook,
   { protect, cautions }: Constraints,
 ): Brief['prefers'] {
-  if (cause === 'drained') return 'seated';
   const standsEasily =
     !cautions.includes('balance') && !LEG_JOINTS.some((joint) => protect.includes(joint));
-  return standsEasily && effort !== 'gentle' ? 'standing' : 'either';
+  if (effort !== 'gentle') return standsEasily ? 'standing' : 'either';
+  return standsEasily && cause !== 'drained' ? 'either' : 'seated';
 }
 
-function suitsFloor(
-  { wishes }: PlanRequest,
-  pool: readonly Exercise[],
-  { protect }: Constraints,
-  level: Level,
-): boolean {
-  const floorMoves = pool.filter(isOnFloor);
-  if (wishes.position === 'floor')
-    return floorMoves.filter((move) => move.level <= level + 1).length >= MIN_ITEMS;
-
-  const getsDownEasily = level > 1 && !protect.includes('knee') && !protect.includes('hip');
-  const coreMoves = floorMoves.filter((move) => move.pattern === 'core' && move.level <= level);
-  return (
-    wishes.focus === 'core' &&
-    !wishes.equipment?.length &&
-    getsDownEasily &&
-    coreMoves.length >= MIN_ITEMS
+/** The floor is used when it is asked for, and for short core workouts where getting down is easy. */
+function suitsFloor({
+  request,
+  pool,
+  constraints,
+  difficulty,
+  minutes,
+  groups,
+  prefers,
+}: Brief): boolean {
+  const moves = pool.filter((move) => isOnFloor(move) && move.level <= difficulty + 1);
+  const hasGear = constraints.gearAsked.every((gear) =>
+    moves.some(({ equipment }) => equipment.includes(gear)),
   );
+  if (!hasGear) return false;
+
+  const open = moves.filter((move) => groups.some((group) => group === groupOf(move)));
+  if (request.wishes.position === 'floor') return open.length >= MIN_ITEMS;
+
+  const coreMoves = open.filter(({ pattern, level }) => pattern === 'core' && level <= difficulty);
+  const isShortCore = request.wishes.focus === 'core' && minutes <= MAX_FLOOR_CORE_MINUTES;
+  return isShortCore && prefers === 'standing' && coreMoves.length >= MIN_ITEMS;
 }
 
 export function briefFor(request: PlanRequest): Brief {
@@ -98,8 +104,10 @@ export function briefFor(request: PlanRequest): Brief {
   );
   const { focus } = wishes;
 
-  return {
-    ...outlook,
+  const brief: Brief = {
+    effort: outlook.effort,
+    groups: outlook.groups,
+    cause: outlook.cause,
     request,
     constraints,
     pool,
@@ -108,9 +116,9 @@ export function briefFor(request: PlanRequest): Brief {
     minutes: statedMinutes ?? usualMinutes,
     isTimeFixed: statedMinutes !== undefined,
     focus: focus && pool.some((move) => move.focus.includes(focus)) ? focus : undefined,
-    gearAsked: wishes.equipment ?? [],
-    onFloor: outlook.groups.length > 0 && suitsFloor(request, pool, constraints, difficulty),
     prefers: preferredPosition(outlook, constraints),
     walking: walkingOf(request),
+    onFloor: false,
   };
+  return suitsFloor(brief) ? { ...brief, onFloor: true } : brief;
 }

@@ -5,7 +5,7 @@ import { harderRungs } from '#core/catalog/rungs.ts';
 import type { PlannedMove } from '#core/plan/plannedMoves.ts';
 import { DAY_MS } from '#core/time/day.ts';
 import type { Brief } from './brief.ts';
-import { firstGo, placeOnLadder } from './progression.ts';
+import { firstGo, nextAfter, placeOnLadder } from './progression.ts';
 
 /** A move as it would be prescribed today, and how well it suits. */
 export interface Candidate extends PlannedMove {
@@ -15,17 +15,18 @@ export interface Candidate extends PlannedMove {
 }
 
 const POINTS = {
-  outgrown: -3,
-  notReached: -7,
+  outgrown: -6.5,
+  notReached: -9,
   perLevelBelow: -1.5,
   accessory: -3,
   dumbbells: 1.5,
   band: 1,
-  sittingNeedlessly: -1,
+  sittingNeedlessly: -1.5,
+  onlyBreathing: -2.5,
   standingWhenDrained: -8,
   doneLastTime: -2,
   doneTimeBefore: 0.6,
-  onTheTable: { adjust: 3, replace: -9 },
+  onTheTable: { adjust: 3, replace: -8.5 },
   variety: 0.5,
 };
 
@@ -42,10 +43,12 @@ function meritOf(exercise: Exercise, { difficulty, prefers }: Brief): number {
   const isLoaded = exercise.startKg !== null;
   const hasBand = exercise.equipment.includes('band');
   const isSeated = exercise.position === 'seated';
+  const gainsFromSeat = (isLoaded || hasBand) && groupOf(exercise) !== 'legs';
 
   return (
     POINTS.standingWhenDrained * Number(prefers === 'seated' && !isSeated) +
-    POINTS.sittingNeedlessly * Number(prefers === 'standing' && isSeated && !isLoaded && !hasBand) +
+    POINTS.sittingNeedlessly * Number(prefers === 'standing' && isSeated && !gainsFromSeat) +
+    POINTS.onlyBreathing * Number(exercise.tags.includes('breathing')) +
     POINTS.accessory * Number(exercise.accessory) +
     POINTS.band * Number(hasBand) +
     (isLoaded ? POINTS.dumbbells : POINTS.perLevelBelow * Math.max(0, difficulty - exercise.level))
@@ -93,6 +96,11 @@ export function candidatesFor(brief: Brief): Candidate[] {
     );
   };
 
+  const onItsOwn = (exercise: Exercise) => {
+    const record = records.get(exercise.id);
+    return record ? nextAfter(exercise, record, [], brief) : firstGo(exercise, brief);
+  };
+
   for (const ladder of LADDERS) {
     const rungs = ladder.filter(isOpen);
     const usable = rungs.filter((rung) => isStrength(rung) && rung.level <= brief.difficulty);
@@ -101,7 +109,7 @@ export function candidatesFor(brief: Brief): Candidate[] {
 
     for (const exercise of rungs) {
       const isPlace = exercise === place?.exercise;
-      const { item } = isPlace ? place : firstGo(exercise, brief);
+      const { item } = isPlace ? place : onItsOwn(exercise);
       const merit = meritOf(exercise, brief) + (isPlace || !isStrength(exercise) ? 0 : offPlace);
       const score =
         merit + rotation(exercise) + POINTS.variety * variety(dayNumber, candidates.length);

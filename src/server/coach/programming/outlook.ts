@@ -27,7 +27,7 @@ export type Cause =
   | GentleCause
   | 'extra'
   | 'lowEnergy'
-  | 'lowYesterday'
+  | 'lowLately'
   | 'afterBreak'
   | 'atGentlest'
   | 'stillRecovering'
@@ -57,10 +57,12 @@ function causeToEase({ today, preferences, history, wishes }: PlanRequest): Caus
   if (daysBetween(history.lastWorkoutOn ?? today, today) >= BREAK_DAYS) return 'afterBreak';
   if (history.stage?.change === 'atGentlest') return 'atGentlest';
 
-  const yesterday = addDays(today, -1);
-  const wasLow = (checkInOn(yesterday, history)?.energy ?? ENERGY.okay) <= ENERGY.low;
-  const wasExpected = preferences.lowDays.includes(weekdayOf(yesterday));
-  return energy === undefined && wasLow && !wasExpected ? 'lowYesterday' : null;
+  const unexpectedLows = history.checkIns.filter(
+    (checkIn) =>
+      checkIn.energy <= ENERGY.low && !preferences.lowDays.includes(weekdayOf(checkIn.date)),
+  );
+  const isRunDown = unexpectedLows.length > 1 && unexpectedLows.at(-1)?.date === addDays(today, -1);
+  return energy === undefined && isRunDown ? 'lowLately' : null;
 }
 
 /** Rests the groups that need it, unless the member asked for them or the week would go without. */

@@ -12,7 +12,7 @@ import { harder, lighter, resized } from './revise.ts';
 /** False when the wishes ask for a different kind of workout from the one on the table. */
 function canBeAdjusted(
   workout: Workout,
-  { request, focus, gearAsked, groups, onFloor }: Brief,
+  { request, focus, constraints, groups, onFloor }: Brief,
 ): boolean {
   const { energy, extra, effort, position } = request.wishes;
   const moves = mainMoves(workout.items).map(({ exercise }) => exercise);
@@ -24,7 +24,9 @@ function canBeAdjusted(
 
   return (
     inFocus.length > moves.length / 2 &&
-    gearAsked.every((gear) => moves.some(({ equipment }) => equipment.includes(gear))) &&
+    constraints.gearAsked.every((gear) =>
+      moves.some(({ equipment }) => equipment.includes(gear)),
+    ) &&
     !(position === 'floor' && onFloor && !moves.some(isOnFloor)) &&
     !(workout.eased ? wantsUsual : wantsLess) &&
     !(wantsStrength && !moves.some(isStrength))

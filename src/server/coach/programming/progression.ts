@@ -1,4 +1,6 @@
+import { findExercise } from '#core/catalog/catalog.ts';
 import type { Exercise } from '#core/catalog/exercise.ts';
+import { groupOf } from '#core/catalog/groups.ts';
 import { nextRung } from '#core/catalog/rungs.ts';
 import { itemFor, rangeOf, stepAmount } from '#core/plan/amounts.ts';
 import { heavierLoad, lighterLoad, loadFactor, loadFor } from '#core/plan/loads.ts';
@@ -12,11 +14,9 @@ export const BIG_STEP = 2;
 const LONG_BREAK_DAYS = 28;
 /** With this many workouts in the last two weeks, a move that was not done has not been lost. */
 const WORKOUTS_WHILE_IN_TRAINING = 3;
-const REGULAR_LOAD_FACTOR = 1.5;
-/** A new rung is harder in itself, so it starts below the weight of the last. */
-const NEW_RUNG_LOAD_SHARE = 0.85;
-/** A bigger jump to the next dumbbell waits until the reps can go no higher. */
-const SMALL_JUMP = { kg: 2.5, share: 0.3 };
+const REGULAR_LOAD_FACTOR = 2;
+/** A jump to the next dumbbell above `small` asks for one more rep first for each `perStep`. */
+const JUMP = { small: 0.2, perStep: 0.1, most: 1 };
 
 type Performance = Pick<MoveRecord, 'amount' | 'loadKg'>;
 
@@ -24,12 +24,25 @@ function planned(exercise: Exercise, amount: number, loadKg: number | undefined)
   return { exercise, item: itemFor(exercise, 'main', amount, loadKg) };
 }
 
+/** The least that the member lifts for this group, or else what their activity level suggests. */
+function usualLoadFactor(exercise: Exercise, { request }: Brief): number {
+  const factors = request.history.moves.flatMap(({ exerciseId, loadKg }) => {
+    const lifted = loadKg === undefined ? undefined : findExercise(exerciseId);
+    return lifted && groupOf(lifted) === groupOf(exercise) ? [loadFactor(lifted, loadKg)] : [];
+  });
+  if (factors.length > 0) return Math.min(...factors);
+  return request.preferences.activityLevel === 'regular' ? REGULAR_LOAD_FACTOR : 1;
+}
+
 /** A first go at a move: more of one below the member's level, less of one above it. */
 export function firstGo(exercise: Exercise, brief: Brief): PlannedMove {
-  const factor = brief.request.preferences.activityLevel === 'regular' ? REGULAR_LOAD_FACTOR : 1;
-  const loadKg = loadFor(exercise, factor, brief.constraints.dumbbellsKg);
+  const { start } = rangeOf(exercise);
   const steps = BIG_STEP * (brief.difficulty - exercise.level);
-  return planned(exercise, stepAmount(exercise, rangeOf(exercise).start, steps), loadKg);
+  if (exercise.startKg === null)
+    return planned(exercise, stepAmount(exercise, start, steps), undefined);
+
+  const loadKg = loadFor(exercise, usualLoadFactor(exercise, brief), brief.constraints.dumbbellsKg);
+  return planned(exercise, stepAmount(exercise, start, Math.min(0, steps)), loadKg);
 }
 
 export function climb(
@@ -38,12 +51,8 @@ export function climb(
   rung: Exercise,
   brief: Brief,
 ): PlannedMove {
-  const factor = loadFactor(from, loadKg) * NEW_RUNG_LOAD_SHARE;
-  const nextKg =
-    loadKg === undefined
-      ? firstGo(rung, brief).item.loadKg
-      : loadFor(rung, factor, brief.constraints.dumbbellsKg);
-  return planned(rung, rangeOf(rung).start, nextKg);
+  const factor = loadKg === undefined ? usualLoadFactor(rung, brief) : loadFactor(from, loadKg);
+  return planned(rung, rangeOf(rung).start, loadFor(rung, factor, brief.constraints.dumbbellsKg));
 }
 
 /** More reps; at the top of the range the next rung; with none to climb, the next dumbbell. */
@@ -54,17 +63,18 @@ export function advance(
   rung: Exercise | undefined,
   brief: Brief,
 ): PlannedMove {
-  const { start, top, most } = rangeOf(exercise);
+  const { start, top } = rangeOf(exercise);
   const more = stepAmount(exercise, amount, steps);
   if (amount < top) return planned(exercise, Math.min(top, more), loadKg);
   if (rung) return climb(exercise, loadKg, rung, brief);
 
   const nextKg = loadKg && heavierLoad(loadKg, brief.constraints.dumbbellsKg);
-  if (!loadKg || !nextKg) return planned(exercise, more, loadKg);
+  const jump = loadKg && nextKg ? nextKg / loadKg - 1 : Infinity;
+  const extraSteps = Math.max(0, Math.round((jump - JUMP.small) / JUMP.perStep));
+  if (jump > JUMP.most || amount < stepAmount(exercise, top, extraSteps))
+    return planned(exercise, more, loadKg);
 
-  const isSmallJump = nextKg - loadKg <= Math.max(SMALL_JUMP.kg, loadKg * SMALL_JUMP.share);
-  const isWithinReach = isSmallJump || (amount >= most && nextKg <= 2 * loadKg);
-  return isWithinReach ? planned(exercise, start, nextKg) : planned(exercise, more, loadKg);
+  return planned(exercise, stepAmount(exercise, start, -Math.min(BIG_STEP, extraSteps)), nextKg);
 }
 
 function backOff(exercise: Exercise, { amount, loadKg }: Performance, brief: Brief): PlannedMove {
@@ -75,7 +85,8 @@ function backOff(exercise: Exercise, { amount, loadKg }: Performance, brief: Bri
     : planned(exercise, stepAmount(exercise, amount, -BIG_STEP), loadKg);
 }
 
-function nextAfter(
+/** What follows a move's last record, climbing only to one of `rungs`. */
+export function nextAfter(
   exercise: Exercise,
   record: MoveRecord,
   rungs: readonly Exercise[],
@@ -92,16 +103,19 @@ function nextAfter(
   if (rating === 'hard') return backOff(exercise, record, brief);
 
   const isHeldBack = brief.stage.run < 0 || brief.stage.change === 'lowered';
-  if (rating === null || isHeldBack || daysAway > BREAK_DAYS) {
-    return planned(exercise, stepAmount(exercise, amount, 0), loadKg);
-  }
+  const unchanged = planned(exercise, stepAmount(exercise, amount, 0), loadKg);
+  if (rating === null || isHeldBack || daysAway > BREAK_DAYS) return unchanged;
 
   // A move that was too easy, or only stood in for a harder one, need not be worked through.
   const maySkipAhead = rating === 'easy' || record.difficulty > exercise.level;
   const atLevel = nextRung(exercise, (rung) => rungs.includes(rung) && rung.level > exercise.level);
   if (maySkipAhead && atLevel) return climb(exercise, loadKg, atLevel, brief);
 
-  const steps = rating === 'easy' ? BIG_STEP : Number(amount < top || record.repeated);
+  // Holds, and whatever follows the top of a range, wait until they have felt right twice.
+  const mayGrow = record.repeated || (amount < top && exercise.measure === 'reps');
+  if (rating === 'right' && !mayGrow) return unchanged;
+
+  const steps = rating === 'easy' ? BIG_STEP : 1;
   return advance(
     exercise,
     record,

@@ -1,6 +1,6 @@
 import type { Focus } from '#core/catalog/exercise.ts';
-import { groupOf, STRENGTH_GROUPS } from '#core/catalog/groups.ts';
-import { amountOf } from '#core/plan/amounts.ts';
+import { groupOf, isStrength, STRENGTH_GROUPS } from '#core/catalog/groups.ts';
+import { amountOf, rangeOf } from '#core/plan/amounts.ts';
 import { mainMoves } from '#core/plan/plannedMoves.ts';
 import type { Workout } from '#core/plan/workout.ts';
 import type { Brief } from './brief.ts';
@@ -18,8 +18,10 @@ export const REASONS = {
   lowered: 'Your last three workouts felt too hard, so this one comes down a level.',
   muchWalking: 'You have done a lot of walking, so your legs get a smaller share today.',
   littleWalking: 'It has been a quieter week for steps, so this one includes some easy cardio.',
-  first: 'It is a starting point, and your rating afterwards shapes the next one.',
+  first: 'This is a starting point, and your rating afterwards shapes the next one.',
   heavier: 'You reached the top of your reps, so there is a heavier dumbbell to try.',
+  toppedOut:
+    'You have reached the top of these moves, and a band or heavier dumbbells would take you further.',
   moreReps: 'It builds on your recent workouts with slightly longer sets.',
   balanced: 'It works your legs, arms, back and core, with a rest between moves.',
   suitable: 'These are the moves that suit you best today.',
@@ -31,7 +33,7 @@ const CAUSE_REASONS: Record<Exclude<Cause, 'ordinary'>, string> = {
   afterInjection: 'Your energy is low soon after your injection, so this is only gentle movement.',
   extra: 'An extra workout stays easy, so that it leaves you fresh for the next one.',
   lowEnergy: 'Your energy is low, so this is lighter than usual.',
-  lowYesterday: 'Your energy was low yesterday, so this is a little lighter than usual.',
+  lowLately: 'Your energy has been low lately, so this is a little lighter than usual.',
   afterBreak: 'It has been a while, so this one eases you back in.',
   atGentlest: 'Your last three workouts felt too hard, so this one has less work and more rest.',
   stillRecovering: 'Those muscles worked within the last two days, so this goes lightly on them.',
@@ -52,10 +54,19 @@ const FOCUS_REASONS: Record<Focus, string> = {
   balance: 'Keep something steady within reach, and hold it as much as you need.',
 };
 
+function isToppedOut({ items }: Workout): boolean {
+  const moves = mainMoves(items).filter(({ exercise }) => isStrength(exercise));
+  const atMost = moves.filter(
+    ({ item, exercise }) => amountOf(item, exercise) >= rangeOf(exercise).most,
+  );
+  return atMost.length > moves.length / 2;
+}
+
 function stageReason({ stage }: Brief, workout: Workout): string | null {
   if (stage.change === null || stage.change === 'atGentlest') return null;
   const lacksRound = stage.change === 'roundAdded' && workout.rounds < stage.minRounds;
-  return REASONS[lacksRound ? 'noRoomForRound' : stage.change];
+  if (!lacksRound) return REASONS[stage.change];
+  return isToppedOut(workout) ? REASONS.toppedOut : REASONS.noRoomForRound;
 }
 
 function progressReason({ request }: Brief, workout: Workout): string | null {
@@ -71,6 +82,7 @@ function progressReason({ request }: Brief, workout: Workout): string | null {
 
 function ordinaryReason(brief: Brief, workout: Workout): string {
   const moves = mainMoves(workout.items).map(({ exercise }) => exercise);
+  if (isToppedOut(workout)) return REASONS.toppedOut;
   if (brief.focus) return FOCUS_REASONS[brief.focus];
   if (brief.request.history.lastWorkoutOn === null) return REASONS.first;
   if (brief.walking === 'much' && moves.length > STRENGTH_GROUPS.length) return REASONS.muchWalking;

@@ -2,6 +2,7 @@ import type { Exercise } from '#core/catalog/exercise.ts';
 import { groupOf, isOnFloor, isStrength } from '#core/catalog/groups.ts';
 import { nextRung } from '#core/catalog/rungs.ts';
 import { amountOf } from '#core/plan/amounts.ts';
+import { keepsAskedGear } from '#core/plan/constraints.ts';
 import { lighten, lighterSet } from '#core/plan/lighten.ts';
 import { mainMoves, type PlannedMove } from '#core/plan/plannedMoves.ts';
 import { levelAbove, MAX_ROUNDS, type Workout } from '#core/plan/workout.ts';
@@ -48,14 +49,17 @@ export function lighter(workout: Workout, brief: Brief, keepsTime: boolean): Wor
   const light = lighten(workout, brief.constraints);
   if (!light || !keepsTime || light.totalMinutes === brief.minutes) return light;
 
-  const moves = mainMoves(light.items);
+  const hasEasierSets = light.rounds === workout.rounds;
+  const moves = mainMoves(light.items).map((move) =>
+    hasEasierSets ? move : { ...move, item: lighterSet(move, brief.constraints) },
+  );
   const gentle: Brief = { ...brief, effort: 'gentle', groups: [], difficulty: light.difficulty };
   const filled = rebuild(light, moves, gentle, { maxRounds: light.rounds, rest: RESTS.unhurried });
-  if (filled.totalMinutes >= brief.minutes - 1) return filled;
 
-  // With too few gentle moves to fill the time, the round comes back and every set gets shorter.
-  const shortSets = moves.map((move) => ({ ...move, item: lighterSet(move, brief.constraints) }));
-  return rebuild(light, shortSets, gentle, { rest: RESTS.unhurried });
+  // With too few gentle moves to fill the time, the round that was cut comes back.
+  return filled.totalMinutes >= brief.minutes - 1
+    ? filled
+    : rebuild(light, moves, gentle, { rest: RESTS.unhurried });
 }
 
 /** Every move goes up a rung where it can, and otherwise gains reps or weight. */
@@ -69,9 +73,7 @@ export function harder(workout: Workout, brief: Brief): Workout {
       rung.level > exercise.level &&
       rung.level <= difficulty &&
       isOnFloor(rung) === isOnFloor(exercise) &&
-      brief.gearAsked.every(
-        (gear) => !exercise.equipment.includes(gear) || rung.equipment.includes(gear),
-      ) &&
+      keepsAskedGear(exercise, rung, brief.constraints) &&
       brief.pool.includes(rung) &&
       !taken.includes(rung.id);
 

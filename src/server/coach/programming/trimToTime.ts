@@ -3,6 +3,7 @@ import { amountOf, itemFor, rangeOf } from '#core/plan/amounts.ts';
 import { type PlannedMove, plannedMoves } from '#core/plan/plannedMoves.ts';
 import {
   MINUTE_SECONDS,
+  REST_STEP_SECONDS,
   setSeconds,
   timed,
   totalSeconds,
@@ -11,7 +12,6 @@ import {
 import type { Workout } from '#core/plan/workout.ts';
 import type { RestRange } from './circuit.ts';
 
-const REST_STEP_SECONDS = 5;
 const CLOSE_ENOUGH_SECONDS = 15;
 /** Reps that the member has worked up to are only cut for an overrun longer than this. */
 const TOLERATED_OVERRUN_SECONDS = 29;
