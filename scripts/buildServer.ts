@@ -10,7 +10,7 @@ await build({
   bundle: true,
   packages: 'external',
   platform: 'node',
-  target: 'node20',
+  target: 'node20.20',
   format: 'esm',
   sourcemap: true,
   logLevel: 'info',

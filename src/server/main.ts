@@ -16,6 +16,7 @@ import { readSettings } from './settings.ts';
 
 /** Longer than a phone waits for an answer, and shorter than the usual 30 s before SIGKILL. */
 const GRACE_MS = 25 * SECOND_MS;
+const IDLE_SWEEP_MS = 100;
 
 async function serve({ app }: Server, { HOST, PORT }: ProductionSettings): Promise<void> {
   requireHttps(app);
@@ -23,6 +24,8 @@ async function serve({ app }: Server, { HOST, PORT }: ProductionSettings): Promi
   // Its own logger would print an uncaught error whole, with whatever values that quotes.
   closeWithGrace({ delay: GRACE_MS, logger: false }, async ({ err, signal }) => {
     app.log[err ? 'error' : 'info']({ ...(err && { err }), signal }, 'closing');
+    // A connection that is in use now would be kept alive after its response, and hold the exit up.
+    setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
     await app.close();
   });
   await app.listen({ host: HOST, port: PORT });
