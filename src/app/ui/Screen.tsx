@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button.tsx';
 import { copy } from './copy.ts';
@@ -13,8 +13,16 @@ import { Text } from './Text.tsx';
 import { useTheme } from './theme.tsx';
 import { ToastOutlet } from './Toast.tsx';
 import { space } from './tokens.ts';
+import { useFocusedFieldInView } from './useFocusedFieldInView.ts';
 
 const HasTopBarContext = createContext(false);
+
+/** For a screen's ScrollView. iOS's number pads have no return key, so a drag closes them. */
+export const SCREEN_SCROLLING = {
+  tabIndex: 0,
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: Platform.OS === 'ios' ? 'interactive' : 'none',
+} as const;
 
 const EXIT_ICONS = { back: ChevronLeft, close: X };
 
@@ -104,11 +112,12 @@ export function Screen({
   ...frame
 }: ScreenProps): ReactNode {
   const gutter = useGutter();
+  const followingFocus = useFocusedFieldInView();
   return (
     <ScreenFrame {...frame}>
       <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
+        {...SCREEN_SCROLLING}
+        {...followingFocus}
         contentContainerStyle={[styles.content, gutter]}
       >
         {title !== undefined && (

@@ -9,6 +9,7 @@ import { useGutter } from './Screen.tsx';
 import { Text } from './Text.tsx';
 import { useTheme } from './theme.tsx';
 import { radius, SCRIM, space, type Tone } from './tokens.ts';
+import { useSheetTurn } from './useSheetTurn.ts';
 
 interface SheetProps {
   title: string;
@@ -19,10 +20,12 @@ interface SheetProps {
 /** Open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { colors, isMotionReduced } = useTheme();
+  const isTurn = useSheetTurn();
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      visible={isTurn}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

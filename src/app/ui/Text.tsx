@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { useFont, useTheme } from './theme.tsx';
 import type { ColorName, TextVariant } from './tokens.ts';
 
@@ -24,6 +24,14 @@ export function Text({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const font = useFont(variant);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (isLive && Platform.OS === 'ios' && typeof children === 'string') {
+      AccessibilityInfo.announceForAccessibility(children);
+    }
+  }, [isLive, children]);
+
   return (
     <NativeText
       allowFontScaling={false}
@@ -42,6 +50,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   counter: { fontVariant: ['tabular-nums'] },
 });

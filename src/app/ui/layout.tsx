@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { type FlexStyle, StyleSheet, View } from 'react-native';
 import { useTheme } from './theme.tsx';
 import { type Space, space } from './tokens.ts';
+
+const IsRowStackedContext = createContext(false);
 
 interface StackProps {
   gap?: Space;
@@ -29,7 +31,13 @@ export function Row({
   children,
 }: RowProps): ReactNode {
   const { isStacked } = useTheme();
-  if (stacks && isStacked) return <Stack gap={gap}>{children}</Stack>;
+  if (stacks && isStacked) {
+    return (
+      <IsRowStackedContext value>
+        <Stack gap={gap}>{children}</Stack>
+      </IsRowStackedContext>
+    );
+  }
   return (
     <View
       style={[
@@ -45,7 +53,9 @@ export function Row({
 
 /** Takes the room that is left in a row. Several share it equally. */
 export function Fill({ children }: { children?: ReactNode }): ReactNode {
-  return <View style={styles.fill}>{children}</View>;
+  return (
+    <View style={use(IsRowStackedContext) ? styles.stackedFill : styles.fill}>{children}</View>
+  );
 }
 
 export function Divider(): ReactNode {
@@ -56,7 +66,8 @@ export function Divider(): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wraps: { flexWrap: 'wrap' },
-  // A width in place of `flex: 1` keeps its height when the row stacks.
-  fill: { width: '100%', flexShrink: 1 },
+  fill: { flex: 1 },
+  // In a column, `flex: 1` would take away its height.
+  stackedFill: { width: '100%', flexShrink: 1 },
   divider: { height: 1 },
 });

@@ -5,7 +5,7 @@ import { useIsOnline } from '#app/state/device.ts';
 import { todayAtom } from '#app/state/time.ts';
 import { unsentMessagesAtom } from '#app/state/unsentMessages.ts';
 import { Button } from '#app/ui/Button.tsx';
-import { ScreenTitle, useGutter } from '#app/ui/Screen.tsx';
+import { SCREEN_SCROLLING, ScreenTitle, useGutter } from '#app/ui/Screen.tsx';
 import { space } from '#app/ui/tokens.ts';
 import { formatDay } from '#core/time/format.ts';
 import { CoachStatus } from './CoachStatus.tsx';
@@ -49,8 +49,7 @@ export function Conversation({
   return (
     <ScrollView
       ref={scroller}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+      {...SCREEN_SCROLLING}
       onLayout={scrollToNewest}
       contentContainerStyle={[styles.content, gutter]}
     >
