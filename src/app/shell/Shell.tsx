@@ -1,5 +1,6 @@
 import { Provider, useAtomValue } from 'jotai';
 import { type ReactNode, use } from 'react';
+import { LimitationsQuestion } from '#app/features/account/index.ts';
 import { SafetyNotice } from '#app/features/chat/index.ts';
 import { RootNavigator } from '#app/navigation/RootNavigator.tsx';
 import { isProfileLoadedAtom } from '#app/state/profile.ts';
@@ -19,6 +20,7 @@ function LoadedApp(): ReactNode {
     <Toasts>
       <RootNavigator />
       <SafetyNotice />
+      <LimitationsQuestion />
       <BackgroundWork />
     </Toasts>
   );

@@ -8,7 +8,9 @@ import Share from 'lucide-react-native/icons/share';
 import Target from 'lucide-react-native/icons/target';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { AccountSection } from '#app/features/account/index.ts';
 import { ReminderSettings } from '#app/features/injections/index.ts';
+import { SubscriptionSection } from '#app/features/paywall/index.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { profileAtom, useSaveProfile } from '#app/state/profile.ts';
 import { Card } from '#app/ui/Card.tsx';
@@ -54,6 +56,8 @@ export function SettingsScreen(): ReactNode {
         <UnitsField value={profile.weightUnit} onChange={saveProfile} />
       </Card>
       <ReminderSettings />
+      <AccountSection />
+      <SubscriptionSection />
       <RowGroup title={copy.data}>
         <LinkRow
           icon={Share}

@@ -3,6 +3,7 @@ import PersonStanding from 'lucide-react-native/icons/person-standing';
 import type { ReactNode } from 'react';
 import { PlanRequestStatus } from '#app/features/chat/index.ts';
 import { InjectionCard, isInjectionDayAtom } from '#app/features/injections/index.ts';
+import { TrialNotice } from '#app/features/paywall/index.ts';
 import { PlanCard } from '#app/features/plan/index.ts';
 import { StepsCard } from '#app/features/steps/index.ts';
 import { WaterCard } from '#app/features/water/index.ts';
@@ -28,6 +29,7 @@ export function TodayScreen(): ReactNode {
       {isInjectionDay && <InjectionCard />}
       <PlanRequestStatus />
       <PlanCard />
+      <TrialNotice />
       <StepsCard />
       {!isInjectionDay && <InjectionCard />}
       <WaterCard />
