@@ -14,7 +14,7 @@ import { defineSlot } from './store/deviceState.ts';
 import type { Store } from './store/openStore.ts';
 
 const savedSchema = z.object({ planId: z.string(), playback: playbackSchema }).nullable();
-const playbackSlot = defineSlot('playback', savedSchema, null);
+export const playbackSlot = defineSlot('playback', savedSchema, null);
 
 export const isVoiceMutedSlot = defineSlot('isVoiceMuted', z.boolean(), false);
 

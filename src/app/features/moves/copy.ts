@@ -12,7 +12,7 @@ const cautions: Record<Caution, string> = {
 export const copy = {
   title: 'Moves',
   search: 'Search moves',
-  searchExample: 'Search by name, muscle or equipment',
+  searchExample: 'Search by name or muscle',
   filters: (count: number) => (count === 0 ? 'Filters' : `Filters: ${count} on`),
   count: (count: number) => counted(count, 'move'),
   hidden: 'Hidden',

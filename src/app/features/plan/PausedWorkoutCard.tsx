@@ -12,7 +12,7 @@ import { ConfirmSheet } from '#app/ui/Sheet.tsx';
 import { copy as workoutCopy } from '#app/ui/workout/copy.ts';
 import { GateSheet } from '#app/ui/workout/GateSheet.tsx';
 import { copy } from './copy.ts';
-import { FittedSummary } from './FittedSummary.tsx';
+import { SavedPlace } from './SavedPlace.tsx';
 import { usePlanNavigation } from './usePlanNavigation.ts';
 
 const { quit } = workoutCopy;
@@ -32,7 +32,7 @@ export function PausedWorkoutCard({ plan }: { plan: Plan }): ReactNode {
 
   return (
     <Card isTinted title={copy.card.pausedTitle}>
-      <FittedSummary plan={plan} />
+      <SavedPlace plan={plan} />
       <Stack gap="xxs">
         <Button label={copy.resume} icon={Play} onPress={() => gate.pass(() => play(plan.id))} />
         <Button label={copy.card.end} variant="plain" onPress={() => setIsAsking(true)} />

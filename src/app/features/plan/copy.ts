@@ -26,6 +26,7 @@ export const copy = {
     invitation: 'A workout that fits your energy, your time and your body today.',
     review: 'Review plan',
     pausedTitle: 'Workout paused',
+    left: (minutes: number) => `${counted(minutes, 'minute')} left`,
     end: 'End it here',
     doneTitle: 'Done for today',
     rateTitle: 'How did it feel?',

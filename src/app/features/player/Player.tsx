@@ -9,13 +9,14 @@ import { useWorkoutGate } from '#app/state/workoutGate.ts';
 import { ScreenFrame } from '#app/ui/Screen.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
 import { space } from '#app/ui/tokens.ts';
+import { describePart } from '#app/ui/workout/copy.ts';
 import { GateSheet } from '#app/ui/workout/GateSheet.tsx';
 import { SwapSheet } from '#app/ui/workout/SwapSheet.tsx';
 import type { Workout } from '#core/plan/workout.ts';
 import { fitted } from '#core/session/fitted.ts';
 import { changeWorkout, pause, type Playback, resume } from '#core/session/playback.ts';
 import { sceneOf } from '#core/session/scene.ts';
-import { partOf, spokenAt } from './captions.ts';
+import { spokenAt } from './captions.ts';
 import { copy } from './copy.ts';
 import { Finishing } from './Finishing.tsx';
 import { PlayerBody } from './PlayerBody.tsx';
@@ -67,7 +68,7 @@ export function Player({ plan, initial }: { plan: Plan; initial: Playback }): Re
     >
       <ScreenFrame exit="none">
         <PlayerHeader
-          part={partOf(scene.segment, workout)}
+          part={describePart(scene.segment, workout)}
           progress={scene.progress}
           voice={voice}
           onQuit={() => navigation.goBack()}

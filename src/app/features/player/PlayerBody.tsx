@@ -5,12 +5,12 @@ import { useFont } from '#app/ui/theme.tsx';
 import { size, space } from '#app/ui/tokens.ts';
 import type { Workout } from '#core/plan/workout.ts';
 import type { Scene } from '#core/session/scene.ts';
-import { Readout } from './Readout.tsx';
+import { Readout, titleVariant } from './Readout.tsx';
 import { Stage } from './Stage.tsx';
 
 /** The room kept under the video. It is the same for every move, so the video never changes size. */
 function useReadoutHeight(isCompact: boolean): number {
-  const title = useFont('heading').lineHeight;
+  const title = useFont(titleVariant(isCompact)).lineHeight;
   const hint = useFont('body').lineHeight;
   const counter = useFont('timer').lineHeight;
   const essentials = space.xs + 2 * title + counter;

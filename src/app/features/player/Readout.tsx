@@ -7,7 +7,7 @@ import { IconBadge } from '#app/ui/Icon.tsx';
 import { Fill } from '#app/ui/layout.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
-import { radius, size, space } from '#app/ui/tokens.ts';
+import { type ColorName, radius, size, space, type TextVariant } from '#app/ui/tokens.ts';
 import { describeSet, dotted } from '#app/ui/workout/copy.ts';
 import { MovePoster } from '#app/ui/workout/MovePoster.tsx';
 import type { Segment } from '#core/plan/timeline.ts';
@@ -16,6 +16,15 @@ import { formatLoad } from '#core/session/dumbbells.ts';
 import type { Scene } from '#core/session/scene.ts';
 import { hintOf, titleOf } from './captions.ts';
 import { copy } from './copy.ts';
+
+export function titleVariant(isCompact: boolean): TextVariant {
+  return isCompact ? 'heading' : 'title';
+}
+
+/** The clip also plays in a rest, so colour tells the two apart from across the room. */
+function colorOf({ kind }: Segment): ColorName {
+  return kind === 'work' ? 'ink' : 'brand';
+}
 
 function Counter({ scene }: { scene: Scene }): ReactNode {
   const { weightUnit } = useAtomValue(profileAtom);
@@ -36,7 +45,7 @@ function Counter({ scene }: { scene: Scene }): ReactNode {
         aria-label={isCounted ? copy.rep(rep, reps) : copy.timeLeft(secondsLeft)}
         style={styles.counter}
       >
-        <Text variant="timer" color={isWork ? 'ink' : 'brand'}>
+        <Text variant="timer" color={colorOf(segment)}>
           {isCounted ? rep : copy.clock(secondsLeft)}
         </Text>
         {isCounted && (
@@ -99,7 +108,12 @@ export function Readout({ scene, workout, isCompact }: Props): ReactNode {
   return (
     <>
       <View style={styles.title}>
-        <Text variant="heading" align="center" isLive>
+        <Text
+          variant={titleVariant(isCompact)}
+          color={colorOf(scene.segment)}
+          align="center"
+          isLive
+        >
           {titleOf(scene.segment)}
         </Text>
         {!isCompact && hint}

@@ -1,4 +1,4 @@
-import { describeAmount, describeEquipment, PHASE_NAMES } from '#app/ui/workout/copy.ts';
+import { describeAmount, describeEquipment, describePart } from '#app/ui/workout/copy.ts';
 import type { Segment } from '#core/plan/timeline.ts';
 import type { Workout } from '#core/plan/workout.ts';
 import { equipmentFor } from '#core/session/equipment.ts';
@@ -8,11 +8,6 @@ import { copy } from './copy.ts';
 const COUNTDOWN_SECONDS = 3;
 /** In a shorter move, a word at halfway would cut off the first cue. */
 const MIN_SECONDS_FOR_HALFWAY = 20;
-
-/** "Warm-up", "Round 1 of 2" */
-export function partOf({ phase, round }: Segment, { rounds }: Workout): string {
-  return round === null ? PHASE_NAMES[phase] : copy.round(round, rounds);
-}
 
 export function titleOf({ kind, exercise }: Segment): string {
   return kind === 'work' ? exercise.name : copy.pauses[kind];
@@ -40,7 +35,7 @@ function pauseSentences(scene: Scene, workout: Workout): (string | undefined)[] 
   if (segment.kind === 'switchSides') return [titleOf(segment)];
   if (segment.kind === 'getReady')
     return [titleOf(segment), hintOf(scene, workout), copy.spoken.stopSigns, next];
-  return [titleOf(segment), startsRound ? partOf(segment, workout) : undefined, next];
+  return [titleOf(segment), startsRound ? describePart(segment, workout) : undefined, next];
 }
 
 function workSentences({ segment, rep, secondsPlayed }: Scene): (string | undefined)[] {

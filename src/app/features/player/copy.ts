@@ -3,7 +3,6 @@ import { MINUTE_SECONDS } from '#core/plan/timeline.ts';
 import { counted } from '#core/words.ts';
 
 export const copy = {
-  round: (round: number, rounds: number) => `Round ${round} of ${rounds}`,
   progress: 'Workout progress',
   pauses: { getReady: 'Get ready', rest: 'Rest', switchSides: 'Switch sides' },
   sides: { left: 'Left side', right: 'Right side' },

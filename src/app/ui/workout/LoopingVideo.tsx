@@ -1,6 +1,6 @@
 import { memo, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Video, { type OnProgressData, type VideoRef, ViewType } from 'react-native-video';
+import { type OnProgressData, Video, type VideoRef, ViewType } from 'react-native-video';
 import type { Clock } from '#app/ports/Clock.ts';
 import { clipSecondsAt, hasDrifted } from '#core/session/pace.ts';
 import { SECOND_MS } from '#core/time/day.ts';
@@ -68,10 +68,8 @@ export const LoopingVideo = memo(function LoopingVideo({
       mixWithOthers="mix"
       ignoreSilentSwitch="ignore"
       preventsDisplaySleepDuringVideoPlayback={false}
-      onLoad={() => {
-        setIsLoaded(true);
-        onStatus('ready');
-      }}
+      onLoad={() => setIsLoaded(true)}
+      onReadyForDisplay={() => onStatus('ready')}
       onBuffer={({ isBuffering }) => {
         if (isLoaded) onStatus(isBuffering ? 'waiting' : 'ready');
       }}

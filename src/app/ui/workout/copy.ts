@@ -1,7 +1,8 @@
 import type { Equipment, Exercise } from '#core/catalog/exercise.ts';
 import { EQUIPMENT_NAMES, LEVEL_NAMES, POSITION_NAMES } from '#core/catalog/names.ts';
 import type { PlannedMove } from '#core/plan/plannedMoves.ts';
-import type { Phase } from '#core/plan/workout.ts';
+import type { Segment } from '#core/plan/timeline.ts';
+import type { Phase, Workout } from '#core/plan/workout.ts';
 import type { Rating } from '#core/records/kinds/feedback.ts';
 import { formatLoad } from '#core/session/dumbbells.ts';
 import type { WeightUnit } from '#core/units/units.ts';
@@ -55,6 +56,11 @@ export function describeEquipment(equipment: readonly Equipment[]): string {
   return capitalised(listed(names)) || 'No equipment';
 }
 
+/** "Warm-up", "Round 1 of 2" */
+export function describePart({ phase, round }: Segment, { rounds }: Workout): string {
+  return round === null ? PHASE_NAMES[phase] : `Round ${round} of ${rounds}`;
+}
+
 export function describeMinutes(minutes: number): string {
   return minutes === 0 ? 'under a minute' : counted(minutes, 'minute');
 }
@@ -69,7 +75,7 @@ export const copy = {
     intro: (name: string) => `Choose a move in place of ${name.toLowerCase()}.`,
     none: 'No other move like this one fits your limits and equipment.',
     hide: "Don't show this move again",
-    hideDetail: 'You can bring it back in Settings.',
+    hideDetail: 'Undo this in Settings.',
   },
   gate: { title: 'Before you start' },
   stopSigns: 'Stop if you notice',
