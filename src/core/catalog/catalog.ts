@@ -15,18 +15,20 @@ import { SQUAT_MOVES } from './moves/squat.ts';
 
 const CLIP_VERSIONS: Readonly<Record<string, string>> = manifest;
 
-function toExercise(move: Move): Exercise {
-  const ladder = LADDERS.find((ids) => ids.includes(move.id)) ?? [move.id];
-  const rung = ladder.indexOf(move.id);
+function toExercise({ id, name, ...move }: Move): Exercise {
+  const ladder = LADDERS.find((ids) => ids.includes(id)) ?? [id];
+  const rung = ladder.indexOf(id);
   // The video tool reads this catalog, so a new move has to load before its clip exists.
-  const version = CLIP_VERSIONS[move.id] ?? 'unrendered';
+  const version = CLIP_VERSIONS[id] ?? 'unrendered';
 
   return {
-    ...MOVE_DEFAULTS,
-    ...move,
-    videoUrl: `/videos/${version}/${move.id}.mp4`,
+    id,
+    name,
+    videoUrl: `/videos/${version}/${id}.mp4`,
     easierId: ladder[rung - 1] ?? null,
     harderId: ladder[rung + 1] ?? null,
+    ...MOVE_DEFAULTS,
+    ...move,
   };
 }
 

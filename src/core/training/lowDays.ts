@@ -35,11 +35,11 @@ export function learnLowDays(checkIns: readonly CheckIn[]): Weekday[] {
   return standOut && lowDays.length <= MAX_LEARNED_DAYS ? lowDays : [];
 }
 
-/** The learned days that the member has neither marked nor turned down. */
+/** The learned days that the member has neither marked nor been asked about. */
 export function lowDaysToOffer(
   learned: readonly Weekday[],
   marked: readonly Weekday[],
-  declined: readonly Weekday[],
+  answered: readonly Weekday[],
 ): Weekday[] {
-  return learned.filter((weekday) => !marked.includes(weekday) && !declined.includes(weekday));
+  return learned.filter((weekday) => !marked.includes(weekday) && !answered.includes(weekday));
 }

@@ -1,0 +1,47 @@
+import { useAtomValue } from 'jotai';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { todayAtom } from '#app/state/time.ts';
+import { IconButton } from '#app/ui/Button.tsx';
+import { Card } from '#app/ui/Card.tsx';
+import { Loading } from '#app/ui/states.tsx';
+import { Text } from '#app/ui/Text.tsx';
+import { Figure } from '#app/ui/tracking/Figure.tsx';
+import type { WeekPlan } from '#core/training/week.ts';
+import { weekAtom } from './atoms.ts';
+import { copy } from './copy.ts';
+import { LowDaysOffer } from './LowDaysOffer.tsx';
+import { WeekSheet } from './WeekSheet.tsx';
+import { WeekStrip } from './WeekStrip.tsx';
+
+function Week({ week }: { week: WeekPlan }): ReactNode {
+  const today = useAtomValue(todayAtom);
+  const thisDay = week.days.find(({ date }) => date === today);
+  const nextStrength = week.days.find(
+    ({ date, activity }) => date > today && activity === 'strength',
+  );
+  return (
+    <>
+      <Figure value={copy.figure(week)} caption={copy.caption(week)} />
+      <WeekStrip days={week.days} today={today} />
+      {thisDay && <Text color="inkSoft">{copy.outlook(thisDay, nextStrength)}</Text>}
+    </>
+  );
+}
+
+export function WeekCard(): ReactNode {
+  const week = useAtomValue(weekAtom);
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Card
+      title={copy.title}
+      icon={CalendarDays}
+      accessory={<IconButton label={copy.edit} icon={Pencil} onPress={() => setIsEditing(true)} />}
+    >
+      {week ? <Week week={week} /> : <Loading />}
+      <LowDaysOffer />
+      {isEditing && <WeekSheet onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+}

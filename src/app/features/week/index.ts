@@ -1,0 +1,3 @@
+export { WeekCard } from './WeekCard.tsx';
+export { WeeklyGoalPill } from './WeeklyGoalPill.tsx';
+export { WeekSettings } from './WeekSettings.tsx';

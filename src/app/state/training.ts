@@ -1,0 +1,17 @@
+import { atom } from 'jotai';
+import { readTrainingHistory } from '#app/data/trainingHistory.ts';
+import type { TrainingDay } from '#core/training/readiness.ts';
+import { liveAtom } from './liveAtom.ts';
+import { profileAtom } from './profile.ts';
+import { todayAtom } from './time.ts';
+
+// Steps arrive all day and no screen takes them from here, so they do not cause a new read.
+const historyAtom = liveAtom(['plan', 'feedback', 'checkIn', 'injection'], (records, get) =>
+  readTrainingHistory(records, get(todayAtom)),
+);
+
+/** Undefined while first loading. */
+export const trainingDayAtom = atom((get): TrainingDay | undefined => {
+  const history = get(historyAtom);
+  return history && { today: get(todayAtom), preferences: get(profileAtom), history };
+});
