@@ -1,6 +1,6 @@
 import type { Limits } from './limits.ts';
 
-const POSITIONS_STRICTEST_FIRST = ['seated', 'no_floor'] as const;
+const POSITIONS_STRICTEST_FIRST = ['seated', 'standing', 'no_floor'] as const;
 
 /** What a text was read as, and the chips that the member made of it. */
 export interface Corrections {

@@ -12,7 +12,7 @@ export const moveNamesSchema = z.array(z.string().max(60)).max(200);
 /** The chips that a member sees and corrects. Every plan obeys them. */
 export const limitsSchema = z.object({
   protect: z.array(z.enum(JOINTS)).max(JOINTS.length),
-  position: z.enum(['seated', 'no_floor']).nullable(),
+  position: z.enum(['seated', 'standing', 'no_floor']).nullable(),
   lowImpact: z.boolean(),
   cautions: z.array(z.enum(CAUTIONS)).max(CAUTIONS.length),
   without: moveNamesSchema,

@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { AccountSection } from '#app/features/account/index.ts';
 import { ReminderSettings } from '#app/features/injections/index.ts';
 import { SubscriptionSection } from '#app/features/paywall/index.ts';
+import { WeekSettings } from '#app/features/week/index.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { profileAtom, useSaveProfile } from '#app/state/profile.ts';
 import { Card } from '#app/ui/Card.tsx';
@@ -45,6 +46,7 @@ export function SettingsScreen(): ReactNode {
           detail={copy.limitsDetail(profile.limits)}
           onPress={() => navigation.navigate('EditLimits')}
         />
+        <WeekSettings />
         <LinkRow
           icon={EyeOff}
           label={copy.hidden}

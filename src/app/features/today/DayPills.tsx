@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import Sun from 'lucide-react-native/icons/sun';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { WeeklyGoalPill } from '#app/features/week/index.ts';
 import { useIsOnline } from '#app/state/device.ts';
 import { streakAtom } from '#app/state/streak.ts';
 import { Row } from '#app/ui/layout.tsx';
@@ -16,6 +17,7 @@ export function DayPills(): ReactNode {
       {streak !== undefined && (
         <Pill icon={Sun} tone="streak" text={streak > 0 ? copy.streak(streak) : copy.noStreak} />
       )}
+      <WeeklyGoalPill />
       {!isOnline && <Pill icon={WifiOff} text={copy.offline} />}
     </Row>
   );

@@ -7,6 +7,7 @@ import { TrialNotice } from '#app/features/paywall/index.ts';
 import { PlanCard } from '#app/features/plan/index.ts';
 import { StepsCard } from '#app/features/steps/index.ts';
 import { WaterCard } from '#app/features/water/index.ts';
+import { WeekCard } from '#app/features/week/index.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { todayAtom } from '#app/state/time.ts';
 import { LinkRow, RowGroup } from '#app/ui/rows.tsx';
@@ -29,6 +30,7 @@ export function TodayScreen(): ReactNode {
       {isInjectionDay && <InjectionCard />}
       <PlanRequestStatus />
       <PlanCard />
+      <WeekCard />
       <TrialNotice />
       <StepsCard />
       {!isInjectionDay && <InjectionCard />}

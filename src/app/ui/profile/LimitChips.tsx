@@ -7,7 +7,10 @@ import { AnyOf, optionsOf } from '../choices.tsx';
 import { copy } from './copy.ts';
 
 const JOINT_OPTIONS = optionsOf(JOINTS, JOINT_NAMES);
-const POSITION_OPTIONS = optionsOf(['seated', 'no_floor', 'lowImpact'], copy.positionNames);
+const POSITION_OPTIONS = optionsOf(
+  ['seated', 'standing', 'no_floor', 'lowImpact'],
+  copy.positionNames,
+);
 const CAUTION_OPTIONS = optionsOf(CAUTIONS, CAUTION_NAMES);
 const CLEARANCE_OPTIONS = optionsOf(CLEARANCE_REASONS, copy.clearanceNames);
 

@@ -38,7 +38,12 @@ export const copy = {
     `Plans can't allow for ${listed(parts.map((part) => `“${part}”`))}. Choose anything below that fits.`,
   joints: 'Go easy on',
   position: 'Position and pace',
-  positionNames: { seated: 'Seated only', no_floor: 'No floor work', lowImpact: 'Low impact' },
+  positionNames: {
+    seated: 'Seated only',
+    standing: 'Standing only',
+    no_floor: 'No floor work',
+    lowImpact: 'Low impact',
+  },
   cautions: 'Take care with',
   without: 'Leave out',
   clearance: "Needs a clinician's go-ahead",
