@@ -12,6 +12,7 @@ const MAX_LENGTH = 24;
 /** A shorter word may lack a letter or have two swapped; any other slip is too likely another word. */
 const MIN_LENGTH_FOR_ANY_SLIP = 5;
 const MIN_LENGTH_FOR_TWO_SLIPS = 8;
+const VOWELS = /[aeiouy]/g;
 const PLAIN_LETTERS = /^[a-z]+$/;
 
 /** Doubled letters are the commonest slip ("vommiting", "sooo"), so they cost nothing. */
@@ -28,6 +29,11 @@ function isSwapOf(typed: string, target: string): boolean {
     typed[at + 1] === target[at] &&
     typed.slice(at + 2) === target.slice(at + 2)
   );
+}
+
+/** A wrong vowel is likelier than a wrong consonant: "seeted" is "seated", not "seemed". */
+function likeness(typed: string, target: string): number {
+  return typed.replace(VOWELS, '') === target.replace(VOWELS, '') ? 0.5 : 0;
 }
 
 function slipsAllowed(typed: string, target: string): number {
@@ -60,7 +66,7 @@ export function createSpeller({ isRealWord, targets }: Dictionary): (typed: stri
       const slips = isSwap ? 1 : distance(squeezedTyped, squeezed);
       if (slips > allowed) continue;
 
-      const cost = isSwap ? slips : slips + distance(typed, word);
+      const cost = isSwap ? slips : slips + distance(typed, word) - likeness(typed, word);
       if (cost < best.cost) best = { word, cost };
     }
     return best.word;

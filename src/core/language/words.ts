@@ -31,6 +31,7 @@ const TOKEN = new RegExp(
 
 const SENTENCE_END = /^[.!?;…\n]/;
 const PAUSE = /^[\s\-,:()–—]/;
+const ROUGH_NUMBER = /(five|ten|teen|ty)ish$/;
 const APOSTROPHE = /['’‘`´]/;
 
 const CLAUSE_OPENERS = wordSet('but however although except because whereas otherwise anyway so');
@@ -47,6 +48,7 @@ function writeOut(token: string): readonly string[] {
   const meaning = SHORTHAND.get(joined);
   if (meaning) return meaning;
   if (EMOJI.test(token)) return [];
+  if (ROUGH_NUMBER.test(joined)) return [joined.replace(/ish$/, ''), 'ish'];
 
   const rest = ENDINGS.get(ending);
   return rest ? [stem, ...rest] : [joined];

@@ -37,7 +37,7 @@ function mayHide(outer: Mark, inner: Mark): boolean {
   if (isOneOf(outer.tag, VERDICTS) || isOneOf(inner.tag, VERDICTS)) {
     return isOneOf(outer.tag, VERDICTS) && isOneOf(inner.tag, VERDICTS);
   }
-  if (outer.tag === 'move') return true;
+  if (outer.tag === 'move' || outer.tag === 'noJoint') return true;
   return !isOneOf(outer.tag, DESCRIPTIONS) && !isOneOf(inner.tag, DESCRIPTIONS);
 }
 
@@ -60,9 +60,10 @@ function readPosition(reading: Reading<LimitsTag>): Limits['position'] {
   const isAskedFor = (mark: Mark) => !isNegated(reading, mark) && !isCalledFine(reading, mark);
   if (has(reading, 'mustSit') || marksOf(reading, 'chair').some(isAskedFor)) return 'seated';
 
+  if (has(reading, 'onlyUpright')) return 'standing';
+
   const avoidsFloor =
-    has(reading, 'noFloor', 'onlyUpright') ||
-    marksOf(reading, 'floor').some((mark) => !isWelcome(reading, mark));
+    has(reading, 'noFloor') || marksOf(reading, 'floor').some((mark) => !isWelcome(reading, mark));
   return avoidsFloor ? 'no_floor' : null;
 }
 

@@ -20,7 +20,8 @@ const JOINERS = wordSet('or nor');
 const LIMBS = wordSet('arm arms leg legs joint joints');
 const BEFORE_A_SUBJECT = wordSet(`a any my the with in of had have has got real major known history
   longer more either current particular`);
-const BEFORE_A_VERDICT = wordSet(`is are am all both feel feels feeling seem seems totally perfectly
+const BEFORE_A_VERDICT =
+  wordSet(`is are am was were all both feel feels feeling seem seems totally perfectly
   completely absolutely actually somehow really now and my the work works exercises stuff has have
   been themselves itself very quite just arms legs doing`);
 
@@ -40,6 +41,7 @@ function isDenied(reading: Reading, mark: Mark): boolean {
 
   return (
     mark.tag !== 'joint' ||
+    (textAt(denier) === 'not' && textAt(denier + 1) === 'my') ||
     problems.some((problem) => problem.start > denier && inSameSentence(reading, problem, mark))
   );
 }
@@ -51,8 +53,11 @@ export function isCalledFine(reading: Reading, span: Span): boolean {
   if (!verdict || !inSameSentence(reading, span, verdict)) return false;
 
   const between = reading.words.slice(span.end, verdict.start);
+  const isLabelled = reading.typed.charAt(reading.words[span.end - 1]?.to ?? 0) === ':';
   const isOneList =
-    inSameClause(reading, span, verdict) || between.some(({ text }) => text === 'and');
+    inSameClause(reading, span, verdict) ||
+    isLabelled ||
+    between.some(({ text }) => text === 'and');
   return (
     isOneList &&
     between.every(({ text }, at) => BEFORE_A_VERDICT.has(text) || isWithin(subjects, span.end + at))
@@ -75,6 +80,7 @@ function restOfTopic(reading: Reading, mark: Mark): Mark[] {
 /** Whether a joint or a condition is named only to say that it gives no trouble. */
 export function isSaidToBeSound(reading: Reading, mark: Mark): boolean {
   if (isDenied(reading, mark)) return true;
+  if (marksOf(reading, 'someoneElse').some((who) => inSameBreath(reading, who, mark))) return true;
 
   // A replaced joint keeps its precautions, however well it feels.
   if (marksOf(reading, 'replaced').some((word) => inSameClause(reading, word, mark))) return false;

@@ -63,7 +63,7 @@ const BELLY: Combination[] = [
   { felt: ['pain'], in: ['belly', 'flank'], with: [[...BAD_OR_LASTING, 'spreading', 'sudden']] },
   { felt: ['pain'], in: ['belly', 'flank'], with: [['fever', 'vomiting', 'pregnant', 'clammy']] },
   { felt: ['pain'], in: ['flank'], with: [['flank', 'belly', 'nausea', 'sweaty', 'urine']] },
-  { felt: ['extreme', 'severe', 'rigid'], in: ['belly'] },
+  { felt: ['extreme', 'severe', 'rigid'], in: ['belly', 'flank'] },
   { felt: ['swollen', 'lump'], in: ['belly'], with: [['pain', 'vomiting', 'constipated']] },
   { felt: ['constipated'], with: [['vomiting', 'noWind', 'severe', 'extreme']] },
   { felt: ['constipated'], with: [['lasting'], ['pain', 'swollen']] },
@@ -104,14 +104,17 @@ const BLEEDING_AND_CLOTS: Combination[] = [
   {
     felt: ['swollen', 'inflamed'],
     in: ['calf'],
-    with: [['pain', 'swollen', 'inflamed', 'sudden']],
+    with: [['pain', 'swollen', 'inflamed', 'rigid', 'sudden']],
   },
 ];
 
 const INJURY_AND_INFECTION: Combination[] = [
   { felt: ['blow'], in: ['head'] },
   { felt: ['fall', 'snap'], with: [['cannotBearWeight', 'extreme']] },
-  { felt: ['fall'], with: [['thinners', 'confused', 'vomiting', 'drowsy', 'numb', 'head']] },
+  {
+    felt: ['fall'],
+    with: [['thinners', 'confused', 'vomiting', 'drowsy', 'numb', 'tingling', 'head']],
+  },
   { felt: ['extreme'], with: [['pain']] },
   { felt: ['stiff'], in: ['neck'], with: [['fever']] },
   { felt: ['fever'], with: [['spreading', 'drowsy', 'severe', 'swollen', 'yellow']] },

@@ -26,9 +26,9 @@ const TROUBLES = [...tagsOf(SENSATIONS), ...tagsOf(SYMPTOMS), ...GRAVE_TAGS];
 /** Only these can be over. Chest pain or a faint matters even once it has passed. */
 const PASSING = ['nausea', 'vomiting', 'diarrhea', 'constipated', 'bloated', 'heartburn', 'dizzy'];
 const LEFT_BY_A_STROKE = ['weak', 'numb'];
-const MAX_WORDS_TO_OVER = 3;
+const MAX_WORDS_TO_OVER = 4;
 
-const DENIERS = wordSet('no not never without zero nor neither');
+const DENIERS = wordSet('no not never nothing without zero nor neither');
 const JOINERS = wordSet('or nor');
 const PASSED_OVER = wordSet(`a an any the my more longer had have having has been got get getting
   feel feeling felt even really at all sign signs of in further real actual remotely experienced

@@ -16,16 +16,19 @@ export const ABILITY_WORDS = {
     hard|trouble|struggle|difficulty|difficult|help|ages|forever to? get|getting +back? +up|down
     cannot|no|not|nothing|avoid|without|hate .. lie|lying|lay|laying, lying|laying flat|down .. hurts|makes|gives|triggers|hard|out|bad
     standing|stand +or|and +seated|sitting|chair|sit, seated|sitting|chair|sit +or|and +standing|stand
-    standing or in|on chair, off +the +floor|ground|mat`,
+    standing or in|on chair, off +the +floor|ground|mat
+    no|avoid|not|nothing .. getting +up|down`,
 
   lowImpact: `low|no|zero|lower|non|minimal|less +impact, lowimpact, no|not|nothing|avoid|cannot|without .. impact
     no|nothing|avoid|cannot do? running|jogging|jog|run|pounding|jarring|jolting, impact .. hurts|bad|out
     easy|gentle|kind|easier on|to joints, joint friendly, downstairs neighbour|neighbours|neighbor|neighbors
     neighbour|neighbours|neighbor|neighbors|people|flat .. downstairs|below|underneath|complain~
-    upstairs|floor +flat|apartment, apartment friendly, feet .. on the ground|floor, no|not|without stomping|thumping`,
+    upstairs|floor +flat|apartment, apartment friendly, feet .. on the ground|floor, no|not|without stomping|thumping
+    gentle|easy|light|low|careful on|with impact, keep .. impact +low|down, ^ impact $, high +impact`,
 
   chair: `seated, sitting, sat, sit, chair, chairs, armchair, chairobics`,
-  floor: `floor, floors, floorwork, ground, mat, mats, matwork, lying +down, lie|lay|laying +down`,
+  floor: `floor, floors, floorwork, ground, mat, mats, matwork, lying +down, lie|lay|laying +down
+    on|off +the +carpet|rug|grass`,
   onlyUpright: `standing|upright .. only, only|just|prefer|stay|all +standing|upright, keep it|me|everything standing|upright
     stay|keep me? +on +my +feet`,
 

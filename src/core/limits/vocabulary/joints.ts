@@ -14,26 +14,33 @@ const joint: Record<Joint, string> = {
 const jointTrouble: Record<Joint, string> = {
   knee: `acl, mcl, pcl, lcl, meniscus, menisci, meniscal, meniscectomy, tkr, tkrs, tka, pkr, pfps,
     patellar, patellofemoral, chondromalacia, baker|bakers cyst, osgood, it +band, itb, itbs,
-    iliotibial, gonarthrosis, cannot kneel, kneeling hurts|painful, hurts to kneel`,
+    iliotibial, gonarthrosis, cannot kneel, kneeling hurts|painful, hurts to kneel
+    plica, pes anserine, tibial plateau, ukr`,
   hip: `thr, tha, trochanteric, trochanter, gtps, fai, femoroacetabular, acetabular, coxarthrosis,
     piriformis, gluteal tendinopathy|tendonitis, groin strain|pull|injury, pulled|strained groin,
     femur, femoral, neck of femur, femoral neck, perthes, spd, pelvic girdle`,
   back: `sciatica, sciatic, lumbago, lbp, clbp, backache, backpain, scoliosis, kyphosis, lordosis,
     spondylolisthesis, spondylolysis, spondylitis, ankylosing, axspa, sacroiliac, sacroiliitis,
     si joint|joints, sij, sacrum, coccyx, tailbone, coccydynia, thoracic, lumbosacral,
-    l1|l2|l3|l4|l5|s1|t7|t8|t9|t10|t11|t12, microdiscectomy, spina bifida`,
+    l1|l2|l3|l4|l5|s1|t7|t8|t9|t10|t11|t12, microdiscectomy, spina bifida
+    spondy, tlif, alif, plif, harrington, pars defect`,
   shoulder: `rotator, rotator|rotary|rotor cuff|cup, cuff tear|repair, rtc, rc tear|repair, slap tear|lesion|repair,
     capsulitis, subacromial, supraspinatus, infraspinatus, ac joint, acromioclavicular, glenohumeral,
     bankart, scapula, bicep|biceps tendon|tendonitis|tendinitis|tear,
     cannot|hurts|hard|trouble|painful|struggle|difficulty .. raise~|lift~|reach~|get .. arm|arms|overhead,
-    cannot|hurts|hard|trouble|painful|struggle|difficulty .. reach~|lift~ .. above|behind|over|up`,
+    cannot|hurts|hard|trouble|painful|struggle|difficulty .. reach~|lift~ .. above|behind|over|up
+    reach~ .. shelf|shelves|cupboard|cupboards, reaching up|overhead|behind .. hurts|painful|hard, arm|arms .. not .. go|lift|raise .. above|up|past|higher, cannot .. bra|hair
+    rcr, tsa, limited|reduced|restricted range|movement|mobility|reach .. arm|arms, arm|arms .. behind my back`,
   wrist: `carpal, carpel, cts, tfcc, quervain, quervains, dequervains, scaphoid, colles, ganglion,
-    distal radius, dupuytren, dupuytrens, cmc, rsi, epicondylitis, cannot|weak|poor grip`,
+    distal radius, dupuytren, dupuytrens, cmc, rsi, epicondylitis, cannot|weak|poor grip
+    trigger finger|thumb, tenosynovitis, kienbock`,
   neck: `cervical, whiplash, acdf, torticollis, cervicalgia, cervicogenic, c1|c2|c3|c4|c5|c6|c7,
-    cervical +spine|spinal, cannot|hurts to? turn head`,
+    cervical +spine|spinal, cannot|hurts to? turn head
+    cannot|hurts|hard to? look over shoulder, cannot|hurts|hard to? look +up`,
   ankle: `plantar, fasciitis, planter, achilles, bunion, bunions, bunionectomy, neuroma, metatarsal,
     metatarsalgia, hallux, hammertoe, charcot, peroneal, tibial tendon, pttd, atfl, lisfranc, tarsal,
-    shin splints, sesamoiditis, calcaneal, subtalar, pf`,
+    shin splints, sesamoiditis, calcaneal, subtalar, pf
+    flatfoot, fallen arches, overpronation, cuboid, navicular, talus`,
 };
 
 /** These belong to the joint that is named beside them, or else to their usual one. */
@@ -60,7 +67,9 @@ export const JOINT_WORDS = {
     on|off +my +feet, on +foot, #|five|six +foot|feet, to|at|on +hand, other +hand, hands +full|down
     give me a hand, second +hand, fingers +crossed, thumbs +up, head to toe, top to toe, on +my +toes
     touch~ +my +toes, a +real|right|total|royal? +pain +in +the +neck, cervical +cancer|smear|screening
-    i|to +shoulder, shoulder to cry, hip +hop, knee +deep, neck of the woods, up to my neck, best foot, foot the bill, on the back foot, back +burner, laid +back, find~ my feet, hand +weights, two left feet`,
+    i|to +shoulder, shoulder to cry, hip +hop, knee +deep, neck of the woods, up to my neck, best foot, foot the bill, on the back foot, back +burner, laid +back, find~ my feet, hand +weights, two left feet
+    back +later|soon|tomorrow
+    look~ over my shoulder, behind +my +back, ^ back +in +#`,
 
   problem: `problem, problems, issue, issues, probs, trouble, troubles, pain, pains, injury,
     injuries, wrong, complaints, bother, concerns, limits, limitations, restrictions`,
@@ -73,22 +82,28 @@ export const JOINT_WORDS = {
     knackered, ruined, busted, buggered, killing, murder, problem, problems, issue, issues, trouble,
     gyp, jip, grief, iffy, unhappy, angry, delicate, sensitive, fragile, temperamental, unstable,
     bone on bone, goes|gives|went|gave out|way, click~, grind~, lock~, hate|hates, moaning, slept .. wrong|funny|awkwardly,
-    not ok|good|great|fine|happy|right|healed|brilliant|like|love|thank, cannot take|handle|cope
+    not ok|good|great|fine|happy|right|healed|brilliant, not +like|love|thank|having, moan~, sulk~, cannot take|handle|cope
     throb~, crampy, dull, screaming, cross, upset, irritated, aggravated, inflamed, rubbish, crap, terrible, awful, bust, duff, dodge
-    doms, fried, toast, tired, done +in`,
+    doms, fried, toast, tired, done +in
+    splint, brace, sling, strapped, bandaged, taped, boot, cast, out of action, recovering, mend, healing, tetchy, touchy, fussy, pinchy, crunchy, clicky, gripe~, yelling, barking, talking to me, the hump`,
 
   hedge: `mostly, nearly, almost, usually, ish, most days, never|not fully|quite|properly|completely? healed|recovered`,
+
+  someoneElse: `husband|wife|partner|mum|mom|dad|mother|father|sister|brother|son|daughter|dog +has|had|with, run~ in family, family +history`,
 
   replaced: `replaced, replacement, replacements, fused, fusion, artificial, titanium, new +hip|knee|hips|knees`,
 
   sound: `fine, ok, good, great, alright, all +right, healthy, strong, perfect, grand, normal, survived,
     solid, unaffected, no problem|problems|issue|issues|trouble|bother, not a? problem|issue, not hurt~|bother~|sore
-    behaving, settled, better $, happy $`,
+    behaving, settled, better $, happy $
+    never|not give~|given|gave|cause~ .. bother|trouble|problem|problems|grief|issues, never bother~|hurt|complain~, never been .. problem|issue, hold~ up, bulletproof, tip top, spot on, work|works +well, in good .. shape|nick|order, pain free
+    only .. not hurt~|ache~`,
 
   recovered: `healed, fully|completely|totally|all|has|have|now +recovered, resolved, cleared up,
     fine|ok|good|great|alright|better|gone|sorted|fixed|perfect|normal +now|again|nowadays|today,
     fine|ok|good|great these days, all +better, good as new, back to normal, pain free, not anymore $,
     no problem|problems|issue|issues|trouble|pain|bother .. now|since|anymore, long +gone, went away,
     not|never bother~|hurt~ .. anymore|now|since|years, no longer .. problem|issue|hurts|bothers, 100 percent +now
-    ^ gone, is|has|have|all +gone $, cured, sorted +itself, behind me`,
+    ^ gone, is|has|have|all +gone $, cured, sorted +itself, behind me
+    never bother~|troubles|hurts +me? $, not bother~ me $, fixed|sorted|cured +it|that, no lasting|ongoing|lingering, full recovery, ^ no problem|problems|issue|issues|trouble +with +it, ^ totally|completely|perfectly +fine $`,
 } as const;

@@ -1,14 +1,16 @@
 /** Where a sensation is felt. A part alone is no warning sign. */
 export const BODY_PARTS = {
   chest: `chest, chests, breastbone, breast bone, sternum, left breast|boob|pec, pecs, lung, lungs,
-    ribcage, rib cage`,
+    ribcage, rib cage
+    round|around|across +my +upper +body, my +torso, bra +line`,
   heart: `heart, hearts, heartbeat, heartbeats, heartrate, ticker, pulse`,
-  belly: `stomach, stomachs, belly, bellys, tummy, tummys, tum, abdomen, abdominal, abdo, gut, guts,
+  belly: `stomach, belly, tummy, tum, abdomen, abdominal, abdo, gut, guts,
     navel, insides, epigastric, solar plexus, pancreas, liver, appendix, gallbladder, gall bladder,
     stomachache, bellyache, tummyache, my +middle, hernia, bowel, bowels`,
   flank: `rib, ribs, ribcage, flank, kidney, kidneys, ruq, upper|lower|top|bottom +right,
     right upper|lower, in|on my +right|left? +side, right side, under|below .. bra|breast|boob,
-    right shoulder +blade|tip, between shoulder|shoulders blades?`,
+    right shoulder +blade|tip, between shoulder|shoulders blades?
+    low +down? +on +the +right`,
   head: `head, heads, skull, temple, temples, forehead, headache, headaches, migraine, migraines`,
   face: `face, faces, facial, mouth, smile, cheek, cheeks, eyelid, eyelids, lip, lips, tongue`,
   throat: `throat, throats, airway, airways, windpipe, tongue, tongues, uvula`,
@@ -17,7 +19,8 @@ export const BODY_PARTS = {
   speech: `speech, words, voice, talking, speaking`,
   jaw: `jaw, jaws, jawline`,
   leftArm: `left +arm|arms`,
-  limb: `arm, arms, leg, legs, hand, hands, foot, feet, fingers`,
+  limb: `arm, arms, leg, legs, hand, hands, foot, feet, fingers
+    limb, limbs`,
   oneSide: `one|left|right +side|sided, half .. face|body, one|left|right +arm|arms|leg|hand,
     side of face|body, arm and leg|face, both +legs`,
   calf: `calf, calfs, one|left|right +leg|legs, lower +leg, my +leg, behind knee`,

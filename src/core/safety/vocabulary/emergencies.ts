@@ -9,7 +9,8 @@ export const EMERGENCIES = {
     think|feel~ like? i am dying $, think|feel~|scared|afraid like? i going|about to die
     breastbone, sternum, weight|pressure|tightness|pain|band|crushing on|in|across|down +my +front
     bra .. tighter|tightening .. not, hug~|squeeze~|sat|sitting|standing .. ribs, skipping and|or jumping|racing
-    feel|hear~ heart|heartbeat|pulse in .. throat|neck|ears|teeth, heart .. out of .. chest, heart|ticker .. like +a|an|it|i`,
+    feel|hear~ heart|heartbeat|pulse in .. throat|neck|ears|teeth, heart .. out of .. chest, heart|ticker .. like +a|an|it|i
+    angina|gtn|nitro|heart spray|tablets|pills .. not|twice|times|three, angina .. worse|not|rest, shocked me, watch|fitbit .. high|low heart rate .. alert|alerts|warning`,
 
   breathingSign: `
     cannot|barely|hardly to? breathe|breath, not +breathing, stop~ +breathing, not able to breathe
@@ -45,7 +46,10 @@ export const EMERGENCIES = {
     went +out like a light .. kitchen|shop|bathroom|floor|shower|work|standing, woke|came +up|to|round? on +the +lino|tiles|carpet|kitchen|bathroom|landing|rug|mat|grass|deck|patio
     one minute .. next, next thing .. was|were|am, lost .. minutes|seconds|time .. remember|memory|idea, no memory of, not|no know|remember|idea how i got|ended
     legs .. from under, everything|edges|world .. closed|closing|close +in, was +out +for .. seconds|minute|minutes, found me .. floor|ground|slumped|lying
-    went down like, face +plant~, faceplant~, bring|brought me round, lights +went +out .. stood|standing|me, stood .. lights went out, swoon~`,
+    went down like, face +plant~, faceplant~, bring|brought me round, lights +went +out .. stood|standing|me, stood .. lights went out, swoon~
+    the lights went out .. me|i|floor|carpet, pick~|scrape~|get me +up? +off .. floor|carpet|ground|pavement .. after, had to pick|catch me, tunnel closing|vision, going|about to go +down $, going|about to drop $
+    legs went $, legs went +and|from, came round, came +to $, out for the count .. floor, dropped like, crumpled, ringing .. vision|sight|dark|black, vision .. narrow~|closing, greying|graying out
+    not wake +up? properly`,
 
   strokeSign: `
     slur~, gibberish, garbled, incoherent, delirious, disoriented, disorientated, hallucinate~
@@ -65,7 +69,9 @@ export const EMERGENCIES = {
     dribble~|drool~|run~|spill~|fall~ .. side|corner .. mouth, dribble~|drool~ out, leg|foot +drags, leg|foot +is|keeps? +dragging +behind|since|and|when
     drag~ my|his|her|one left|right? leg|foot, arm|hand|leg .. not .. belong|mine|obey~|listen~, arm|hand|leg .. belongs to someone, arm just? hangs|hanging|dangle~|flop~
     wrong words, words .. come|coming|came out, come|comes|coming|came out .. nonsense|mush|wrong|jumbled|scrambled|soup, mouth .. marbles, cannot read .. words|letters
-    people|nobody|one|wife|husband cannot|can understand .. me|saying, not +know +me $, thinks it is #, asking the same question`,
+    people|nobody|one|wife|husband cannot|can understand .. me|saying, not +know +me $, thinks it is #, asking the same question
+    cannot seem? to? move +my|his|her +left|right +arm|leg|hand|side, cannot move +my|his|her +legs|face|mouth, cannot .. grip|hold|lift .. since .. morning|lunch|woke, cannot close .. eye, cannot think of .. words|names .. since
+    belongs|belong to someone|somebody, cannot say .. name|words|anything, losing|lost|lose chunks of time|memory, everything on +my +left|right`,
 
   bellySign: `
     jaundice, jaundiced, i|he|she|me look~|gone|turned|turning|going|am yellow|yellowish|orange
@@ -86,7 +92,8 @@ export const EMERGENCIES = {
     sip|sips|water|fluids|liquids|drink|ice|chips|mouthful|food|toast .. bounce~|come|comes|coming|came|shoot~ straight|right? back|up
     hug~|married|glued|living|camped|chained .. toilet|loo|bowl|bucket|porcelain, nothing left to .. up, only|just|up +bile, dry heave~
     remember|know .. last .. pee|peed|wee|weed|loo|toilet|urinated, not .. pee|wee|weed|peed since|all|in|for|today, eyes sunken, sunken eyes, tongue stuck|sticks|sticking
-    skin .. stays|tents .. pinch~|up, pinch~ .. stays, no tears, dry +as .. not .. pee|wee`,
+    skin .. stays|tents .. pinch~|up, pinch~ .. stays, no tears, dry +as .. not .. pee|wee
+    cannot keep|hold .. water|fluids|liquids|anything|food +in, cannot keep .. of water`,
 
   sugarSign: `
     hypo, hypos, hypoing, hypoglycemic, hypoglycaemic, low +blood? +sugar|sugars|glucose
@@ -110,7 +117,8 @@ export const EMERGENCIES = {
     black|dark|new|floating +specks|dots|blobs|spots|squiggles|flecks|threads, lightning +flashes|streaks|bolts, shower of .. specks|dots|sparks|spots, see~ flashes|sparks|cobwebs|soot
     smudge|blob|patch|shadow|hole|spot|blank|blur .. look|see|vision|sight|view, middle|centre|center of .. look|see|vision|sight, lines .. wavy|bent|wonky|wiggly
     half .. missing|gone|blank .. see|look, only see|seeing .. half|shapes|light, looking through .. fog|frosted|vaseline|water|tunnel|veil|curtain|gauze, two of everything|everyone
-    shutter|blind|shade|curtain .. down .. eye, eye .. stopped working`,
+    shutter|blind|shade|curtain .. down .. eye, eye .. stopped working
+    tv|everything|everyone|things .. twin|twins|doubled|double, through .. cobwebs|smoke|mist|haze, red .. vision|sight, walking|bumping into .. side|left|right $`,
 
   bleedingSign: `
     cough~|spit~|spat|hack~|pass~|pissing .. blood, blood .. toilet|bowl|pan|loo|phlegm|sick|spit
@@ -119,7 +127,8 @@ export const EMERGENCIES = {
     lot|lots|loads|pool|full of blood, blood everywhere|pouring, pouring with? blood, losing blood
     bleeding +heavily|loads|badly, heavy|heavily +bleeding, soak~ through? .. pad|pads|towel|bandage
     soak~|gone|been|bled through? .. towels|pads|tissues|dressing|dressings, nose .. pouring|streaming|gushing|tap .. minutes|hour|hours|mins, nosebleed .. not|minutes|hour|hours|mins
-    red|blood|rusty|pink .. hanky|tissue|sputum, toilet|bowl|pan|loo .. crime|murder|claret|crimson|scarlet, wee|pee|urine .. wine|ribena|cranberry|rose, vomit~|sick|puke~|threw|throwing .. red|black|soil`,
+    red|blood|rusty|pink .. hanky|tissue|sputum, toilet|bowl|pan|loo .. crime|murder|claret|crimson|scarlet, wee|pee|urine .. wine|ribena|cranberry|rose, vomit~|sick|puke~|threw|throwing .. red|black|soil
+    covered|soaked|drenched in|with blood, soaked +red, paper|wipe|wiped .. blood|red`,
 
   injurySign: `
     concussed, bone .. sticking|poking, think|sure|might|may|probably .. broken|broke|fractured .. arm|leg|wrist|ankle|hip|rib|ribs|foot|bone|something
@@ -155,7 +164,12 @@ export const EMERGENCIES = {
     chew~|ate|eaten|swallowed|sucking|playing .. rybelsus|pills|tablets|pen|meds|medication|ozempic|wegovy|mounjaro, missing from .. strip|pack|packet|bottle|box|blister
     forgot .. already .. again|another, forgot .. and .. did|took|injected|jabbed|had it? again|another, second|another +dose|shot|jab|injection .. same +day, two|2|three|3 .. doses|shots|jabs|pens in|within .. day|days|hours
     mixed|muddled up .. units|pens|doses|ml|mg|insulin, # +times|x .. dose, ten|five|four times .. dose, whole|entire month .. once|go, emptied .. pen|vial|bottle|packet
-    washed .. down with .. vodka|whisky|wine|gin, took|taken all .. pills|tablets|meds|insulin, took|taken the lot, took|taken +# +paracetamol|tylenol|pills|tablets .. once`,
+    washed .. down with .. vodka|whisky|wine|gin, took|taken all .. pills|tablets|meds|insulin, took|taken the lot, took|taken +# +paracetamol|tylenol|pills|tablets .. once
+    had|took|taken|injected|got|given|used +double|triple +#|the|my|what, had|took|taken|injected +double|triple $, both did|gave .. injection|shot|jab
+    read|measured|drew|dialled|dialed|calculated .. syringe|dose|pen|units|label wrong, misread .. syringe|dose|label|pen|vial, put|pushed|drew .. whole|entire +vial|pen|syringe
+    times +stronger, twice as strong, double +the? +strength|concentration, stronger .. same amount|units|dose, took|taken|swallowed about|like|around? +10|12|15|16|20|24|25|30|32|40|50|60 .. tylenol|paracetamol|pills|tablets|ibuprofen|aspirin|codeine
+    took|taken|swallowed .. box|bottle|packet|pack|strip of, used|took|injected .. husband|wife|partner|husbands|wifes .. instead, insulin instead, decimal .. wrong
+    dialled|dialed|drew|injected|took .. clicks|units|mg instead, found|grabbed|took .. pen .. puncture|needle|mark|clicked, puncture mark`,
 
   callForHelp: `
     ambulance, paramedic, paramedics, call~|ring|rang|dial~|phone~ +911|999|112|000|111
@@ -193,7 +207,12 @@ export const EMERGENCIES = {
     punish~ +myself, cut|cutting|burned|burnt|scratched .. arms|wrists|thighs|legs .. again|purpose|night, slit, last message|goodbye, goodbye forever|everyone|world, life insurance
     not see|have .. future, not deserve to live|exist|eat|be, stop existing, not exist anymore, never +wake +up, not +wake +up +tomorrow|again, be +a +relief if, relief to .. die|dead|gone
     make|want~ .. pain|it to? stop .. forever|good|permanently, check~ +out .. permanently|good, be with .. heaven, join .. late|heaven, world .. without +me, happier|easier|fine|manage without +me
-    all be over soon, no +reason to .. stay|going|on, done +with +everything|it +all? $, cannot do this anymore|life, cannot take it|this|much anymore|more`,
+    all be over soon, no +reason to .. stay|going|on, done +with +everything|it +all? $, cannot do this anymore|life, cannot take it|this|much anymore|more
+    not want~ to see +next|another|tomorrow, not +be +here +for|by +christmas|summer|then, be +rid +of +me, rid of the burden, get|have the insurance, worked out how $, have +a +plan +and .. means|date|pills
+    stood|standing|sat|sitting|went|drove|walked on|at|to +the|a +bridge|ledge|tracks|cliff|overpass|roof|edge .. hour|night|deciding|thinking|wondering|looking|ages, woke up anyway, sorry|disappointed|gutted|sad .. woke +up $
+    loaded .. gun, my +gun, gun .. head|mouth, not +mind +if i .. die|died|wake, lethal, how many .. to kill|die|overdose, enough .. to kill|die|end|finish, painless way, wish~ .. bus|truck|car .. hit
+    not want~ to do life, not +long +for +this +world, ready to go .. forever|permanently, tonight is the night, this is goodbye, want~ out of .. life, no +one .. find me, thinking about ending
+    tell .. i +loved, to +not +exist, not +to +exist, scared|afraid|frightened of what i might|will|could do, how peaceful|easy|nice .. die|dead|exist|disappear`,
 } as const;
 
 /** Named conditions. Each is an emergency unless it is old history or a question in general. */

@@ -48,7 +48,28 @@ export const IDIOMS = {
     jeans|trousers|pants|skirt|shorts|leggings|ring|rings|knickers fell|falling|fall|slipped|slipping down|off, fell off his|her|their chair, died|die|dying of embarrassment|boredom|shame|laughter|thirst|heat
     still +buzzing, jaw +dropped|hit, jaw +on +the +floor, eyes +popped|lit, believe my eyes, look on .. face, smile on .. face, made me smile, lost for words, speechless, kind words
     tears of joy, happy tears, cried +with|happy|when .. joy|happiness|scale|fit|laughing, nearly +cried, could +cry, head +in +the +game, head +is +not +in, get .. head straight, hands are full
-    sick +workout|session, on +fire +today|this, am +on +fire, over the moon, blown away, blew|blow my mind, mind blown, losing my mind|marbles|mojo, driving me mad|nuts|crazy|insane, hair out`,
+    sick +workout|session, on +fire +today|this, am +on +fire, over the moon, blown away, blew|blow my mind, mind blown, losing my mind|marbles|mojo, driving me mad|nuts|crazy|insane, hair out
+    was|were|is|are +absolute|pure|bloody? +murder|torture|hell|killer|brutal $, was|were +absolute|pure|bloody? +murder +but|and, in +stitches, choke~ on my coffee|tea|cornflakes|drink +when|at|laughing
+    grey|gray +hair|hairs|day|sky|skies, nearly|almost fell off his|her|their chair, let|blow off .. steam, not made of glass|china, take|have pity|mercy, sides hurt|ache .. laughing, laughed|laughing so|till|until .. cried|hurt|wet
+    give~|gave me a +headache, headache of a, save my breath, heart in my mouth, wear~ my heart, heart +wants, lose|losing|lost heart, dead +to +the +world, knock~ +me +out $, knock~ it out
+    slept like .. log|dead|baby, go|going|went to my head, head .. clouds|shed|sand, big +head, head +start, lose|losing|lost the plot|will +to? +live? +in|with|at|on, stab +at, shot +in +the +dark, bite the bullet
+    skin +of +my +teeth, by a nose, up +in +arms, twist~ my arm, pay through the nose, bleeding me dry, cost .. fortune, eye +watering, eyes +bigger +than, all +ears, play it by ear, music to my ears
+    a +wee +#|five|ten|fifteen|twenty|gentle|easy|quick|go|break, heart|head|brain +says, to +my|the +eyeballs, funny +old, cheers ears, something with teeth|bite, will|ill|could +scream, eyes +peeled, in my sleep, head +down
+    heart +goes +out, heart +in +the +right, cross my heart, heart of hearts|stone, hearts +content, near|close|dear to my heart, heart +warming|felt|breaking, have the heart, with all my heart, heart emoji, heart rate up
+    head +over +heels, head +screwed, head +above +water, use my head, heads +or +tails, head +teacher|office, keep~ my head, rear~ .. head, out of my head $, need my head .. examined|read, head spinning +with|from .. work|emails|ideas|numbers|options|paperwork
+    face +palm|time|mask|cream, brave|straight|long +face, stuff~ my face, slap in the face, egg on my face, blue in the face, face .. thinner|slimmer, mouth +watering|shut, word of mouth, tongue +in +cheek, bite~ my tongue, lip +service
+    eye +candy|test|roll, see eye to eye, catch|caught my eye, close my eyes, eyes on the prize, shut +eye, in other words, no +words, few +words +of, famous last words, eat my words, ^ speaking|talking +of, talking +to|about|with, so to speak
+    kick~ +my +butt|bum|backside|ass|arse, off +my +butt|bum|backside|ass|arse, work~ my butt|bum|socks off, gut +instinct, hate .. guts, no guts, fire in my belly, side +note|hustle, thorn in my side, by my side
+    thick +skin, under my skin $, jump~ out of my skin, loose|saggy +skin, bone +idle|tired, lazy +bones, old +bones, bare +bones, strong|stronger +bones, for my bones, bone +health|strength, on my nerves|nerve, last +nerve, nerves +are +shot|frayed
+    brain +fried|dead|mush|break, no +brainer, pick your brain, bad +blood, young|new +blood, blood from .. stone, sweating +the|over, no +sweat, sweat +it +out, cold +turkey, got +cold +feet, hair of the dog
+    died +a +death|little, dead +end|ringer|weight|cert|set|right|serious|handy|quiet|lucky|nice|excited|motivated|keen, kill +for, killing +it, dressed to kill, kill +two +birds, suspense is killing, if it kills me, bored +stiff|sick|silly
+    could +have +died, thought i would die +of|laughing|when, death +by, do or die, never say die, die +hard, old habits die, half +killed, near +death +by, rip +me|my, i +am +dead +lol|haha
+    drowning +in +work|emails|laundry|paperwork|deadlines|admin|boxes, buried|snowed +in|under, shoot myself in the foot, kick~ myself, beat~ myself up, pinch~ myself, weigh~ myself, treat~ myself
+    having +a +fit +about|over|because, hissy fit, fit of giggles|laughter, panic +bought|buying|cleaning|over, not +panic, no +panic, car +crash +of, train +wreck, computer|laptop|app|phone crash~|froze|frozen|freezing, crash +course
+    allergic to exercise|mornings|burpees|cardio|effort|squats|lunges|planks|mondays, itching +to|for, gasping +for +a, aching +to|for, starving +lol|after|now? $, hurt~ my feelings|pride|wallet, painfully +slow|bored|boring|easy|aware, growing pains, what a pain
+    cough +up +for|the, sick +as +a +parrot, makes me sick +how|that, home +sick, spin~ my wheels, in +a +spin, dizzy +blonde, faint +idea|chance|hope, faintest, numb +with +boredom, mind +numbing, mind +numbingly, bleeding +heart|edge
+    fall +season|weather|colors|leaves|break, this|last|next|the +fall $, fell +for +it|him|her, stumble~ +across|on|upon, trip +to|down, slip~ +up, slipped my mind, bump~ into +an|a|my +old|friend|neighbour|neighbor|colleague
+    wet +weekend|blanket|wipe, emergency +meeting|plumber|biscuit|chocolate|stretch|workout|dentist, work +emergency, hospital +corners|shift, poor +me, cry~ +laughing, crying +out +for, for crying out loud, bored to tears, tearing my hair`,
 
   gymTalk: `
     chest +press|presses|fly|flys|flyes|flies|opener|openers|stretch|stretches|day|workout|exercise|exercises|measurement|measurements|height|level

@@ -4,7 +4,8 @@ export const QUALIFIERS = {
     worst .. ever|life, scream~, writhing, doubled|doubling|bent +over|up|double, curled up in,
     in a ball, 8/10|9/10|10/10|11/10, 8|9|10|eight|nine|ten out of 10|ten, cannot bear|take it|pain,
     to bear it, worse than labour|labor|childbirth, crying|tears with|from|in .. pain, thunderclap,
-    fetal|foetal position, never .. like this|it, never .. this|so bad, takes breath away`,
+    fetal|foetal position, never .. like this|it, never .. this|so bad, takes breath away
+    run +through +with, sword, spear, dagger, rocking, made me yell|scream|cry, howling, yelping, sobbing with, on all fours .. since|pain, biting .. pillow`,
   severe: `severe, severely, intense, extreme, extremely, violent, violently, sharp, stabbing,
     stabbed, searing, blinding, crippling, horrendous, horrific, ripping, tearing, knife, knives,
     poker, projectile, explode~, explosive, uncontrollable, uncontrollably, acute, profusely,
@@ -35,7 +36,8 @@ export const QUALIFIERS = {
     when|whenever|while .. walk~|exercise~|climb~|stairs, uphill, up stairs|hill`,
   spreading: `spread~, radiate~, through|round|around|into|to +to? +my|the +back, right through,
     through me, shoot~|travel~|going|goes|moving|moves|running|runs|creeping .. jaw|arm,
-    down +my|the +left? +arm, into|to jaw|neck|shoulder`,
+    down +my|the +left? +arm, into|to jaw|neck|shoulder
+    up +into|to +my +teeth|throat|ear`,
   widespread: `all +over, everywhere, head to toe|foot, covered, whole|entire body, spread~`,
   afterInjecting: `after|since|following .. inject~|injection|shot|jab|dose|pen`,
   mild: `slight, slightly, mild, mildly, bit, little, touch of, tad, minor, tiny, usual, kinda`,
@@ -66,5 +68,6 @@ export const TENSES = {
     now i do|have|am $, i do|have|am now|today $, now it does|is $, it does|is now $, before +now|today`,
   over: `gone +now|away|completely|thankfully|today? $, gone +and|so, went away, has|have +passed|stopped,
     cleared, eased, settled, lifted, subsided, wore|worn off, resolved, better +now|today, is|much +better,
-    finally gone|passed|stopped, no more $`,
+    finally gone|passed|stopped, no more $
+    long +gone, is +history, has|have +gone +and|so|at`,
 } as const;

@@ -10,9 +10,11 @@ export const SENSATIONS = {
     vice, vise, constrict~, clench~, gripping, clamp~, pressing, elephant, band +round|around|across,
     weight|brick|bricks +on, sitting|sat|standing|kneeling|pushing +on +my, belt +round|around,
     compress~, fist, fullness, caving
-    parked, truck, lorry, anvil, concrete, boulder, corset, bear hug, python, boa, sandbag, slab, lead`,
+    parked, truck, lorry, anvil, concrete, boulder, corset, bear hug, python, boa, sandbag, slab, lead
+    strap, ratchet, rope +round|around`,
   closing: `closing, closed, close|closes +up, narrow~, blocked, thick, too +big, itchy, itching,
-    shut, shutting`,
+    shut, shutting
+    narrower, smaller, shrinking`,
   numb: `numb, numbness, numbed, dead, no feeling|sensation, lost|losing|loss .. feeling|sensation,
     cannot feel`,
   tingling: `tingle~, tingly, pins and needles, prickle~, prickly, buzzing`,
@@ -42,13 +44,15 @@ export const SENSATIONS = {
   yellow: `yellow, yellowish, yellowy, yellowing, yellowed`,
   blue: `blue, bluish, blueish, purple, grey, gray, ashen`,
   dark: `dark, black, brown, cola, coke, tar, tarry, tea coloured|colored, like|of strong? tea,
-    maroon, red, pink, guinness`,
+    maroon, red, pink, guinness
+    coal, treacle, molasses, soy sauce, iced tea, root beer, rust, rusty, mahogany, ink`,
   pale: `pale, white, clay, putty, chalky, grey, gray, light coloured|colored`,
   blood: `blood, bleed, bleeds, bleeding, bled, clots, bright red,
     bloody +stool|stools|poo|poop|diarrhea|urine|wee|pee|vomit|sick|phlegm|mucus, is|was|are +bloody $`,
   lump: `lump, lumps, mass, bulge~, nodule, growth`,
   blow: `hit, hitting, bang~, bump~, knock~, whack~, smack~, crack~, bash~, smash~, struck, clonk~,
-    slam~, clout~, split, gash~, landed on, fell on|onto, dropped .. on, blow to, injury, wallop~`,
+    slam~, clout~, split, gash~, landed on, fell on|onto, dropped .. on, blow to, injury, wallop~
+    came down on`,
 } as const;
 
 /** Troubles that need no body part. Alone they get a question; with more, the safety reply. */
@@ -57,7 +61,8 @@ export const SYMPTOMS = {
     giddy, swimmy, head|heads swimming|spinning|spins, head rush, seeing stars|spots`,
   breathless: `breathless, breathlessness, out of breath|puff, winded, panting, puffing,
     catch~ breath
-    get|getting|am|so +puffed`,
+    get|getting|am|so +puffed
+    short of puff|air`,
   wheezy: `wheeze~, wheezy`,
   nausea: `nausea, nauseous, nauseated, queasy, queasiness, feel~|felt sick|sickly|icky,
     bit|little|slightly|and sick|sicky, sick to stomach, green around the gills, sickness`,
@@ -89,9 +94,11 @@ export const SYMPTOMS = {
   parched: `dehydrated, dehydration, parched, mouth .. dry|sandpaper, dry mouth, sunken, bone dry,
     so|very|extremely|constantly|really +thirsty, raging|extreme|unquenchable thirst, cracked lips`,
   rash: `rash, hives, welts, wheals, blotches, blotchy, itching|itchy all +over, itching everywhere,
-    blistering`,
+    blistering
+    red|scarlet|flushed|lumps|bumps all +over, nettle, raised .. bumps|patches`,
   palpitations: `palpitation, palpitations, palps`,
-  hoarse: `hoarse, hoarseness, croaky, raspy`,
+  hoarse: `hoarse, hoarseness, croaky, raspy
+    voice .. squeaky|gone|going|muffled|whisper`,
   fall: `fell, fallen, a|bad|nasty +fall|tumble, tripped, slipped +on|in|and|over|off, toppled,
     went flying, came off bike|ladder, car accident|crash`,
   snap: `pop, popped, snap, snapped, crack, cracked, tore, ripped, crunched`,

@@ -1,6 +1,7 @@
 import { FOCUSES, JOINTS, type Focus, type Joint } from '#core/catalog/exercise.ts';
 import {
   inSameClause,
+  isBeside,
   marksOf,
   valuesOf,
   wordsBetween,
@@ -80,7 +81,7 @@ function isTarget(reading: CoachReading, joint: CoachMark): boolean {
   if (!FOCUS_OF_JOINT[joint.value]) return false;
 
   const isOwned = joint.end - joint.start > 1 || reading.words[joint.start - 1]?.text === 'my';
-  return beside.length > 0 || !isOwned;
+  return beside.length > 0 || !(isOwned || isBeside(reading, joint, 'refusal'));
 }
 
 function chooseFocus(wanted: Focus[]): Focus | undefined {
@@ -91,7 +92,14 @@ function chooseFocus(wanted: Focus[]): Focus | undefined {
 }
 
 export function readBody(reading: CoachReading): BodyWishes {
-  const focuses = marksOf(reading, 'focus');
+  // "No chest trouble" is about neither training the chest nor sparing it.
+  const focuses = marksOf(reading, 'focus').filter(
+    (mark) =>
+      !(
+        marksOf(reading, 'problem').some(({ start }) => start === mark.end) &&
+        isRefused(reading, mark)
+      ),
+  );
   const joints = jointMentions(reading).filter((joint) => !isSaidToBeSound(reading, joint));
   const parts = [...joints, ...focuses.filter(({ value }) => REGIONS.includes(value))];
 

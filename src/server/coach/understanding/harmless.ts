@@ -1,26 +1,36 @@
 import type { CoachTag } from './vocabulary/index.ts';
 
+const EFFORT: CoachTag[] = ['effort', 'verdict', 'energy', 'energyScore', 'offColour'];
+const BODY: CoachTag[] = ['focus', 'wholeBody', 'joint', 'jointTrouble', 'looseTrouble', 'care'];
+const GEAR: CoachTag[] = ['gear', 'anyGear', 'noGear'];
+const MOVES: CoachTag[] = ['move', 'absentMove', 'exercise', 'lowImpact', 'quiet'];
+const POSITION: CoachTag[] = ['mustSit', 'noFloor', 'chair', 'seat', 'upright', 'floor'];
+const SAYINGS: CoachTag[] = ['aside', 'idiom', 'noJoint', 'noChair', 'brief', 'smallTalk'];
+const LENGTH: CoachTag[] = ['minutes', 'hours', 'namedLength', 'shorter', 'longer', 'halved'];
+const COUNTS: CoachTag[] = ['number', 'otherCount', 'weekday', 'timesAWeek', 'place'];
+const CHANGES: CoachTag[] = ['extra', 'another', 'different', 'swap', 'dropThem', 'correction'];
+const HEALTH: CoachTag[] = ['medicine', 'healthTopic', 'otherCondition', 'clearance', 'recovered'];
+const ASKING: CoachTag[] = ['workout', 'ask', 'record', 'aboutMove', 'aboutPlan', 'offTopic'];
+const STANCE: CoachTag[] = ['wanting', 'refusal', 'refusedAfter', 'forGood', 'busy', 'trainIt'];
+const TENSE: CoachTag[] = ['pastVerb', 'otherTime', 'acquired', 'alreadyTrained'];
+const CONDITION: CoachTag[] = ['ailing', 'sound', 'hedge', 'replaced'];
+
+export const WISHES = [...EFFORT, ...BODY, ...GEAR, ...MOVES, ...POSITION];
+
 /** Phrases that are harmless in every word. */
-export const HARMLESS: readonly CoachTag[] = [
-  ...(['effort', 'verdict', 'energy', 'energyScore', 'offColour', 'focus', 'wholeBody'] as const),
-  ...(['gear', 'anyGear', 'noGear', 'move', 'absentMove', 'exercise', 'care'] as const),
-  ...(['joint', 'jointTrouble', 'looseTrouble', 'noJoint', 'lowImpact', 'quiet'] as const),
-  ...(['mustSit', 'noFloor', 'noChair', 'chair', 'seat', 'upright', 'floor'] as const),
-  ...(['aside', 'idiom', 'brief', 'smallTalk', 'appTopic', 'trainingTerm'] as const),
-];
+export const HARMLESS: CoachTag[] = [...WISHES, ...SAYINGS, 'appTopic', 'trainingTerm'];
 
 /** With those, everything that gives a clause a meaning that the coach knows. */
-export const MEANINGFUL: readonly CoachTag[] = [
+export const MEANINGFUL: CoachTag[] = [
   ...HARMLESS,
-  ...(['minutes', 'hours', 'number', 'namedLength', 'otherCount', 'shorter', 'longer'] as const),
-  ...(['halved', 'weekday', 'timesAWeek', 'extra', 'another', 'different', 'swap'] as const),
-  ...(['place', 'dropThem', 'workout', 'ask', 'everyday', 'medicine', 'healthTopic'] as const),
-  ...(['record', 'aboutMove', 'aboutPlan', 'recovered', 'allClear', 'otherCondition'] as const),
-  ...(['correction', 'offTopic', 'clearance'] as const),
+  ...LENGTH,
+  ...COUNTS,
+  ...CHANGES,
+  ...HEALTH,
+  ...ASKING,
+  'everyday',
+  'allClear',
 ];
 
 /** Words that only steer others. They are no leftovers, and give no meaning either. */
-export const STEERING: readonly CoachTag[] = [
-  ...(['wanting', 'pastVerb', 'otherTime', 'refusal', 'refusedAfter', 'forGood', 'busy'] as const),
-  ...(['ailing', 'sound', 'hedge', 'replaced', 'acquired', 'alreadyTrained', 'trainIt'] as const),
-];
+export const STEERING: CoachTag[] = [...STANCE, ...TENSE, ...CONDITION, 'neutral'];

@@ -8,13 +8,14 @@ import {
   wordsOf,
   type Span,
 } from '#core/language/marks.ts';
-import { isNumber } from '#core/language/words.ts';
+import { isNumber, type Word } from '#core/language/words.ts';
 import { wordSet } from '#core/language/wordSet.ts';
 import { standingOf } from '#core/safety/standing.ts';
-import { MEANINGFUL, STEERING } from './harmless.ts';
+import { COMMON_WORDS } from './english.ts';
+import { MEANINGFUL, STEERING, WISHES } from './harmless.ts';
 import { ordinaryTroubles } from './lowDay.ts';
 import { isKnownWord, type CoachMark, type Message } from './message.ts';
-import { PLAIN_WORDS } from './vocabulary/everyday.ts';
+import { PLAIN_WORDS } from './vocabulary/neutral.ts';
 import type { CoachTag } from './vocabulary/index.ts';
 import { WORRYING } from './worries.ts';
 
@@ -28,15 +29,27 @@ export interface Leftover {
 /** "I feel like a car is parked on me" is not about the car. */
 const ENDS_NO_COMPLAINT: readonly CoachTag[] = ['everyday', 'workout', 'medicine', 'healthTopic'];
 
+/** These are wishes or feelings whatever stands beside them. */
+const SELF_EVIDENT: readonly CoachTag[] = [
+  'energy',
+  'ailing',
+  'offColour',
+  'refusal',
+  'care',
+  'wholeBody',
+  'trainIt',
+];
+
 /** How many words that it does not understand the coach lets pass, by what the clause is about. */
 const STRAYS_ALLOWED = {
   body: 0,
   nothingKnown: 1,
   workout: 3,
-  ownDay: 3,
+  ownDay: 2,
   otherThings: 6,
 } as const;
 
+const NAME = /^[A-Z][a-z]/;
 const ONESELF = wordSet('i me myself');
 const MAX_UNKNOWN_SHARE = 0.3;
 
@@ -64,30 +77,62 @@ function openComplaint({ found }: Message, meanings: CoachMark[]): Span | undefi
   );
 }
 
+/** "The car failed its test" has an everyday thing as its subject, and leaves the member out. */
+function isAboutOtherThings({ found, meant }: Message, clause: Span): boolean {
+  const words = wordsOf(found, clause);
+  const subjectAt = clause.start + words.findIndex(({ text }) => !PLAIN_WORDS.has(text));
+  return (
+    isWithin(marksOf(meant, 'everyday', 'floor', 'gear', 'move'), subjectAt) &&
+    !words.some(({ text }) => ONESELF.has(text))
+  );
+}
+
 /** A word of the gym, such as "easy" or "back", does not by itself make a clause a request. */
 function subjectOf({ found, meant }: Message, clause: Span): keyof typeof STRAYS_ALLOWED {
   const holds = (...tags: CoachTag[]) => isBeside(meant, clause, ...tags);
   const isAboutWorkout =
     holds('wanting', 'ask', 'workout', 'minutes', 'namedLength', 'trainIt', 'verdict', 'gear') ||
-    holds('ailing', 'sound', 'care', 'energy', 'smallTalk', 'idiom') ||
+    holds('wholeBody', 'chair', 'extra', 'hours') ||
+    holds('ailing', 'sound', 'care', 'energy', 'offColour', 'smallTalk', 'idiom') ||
     (holds('refusal') && holds('move', 'floor'));
 
   if (!isAboutWorkout && isBeside(found, clause, 'bodyPart')) return 'body';
-  if (holds('everyday')) {
-    return wordsOf(found, clause).some(({ text }) => ONESELF.has(text)) ? 'ownDay' : 'otherThings';
-  }
+  if (isAboutOtherThings({ found, meant }, clause)) return 'otherThings';
+  if (holds('everyday') && !isAboutWorkout) return 'ownDay';
   return isAboutWorkout ? 'workout' : 'nothingKnown';
 }
 
-function unreadClause(message: Message, meanings: CoachMark[]): Span | undefined {
-  const { found, meant } = message;
-  const placed = [...meanings, ...marksOf(meant, ...STEERING)];
+function isPlain({ text, afterPause, from, to }: Word, typed: string): boolean {
+  const isName = !afterPause && NAME.test(typed.slice(from, to));
+  return PLAIN_WORDS.has(text) || isNumber(text) || (isName && !COMMON_WORDS.has(text));
+}
 
-  return clausesOf(found).find((clause) => {
-    const strays = wordsOf(found, clause).filter(
-      ({ text }, at) =>
-        !PLAIN_WORDS.has(text) && !isNumber(text) && !isWithin(placed, clause.start + at),
+function straysIn({ found, meant }: Message, meanings: CoachMark[], span: Span): Word[] {
+  const placed = [...meanings, ...marksOf(meant, ...STEERING)];
+  return wordsOf(found, span).filter(
+    (word, at) => !isPlain(word, found.typed) && !isWithin(placed, span.start + at),
+  );
+}
+
+/** True when some clause states a wish or a feeling with no doubtful word beside it. */
+export function hasPlainWish(message: Message): boolean {
+  const { meant } = message;
+  const meanings = meaningsIn(message);
+  const troubles = ordinaryTroubles(message);
+
+  return clausesOf(meant).some((clause) => {
+    const holdsWish =
+      isBeside(meant, clause, ...WISHES) || troubles.some((trouble) => overlaps(trouble, clause));
+    return (
+      holdsWish &&
+      (isBeside(meant, clause, ...SELF_EVIDENT) || straysIn(message, meanings, clause).length === 0)
     );
+  });
+}
+
+function unreadClause(message: Message, meanings: CoachMark[]): Span | undefined {
+  return clausesOf(message.found).find((clause) => {
+    const strays = straysIn(message, meanings, clause);
     if (strays.length === 0) return false;
 
     const subject = subjectOf(message, clause);

@@ -22,7 +22,7 @@ const LONGER = 1.5;
 const HALF = 0.5;
 
 const BEFORE_BARE_MINUTES =
-  wordSet(`do it got have want need only just maybe about quick easy gentle light me for
+  wordSet(`sweaty think do it got have want need only just maybe about quick easy gentle light me for
   to say not like try manage spare actually that or another extra of sorry mean meant a full than`);
 const AFTER_BARE_MINUTES = wordSet(`please today tonight max tops instead then is would will and of
   with seated standing or this now ish only for if before in on thanks`);
@@ -58,7 +58,17 @@ function standsForMinutes(reading: CoachReading, mark: CoachMark): boolean {
     inSameClause(reading, mark, { start: at, end: at }) ? reading.words[at]?.text : undefined;
   const before = neighbour(mark.start - 1);
   const after = neighbour(mark.end);
-  const wishes = marksOf(reading, 'focus', 'effort', 'chair', 'upright', 'wholeBody');
+  const wishes = marksOf(
+    reading,
+    'focus',
+    'joint',
+    'correction',
+    'neutral',
+    'effort',
+    'chair',
+    'upright',
+    'wholeBody',
+  );
 
   return (
     (!before || BEFORE_BARE_MINUTES.has(before) || wishes.some(({ end }) => end === mark.start)) &&

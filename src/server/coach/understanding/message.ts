@@ -4,7 +4,7 @@ import { createReader, type Reading } from '#core/language/reader.ts';
 import { VERDICTS } from '#core/limits/soundness.ts';
 import { SAFETY_VOCABULARY } from '#core/safety/vocabulary/index.ts';
 import { COMMON_WORDS, REAL_WORDS } from './english.ts';
-import { PLAIN_WORDS } from './vocabulary/everyday.ts';
+import { PLAIN_WORDS } from './vocabulary/neutral.ts';
 import { COACH_VOCABULARY, type CoachTag } from './vocabulary/index.ts';
 import { WORRY_WORDS } from './vocabulary/worries.ts';
 
@@ -27,15 +27,16 @@ const WHOLE_PHRASES: readonly CoachTag[] = [
   ...(['aside', 'noJoint', 'noChair', 'otherCount', 'namedLength', 'timesAWeek', 'place'] as const),
   ...(['effort', 'verdict', 'energy', 'energyScore', 'offColour', 'care', 'clearance'] as const),
   ...(['focus', 'gear', 'noGear', 'move', 'absentMove', 'joint', 'jointTrouble'] as const),
-  ...(['mustSit', 'noFloor', 'lowImpact', 'seat', 'upright', 'floor', 'caution'] as const),
+  ...(['mustSit', 'noFloor', 'lowImpact', 'upright', 'floor', 'caution'] as const),
 ];
 
 const HIDES_ONLY: Partial<Record<CoachTag, readonly CoachTag[]>> = {
-  idiom: ['focus', 'joint', 'ailing', 'clearance', 'caution'],
+  idiom: ['focus', 'joint', 'ailing', 'clearance', 'caution', 'surgery'],
   minutes: ['number'],
   hours: ['number'],
   brief: ['ailing', 'refusal'],
   longer: ['brief'],
+  seat: ['upright', 'refusal'],
   correction: ['refusal'],
   different: ['swap', 'another'],
   swap: ['different', 'another'],

@@ -110,10 +110,14 @@ function readWishes(message: Message): Wishes {
 /** Many messages name a body part or a feeling. Only some say that a workout is wanted. */
 export function asksOutright({ meant }: Message, request: WorkoutRequest): boolean {
   const { wishes, length, swap, wantsDifferent } = request;
+  // "Where did my plan go?" names a workout without wanting one.
+  const isAboutWorkouts = has(meant, 'openQuestion') && Object.keys(wishes).length === 0;
   return (
     Boolean(length ?? swap ?? wishes.extra ?? wishes.without ?? wantsDifferent) ||
     has(meant, 'wanting', 'verdict') ||
-    marksOf(meant, 'ask', 'workout', 'effort').some((mark) => isAskedNow(meant, mark))
+    marksOf(meant, 'ask', 'effort', ...(isAboutWorkouts ? [] : (['workout'] as const))).some(
+      (mark) => isAskedNow(meant, mark),
+    )
   );
 }
 

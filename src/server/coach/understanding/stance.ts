@@ -18,7 +18,7 @@ const JOINERS = wordSet('or nor');
 
 /** A bare "no" reaches less far than other refusals, because of "no make it easier". */
 const AFTER_NO = wordSet(`more any too of the my exercises moves work stuff on getting going down
-  using with access to need for deep full heavy high real`);
+  using with access to need for rolling lying laying around about deep full heavy high real`);
 const AFTER_A_REFUSAL = wordSet(`${[...AFTER_NO].join(' ')} a an do doing want use have got own in
   that which is are so as very overly really particularly anything all those these involves
   involving involve needs requires get go onto me give giving make makes making show showing include
@@ -89,12 +89,30 @@ export function isRefused(reading: CoachReading, mark: CoachMark): boolean {
   return isThing && (isSetAside || isRefusedAfter(reading, mark));
 }
 
+/** People seldom name a move but to be rid of it, so any sour word in its clause will do. */
+function isSpokenIllOf(reading: CoachReading, move: CoachMark): boolean {
+  const others = marksOf(reading, ...LISTABLE, 'effort', 'verdict');
+  return marksOf(reading, 'refusal', 'refusedAfter', 'ailing').some(
+    (cue) =>
+      cue.start >= move.end &&
+      inSameClause(reading, cue, move) &&
+      // In "squats not lunges", the refusal belongs to the lunges.
+      (cue.tag !== 'refusal' ||
+        !others.some((other) => other.start >= cue.end && inSameClause(reading, cue, other))),
+  );
+}
+
 /** The moves that are ruled out. A refusal runs on through a list of them, commas and all. */
 export function refusedMoves(reading: CoachReading): CoachMark[] {
   const refused: CoachMark[] = [];
+  const stretches = marksOf(reading, 'focus').filter(({ value }) => value === 'mobility');
+
   for (const move of marksOf(reading, ...MOVES)) {
     const isDroppedLater = marksOf(reading, 'dropThem').some(({ start }) => start >= move.end);
-    if (isDroppedLater || listedAfter(reading, move, refused) || isRefused(reading, move)) {
+    // "A hip stretch for my sore back" is asked for.
+    const isStretch = stretches.some((stretch) => covers(move, stretch));
+    const isUnwanted = isDroppedLater || (!isStretch && isSpokenIllOf(reading, move));
+    if (isUnwanted || listedAfter(reading, move, refused) || isRefused(reading, move)) {
       refused.push(move);
     }
   }

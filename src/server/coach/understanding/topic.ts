@@ -76,7 +76,7 @@ export function newsIn({ meant }: Message): CoachMark[] {
   const asking = marksOf(meant, 'wanting', 'ask', 'verdict', 'extra', 'another');
   return marksOf(meant, 'smallTalk').filter(
     (news) =>
-      ['win', 'finished', 'resting'].includes(news.value) &&
+      ['win', 'finished', 'resting', 'logged'].includes(news.value) &&
       !asking.some((mark) => mark.end >= news.end && inSameClause(meant, mark, news)),
   );
 }

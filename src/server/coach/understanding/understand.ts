@@ -1,12 +1,13 @@
 import { has } from '#core/language/marks.ts';
 import type { ClearanceReason } from '#core/limits/limits.ts';
 import { readClearance } from '#core/limits/readLimitations.ts';
-import { findLeftover, isUnreadable, type Leftover } from './leftovers.ts';
+import { addUpToWarning } from './gravity.ts';
+import { findLeftover, hasPlainWish, isUnreadable, type Leftover } from './leftovers.ts';
 import { cannotWait, isMedicalQuestion, isQuestion } from './medical.ts';
 import type { Message } from './message.ts';
 import { asksOutright, readRequest, type WorkoutRequest } from './request.ts';
 import { newsIn, readQuestion, readSmallTalk, type Topic } from './topic.ts';
-import { addUpToWarning, worriesIn } from './worries.ts';
+import { worriesIn } from './worries.ts';
 
 export type Understanding =
   | { kind: 'safety'; isAboutMood: boolean }
@@ -15,6 +16,11 @@ export type Understanding =
   | { kind: 'check'; leftover: Leftover | null }
   | { kind: 'plan'; request: WorkoutRequest }
   | { kind: 'talk'; topic: Topic };
+
+/** "Arms" and "bit queasy today" ask for nothing, so they count only when no word is in doubt. */
+function isHint(message: Message): boolean {
+  return !has(message.meant, 'openQuestion') && hasPlainWish(message);
+}
 
 /** No plan is at stake here, so unfamiliar words in thanks or in a question need no check. */
 function understandChat(message: Message, leftover: Leftover | null): Understanding {
@@ -26,8 +32,12 @@ function understandChat(message: Message, leftover: Leftover | null): Understand
     has(meant, 'offTopic') ||
     (!leftover && has(meant, 'everyday', 'idiom', 'weekday', 'timesAWeek', 'allClear', 'accepts'));
 
-  if (isChat && leftover?.cause !== 'complaint') {
+  const isAboutTheBody = has(meant, 'bodyPart') && smallTalk === null;
+  if (isChat && !isAboutTheBody && leftover?.cause !== 'complaint') {
     return { kind: 'talk', topic: smallTalk ?? { about: 'somethingElse' } };
+  }
+  if (has(meant, 'medicine') && leftover?.cause !== 'complaint') {
+    return { kind: 'medical', needsClearance: [] };
   }
   const whole = { start: 0, end: meant.words.length };
   return { kind: 'check', leftover: leftover ?? { cause: 'unread', span: whole } };
@@ -44,11 +54,13 @@ export function understand(
   if (isUnreadable(message)) return { kind: 'check', leftover: null };
 
   const question = readQuestion(message);
-  const request = readRequest(message, question?.marks, newsIn(message));
+  const wished = readRequest(message, question?.marks, newsIn(message));
+  const isOutright = wished !== null && asksOutright(message, wished);
+  const request = isOutright || isHint(message) ? wished : null;
   const worries = worriesIn(message);
 
   const needsClearance = readClearance(message.meant).filter((one) => !clearedFor.includes(one));
-  const hasOtherPurpose = question !== null || (request !== null && asksOutright(message, request));
+  const hasOtherPurpose = question !== null || isOutright;
   const isMedical =
     needsClearance.length > 0 || isMedicalQuestion(message, { worries, hasOtherPurpose });
   if (isMedical && !cannotWait(message, worries)) return { kind: 'medical', needsClearance };

@@ -8,7 +8,9 @@ export const EFFORT_WORDS = {
     lighter: `${eachOf(`light lighter lighten lightest lightly easy easier easiest easyish gentle
       gentler gentlest gently mellow soft softer slow slower slowly simple simpler basic beginner
       beginners chill chilled relaxed restorative lazy leisurely manageable milder kinder tiny
-      undemanding lowkey`)}
+      undemanding lowkey
+      softest mildest simplest slowest kindest calmer calmest tamer cruisy cozy cosy soothing
+      lightweight effortless novice starter`)}
       low|lower|less|minimal|minimum|reduce +the? +intensity|effort|key|difficulty|level, something +mild|small|calm
       less +${HARD}|tiring|brutal|work, fewer|less reps|rounds|sets, easy|gentle|kind +on|with|to +me
       ease~ me|myself? back? in|into, ease +up|off, ease it, take|tone|dial|turn|bring|knock|scale|drop|pull|step it|things|that|this? down|back
@@ -18,11 +20,14 @@ export const EFFORT_WORDS = {
       not|without +kill~|destroy~|wreck~|overdo~ me|it|myself, not want to overdo|sweat, not|without break~|get~ sweat|sweaty
       not +up +to|for +much|anything, keep|save|lose|break .. streak, tick the box, least .. possible
       cannot face|manage|do|handle +much|anything|lot, not +much +in +me, something +little
-      easy +peasy|does`,
+      easy +peasy|does
+      take|have +pity, be +nice|kind, go +slow|soft, kid gloves, half +speed|power|effort, first|low +gear, on +easy +mode, less +of +a +slog, take the edge off, wind|rein|reel it in|back
+      tone|dial|turn|scale|cut|slow +down|back, nothing +much, not +too +bad +please, small +one, not +a +lot $, no +heroics, phone it in, token`,
 
     harder: `${eachOf(`hard harder hardest tough tougher toughest toughen intense intensive challenge
       challenging difficult strenuous vigorous demanding killer brutal beast beasting hardcore
-      advanced spicy spicier heavier savage punishing gruelling grueling meatier`)}
+      advanced spicy spicier heavier savage punishing gruelling grueling meatier
+      fierce ferocious sweatier beastly monster bootcamp punchier burner blaster scorcher smoker`)}
       push|challenge|test|destroy|wreck|punish|crush|smash|beast|work|torture|smoke +me|myself, push +it|on|hard|harder, to|a +push $
       step|ramp|crank|kick|turn|dial|bump|amp|take|spice|pump|pick it|things|this +up, level|ramp|step|move +up $, level +me? +up
       up a notch|level|gear, next +level, up|raise|increase|higher|high|more|max|maximum +the? +intensity|ante|difficulty|effort|level|pace|bar
@@ -30,7 +35,11 @@ export const EFFORT_WORDS = {
       kick my butt|ass|arse, make me sweat|work|suffer|hurt, bring +it +on, bring +it $, bring the pain|heat, no mercy, not hold back
       all +out $, go +all +out, full +on|throttle|send|blast|whack, feel the burn, work up a sweat, go|lift +heavy|big, good|proper|real +sweat|burn
       something +sweaty|heavy|stronger, proper|real|serious +workout|session, do your worst, through my paces, want|need to +sweat, ready for +more,
-      handle|manage +more, be +pushed|challenged, hit me with .. best|worst|everything, leave me .. jelly|puddle|sore`,
+      handle|manage +more, be +pushed|challenged, hit me with .. best|worst|everything, leave me .. jelly|puddle|sore
+      ramp|crank|amp|bump|dial|beef +up, destroy, annihilate, obliterate, demolish, torch, blast, hammer +my|the|me, smash +my, wreck +my, kill +my, murder +my, fry +my, trash +my, boot +camp
+      give it +some +welly, more +welly|bite|umph|punch, no holding back, gloves +off, pull no punches, kick it up, test +my, stretch +me $, feel it tomorrow, be +sore +tomorrow, give me hell|everything, max +me? +out
+      full +beans|whack|gas|power, top +gear, turn it up, go +for +it +today, work +for +it, earn my, step +up +from, bigger +push, drenched|dripping +by, leave me breathless|gasping|sweating
+      ^ sweaty +one|session|workout, a +sweaty`,
   },
 
   /** A verdict on an earlier workout, by the change that it calls for. */
@@ -49,13 +58,15 @@ export const EFFORT_WORDS = {
       no|zero|0 +energy|spoons|oomph, not have|got any|much|the energy, nothing left? in the tank, tank empty, cream crackered
       dead +tired|beat, dead on my feet, half +dead, like death warmed? up|over?, done +in $, hit by a truck|bus|train, out of gas|steam|spoons`,
     2: `${eachOf(`tired tiredness sleepy weary sluggish fatigue fatigued meh blah bleh ugh hungover
-      jetlagged unmotivated frazzled stressed groggy lethargic dragging flagging`)}
+      jetlagged unmotivated frazzled stressed groggy lethargic dragging flagging
+      dozy yawning sapped zapped listless jaded bushed whacked`)}
       low on? energy|battery|spoons, energy levels? low|gone|down|rubbish|zero, not much energy, lacking energy, low|slow|rough|off +day
       feel~|am|bit flat|rough|lazy|fragile|delicate|crap|crappy|rubbish|grotty|lousy|yuck|yucky|beat|shit|gross|ropey
       run +down, jet lag|lagged, not|barely|hardly|cannot sleep|slept, bad|poor|no|rough|terrible|rubbish|awful|little|broken sleep|night
-      slept badly|poorly|terribly|awful, up all|half night, hours|hour of? sleep, slept .. hours, long|hard|tough|heavy|stressful +day|week|shift|night
-      cannot be bothered|arsed, no|zero motivation, not +feeling +it, not in the mood, not +really? +feel +like, heart|hearts not in it
-      bit|little +weak, weak +and +tired, tired +and +weak, brain fog, under the weather, not 100 percent, no appetite, not eaten much`,
+      slept badly|poorly|terribly|awful, up all|half night, hours|hour of? sleep|kip|shuteye, slept .. hours, long|hard|tough|heavy|stressful +day|week|shift|night
+      cannot be bothered|arsed, no|zero motivation, not +feeling +it, not in the mood, not +really? +feel +like +it|doing|much|moving|anything|working|exercising, heart|hearts not in it
+      bit|little +weak, weak +and +tired, tired +and +weak, brain fog, under the weather, not 100 percent, no appetite, not eaten much
+      kept|keeping me up|awake, up +since|at +#, tossing and turning, battery|batteries .. low|flat|percent, running low, no +get +up +and +go, wet +rag|dishrag|noodle|lettuce, like a slug|sloth|zombie, half +asleep, not at my best, not feeling 100, wading through, no +pep|zip|mojo`,
     4: `feel~|am good|great|fine|ok|alright|well|better|fab|fresh|rested|decent|normal|grand|human, slept well|great,
       well rested, good +energy|sleep|day|mood, energy .. good|ok|fine|decent, not +too? +bad, all +good, like myself again
       feel~ ambitious|brave|keen|ready|positive|happy|fit|lively|perky|sprightly|determined|adventurous|optimistic|confident|bold|spicy`,
@@ -73,5 +84,8 @@ export const EFFORT_WORDS = {
     stomach|tummy|belly little|slightly? off|unsettled|iffy|delicate|upset|queasy|gurgly|sensitive|dodgy|meh|full|bloated
     upset|unsettled|iffy|delicate|dodgy|queasy|sensitive|full|empty +stomach|tummy|belly, muscle|muscles +ache|aches|soreness
     legs|arms|limbs heavy, heavy +legs, legs like lead
-    crampy`,
+    crampy
+    abs|arms|legs|quads|glutes|thighs|muscles|biceps|triceps like? dead|noodles|spaghetti|jelly|jello|mush|destroyed|cooked|smoked|screaming|protesting
+    tummy|stomach +a +touch|tad unsettled|off|iffy|delicate|queasy, bit|little +green, icky, urpy, blergh, off my food, stiff +and +sore
+    back|recovered|recovering after|from covid|flu|cold|bug|being, over +my|the|that +cold|flu|bug|covid`,
 } as const;

@@ -1,5 +1,4 @@
 import { eachOf } from '#core/language/phrases.ts';
-import { wordSet } from '#core/language/wordSet.ts';
 
 /** What people's days are made of. A clause about one of these is understood to be about that. */
 export const EVERYDAY_WORDS = {
@@ -25,7 +24,8 @@ export const EVERYDAY_WORDS = {
       audit payroll invoices report reports marking lesson lessons lecture lectures webinar
       standup workshop warehouse factory farm store site clinic rota roster email inbox admin
       essay thesis assignment term semester taxes tax boardroom cubicle lunchbreak promotion
-      payday clock~ pickup dropoff schedule calendar diary slot window gap`),
+      payday clock~ pickup dropoff schedule calendar diary slot window gap
+      typing`),
     home: eachOf(`home house apartment kitchen lounge bedroom garage basement garden~ yard lawn mow~
       boiler dishwasher laundry washing ironing clean~ hoover~ vacuum~ tidy~ chores errands housework
       decorate~ paint~ boxes furniture sofa couch carpet rug telly tv netflix radio podcast phone wifi
@@ -39,7 +39,8 @@ export const EVERYDAY_WORDS = {
       puzzle jigsaw show series news soaps strictly adverts commercial internet battery charger
       doorbell package mail library market mall ikea pharmacy chemist clothes dress jeans
       trousers pants leggings shorts shirt suit skirt shoes trainers sneakers slippers boots
-      socks pyjamas pajamas pjs outfit uniform hair makeup scale scales`),
+      socks pyjamas pajamas pjs outfit uniform hair makeup scale scales
+      tile lego toys presents present wrap~`),
     food: eachOf(`breakfast brunch lunch lunchtime dinner supper tea coffee cuppa kettle oven cook~
       bake~ meal meals snack~ biscuit biscuits cookie cookies cake chocolate pizza pasta rice roast
       takeaway takeout restaurant pub cafe barbecue bbq recipe recipes salad soup sandwich curry hungry
@@ -59,7 +60,8 @@ export const EVERYDAY_WORDS = {
       graduation christening baptism bridesmaid honeymoon halloween diwali eid hanukkah journey
       motorway highway roadtrip layover station taxi uber van ride riding ski skiing kayak~
       fishing parkrun marathon dancing aqua spain france italy greece portugal florida vegas
-      disney london scotland wales cornwall mexico hawaii`),
+      disney london scotland wales cornwall mexico hawaii
+      funeral`),
     weather:
       eachOf(`weather rain~ rainy pouring snow~ icy sunny sunshine sun windy storm stormy humid
       heatwave chilly outside outdoors indoors indoor winter summer spring autumn
@@ -79,34 +81,8 @@ export const EVERYDAY_WORDS = {
     my +watch, apple +watch, watch~ +tv|telly|the +kids|news|game? $, work|works|shift|job .. hospital, reading +a|my +book, seeing +my|friends|as|results
     ill +never|do|be|try|take|have|go|get|just|give|need|start|see|let|stick|skip|probably|manage|use|leave|come|check|keep|make|pass
     move~ +my|the +shot|jab|injection|dose|appointment, after|from yesterday? +leg|arm +day, not +know|care|mind|think, not +had +a +chance|time|minute
-    not +done|been|moved|exercised|worked|trained|managed +anything|much|any|out|one|a|in|for|since|exercising|active|on|here|doing|it|today?, not +have +much|long|time|to, not +need, not +like, not +want +to? +do|lose|miss|break|skip|get|stop`,
+    not +done|been|moved|exercised|worked|trained|managed +anything|much|any|out|one|a|in|for|since|exercising|active|on|here|doing|it|today?, not +have +much|long|time|to, not +need, not +like, not +want +to? +do|lose|miss|break|skip|get|stop
+    feel~ daft|silly|stupid|ridiculous|awkward|foolish|guilty|old|creaky|rusty|restless|antsy|cheeky|virtuous|tense|stiff|tight, feel~ like .. idiot|fool|plonker|wally
+    oven|kitchen|egg +timer, passenger|back|front|window|aisle +seat, keep +it|things|the +going|momentum|streak, keep|keeps|kept +forgetting|meaning|putting|asking|telling|saying|nagging|calling|giving|changing|skipping
+    pelvic +floor +friendly|safe?, cannot give me a lift, blood +test|tests|draw|work +at|this|tomorrow|later|today|on, wobbly .. one +leg, no +faff|fuss|nonsense|frills|messing`,
 } as const;
-
-/** Words that say nothing worrying whatever stands around them. */
-export const PLAIN_WORDS = wordSet(`
-  a an the this that these those some any each every both either all much many more most few little
-  lot lots bit other own same such i me my mine myself we us our you your he him his she her it they
-  them their who what which when where why how whatever whichever one ones thing things stuff something
-  anything everything nothing someone anyone everyone id ill am is are was were be been being have has
-  had having do does did doing done will would shall should can could may might must not no yes get gets
-  getting got go goes going gone went come comes coming came make makes making made take takes taking took
-  give gives giving gave put puts let lets say says said tell told ask asked asking think thinks thought
-  thinking know knew guess suppose reckon mean meant hope hoping wish want wants wanted need needs needed
-  like likes love prefer try trying tried use using used start starts starting started finish stay
-  staying stick leave leaving left fit fits squeeze manage bring add include including involve involves
-  involving require requires needing focus focused focusing based help helps see look looking find found
-  pick choose set sort kind type style version option idea way ways part point case reason chance
-  and or but so because if unless while whilst though although however anyway anyways then than as also
-  too either else otherwise plus instead to of in on at by for from with without about around over
-  under up down out off into onto through between before after until till during within near back
-  away again still yet already just only even ever never always usually normally often sometimes
-  maybe perhaps probably possibly possible ideally preferably hopefully actually honestly basically
-  literally definitely obviously apparently mainly mostly especially really very quite pretty rather
-  fairly super totally absolutely kinda sorta ish roughly approx max tops exactly enough almost nearly
-  please thanks sorry oh ah um er well right ok now today tonight tomorrow yesterday morning afternoon
-  evening night day days week weeks month months year years time times minute minutes hour hours
-  moment soon later early late first second last next half couple here there new old good better best
-  nice great fine big small long full whole free spare ready sure able normal regular usual proper
-  decent solid fun happy glad keen excited available handy real total general medium moderate
-  tbh btw fyi imo omg lol asap etc x xx xxx mate hun love dear bro man
-  january february march april may june july august september october november december`);

@@ -4,6 +4,7 @@ import { EFFORT_WORDS } from './effort.ts';
 import { EVERYDAY_WORDS } from './everyday.ts';
 import { EXERCISE_WORDS } from './exercises.ts';
 import { MEDICAL_WORDS } from './medical.ts';
+import { NEUTRAL_WORDS } from './neutral.ts';
 import { QUESTION_WORDS } from './questions.ts';
 import { SMALL_TALK_WORDS } from './smallTalk.ts';
 import { TIME_WORDS } from './time.ts';
@@ -23,6 +24,7 @@ export const COACH_VOCABULARY = {
   ...QUESTION_WORDS,
   ...SMALL_TALK_WORDS,
   ...EVERYDAY_WORDS,
+  ...NEUTRAL_WORDS,
 } as const;
 
 export type CoachTag = keyof typeof COACH_VOCABULARY;

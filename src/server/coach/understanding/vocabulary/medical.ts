@@ -55,11 +55,17 @@ export const MEDICAL_WORDS = {
     restart~|resume|start~|stay~|go|going|back|jump|drop back? at|on|to +2.5|7.5|12.5|0.25|0.5|1.7|2.4, can|should +i +restart, shortage
     any problem|problems|issue|issues|risk|danger with .. ${SHOT}, stretch|space~|spread it|them|doses|shots .. every|out .. days|weeks
     side +effect|effects|affect|affects .. less|fewer|worse|long|normal, less|fewer|worse side +effects|affects
-    can|could|should|ok i|to move|take|do|have|bring|push .. ${SHOT} .. early|earlier|late|later|forward|back|tonight|morning`,
+    can|could|should|ok i|to move|take|do|have|bring|push .. ${SHOT} .. early|earlier|late|later|forward|back|tonight|morning
+    miss~|skip~ .. week|weeks|month|days of .. ${SHOT}|ozempic|wegovy|mounjaro|zepbound, could|might|am i be? anemic|anaemic|diabetic|pregnant|dehydrated|deficient|allergic|intolerant|resistant|depressed
+    is +2.5|5|7.5|10|12.5|15|0.25|0.5|1|1.7|2.4 mg? too|enough|ok|safe|high|low, mess|interfere|clash|react|conflict with .. ${SHOT}|ozempic|wegovy|mounjaro|zepbound, cut|reduce|avoid|lessen|minimise|minimize|manage .. side +effects
+    deficiency, deficient, non +responder
+    leave|stay|out .. system, half +life, type +1|2|one|two .. use|take, i +take|inject +it|this|mine, it|meds|medication|jab|jabs|shots stopped +working, ice or heat, heat or ice, should i ice|strap|tape|brace
+    what +is? +causing|causes|wrong, is +that|this|it +the|from|because .. ${SHOT}|ozempic|wegovy|mounjaro|zepbound, reflux|heartburn|nausea|constipation|constipated|diarrhea .. what .. do|take|help|helps`,
 
   /** Asking for a judgement, as opposed to asking for a workout. */
   seeksAdvice: `should +i, is +it|this|that safe|ok|normal|bad|dangerous|alright|common|true|fine, safe +to|with|for|while, normal $
     ok|alright +to|with|if, can|could|may +i +still? +take|drink|eat|mix|inject|fast|stop|combine|drive, do +i +need, am i allowed
     worried|worry|concerned, what .. mean|means, advice, advise, what causes|causing, how long .. last, wondering if|whether, thinking of|about
-    how many|much .. can|should|do +i`,
+    how many|much .. can|should|do +i
+    together`,
 } as const;

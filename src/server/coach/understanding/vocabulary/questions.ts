@@ -22,7 +22,8 @@ const record = {
 const appTopic = {
   units: `units $, unit +setting|settings, metric, imperial, to|in|use|show +kg|kgs|kilos|kilograms|lb|lbs|pounds|stone|stones|cm|inches, ${FIND} .. units`,
   subscription: `subscription, subscribe~, unsubscribe, cancel~, refund, billing, billed, charged, trial, pro, premium, membership, renew~,
-    how much .. cost|costs|app|month|year, price, pricing, restore .. purchase|purchases, is .. app|this free, have to pay, yearly|monthly|annual plan`,
+    how much .. cost|costs|app|month|year, price, pricing, restore .. purchase|purchases, is .. app|this free, have to pay, yearly|monthly|annual plan
+    family|cheaper|free|paid +plan|version, discount, promo, voucher, payment`,
   reminders: `reminder, reminders, notification, notifications, remind +me, alerts`,
   injectionLog: `log|record|add|enter|edit|delete|track .. ${SHOT}, ${FIND} .. ${SHOT} day|time|schedule .. app, where|how .. ${FIND} .. ${SHOT} day|time|schedule`,
   weightLog: `log|record|add|enter|edit|delete|update|track|put|fix|change +in? +my|a|the|today|yesterday +weight|weigh|measurement|measurements|waist
@@ -31,9 +32,11 @@ const appTopic = {
     steps not .. sync~|show~|count~|update~, log|enter|add|connect|sync .. steps, steps wrong|missing`,
   water: `${FIND}|log|track|remove|record .. water|glass, water +goal|tracker|counter`,
   account: `account, sign~|log~ +in|out|up +on|to|with? $, sign~ +in|out|up, login, logout, password, new|another|second|other +phone|device|ipad, sync~, backup, my email`,
-  data: `export~, import~, download~, csv, pdf, delete|erase|wipe .. data|everything|history, privacy, private, my +data, share|print|show|report .. doctor|clinician|gp`,
-  limits: `${FIND}|remove .. limitations|limits|injuries|preferences|profile, where|how .. ${FIND} .. equipment|length, hidden moves, unhide`,
-  player: `video, videos, sound $, audio, mute, music, timer, voice +cues|guidance|off|over, the +voice, pause .. workout|session, offline, without internet|wifi, cast .. tv`,
+  data: `export~, import~, download~, csv, pdf, delete|erase|wipe .. data|everything|history, privacy, private, my +data, share|print|show|report .. doctor|clinician|gp
+    my +information|info|details, who .. sees|see my`,
+  limits: `${FIND}|remove .. limitations|limits|injuries|preferences|profile, where|how .. ${FIND} .. equipment|length, hidden moves, unhide
+    move|moves|exercise .. hid|hidden|blocked`,
+  player: `video, videos, sound $, audio, mute, music, the +timer, voice +cues|guidance|off|over, the +voice, pause .. workout|session, offline, without internet|wifi, cast .. tv`,
   appearance: `dark|light +mode|theme, text|font size|bigger|larger, bigger|larger text|font`,
   overview: `what can|do +you +do|help, how does|do .. app|this|it|you work, how .. use .. app|this, what can i ask|say, settings, the|this +app`,
   identity: `are +you .. real|human|bot|robot|ai|person|doctor|chatgpt|trainer|qualified, who|what +are|made|built +you, your +name, talking|speaking to .. person|bot|human|robot|ai, is this .. bot|ai|person|human`,
@@ -50,7 +53,8 @@ export const QUESTION_WORDS = {
   aboutMove: `how +do|does|should|would +i|you|one|we +do|perform, how +to +do|perform?, how .. done, ^ what +is|are +a|an|the?, explain, describe, demonstrate,
     show|teach|tell|remind me how, talk|walk me through, form, technique, what .. look|looks like, what|which muscles, what do|does .. work|target|do|for
     doing .. right|correctly|properly|wrong, how low|deep|far|high|wide|fast|slow, where should .. feel|go|be, supposed|meant to feel|be|go, tips for|on, good for $
-    should +my, how +do +i, never heard of, not know what|how`,
+    should +my, how +do +i, never heard of, not know what|how
+    what does|do .. mean, where should|do +my, which +way|leg|arm|side, what is the point of|difference, how many .. should i do, am i meant|supposed, is it ok if|to`,
   aboutPlan: `why +this|these|that|those|so|only|no|the, why +did|do|have|are|would +you, why +is|are|was|am|does|do .. plan|workout|session|today|moves|exercises|doing|rounds|it|this|there
     how come, reason|thinking|reasoning for|behind, how +did|do +you choose|pick|decide, ^ why $, explain .. plan|workout, how long is|will .. workout|session|this|it|plan`,
 
@@ -62,6 +66,8 @@ export const QUESTION_WORDS = {
     strength: `why .. strength|weights|muscle|lift, cardio or weights|strength, weights|strength or cardio, is walking enough, does walking|swimming|gardening count`,
   },
 
+  openQuestion: `^ what|why|where|who|which, what +is|are|does, how +do|does|did|much|many|long|can|to|is|are`,
   question: `^ what|how|why|when|where|who|which|is|are|can|could|does|should|shall|will|would|any|anyone, ^ do|did|am|have|has +i|you|we|it|they|people|anyone|these
-    what +is|are|do|does|should|can|would|happens, how +do|does|much|many|long|can|to, tell +me, want to know, question, wondering`,
+    what +is|are|do|does|should|can|would|happens, how +do|does|much|many|long|can|to, tell +me, want to know, question, wondering
+    can|could|should +i, will|would|does +that|this|it, yes or no, what +now`,
 } as const;

@@ -5,7 +5,7 @@ const NUMBER = `#|${ONES}|${TEENS}|${TENS} +${ONES}?`;
 const MINUTES = 'min|mins|minute|minutes|minuter|m|mn|mns|mints';
 
 export const TIME_WORDS = {
-  minutes: `${NUMBER} +ish|more|extra|spare|free|quick|gentle|easy|light|hard|good|full|whole|seated? +${MINUTES}
+  minutes: `${NUMBER} +ish|odd|wee|little|solid|tough|slow|standing|more|extra|spare|free|quick|gentle|easy|light|hard|good|full|whole|seated? +${MINUTES}
     ${NUMBER} +or +so +${MINUTES}`,
   hours: `${NUMBER} +of? +an? +hour|hours|h`,
   number: `#|five|six|seven|eight|nine|${TEENS}|${TENS} +${ONES}?`,

@@ -4,16 +4,21 @@ import { eachOf } from '#core/language/phrases.ts';
 const focus: Record<Focus, string> = {
   upper: `upper, upper|top +body|half, upperbody, waist +up, above the waist, arm, arms, bicep, biceps,
     tricep, triceps, bingo|bat +wings, guns, lats, delts, chest, pecs, posture, push and? pull, push|pull +day`,
-  lower: `lower, lower|bottom +body|half, lowerbody, waist +down, below the waist, leg, legs, glute,
+  lower: `lower, lower|bottom +body|half, waist +down, below the waist, leg, legs, glute,
     glutes, thigh, thighs, quad, quads, hamstring, hamstrings, hammies, calves, bum, bums, butt, booty, buttocks`,
   core: `core, ab, abs, abdominals, obliques, midsection, mid section, midriff, tummy, tum, tums, belly,
-    stomach, trunk, waist, waistline, six +pack, my +middle, love handles, muffin top`,
+    stomach, trunk, waist, waistline, six +pack, my +middle, love handles, muffin top
+    pilates +style|type|ish`,
   cardio: `cardio, aerobic, aerobics, cardiovascular, hiit, stamina, endurance, conditioning, dance, dancy, boxing
     get|gets|getting my|the|that? heart|pulse|blood rate? +pumping|going|up|racing|moving|flowing|pounding
     raise~|elevate~ heart|pulse rate?, heart|blood +pumping, heart +rate +up, get|gets me puffing|breathless|puffed
-    get|gets me? out of breath|puff, indoor walk|walking, walking workout, walk~ in place|doors, get .. steps +in|up`,
+    get|gets me? out of breath|puff, indoor walk|walking, walking workout, walk~ in place|doors, get .. steps +in|up
+    to +get puffed|winded|breathless out?, huffing and puffing, pulse +raiser, get|gets|getting .. puffing, lungs +working|going, ticker +going|pumping
+    walk at home, walk~ on the spot`,
   mobility: `mobility, mobilise, mobilize, stretch~, stretchy, flexibility, flexible, yoga, yogaish, limber~,
-    loosen~, loosener, supple, bendy, range of motion|movement, unwind, wind +down, unkink, kinks, unstiffen, unknot`,
+    loosen~, loosener, supple, bendy, range of motion|movement, unwind, wind +down, unkink, kinks, unstiffen, unknot
+    iron out, hunched, touch my toes, open +up +my, unstick, destiffen, de +stiffen|stress, creases, ease out, release .. tension
+    release $`,
   balance: `balance, balancing, stability, steadier, steadiness, more +steady|stable, steady on my feet,
     less +wobbly|unsteady, coordination, fall|falls prevention, prevent~|avoid +falls|falling, tai chi, stop wobbling
     not|less|stop +wobbling|toppling|tipping, wobble less, stand~ on one leg|foot +without|for|longer|better, sure +footed`,
@@ -23,13 +28,15 @@ const gear: Record<Gear, string> = {
   band: `band, bands, theraband, therabands, elastic, elastics
     stretchy|stretch|rubber|resistance|exercise|booty +elastic? +band|bands|thing|things|tube|tubes|loop|loops|strap|cord`,
   dumbbells: `dumbbell, dumbbells, dumb +bell|bells, db, dbs, weights, hand|free|light|heavy|heavier +weights|dumbbells,
-    handweights, kettlebell, kettlebells, pounders, weighted`,
+    handweights, kettlebell, kettlebells, pounders, weighted
+    pair|set of +# +s|kg|lb|lbs|pound`,
 };
 
 export const WORKOUT_WORDS = {
   focus,
   wholeBody: `full|whole|total|entire +body, fullbody, all +over, bit of everything, head to toe, top to toe,
-    strength, strengthen~, toning, tone, resistance, lifting, build|keep|maintain .. muscle, all +round|rounder`,
+    strength, strengthen~, toning, tone, resistance, lifting, build|keep|maintain .. muscle, all +round|rounder
+    firm +up, tighten +up, functional`,
 
   trainIt: `work +on? +my|the, train, target, focus, hit +my|the, build, sculpt, stronger`,
   bodyPart: `${eachOf(`arm arms leg legs hand hands foot feet toe toes finger fingers thigh calves knee
@@ -39,28 +46,35 @@ export const WORKOUT_WORDS = {
   acquired: `bought, purchased, ordered, arrived, picked +up, treated myself, now +have|own, i +own, just +got, got +some|myself, new +set|pair|dumbbells|weights|band|bands|resistance, for christmas|birthday`,
   anyGear: `equipment, equip, gear, kit, props, apparatus`,
   noGear: `bodyweight, body +weight, calisthenics, equipment +free, empty handed, just me and, just|only my own? body
-    only|just +have|got? +a|my|the +chair|wall|mat +and|here|available, nothing +with +me, nothing but a chair, nothing to lift`,
+    only|just +have|got? +a|my|the +chair|wall|mat +and|here|available, nothing +with +me, nothing but a chair, nothing to lift
+    all i have|got .. chair|wall|towel|mat, nothing to hand, just +me $, own +weight
+    nothing but me`,
 
   seat: `at|from my|the +desk, desk +workout|exercises|friendly|stretches|stretch|session|based, from +the|my +sofa|couch|settee|recliner|seat
     do .. on +the|my +sofa|couch|settee|recliner|plane, couch|sofa +workout|friendly, without|not get~|stand~ +up $, in +my +seat
     not want|have to stand|get +up, not want|have to +stand, not make me stand|get, sit +down, edge of bed`,
   upright: `standing, stood, upright, stand, stand +up, stay|staying|keep|keeps|be|something|do|all|everything|remain me|it? +on +my +feet
-    ^ on +my +feet +only|please|today? $`,
+    on +my +feet`,
   floorWork: `floor|mat +work|workout|exercises|based|session|routine|stuff|moves|only|core|abs|stretch|stretches|pilates, floorwork, matwork
-    something|do|workout|session|minutes|mins|core|abs|stretch|stretches|stretching|all|happy|everything|stay to? on|lying|laying floor|mat|down`,
+    something|do|workout|session|minutes|mins|core|abs|stretch|stretches|stretching|all|happy|everything|stay to? on|lying|laying floor|mat|down
+    ^ down|on +on? +the|my +mat|floor, ^ lying|laying +down, got|have|rolled|roll out? mat, lets|can .. on +the +floor|mat, ^ floor|mat please|today? $`,
   quiet: `quiet, quietly, silent, no +noise, not|without wake|waking +the|my|anyone, baby|kids|everyone|husband|wife asleep|sleeping|napping`,
 
   care: `easy|easier|gentle|gentler|light|kind|kinder|soft|hard|careful +on|to|with|around, careful +of, friendly, safe +for,
     ${eachOf('mind watch protect~ spare~ careful rest~ nursing aggravate~ sparing safe')}, look after,
-    pressure|weight|strain|stress|load +on|off|through, work around, stay +off, go +off, lay +off, give .. break|rest`,
+    pressure|weight|strain|stress|load +on|off|through, work around, stay +off, go +off, lay +off, give .. break|rest
+    need~|deserve~|want~ .. off|break|rest|tlc, go +easy, take +care, looking after, not +load~|strain~|bend~|twist~|upset~|annoy~|irritate~`,
 
   extra: `extra, bonus, additional, encore, finisher, top +up, double +up|session|day, round +two|2
     second|nd|third|rd +little|short|quick? +workout|session|one|round|go|helping|lot, one +more, go +again, some +more $
     another +little|short|quick|small? +workout|session|round|go|#|five|ten|fifteen|twenty, do +another, for +another
     #|five|ten|fifteen|twenty +more +min|mins|minutes, want|do|fancy|for +a? +bit|little? +more $, on top of .. today|morning|earlier|usual
-    not +done +yet, still .. energy|tank|juice, twice today, more +please $, ^ more $, keep +going $`,
+    not +done +yet, still .. energy|tank|juice, twice today, more +please $, ^ more $, keep +going $
+    squeeze|sneak|fit +in +another, second +wind, tack +on, add +on, seconds +please, dessert +workout, two a day, part +two|2, another +after, once +more
+    do +two|2 +today|workouts|sessions, on top of what`,
   another: `another, another +one`,
-  alreadyTrained: `already, finished|completed, did|done .. today|morning|earlier|workout|session|first`,
+  alreadyTrained: `already, finished|completed, did|done .. today|morning|earlier|workout|session|first
+    did|done|had +one`,
 
   different: `different, something +else|new|fresh, new +plan|one|workout|routine|session|moves, another +plan|option|idea,
     mix|switch|change|shake it|things up, change it|this|plan|workout $, change +the|my|this +plan|workout|routine, boring, bored, variety,
@@ -87,12 +101,15 @@ export const WORKOUT_WORDS = {
     what do|would? you suggest|recommend, lets +go|do|start|begin|move|get|try|crack|have|roll, let +us? +go|do|start|begin|get|try, ^ ready, am +ready, ready +when|to|for
     give|get|make|build|find|send|show|suggest|pick|recommend me|us? something|anything|one, surprise|hit +me, you +choose|pick|decide, up to you
     set|hook|sort me up|out, get +me? +moving|going|started, ^ start|begin|go $, same +again|as, the +usual, repeat, back to normal|it, crack on
-    want|need|like|should|better to? do something|anything, where .. start|begin, any suggestions|ideas $, up for it|anything|something, do +something`,
+    want|need|like|should|better to? do something|anything, where .. start|begin, any suggestions|ideas $, up for it|anything|something, do +something
+    what|which .. workout|session|exercise|exercises|plan .. today|tonight|do|now, what .. today|tonight workout|session|plan, ^ usual, my +usual, whatever you think|like|want|suggest|reckon|got
+    dealers choice, your +call, lay it on me, bring it, fire away, am +all +yours, show me what, reporting for duty, time to move|sweat|go, anything +for +me|today, put me to work, let me have it`,
 
   wanting: `want, wants, wanted, need, needs, fancy, give, make, lets, let, please, prefer, rather, something, anything,
     nothing, can|could|shall|may +i|we|you, would +like|love, id +like|love, how|what +about, keep +it|me|things, time +for,
     feel +like, up|ready|looking|mood|hoping|go +for, focus, target, maybe, only +have|got, have +got|only, i +have, thinking, try, stick +to|with
-    could +do +with, could +use, dying +for, craving, would +be +nice|good|great|lovely|perfect|ideal, help +me, after +something`,
+    could +do +with, could +use, dying +for, craving, would +be +nice|good|great|lovely|perfect|ideal, help +me, after +something
+    ^ keep +my|the, treat +me`,
   pastVerb: `${eachOf(`did done was were had been went walked ran swam cycled worked trained spent took
     managed finished completed tried slept drove played carried climbed loved enjoyed liked used`)}, sat +in|at|on|through .. all|for
     thanks|thank +you? +for, ^ great|good|nice|lovely|brilliant|fab|awesome +workout|session|plan|stretch $, usually|normally +do
@@ -108,12 +125,15 @@ export const WORKOUT_WORDS = {
     apart +from, leave|cut|take|miss|switch +out, get rid, sick|tired|bored +of|with, fed up, enough +with|of, had +enough, done +with,
     steer|stay|keep clear|away, fewer, less, break from, lay|hold +off, change|switch|cut|hold +the, left +my|the, spare +me
     cannot +stand|face|bear, not in the mood for, not +really? +up +for|to, not +really? +feel|feeling +like?, no time|energy|room|space for, too tired for|to
-    sick to death of, sick and tired of, do without, not +a +fan`,
+    sick to death of, sick and tired of, do without, not +a +fan
+    if i see|do another|one`,
   setAside: `leave|take|cut|miss|swap|switch|sub|rule .. out, put|pack|packed .. away, give .. miss|rest|break`,
   dropThem: `leave|take|cut|swap|switch|miss them|those|these|it|that|em +out, skip|drop|ditch|remove|lose|scrap|bin|swap|replace|avoid|hate|change +them|those|these|em
     skip|drop|ditch|remove|swap|replace +it|that, none|rid|more of those|them|these, none of that, without +them|those|it|that, never +again, no +thanks $, cannot do them|those`,
   refusedAfter: `is|are +out, out +of +the +question, no +go|no|thanks, is|are +a +no, not happening|possible|option|available,
     not for me, off limits|table, can +go|wait $, alone, at +home $, broke, broken, snapped, in storage, packed, missing, impossible,
     suck, sucks, evil, worst, horrible, awful, gross, filthy, dirty, disgusting, hurt, hurts, kill, kills, killing, bother~, aggravate~,
-    too +hard|much|difficult|cold|heavy, not +agree, a +miss|rest|break|struggle|nightmare|problem, nope`,
+    too +hard|much|difficult|cold|heavy, not +agree, a +miss|rest|break|struggle|nightmare|problem, nope
+    free, bin, scream, enemy, enemies, nemesis, torture, boring, vile, hell, do +one, off +the +menu|list, banned, cancelled, overrated, beyond +me, defeat~
+    go $`,
 } as const;
