@@ -10,38 +10,44 @@ import { Card } from '#app/ui/Card.tsx';
 import { Stack } from '#app/ui/layout.tsx';
 import { Loading } from '#app/ui/states.tsx';
 import { Text } from '#app/ui/Text.tsx';
+import type { Injection } from '#core/injections/nearby.ts';
 import type { InjectionStatus } from '#core/injections/status.ts';
-import type { Day } from '#core/time/day.ts';
+import { type Day, daysBetween } from '#core/time/day.ts';
 import { formatClockTime } from '#core/time/format.ts';
 import { lastInjectionAtom, obstacleAtom, statusAtom } from './atoms.ts';
 import { copy } from './copy.ts';
 import { describeInjection, describeTime } from './describe.ts';
 
 function headline(status: InjectionStatus, today: Day): string {
-  switch (status.name) {
-    case 'scheduledToday':
-      return copy.status.scheduledToday(formatClockTime(status.time));
-    case 'upcoming':
-      return copy.status.upcoming(describeTime({ date: status.day, time: status.time }, today));
-    default:
-      return copy.status[status.name];
-  }
+  return status.name === 'upcoming'
+    ? copy.status.upcoming(daysBetween(today, status.day))
+    : copy.status[status.name];
+}
+
+function detail(
+  status: InjectionStatus,
+  last: Injection | null | undefined,
+  today: Day,
+): string | undefined {
+  if (status.name === 'scheduledToday')
+    return copy.status.nothingToday(formatClockTime(status.time));
+  if (status.name === 'upcoming')
+    return describeTime({ date: status.day, time: status.time }, today);
+  if (!last) return undefined;
+
+  const summary = describeInjection(last, today);
+  return status.name === 'unscheduled' ? copy.last.line(summary) : summary;
 }
 
 function Status({ status }: { status: InjectionStatus }): ReactNode {
   const today = useAtomValue(todayAtom);
   const last = useAtomValue(lastInjectionAtom);
   const obstacle = useAtomValue(obstacleAtom);
-  const summary = last && describeInjection(last, today);
+  const fact = detail(status, last, today);
   return (
     <Stack gap="xxs">
-      <Text variant="button">{headline(status, today)}</Text>
-      {status.name === 'scheduledToday' && <Text>{copy.status.nothingToday}</Text>}
-      {summary && (
-        <Text variant="caption" color="inkSoft">
-          {status.name === 'loggedToday' ? summary : copy.last.line(summary)}
-        </Text>
-      )}
+      <Text variant="heading">{headline(status, today)}</Text>
+      {fact !== undefined && <Text color="inkSoft">{fact}</Text>}
       {obstacle && (
         <Text variant="caption" color="injection">
           {copy.obstacles[obstacle].title}
@@ -78,6 +84,14 @@ export function InjectionCard(): ReactNode {
         tone="injection"
         onPress={() => navigation.navigate('LogInjection')}
       />
+      {status?.name === 'unscheduled' && (
+        <Button
+          label={copy.schedule.set}
+          variant="plain"
+          tone="injection"
+          onPress={() => navigation.navigate('InjectionSchedule')}
+        />
+      )}
     </Card>
   );
 }

@@ -65,6 +65,7 @@ function StepsForm({ total }: { total?: StepTotal }): ReactNode {
         name="steps"
         label={copy.title}
         hint={copy.form.hint}
+        isFigure
         inputMode="numeric"
         autoFocus={!total}
         problemWith={(text) => readSteps(text).problem}

@@ -15,7 +15,6 @@ import { stepSummary } from '#core/steps/stepSummary.ts';
 import { isGoalMet } from '#core/steps/stepTotals.ts';
 import { lastDays } from '#core/time/day.ts';
 import { formatDay } from '#core/time/format.ts';
-import { formatCount } from '#core/words.ts';
 import { copy } from './copy.ts';
 
 const spanAtom = atom<DaySpan>(7);
@@ -38,7 +37,7 @@ function Chart(): ReactNode {
   const sentence = copy.daysMet(summary, span);
   return (
     <Stack gap="xxs">
-      <Figure value={formatCount(summary.average)} caption={copy.average} />
+      <Figure value={copy.steps(summary.average)} caption={copy.average} />
       <Text>{sentence}</Text>
       <BarChart
         tone="steps"

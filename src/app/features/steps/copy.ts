@@ -4,7 +4,7 @@ import type { StepSummary } from '#core/steps/stepSummary.ts';
 import { counted, formatCount } from '#core/words.ts';
 
 const HELP: Record<Exclude<HealthLink, 'connected'>, string> = {
-  unasked: "Connect your phone's health app to count steps for you.",
+  unasked: 'Let your health app count steps for you.',
   denied: 'Access to your steps is off. Allow it in your health settings.',
   empty: 'No steps came from your health app. Check that it shares steps with this app.',
   unreadable: "Your steps couldn't be read. Check that your health app shares them.",
@@ -26,7 +26,7 @@ export const copy = {
   byHand: 'Entered by hand',
   empty: { title: 'No steps yet', message: 'Connect your health app, or enter a day by hand.' },
   nothingIn: (days: number) => `No steps are logged in the last ${days} days.`,
-  average: 'a day on average',
+  average: 'Daily average',
   daysMet: ({ daysMet }: StepSummary, days: number) =>
     `Goal met on ${daysMet} of the last ${days} days.`,
   spokenChart: ({ average }: StepSummary, daysMet: string) =>

@@ -84,6 +84,7 @@ export function AmountForm<U extends Unit>({
         hint={hint}
         quantity={quantity}
         unit={unit}
+        isFigure
         autoFocus={!stored}
         onSubmitEditing={save}
       />

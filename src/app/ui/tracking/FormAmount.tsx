@@ -22,7 +22,7 @@ const MAX_LENGTH = 16;
 
 interface Props<Form extends FieldValues> extends Pick<
   TextFieldProps,
-  'label' | 'hint' | 'autoFocus' | 'onSubmitEditing'
+  'label' | 'hint' | 'isFigure' | 'autoFocus' | 'onSubmitEditing'
 > {
   control: Control<Form>;
   name: FieldPathByValue<Form, AmountDraft>;
@@ -49,6 +49,7 @@ export function FormAmount<Form extends FieldValues>({
   isOptional,
   label,
   hint,
+  isFigure,
   autoFocus,
   onSubmitEditing,
 }: Props<Form>): ReactNode {
@@ -73,6 +74,7 @@ export function FormAmount<Form extends FieldValues>({
       onChange: (text: string) => onChange({ ...parts, [part]: text }),
       onBlur,
       onSubmitEditing,
+      isFigure,
       inputMode: 'decimal',
       autoComplete: 'off',
       maxLength: MAX_LENGTH,
