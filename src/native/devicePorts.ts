@@ -15,7 +15,6 @@ import share from 'react-native-share';
 import type { AccountPorts } from '#app/ports/AccountPorts.ts';
 import type { Ports } from '#app/ports/Ports.ts';
 import { bugsnagCrashes, NO_CRASH_REPORTS } from './crashes/bugsnagCrashes.ts';
-import { DialogDateTimeInput, InlineDateTimeInput } from './dateTimeInputs.tsx';
 import { deviceFiles } from './deviceFiles.ts';
 import { deviceSpeech } from './deviceSpeech.ts';
 import { encryptedSql } from './encryptedSql.ts';
@@ -33,6 +32,7 @@ import { NativeShortcuts } from './specs/NativeShortcuts.ts';
 import { healthConnectSteps } from './steps/healthConnectSteps.ts';
 import { healthKitSteps } from './steps/healthKitSteps.ts';
 import { systemClock, systemHaptics, systemTextScale } from './system.ts';
+import { systemDateTimeInput } from './systemDateTimeInput.tsx';
 
 /**
  * Call this once, as the bundle loads: Android runs the bundle with no screen to deliver a tap on
@@ -70,6 +70,6 @@ export function devicePorts(settings: PhoneSettings): Omit<Ports, keyof AccountP
     speech: deviceSpeech(speech, system, crashes),
     screenLock: keepAwakeLock(keepAwake),
     files: deviceFiles({ picker, fileAccess, share, crashes }),
-    DateTimeInput: system === 'ios' ? InlineDateTimeInput : DialogDateTimeInput,
+    DateTimeInput: systemDateTimeInput(systemClock),
   };
 }

@@ -1,12 +1,23 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, Text, View } from 'react-native';
-import type { DateTimeInputProps } from '#app/ports/DateTimeInput.ts';
+import { Keyboard, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
+import type { Clock } from '#app/ports/Clock.ts';
+import type { DateTimeInput, DateTimeInputProps } from '#app/ports/DateTimeInput.ts';
 import { pickerDates } from './pickerDates.ts';
-import { systemClock } from './system.ts';
+
+interface Props extends DateTimeInputProps {
+  zone: string;
+}
+
+export function systemDateTimeInput(clock: Pick<Clock, 'zone'>): DateTimeInput {
+  const Picker = Platform.OS === 'ios' ? InlinePicker : DialogPicker;
+  return function SystemDateTimeInput(props: DateTimeInputProps) {
+    return <Picker {...props} zone={clock.zone()} />;
+  };
+}
 
 /** iOS draws the value itself, and opens its calendar or wheels over the form. */
-export function InlineDateTimeInput(props: DateTimeInputProps): ReactNode {
+function InlinePicker(props: Props): ReactNode {
   const { mode, label, look } = props;
   return (
     <View style={styles.field}>
@@ -16,20 +27,20 @@ export function InlineDateTimeInput(props: DateTimeInputProps): ReactNode {
         accessibilityLabel={label}
         themeVariant={look.scheme}
         accentColor={look.accent}
-        {...pickerDates(props, systemClock.zone())}
+        {...pickerDates(props, props.zone)}
       />
     </View>
   );
 }
 
 /** Android's pickers are dialogs, which take their colours from the app's theme. */
-export function DialogDateTimeInput(props: DateTimeInputProps): ReactNode {
+function DialogPicker(props: Props): ReactNode {
   const { mode, label, text, look } = props;
   const { color, fontFamily, fontSize } = look;
 
   function open() {
     Keyboard.dismiss();
-    DateTimePickerAndroid.open({ mode, ...pickerDates(props, systemClock.zone()) });
+    DateTimePickerAndroid.open({ mode, ...pickerDates(props, props.zone) });
   }
 
   return (
