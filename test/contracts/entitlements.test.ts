@@ -105,6 +105,8 @@ describe.each([
       path === redeemReceiptContract.path ? NETWORKS.offline() : deliver();
     expect(await app.purchase('monthly')).toBe('unconfirmed');
     expect(await store.storefront.unfinished()).toHaveLength(1);
+    expect(await app.purchase('monthly')).toBe('unconfirmed');
+    expect(app.sheetsShown).toHaveLength(1);
 
     app.phone.network = NETWORKS.working;
     expect((await app.check()).pro).toBe(true);

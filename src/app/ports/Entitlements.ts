@@ -23,11 +23,12 @@ type SharedOutcome =
   /** The subscription belongs to an account that the member has to sign in to. */
   | 'ownedElsewhere'
   | 'cancelled'
+  /** Paid for, but not yet validated. A later check completes it. */
+  | 'unconfirmed'
   /** The store or our server could not be reached, and nothing was charged. */
   | 'unreachable';
 
-/** `unconfirmed` is paid for but not yet validated. A later check completes it. */
-export type PurchaseOutcome = SharedOutcome | 'refused' | 'unconfirmed';
+export type PurchaseOutcome = SharedOutcome | 'refused';
 export type RestoreOutcome = SharedOutcome | 'nothing';
 
 export interface Entitlements {

@@ -102,6 +102,11 @@ export function storeEntitlements(storefront: Storefront): Entitlements {
     return (await claimHeld()) ?? 'nothing';
   }
 
+  async function outcomeWhenCutOff() {
+    const waiting = await storefront.unfinished().catch(() => []);
+    return waiting.length > 0 ? 'unconfirmed' : 'unreachable';
+  }
+
   function onPurchaseArrived() {
     // With the server away the purchase stays unfinished, so a later check finds it.
     if (!isCheckingOut) checkEntitlements().catch(() => undefined);
@@ -110,17 +115,18 @@ export function storeEntitlements(storefront: Storefront): Entitlements {
   return {
     store: storefront.store,
     launch(uid, ledger) {
-      if (!buyer) storefront.subscribe(onPurchaseArrived);
+      const isFirstLaunch = buyer === null;
       buyer = { uid, ledger, ruledOn: new Set() };
+      if (isFirstLaunch) storefront.subscribe(onPurchaseArrived);
     },
     checkEntitlements,
     purchase(plan) {
       isCheckingOut = true;
       return purchase(plan)
-        .catch(() => 'unreachable' as const)
+        .catch(outcomeWhenCutOff)
         .finally(() => (isCheckingOut = false));
     },
-    restore: () => restore().catch(() => 'unreachable'),
+    restore: () => restore().catch(outcomeWhenCutOff),
     async link(uid) {
       buyer = { ...currentBuyer(), uid, ruledOn: new Set() };
       return checkEntitlements();

@@ -25,7 +25,7 @@ export const signInCopy = {
   signIn: 'Sign in',
   signInIntro: 'Your plan, your history and Pro come with you. Use the same way as before.',
   create: 'Create account',
-  createIntro: 'Keep your plan, your history and Pro when you change phones. No password needed.',
+  createIntro: 'Keep your plan, your history and Pro when you change phones.',
   proIsActive: 'Pro is active',
   skip: 'Not now',
   continueWith: (method: SignedInAs['method']) => `Continue with ${METHODS[method]}`,
@@ -36,7 +36,7 @@ export const signInCopy = {
 
   checkMail: 'Check your email',
   mailSent: (email: string) =>
-    `We sent a link and a code to ${email}. Open the link on this phone, or type the code here.`,
+    `We sent a link and a code to ${email}. Open the link on this phone, or type the code.`,
   code: 'Code',
   codeHint: `It works for ${CODE_MINUTES} minutes. If nothing arrives, look in your spam folder.`,
   codeLength: `Enter the ${CODE_DIGITS} digits from the email.`,
@@ -118,7 +118,7 @@ export const accountCopy = {
 
 export const deletionCopy = {
   title: 'Delete data',
-  intro: 'This removes everything from this phone and from our server. It cannot be undone.',
+  intro: 'This removes everything from this phone and our server, for good.',
   whatGoes: 'What is deleted',
   logs: 'Weights, measurements, steps, water and injections',
   workouts: 'Plans, workouts and chats with the coach',

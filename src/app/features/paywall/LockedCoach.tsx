@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { isSignedInAtom } from '#app/state/account.ts';
 import { useToast } from '#app/state/toast.ts';
-import { Notice } from '#app/ui/Notice.tsx';
+import { Icon } from '#app/ui/Icon.tsx';
+import { Row } from '#app/ui/layout.tsx';
+import { Text } from '#app/ui/Text.tsx';
 import { copy } from './copy.ts';
 import { Paywall } from './Paywall.tsx';
 
@@ -21,7 +23,12 @@ export function LockedCoach(): ReactNode {
 
   return (
     <Paywall onClose={() => navigation.navigate('Tabs', { screen: 'Today' })} onActive={moveOn}>
-      <Notice icon={Stethoscope} message={copy.warningSigns} />
+      <Row align="flex-start" stacks>
+        <Icon glyph={Stethoscope} color="inkSoft" />
+        <Text variant="caption" color="inkSoft">
+          {copy.warningSigns}
+        </Text>
+      </Row>
     </Paywall>
   );
 }

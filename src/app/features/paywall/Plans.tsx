@@ -6,6 +6,7 @@ import { Button } from '#app/ui/Button.tsx';
 import { Notice } from '#app/ui/Notice.tsx';
 import { Screen } from '#app/ui/Screen.tsx';
 import { Loading } from '#app/ui/states.tsx';
+import { Text } from '#app/ui/Text.tsx';
 import type { Access } from '#core/access/access.ts';
 import type { ProPlan } from '#core/access/products.ts';
 import { copy } from './copy.ts';
@@ -45,7 +46,7 @@ export function Plans({
       // A new key scrolls to the top, where the notice is.
       key={setback}
       title={copy.title}
-      subtitle={`${label}. ${copy.staysFree}`}
+      subtitle={label}
       exit="close"
       onExit={onClose}
       topBar={
@@ -78,8 +79,9 @@ export function Plans({
         </Notice>
       )}
       {offers && offer && <PlanCards offers={offers} chosen={offer.plan} onChoose={setPlan} />}
-      <Terms offer={offer} />
+      {offer && <Text>{copy.terms(offer)}</Text>}
       {children}
+      <Terms />
     </Screen>
   );
 }

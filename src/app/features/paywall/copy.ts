@@ -7,9 +7,9 @@ const STORES: Record<StoreName, string> = { apple: 'the App Store', google: 'Goo
 
 const CANCELLING: Record<StoreName, string> = {
   apple:
-    'It is charged to your Apple Account. Cancel in your App Store subscriptions, at least 24 hours before it renews.',
+    'Pro is charged to your Apple Account. Cancel in your App Store subscriptions, at least 24 hours before it renews.',
   google:
-    'It is charged to your Google Play account. Cancel at any time in Google Play, under Subscriptions.',
+    'Pro is charged to your Google Play account. Cancel at any time in Google Play, under Subscriptions.',
 };
 
 const perPeriod = ({ price, plan }: Offer) => `${price} a ${PERIODS[plan]}`;
@@ -61,8 +61,9 @@ export const copy = {
   period: (plan: ProPlan) => `a ${PERIODS[plan]}`,
   saving: (percent: number) => `save ${percent}%`,
   subscribe: (offer: Offer) => `Subscribe for ${perPeriod(offer)}`,
-  terms: ({ price, plan }: Offer, store: StoreName) =>
-    `Pro renews at ${price} each ${PERIODS[plan]} until you cancel. ${CANCELLING[store]}`,
+  terms: ({ price, plan }: Offer) =>
+    `Billing starts today. Pro renews at ${price} each ${PERIODS[plan]} until you cancel.`,
+  cancelling: CANCELLING,
   staysFree: 'Logging, charts, reminders and past plans stay free.',
   warningSigns:
     'For chest pain, fainting or any other warning sign, contact a health professional or emergency services.',
