@@ -1,3 +1,4 @@
+import type { Change } from '#app/data/store/applyChanges.ts';
 import { type Limits, NO_LIMITS } from '#core/limits/limits.ts';
 import { DEFAULT_PREFERENCES, type Preferences } from '#core/plan/preferences.ts';
 import { totalSeconds } from '#core/plan/timeline.ts';
@@ -49,4 +50,20 @@ export function completed(
     completion: { date, completedAt, secondsDone, moves },
     feedback: { date, rating, note: null, loadsKg: {}, createdAt: completedAt },
   };
+}
+
+/** The store changes that leave a workout completed and rated on that day. */
+export function storedAsCompleted(workout: Workout, date: Day, rating: Rating = 'right'): Change[] {
+  const { completion, feedback } = completed(workout, date, rating);
+  const made = {
+    source: 'chat',
+    wishes: {},
+    reason: '',
+    date,
+    createdAt: completion.completedAt,
+  } as const;
+  return [
+    { kind: 'plan', id: date, values: { ...made, status: 'completed', workout, completion } },
+    { kind: 'feedback', id: date, values: feedback },
+  ];
 }

@@ -7,8 +7,10 @@ import type { Rating } from '#core/records/kinds/feedback.ts';
 import type { Session } from './sessions.ts';
 
 const RUN_LENGTH = 3;
-/** Full workouts, none too hard, after which a level is outgrown. A too easy one counts twice. */
+/** Full workouts, none too hard, after which a level is outgrown. */
 const WORKOUTS_TO_OUTGROW: Record<Level, number> = { 1: 12, 2: 24, 3: Infinity };
+/** Six too easy ones are enough, even when gentle days between them keep breaking the run. */
+const WORTH_WHEN_EASY: Record<Level, number> = { 1: 2, 2: 4, 3: 1 };
 
 function stageAt(difficulty: Level, change: Stage['change'] = null): Stage {
   return { difficulty, minRounds: MIN_ROUNDS, run: 0, steadyWorkouts: 0, change, ratedAt: null };
@@ -44,7 +46,8 @@ function stageAfter(stage: Stage, session: Session, rating: Rating): Stage {
     return { ...stageAt(difficulty, 'roundAdded'), minRounds };
   }
 
-  const credit = isFullStrengthWorkout(session) ? 1 + Number(rating === 'easy') : 0;
+  const worth = rating === 'easy' ? WORTH_WHEN_EASY[difficulty] : 1;
+  const credit = isFullStrengthWorkout(session) ? worth : 0;
   const steadyWorkouts = rating === 'hard' ? 0 : stage.steadyWorkouts + credit;
   return steadyWorkouts >= WORKOUTS_TO_OUTGROW[difficulty]
     ? stageAt(levelAbove(difficulty), 'outgrown')

@@ -45,9 +45,9 @@ export interface Design {
   rest?: RestRange;
 }
 
-function restFor(moves: readonly PlannedMove[], { effort }: Brief): RestRange {
+function restFor(moves: readonly PlannedMove[], { effort, focus }: Brief): RestRange {
   if (moves.some(({ exercise }) => isStrength(exercise))) return RESTS.strength;
-  return effort === 'usual' ? RESTS.flowing : RESTS.gentle;
+  return effort === 'usual' && focus ? RESTS.flowing : RESTS.gentle;
 }
 
 /** The brief's minutes, or more when time is not fixed and that buys rounds the circuit wants. */

@@ -1,15 +1,14 @@
 import type { Exercise, Focus, Level } from '#core/catalog/exercise.ts';
-import { groupOf, isOnFloor } from '#core/catalog/groups.ts';
 import { allowedMoves, type Constraints, constraintsFor } from '#core/plan/constraints.ts';
-import { MIN_ITEMS, type Stage } from '#core/plan/workout.ts';
+import type { Stage } from '#core/plan/workout.ts';
 import { addDays } from '#core/time/day.ts';
 import { checkInOn } from '#core/training/readiness.ts';
 import { startingStage } from '#core/training/stage.ts';
+import { suitsFloor } from './floor.ts';
 import { type Outlook, outlookFor } from './outlook.ts';
 import type { PlanRequest } from './request.ts';
 
 const SHORT_PLAN_MINUTES = 10;
-const MAX_FLOOR_CORE_MINUTES = 20;
 const LEG_JOINTS = ['hip', 'knee', 'ankle'] as const;
 const LONG_WALK = { steps: 10_000, timesUsual: 1.5 };
 const FEW_STEPS = { days: 3, shareOfGoal: 0.5 };
@@ -57,30 +56,6 @@ function preferredPosition(
   return standsEasily && cause !== 'drained' ? 'either' : 'seated';
 }
 
-/** The floor is used when it is asked for, and for short core workouts where getting down is easy. */
-function suitsFloor({
-  request,
-  pool,
-  constraints,
-  difficulty,
-  minutes,
-  groups,
-  prefers,
-}: Brief): boolean {
-  const moves = pool.filter((move) => isOnFloor(move) && move.level <= difficulty + 1);
-  const hasGear = constraints.gearAsked.every((gear) =>
-    moves.some(({ equipment }) => equipment.includes(gear)),
-  );
-  if (!hasGear) return false;
-
-  const open = moves.filter((move) => groups.some((group) => group === groupOf(move)));
-  if (request.wishes.position === 'floor') return open.length >= MIN_ITEMS;
-
-  const coreMoves = open.filter(({ pattern, level }) => pattern === 'core' && level <= difficulty);
-  const isShortCore = request.wishes.focus === 'core' && minutes <= MAX_FLOOR_CORE_MINUTES;
-  return isShortCore && prefers === 'standing' && coreMoves.length >= MIN_ITEMS;
-}
-
 export function briefFor(request: PlanRequest): Brief {
   const { today, preferences, history, wishes } = request;
   const outlook = outlookFor(request);
@@ -103,22 +78,25 @@ export function briefFor(request: PlanRequest): Brief {
     isShort ? SHORT_PLAN_MINUTES : Infinity,
   );
   const { focus } = wishes;
+  const { effort, groups, cause } = outlook;
+  const minutes = statedMinutes ?? usualMinutes;
+  const prefers = preferredPosition(outlook, constraints);
+  const getsDownEasily = prefers === 'standing' && effort === 'usual';
 
-  const brief: Brief = {
-    effort: outlook.effort,
-    groups: outlook.groups,
-    cause: outlook.cause,
+  return {
+    effort,
+    groups,
+    cause,
     request,
     constraints,
     pool,
     stage,
     difficulty,
-    minutes: statedMinutes ?? usualMinutes,
+    minutes,
     isTimeFixed: statedMinutes !== undefined,
     focus: focus && pool.some((move) => move.focus.includes(focus)) ? focus : undefined,
-    prefers: preferredPosition(outlook, constraints),
+    prefers,
     walking: walkingOf(request),
-    onFloor: false,
+    onFloor: suitsFloor(request, { pool, groups, difficulty, minutes, getsDownEasily }),
   };
-  return suitsFloor(brief) ? { ...brief, onFloor: true } : brief;
 }

@@ -33,7 +33,9 @@ const EASY_FILL: readonly Pattern[] = ['mobility', 'cardio', 'mobility', 'balanc
 const LOW_DAY_FILL: readonly Pattern[] = ['cardio', 'mobility'];
 
 /** Legs, push, pull and core come first, so that even a short plan trains all four. */
-function wholeBodySlots({ request, walking, difficulty }: Brief): Pattern[] {
+function wholeBodySlots({ request, walking, difficulty, groups }: Brief): Pattern[] {
+  if (groups.length === 0) return [];
+
   const lastLegs = request.history.workouts.findLast(({ groups }) => groups.includes('legs'));
   const ledLastTime = lastLegs?.exerciseIds
     .map(findExercise)

@@ -134,6 +134,28 @@ describe('a move', () => {
   ])('%s', (_, record, next) => expect(after(record)).toEqual(next));
 });
 
+test('outgrowing the chair push-up and plank brings a whole workout on the floor', () => {
+  const done = {
+    date: addDays(MONDAY, -3),
+    difficulty: 3,
+    rating: 'right',
+    repeated: false,
+  } as const;
+  const history = {
+    ...NO_HISTORY,
+    stage: planAfter('easy easy easy right', REGULAR).workout.stage,
+    moves: [
+      { ...done, exerciseId: 'chair-push-up', amount: 14 },
+      { ...done, exerciseId: 'chair-plank', amount: 50 },
+    ],
+  };
+  const ids = (preferences: Preferences) =>
+    mainExercises(propose({ preferences, history }).workout).map(({ id }) => id);
+
+  expect(ids(member({ sessionMinutes: 20 }))).toContain('full-push-up');
+  expect(ids(member({ sessionMinutes: 20 }, { protect: ['hip'] }))).not.toContain('full-push-up');
+});
+
 describe('the day', () => {
   const lowMonday = member({ lowDays: [1], activityLevel: 'regular' });
   const checkedIn = (energy: Energy, more: Partial<TrainingHistory> = {}) => ({

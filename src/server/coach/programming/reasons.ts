@@ -22,6 +22,8 @@ export const REASONS = {
   heavier: 'You reached the top of your reps, so there is a heavier dumbbell to try.',
   toppedOut:
     'You have reached the top of these moves, and a band or heavier dumbbells would take you further.',
+  floorDay:
+    'You have outgrown some standing moves, so this one takes you to the mat for harder ones.',
   moreReps: 'It builds on your recent workouts with slightly longer sets.',
   balanced: 'It works your legs, arms, back and core, with a rest between moves.',
   suitable: 'These are the moves that suit you best today.',
@@ -84,6 +86,7 @@ function ordinaryReason(brief: Brief, workout: Workout): string {
   const moves = mainMoves(workout.items).map(({ exercise }) => exercise);
   if (isToppedOut(workout)) return REASONS.toppedOut;
   if (brief.focus) return FOCUS_REASONS[brief.focus];
+  if (brief.onFloor && !brief.request.wishes.position) return REASONS.floorDay;
   if (brief.request.history.lastWorkoutOn === null) return REASONS.first;
   if (brief.walking === 'much' && moves.length > STRENGTH_GROUPS.length) return REASONS.muchWalking;
   if (brief.walking === 'little' && moves.some(({ pattern }) => pattern === 'cardio'))

@@ -5,7 +5,8 @@ import { amountOf } from '#core/plan/amounts.ts';
 import { keepsAskedGear } from '#core/plan/constraints.ts';
 import { lighten, lighterSet } from '#core/plan/lighten.ts';
 import { mainMoves, type PlannedMove } from '#core/plan/plannedMoves.ts';
-import { levelAbove, MAX_ROUNDS, type Workout } from '#core/plan/workout.ts';
+import { timed } from '#core/plan/timeline.ts';
+import { levelAbove, MAX_MINUTES, MAX_ROUNDS, type Workout } from '#core/plan/workout.ts';
 import { assemble, type Design, RESTS } from './assemble.ts';
 import type { Brief } from './brief.ts';
 import { advance, BIG_STEP, climb } from './progression.ts';
@@ -49,10 +50,13 @@ export function lighter(workout: Workout, brief: Brief, keepsTime: boolean): Wor
   const light = lighten(workout, brief.constraints);
   if (!light || !keepsTime || light.totalMinutes === brief.minutes) return light;
 
-  const hasEasierSets = light.rounds === workout.rounds;
-  const moves = mainMoves(light.items).map((move) =>
-    hasEasierSets ? move : { ...move, item: lighterSet(move, brief.constraints) },
-  );
+  const moves =
+    light.difficulty < workout.difficulty
+      ? mainMoves(light.items)
+      : mainMoves(workout.items).map((move) => ({
+          ...move,
+          item: lighterSet(move, brief.constraints),
+        }));
   const gentle: Brief = { ...brief, effort: 'gentle', groups: [], difficulty: light.difficulty };
   const filled = rebuild(light, moves, gentle, { maxRounds: light.rounds, rest: RESTS.unhurried });
 
@@ -86,8 +90,20 @@ export function harder(workout: Workout, brief: Brief): Workout {
     return climb(exercise, item.loadKg, rung, raised);
   });
 
-  const addsRound = difficulty === workout.difficulty;
-  return rebuild(workout, moves, raised, {
-    minRounds: Math.min(MAX_ROUNDS, workout.rounds + Number(addsRound)),
+  if (difficulty > workout.difficulty)
+    return rebuild(workout, moves, raised, { minRounds: workout.rounds });
+
+  // Past Strong there is only more work, which takes longer if the member has the time.
+  const bookends = workout.items.filter(({ phase }) => phase !== 'main');
+  const { totalMinutes } = timed({
+    ...workout,
+    items: [...bookends, ...moves.map(({ item }) => item)],
   });
+  const minutes = brief.isTimeFixed ? brief.minutes : Math.min(MAX_MINUTES, totalMinutes);
+  return rebuild(
+    workout,
+    moves,
+    { ...raised, minutes },
+    { minRounds: Math.min(MAX_ROUNDS, workout.rounds + 1) },
+  );
 }
