@@ -1,3 +1,6 @@
+import { ChairStandScreen } from '#app/features/strength/index.ts';
 import type { Screens } from '../routes.ts';
 
-export const strengthScreens: Screens = {};
+export const strengthScreens: Screens = {
+  ChairStand: { component: ChairStandScreen, path: 'chair-stand' },
+};

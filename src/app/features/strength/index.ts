@@ -1,0 +1,3 @@
+export { ChairStandPrompt } from './ChairStandPrompt.tsx';
+export { ChairStandScreen } from './ChairStandScreen.tsx';
+export { StrengthCard } from './StrengthCard.tsx';
