@@ -6,6 +6,7 @@ import { InjectionCard, isInjectionDayAtom } from '#app/features/injections/inde
 import { TrialNotice } from '#app/features/paywall/index.ts';
 import { PlanCard } from '#app/features/plan/index.ts';
 import { StepsCard } from '#app/features/steps/index.ts';
+import { ChairStandPrompt } from '#app/features/strength/index.ts';
 import { WaterCard } from '#app/features/water/index.ts';
 import { WeekCard } from '#app/features/week/index.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
@@ -35,6 +36,7 @@ export function TodayScreen(): ReactNode {
       <StepsCard />
       {!isInjectionDay && <InjectionCard />}
       <WaterCard />
+      <ChairStandPrompt />
       <RowGroup>
         <LinkRow
           icon={PersonStanding}
