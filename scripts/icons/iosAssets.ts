@@ -9,7 +9,7 @@ import {
   SHORTCUT_GLYPHS,
   WHITE,
 } from './artwork.ts';
-import { type Drawing, toSvg } from './drawing.ts';
+import { toSvg } from './drawing.ts';
 
 const ICON_SIZE = 1024;
 /** Store icons show more of the mark than a launcher's mask does. */
@@ -37,10 +37,7 @@ function colorSet(name: 'canvas' | 'brand'): string {
   });
 }
 
-export function storeIcon(
-  size: number,
-  drawing: Drawing = onGround(ICON_GROUND, ICON_MARK),
-): string {
+export function storeIcon(size: number, drawing = onGround(ICON_GROUND, ICON_MARK)): string {
   return toSvg(drawing, size, ICON_CROP);
 }
 

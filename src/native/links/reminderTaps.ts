@@ -20,7 +20,6 @@ export function reminderTaps({ default: notifee, EventType }: typeof Notifee): L
   }
 
   return {
-    // eslint-disable-next-line @typescript-eslint/no-deprecated -- Only on iOS. Android needs it.
     initial: async () => linkOnce((await notifee.getInitialNotification())?.notification),
 
     subscribe(onLink) {
