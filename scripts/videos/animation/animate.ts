@@ -1,4 +1,5 @@
-// Targets are interpolated first and solved on every frame, which is what stops hands and feet sliding.
+// Targets are interpolated first and solved on every frame, which is what stops hands and feet
+// sliding.
 import type { HalfPose, Pose } from '../rig/pose.ts';
 import { bySide } from '../rig/skeleton.ts';
 import { type KeyHalf, keyPose } from './keyPose.ts';

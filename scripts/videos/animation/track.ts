@@ -13,8 +13,10 @@ export type Track<T> = (phase: number) => T;
 
 type Channels = Record<string, number | Triple>;
 
-/** A periodic monotone cubic: it flows through keys, rests at turning points and never overshoots. */
-export function spline(samples: Sample<number>[]): Track<number> {
+/**
+ * A periodic monotone cubic: it flows through keys, rests at turning points and never overshoots.
+ */
+function spline(samples: Sample<number>[]): Track<number> {
   const phaseOf = (i: number) => cyclic(samples, i).phase + Math.floor(i / samples.length);
   const valueOf = (i: number) => cyclic(samples, i).value;
   const slope = (i: number) => (valueOf(i + 1) - valueOf(i)) / (phaseOf(i + 1) - phaseOf(i));

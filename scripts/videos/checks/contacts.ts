@@ -1,7 +1,6 @@
 // How the skinned body meets the floor and the furniture.
 import type { Vector3 } from 'three';
 import type { Figure } from '../figure/buildFigure.ts';
-import { vector } from '../geometry/space.ts';
 import type { Pose } from '../rig/pose.ts';
 import {
   BIND,

@@ -34,9 +34,8 @@ export interface Reading {
 export function faultsAmong(readings: Iterable<Reading>): Reading[] {
   const worst = new Map<Reading['check'], Reading>();
   for (const reading of readings) {
-    const isAcceptable =
-      reading.value <= (worst.get(reading.check)?.value ?? LIMITS[reading.check].most);
-    if (!isAcceptable) worst.set(reading.check, reading);
+    const toBeat = worst.get(reading.check)?.value ?? LIMITS[reading.check].most;
+    if (reading.value > toBeat || Number.isNaN(reading.value)) worst.set(reading.check, reading);
   }
   return [...worst.values()];
 }

@@ -107,7 +107,9 @@ export function buildFigure(): Figure {
   return build(PIECES);
 }
 
-/** The same shapes in fewer triangles and without the small details, which is all the checks need. */
+/**
+ * The same shapes in fewer triangles and without the small details, which is all the checks need.
+ */
 export function buildCoarseFigure(): Figure {
   return build(
     PIECES.filter(({ contact }) => contact).map((piece) => ({

@@ -50,7 +50,10 @@ function armWeights(side: Side, { x, y, z }: Vector3): Influence[] {
   ]);
 }
 
-/** Whatever is nearer the trunk than the sleeve stays behind, or a raised arm would drag the ribs out. */
+/**
+ * Whatever is nearer the trunk than the sleeve stays behind, or a raised arm would drag the ribs
+ * out.
+ */
 function armShare({ x, y, z }: Vector3): number {
   if (y < 1.08 || Math.abs(x) > 0.3) return ramp(0.27, 0.3, Math.abs(x));
   const [, along] = toArmSpace(x, y, z);

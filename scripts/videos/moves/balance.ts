@@ -2,17 +2,17 @@ import type { Change, Moves } from '../animation/move.ts';
 import { alternate, flow, linger, repetition, START, timed } from '../animation/timing.ts';
 import { ON_HIP } from '../poses/hands.ts';
 import { KNEE_UP, ON_LEFT_FOOT, SEATED_WIDE, WIDE } from '../poses/legs.ts';
-import { BEHIND_CHAIR, BESIDE_CHAIR, PERCHED, STANDING } from '../poses/stances.ts';
+import { BEHIND_CHAIR, BESIDE_CHAIR, PERCHED } from '../poses/stances.ts';
 
 /** The small corrections of standing on her left leg. */
 const SWAY: Change = { at: [0.09, 0.874, 0.025], sideBend: 1.5, expect: { knee: [5, 25] } };
 
 function toeTap(x: number, z: number, stride: number): Change {
-  return { left: { foot: { at: [x, 0, z], heelLift: 24, stride } }, expect: { knee: [0, 45] } };
+  return { left: { foot: { at: [x, 0, z], heelLift: 24, stride } } };
 }
 
-const TAP_AHEAD: Change = { left: toeTap(0.08, 0.2, 1).left };
-const TAP_ASIDE = toeTap(0.28, -0.04, 0);
+const TAP_AHEAD = toeTap(0.08, 0.2, 1);
+const TAP_ASIDE: Change = { ...toeTap(0.28, -0.04, 0), expect: { knee: [0, 45] } };
 const TAP_BEHIND = toeTap(0.1, -0.3, 1);
 
 export const BALANCE: Moves = {

@@ -9,7 +9,7 @@ import {
 } from '../poses/gear.ts';
 import { ELBOW_BACK, WEIGHT_BESIDE_SEAT } from '../poses/hands.ts';
 import { HINGED, SEATED_HEEL_FORWARD, SEATED_TOGETHER } from '../poses/legs.ts';
-import { BEHIND_CHAIR, PERCHED, SEATED, STANDING, straightBody } from '../poses/stances.ts';
+import { BEHIND_CHAIR, PERCHED, PRONE, SEATED, STANDING, straightBody } from '../poses/stances.ts';
 
 /** Straight down from a trunk that is tipped forward. */
 const HANGING: HalfChange = { arm: { forward: 50, out: 8, elbow: 6 }, squeeze: -4, grip: 1 };
@@ -144,6 +144,18 @@ export const PULL: Moves = {
       expect: { shoulder: [75, 95] },
     }),
     camera: { yaw: 38 },
+  },
+  'prone-w-lift': {
+    stance: PRONE,
+    start: {
+      both: { arm: { forward: 22, out: 52, turn: 84, elbow: 122, palmTurn: 80 }, grip: 0.05 },
+    },
+    keys: repetition({
+      curl: -5,
+      both: { arm: { forward: -6, out: 52, turn: 96 }, squeeze: 14 },
+      expect: { elbow: [100, 125], neck: [-5, 10] },
+    }),
+    camera: { yaw: 58, pitch: 26 },
   },
   'band-curl': {
     stance: STANDING,

@@ -22,7 +22,7 @@ const STEPS_PER_METRE = 10_000;
 
 /**
  * Sines differ in their last bits between engines and processors. Rounding hides that unless a
- * value sits on a rounding boundary, as round numbers tend to, so the boundaries are moved off them.
+ * value sits on a rounding boundary, as round numbers do, so the boundaries are moved off them.
  */
 const BOUNDARY_SHIFT = 1 / Math.PI;
 

@@ -59,7 +59,10 @@ export function writeContactSheet(figure: Figure, clips: Clip[]): void {
   writeSheet(figure, stills, CONTACT_SHEET, CONTACT_SHEET_FILE);
 }
 
-/** Each move at its start, on the way to its poster, at its poster, and there again from another angle. */
+/**
+ * Each move at its start, on the way to its poster, at its poster, and there again from another
+ * angle.
+ */
 export function writeReviewSheet(figure: Figure, clips: Clip[], file: string): void {
   const stills = clips.flatMap((clip) => {
     const phase = posterPhase(clip);

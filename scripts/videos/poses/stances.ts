@@ -60,6 +60,16 @@ export const SUPINE: Stance = {
   },
 };
 
+export const PRONE: Stance = {
+  pivot: 'hips',
+  furniture: [{ kind: 'mat' }],
+  pose: {
+    at: [0, 0.126, 0.09],
+    lean: 90,
+    both: { leg: { forward: 9, out: 2, turn: 0, knee: 12, point: 48 } },
+  },
+};
+
 export const ALL_FOURS: Stance = {
   pivot: 'hips',
   furniture: [{ kind: 'mat' }],

@@ -69,7 +69,10 @@ export function rodsOf(equipment: Equipment | undefined, skeleton: Skeleton): Ro
   }
 }
 
-/** A rod along +Y with rounded rims. It overhangs both ends a little, so that rods join without a gap. */
+/**
+ * A rod along +Y with rounded rims. It overhangs both ends a little, so that rods join without a
+ * gap.
+ */
 function roundedRod(radius: number, length: number): LatheGeometry {
   const outline = new Path()
     .moveTo(0, -RIM)

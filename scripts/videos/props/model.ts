@@ -16,6 +16,9 @@ export interface Model {
   shadows: Ball[];
   /** Points that the camera keeps in view. */
   framed: Vector3[];
-  /** What she may touch but not enter. Thicker than drawn, since a thin box hides how deep she sinks. */
+  /**
+   * What she may touch but not enter. Thick where she bears on it, since a thin box hides how deep
+   * she sinks.
+   */
   solids: Box3[];
 }

@@ -20,7 +20,9 @@ export const CLIP_FORMAT = {
 
 export const POSTER_FORMAT = { vf: 'scale=480:480:flags=lanczos+accurate_rnd', 'q:v': '4' };
 
-/** Encodes square RGB frames, laid end to end, into a file. `format` holds ffmpeg's output options. */
+/**
+ * Encodes square RGB frames, laid end to end, into a file. `format` holds ffmpeg's output options.
+ */
 export function encode(
   frames: Buffer,
   pixels: number,

@@ -1,4 +1,7 @@
-/** The studio. Every clip's fingerprint covers these values, so a change here renders them all again. */
+/**
+ * The studio. Every clip's fingerprint covers these values, so a change here renders them all
+ * again.
+ */
 export const LOOK = {
   backdrop: '#f4eee6',
   ambient: { sky: '#ffffff', ground: '#c9b3a0', power: 1.55 },

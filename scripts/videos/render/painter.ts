@@ -29,7 +29,10 @@ function projectionOf(surface: Surface): Projection {
   return projection;
 }
 
-/** Shades each vertex and blends between them. Curved triangles are only a few pixels wide, so no facet shows. */
+/**
+ * Shades each vertex and blends between them. Curved triangles are only a few pixels wide, so no
+ * facet shows.
+ */
 export function paint(canvas: Canvas, camera: Camera, surface: Surface, shade: Shader): void {
   const { vertices, triangles } = projectionOf(surface);
   for (const vertex of vertices) {

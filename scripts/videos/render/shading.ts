@@ -14,7 +14,10 @@ const HIGHLIGHT_EDGE = 0.6;
 
 const radiance = (color: string, power: number) => new Color(color).multiplyScalar(power / Math.PI);
 
-/** Blinn-Phong under the studio's lamps. The lens is long, so one view direction serves every vertex. */
+/**
+ * Blinn-Phong under the studio's lamps. The lens is long, so one view direction serves every
+ * vertex.
+ */
 export function underLamps(yaw: number, pitch: number, shine: number): Shader {
   const sky = radiance(LOOK.ambient.sky, LOOK.ambient.power);
   const ground = radiance(LOOK.ambient.ground, LOOK.ambient.power);

@@ -18,7 +18,9 @@ import { inShadowOf, underLamps } from './shading.ts';
 const FLOOR_CELLS = 84;
 const OUTLINE_STRIDE = 20;
 
-/** The floor has the backdrop's colour, so only its shadow shows. Its grid is finest in the middle. */
+/**
+ * The floor has the backdrop's colour, so only its shadow shows. Its grid is finest in the middle.
+ */
 function floorUnder({ stance }: Move): Surface {
   const height = stance.furniture.some(({ kind }) => kind === 'mat') ? -MAT_THICKNESS : 0;
   const spread = (u: number) => 0.7 * u + 1.3 * u ** 5;

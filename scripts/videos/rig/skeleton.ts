@@ -15,14 +15,16 @@ export const ALONG_ARM = { elbow: 0.28, wrist: 0.525, knuckles: 0.615, fingers: 
 /** Where the left palm faces in the bind pose. The elbow hinges about the same line. */
 export const BIND_PALM: Triple = [-ARM_COS, -ARM_SIN, 0];
 
-/** Arm space: X toward the back of the hand, Y down the arm from the shoulder, Z toward the thumb. */
+/**
+ * Arm space: X toward the back of the hand, Y down the arm from the shoulder, Z toward the thumb.
+ */
 export function toArmSpace(x: number, y: number, z: number): Triple {
   const out = Math.abs(x) - SHOULDER[0];
   const up = y - SHOULDER[1];
   return [out * ARM_COS + up * ARM_SIN, out * ARM_SIN - up * ARM_COS, z - SHOULDER[2]];
 }
 
-export function fromArmSpace(x: number, y: number, z: number): Triple {
+function fromArmSpace(x: number, y: number, z: number): Triple {
   return [
     SHOULDER[0] + x * ARM_COS + y * ARM_SIN,
     SHOULDER[1] + x * ARM_SIN - y * ARM_COS,

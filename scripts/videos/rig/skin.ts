@@ -90,7 +90,8 @@ export function createSkin(bound: Surface<BoundVertex>): Skin {
       motion: motions[side][bone],
       weight,
     })),
-    // Linear blending pinches shoulders and dual quaternions inflate hips, so the mix changes with height.
+    // Linear blending pinches shoulders and dual quaternions inflate hips, so the mix changes
+    // with height.
     linearShare: 0.5 - 0.25 * ramp(1.05, 1.25, bind.position.y),
   }));
 
