@@ -1,4 +1,4 @@
-import { createHash, type KeyObject, randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { type JSONWebKeySet, type JWTPayload, SignJWT } from 'jose';
 import { MINUTE_MS, SECOND_MS } from '#core/time/day.ts';
 import { rsaKeys } from './keys.ts';
@@ -18,7 +18,7 @@ export function keySet(): JSONWebKeySet {
 export function signIdToken(
   claims: JWTPayload,
   nowMs: number,
-  key: KeyObject = rsaKeys().privateKey,
+  key = rsaKeys().privateKey,
 ): Promise<string> {
   const iat = Math.floor(nowMs / SECOND_MS);
   const usual = { iat, exp: iat + TOKEN_LIFE_MS / SECOND_MS, jti: randomUUID() };

@@ -11,6 +11,7 @@ function fileOf<T>(what: string, read: (content: Buffer) => T) {
       return read(readFileSync(path));
     } catch {
       context.addIssue(`must name a readable file with ${what}`);
+      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod's own way to end a transform.
       return z.NEVER;
     }
   });

@@ -25,7 +25,7 @@ async function closeForgotten(
   await db
     .updateTable('subscriptions')
     .set({ state: 'ended' })
-    .where(({ and }) => and(id))
+    .where((is) => is.and(id))
     .where((is) => is('expires_at', 'is', null).or('expires_at', '<=', new Date(clock.now())))
     .execute();
   await scheduleCheck(db, id, ticket, null);

@@ -15,7 +15,7 @@ function findOne(db: Db, match: Partial<SubscriptionRow>): Promise<SubscriptionR
   return db
     .selectFrom('subscriptions')
     .selectAll()
-    .where(({ and }) => and(match))
+    .where((is) => is.and(match))
     .executeTakeFirst();
 }
 

@@ -29,7 +29,7 @@ export async function scheduleCheck(
   if (dueAtMs === null) {
     await db
       .deleteFrom('store_checks')
-      .where(({ and }) => and(id))
+      .where((is) => is.and(id))
       .where('ticket', '<=', ticket)
       .execute();
     return;
@@ -58,7 +58,7 @@ export async function postponeCheck(
   await db
     .updateTable('store_checks')
     .set({ due_at: new Date(nowMs + waitMs), failures: failures + 1 })
-    .where(({ and }) => and(id))
+    .where((is) => is.and(id))
     .execute();
 }
 

@@ -27,14 +27,16 @@ export async function signInAs(
   const { uid } = await db
     .selectFrom('identities')
     .select('uid')
-    .where(({ and }) => and({ method, subject }))
+    .where((is) => is.and({ method, subject }))
     .executeTakeFirstOrThrow(() => new Refusal('already_signed_in'));
 
   const result = await completeSignIn(services, caller, { uid, signedInAs });
-  await db
-    .updateTable('identities')
-    .set({ email })
-    .where(({ and }) => and({ method, subject }))
-    .execute();
+  if (email !== null) {
+    await db
+      .updateTable('identities')
+      .set({ email })
+      .where((is) => is.and({ method, subject }))
+      .execute();
+  }
   return result;
 }

@@ -25,7 +25,11 @@ export function SubscriptionSection(): ReactNode {
   const access = useAtomValue(entitlementAtom);
   const zone = useAtomValue(zoneAtom);
   const toast = useToast();
-  const store = useStoreErrands(() => toast({ text: copy.restored }));
+  const store = useStoreErrands(
+    () => toast({ text: copy.restored }),
+    // The notice under the rows may be out of view.
+    (setback) => toast({ text: copy.setbacks[setback].title }),
+  );
   const manage = useManageSubscription();
   if (!access) return null;
 

@@ -70,7 +70,7 @@ export const copy = {
   restore: 'Restore purchases',
   restoreBriefly: 'Restore',
   restoring: 'Asking the store',
-  restored: 'Your purchase is restored',
+  restored: 'Pro is active on this phone',
   termsLink: 'Terms of use',
   privacyLink: 'Privacy policy',
   noPrices: {

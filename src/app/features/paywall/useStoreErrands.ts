@@ -15,7 +15,10 @@ export interface StoreErrands {
   setback: Setback | null;
 }
 
-export function useStoreErrands(onActive: () => void): StoreErrands {
+export function useStoreErrands(
+  onActive: () => void,
+  onSetback?: (setback: Setback) => void,
+): StoreErrands {
   const { haptics } = usePorts();
   const purchase = useSetAtom(purchaseAtom);
   const restore = useSetAtom(restoreAtom);
@@ -32,6 +35,7 @@ export function useStoreErrands(onActive: () => void): StoreErrands {
         onActive();
       } else if (outcome !== 'cancelled') {
         setSetback(outcome);
+        onSetback?.(outcome);
       }
     },
     { problem: copy.setbacks.unreachable.title },
