@@ -39,12 +39,9 @@ function writeSheet(
     const draw = stage(canvas, figure, clip);
     return Buffer.from(draw(solve(animate(clip)(phase))));
   });
+  const underStill = `fontsize=${LABEL.size}:x=(w-text_w)/2:y=${pixels}`;
   const labels = stills.flatMap(({ label }, i) =>
-    label
-      ? [
-          `drawtext=text=${label}:fontsize=${LABEL.size}:x=(w-text_w)/2:y=${pixels}:enable='eq(n,${i})'`,
-        ]
-      : [],
+    label ? [`drawtext=text=${label}:${underStill}:enable='eq(n,${i})'`] : [],
   );
   const filters = [
     `pad=height=ih+${LABEL.height}:color=${LOOK.backdrop}`,
