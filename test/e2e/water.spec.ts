@@ -25,5 +25,5 @@ test('acceptance 7: eight glasses, at one tap each, do not advance the streak', 
   await phone.moveClockTo('2026-06-05T23:00:00Z');
   await phone.sees(/^0 of 8 glasses/);
   await expect(phone.text(/[1-9] days? in a row/)).toBeHidden();
-  expect(await phone.stored('waterGlass')).toHaveLength(8);
+  await expect.poll(() => phone.stored('waterGlass')).toHaveLength(8);
 });

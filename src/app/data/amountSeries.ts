@@ -1,12 +1,14 @@
 import { type DayValue, spreadDays } from '#core/charts/axes.ts';
 import type { ChartSpan, Series } from '#core/charts/span.ts';
 import type { Entry } from '#core/records/kinds.ts';
-import { type Day, lastDays } from '#core/time/day.ts';
+import { addDays, type Day, lastDays } from '#core/time/day.ts';
 import type { Filter } from './store/recordReader.ts';
 import type { Records } from './store/records.ts';
 
-/** About one for every three points of a phone's width. */
+/** A phone's width shows no more detail than this. */
 const MAX_POINTS_FOR_ALL = 100;
+
+const MAX_DAYS_BETWEEN_ZONES = 2;
 
 type AmountKind = 'weight' | 'measurement';
 
@@ -26,17 +28,18 @@ async function readAllTime(
   { kind, facet }: Question,
   to: Day,
 ): Promise<DayValue[]> {
-  const [newest, first] = await Promise.all([
-    records.page(kind, MAX_POINTS_FOR_ALL, { facet }),
-    records.earliest(kind, { facet }),
-  ]);
-  if (!newest.next || !first) return newest.entries.map(pointOf).reverse();
+  const first = await records.earliest(kind, { facet });
+  if (!first) return [];
 
   const sample = await records.asOf(
     kind,
     spreadDays({ from: first.date, to }, MAX_POINTS_FOR_ALL),
     { facet },
   );
+  if (sample.length < MAX_POINTS_FOR_ALL) {
+    const { entries, next } = await records.page(kind, MAX_POINTS_FOR_ALL, { facet });
+    if (!next) return entries.map(pointOf).reverse();
+  }
   return [first, ...sample.filter(({ id }) => id !== first.id)].map(pointOf);
 }
 
@@ -46,14 +49,17 @@ export async function readAmountSeries(
   question: Question,
 ): Promise<Series<DayValue>> {
   const { kind, span, today, facet } = question;
-  // After a flight west, the newest entry can carry tomorrow's date.
-  const [newest] = await records.latest(kind, 1, { facet });
-  const to = newest && newest.date > today ? newest.date : today;
+  // After a flight west, the newest entry can carry a date that is still to come.
+  const to = addDays(today, MAX_DAYS_BETWEEN_ZONES);
+  const from = span === 'all' ? undefined : lastDays(span, today).from;
 
-  if (span === 'all') {
-    const points = await readAllTime(records, question, to);
-    return { span, days: { from: points[0]?.date ?? to, to }, points };
-  }
-  const days = { from: lastDays(span, today).from, to };
-  return { span, days, points: (await records.between(kind, days, { facet })).map(pointOf) };
+  const points = from
+    ? (await records.between(kind, { from, to }, { facet })).map(pointOf)
+    : await readAllTime(records, question, to);
+  const newest = points.at(-1)?.date ?? today;
+  return {
+    span,
+    points,
+    days: { from: from ?? points[0]?.date ?? today, to: newest > today ? newest : today },
+  };
 }

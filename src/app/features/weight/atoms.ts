@@ -17,3 +17,5 @@ export const recentWeightsAtom = liveAtom(['weight'], (records) =>
 );
 
 export const firstWeightAtom = liveAtom(['weight'], (records) => records.earliest('weight'));
+
+export const isWeightLoadedAtom = atom((get) => get(seriesAtom) !== undefined);

@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenFrame, ScreenTitle, useGutter } from '../Screen.tsx';
 import { Loading } from '../states.tsx';
 import { Text } from '../Text.tsx';
 import { useTheme } from '../theme.tsx';
 import { radius, space } from '../tokens.ts';
+
+const SPARE_ROWS_HEIGHT = 400;
 
 interface Props<T> {
   title: string;
@@ -33,7 +35,18 @@ export function LogScreen<T extends { id: string }>({
 }: Props<T>): ReactNode {
   const { colors } = useTheme();
   const gutter = useGutter();
+  const [hasScrolled, setHasScrolled] = useState(false);
   const count = entries?.length ?? 0;
+
+  // The list starts with its entries, so that it lays out once, and then stays through a reload.
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (entries && !hasLoaded) setHasLoaded(true);
+  if (!hasLoaded)
+    return (
+      <ScreenFrame footer={footer}>
+        <Loading />
+      </ScreenFrame>
+    );
 
   return (
     <ScreenFrame footer={footer}>
@@ -61,6 +74,9 @@ export function LogScreen<T extends { id: string }>({
         }
         ListEmptyComponent={entries ? empty : <Loading />}
         onEndReached={onEndReached}
+        // Opening draws only the rows in view. Spare ones are kept ready once scrolling starts.
+        drawDistance={hasScrolled ? SPARE_ROWS_HEIGHT : 0}
+        onScroll={() => setHasScrolled(true)}
         // A new entry belongs in view at the top, rather than above what is showing.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...gutter, paddingBottom: space.xl }}
