@@ -67,7 +67,7 @@ test('a workout counts on the day it ends, and nothing rewrites it afterwards', 
 
   await completePlan(records, id, playedFor(60), on(WEDNESDAY));
   await abandonPlan(records, id);
-  await revisePlan(records, id, { ...SAMPLE_WORKOUT, rounds: 1 });
+  await revisePlan(records, id, { workout: { ...SAMPLE_WORKOUT, rounds: 1 }, reason: '' });
   expect(await records.get('plan', id)).toEqual(completed);
 });
 

@@ -9,6 +9,7 @@ import type { Records } from './store/records.ts';
 
 export type Plan = Entry<'plan'>;
 export type Proposal = Omit<Value<'plan'>, 'status' | 'completion'>;
+export type Revision = Pick<Plan, 'workout' | 'reason'>;
 
 const WAITING: PlanStatus[] = ['proposed', 'approved'];
 
@@ -61,8 +62,12 @@ function changeFrom(
   });
 }
 
-export function revisePlan(records: Records, planId: string, workout: Workout): Promise<void> {
-  return changeFrom(records, planId, WAITING, { workout });
+export function revisePlan(
+  records: Records,
+  planId: string,
+  { workout, reason }: Revision,
+): Promise<void> {
+  return changeFrom(records, planId, WAITING, { workout, reason });
 }
 
 export function approvePlan(records: Records, planId: string, workout: Workout): Promise<void> {

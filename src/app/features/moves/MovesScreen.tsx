@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useAtomValue } from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import type { ScreenProps } from '#app/navigation/routes.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { Button } from '#app/ui/Button.tsx';
@@ -26,10 +26,9 @@ const FREE_SCROLLING = { disabled: true };
 export function MovesScreen({ navigation }: ScreenProps<'Moves'>): ReactNode {
   const gutter = useGutter();
   const profile = useAtomValue(profileAtom);
-  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFiltering, setIsFiltering] = useState(false);
-  const query = useDeferredValue(typed);
 
   const moves = useMemo(() => {
     const constraints = constraintsFor(profile, {});
@@ -37,7 +36,7 @@ export function MovesScreen({ navigation }: ScreenProps<'Moves'>): ReactNode {
   }, [query, filters, profile]);
 
   function showAll() {
-    setTyped('');
+    setQuery('');
     setFilters(NO_FILTERS);
   }
 
@@ -48,8 +47,8 @@ export function MovesScreen({ navigation }: ScreenProps<'Moves'>): ReactNode {
         label={copy.search}
         isLabelHidden
         placeholder={copy.searchExample}
-        value={typed}
-        onChange={setTyped}
+        value={query}
+        onChange={setQuery}
         inputMode="search"
         autoCorrect={false}
       />

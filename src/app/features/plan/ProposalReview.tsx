@@ -1,5 +1,5 @@
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import type { Plan } from '#app/data/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { useSetHidden } from '#app/state/hiddenMoves.ts';
@@ -33,6 +33,11 @@ export function ProposalReview({ plan, gate }: { plan: Plan; gate: WorkoutGate }
   const constraints = useConstraints(plan);
   const { workout, ...proposal } = useProposal(plan, constraints);
   const [swapping, setSwapping] = useState<SwapTarget | null>(null);
+  // Unchanging, so that opening the sheet does not draw every move again.
+  const startSwap = useCallback(
+    (target: SwapTarget) => withPro(() => setSwapping(target)),
+    [withPro],
+  );
 
   const title = plan.source === 'extra' ? copy.extra : copy.title;
   const discard = <Button label={words.discard} variant="plain" onPress={proposal.discard} />;
@@ -71,9 +76,9 @@ export function ProposalReview({ plan, gate }: { plan: Plan; gate: WorkoutGate }
         <Text variant="caption" color="brand">
           {words.reason}
         </Text>
-        <Text color="inkSoft">{plan.reason}</Text>
+        <Text color="inkSoft">{proposal.reason}</Text>
       </Stack>
-      <PlanMoves workout={workout} onSwap={(target) => withPro(() => setSwapping(target))} />
+      <PlanMoves workout={workout} onSwap={startSwap} />
       <Card title={workoutCopy.stopSigns}>
         <Bullets items={STOP_SIGNS} />
       </Card>

@@ -48,6 +48,7 @@ export const copy = {
     reason: 'From your coach',
     lightened: ({ totalMinutes, rounds, difficulty }: Workout) =>
       `Now ${counted(totalMinutes, 'minute')}, ${counted(rounds, `${LEVEL_NAMES[difficulty].toLowerCase()} round`)}.`,
+    lighterReason: 'You made this plan lighter. It counts just the same.',
     lightest: 'This is the lightest plan. Resting today is fine too.',
     swapped: 'Move swapped.',
     discarded: 'Plan discarded.',

@@ -1,4 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai';
+import { useCallback } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { isEntitledAtom } from '#app/state/access.ts';
 import { useAskForPlan } from '#app/state/coach.ts';
@@ -19,10 +20,10 @@ export function usePlanNavigation(): PlanNavigation {
   const askForPlan = useAskForPlan();
   const admit = useSetAtom(admittedPlanIdAtom);
 
-  function withPro(work: () => void) {
-    if (isEntitled) work();
-    else navigation.navigate('Paywall');
-  }
+  const withPro = useCallback(
+    (work: () => void) => (isEntitled ? work() : navigation.navigate('Paywall')),
+    [isEntitled, navigation],
+  );
 
   return {
     withPro,

@@ -1,7 +1,15 @@
 import { useMemo, useState } from 'react';
-import { approvePlan, discardPlan, type Plan, proposePlan, revisePlan } from '#app/data/plans.ts';
+import { momentOf } from '#app/data/moment.ts';
+import {
+  approvePlan,
+  discardPlan,
+  type Plan,
+  proposePlan,
+  type Revision,
+  revisePlan,
+} from '#app/data/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { useRecords } from '#app/state/services.ts';
+import { usePorts, useRecords } from '#app/state/services.ts';
 import { useToast } from '#app/state/toast.ts';
 import { useAction } from '#app/state/useAction.ts';
 import type { Constraints } from '#core/plan/constraints.ts';
@@ -14,6 +22,7 @@ import { usePlanNavigation } from './usePlanNavigation.ts';
 interface ProposalUnderReview {
   /** Within today's limits. Null when they leave too little of the plan. */
   workout: Workout | null;
+  reason: string;
   isRefitted: boolean;
   makeLighter: () => void;
   takeSwap: (swapped: Workout) => void;
@@ -24,16 +33,17 @@ interface ProposalUnderReview {
 export function useProposal(plan: Plan, constraints: Constraints): ProposalUnderReview {
   const records = useRecords();
   const navigation = useAppNavigation();
+  const { clock } = usePorts();
   const toast = useToast();
   const { play } = usePlanNavigation();
 
   // An edit shows at once, and is taken back if it cannot be saved.
-  const [edited, setEdited] = useState<Workout | null>(null);
-  const draft = edited ?? plan.workout;
-  const workout = useMemo(() => fitted(draft, constraints), [draft, constraints]);
+  const [edited, setEdited] = useState<Revision | null>(null);
+  const draft = edited ?? { workout: plan.workout, reason: plan.reason };
+  const workout = useMemo(() => fitted(draft.workout, constraints), [draft.workout, constraints]);
 
   const revise = useAction(
-    async (next: Workout) => {
+    async (next: Revision) => {
       setEdited(next);
       await revisePlan(records, plan.id, next).catch((error: unknown) => {
         setEdited(null);
@@ -43,7 +53,7 @@ export function useProposal(plan: Plan, constraints: Constraints): ProposalUnder
     { allowsRepeats: true },
   );
 
-  function edit(next: Workout, text: string) {
+  function edit(next: Revision, text: string) {
     revise.run(next);
     toast({ text, action: { label: copy.undo, onPress: () => revise.run(draft) } });
   }
@@ -56,7 +66,7 @@ export function useProposal(plan: Plan, constraints: Constraints): ProposalUnder
   // A plan's status only moves forward, so undoing a discard proposes it afresh.
   const restore = useAction(() => {
     const { id, ...values } = plan;
-    return proposePlan(records, { ...values, workout: draft });
+    return proposePlan(records, { ...values, ...edited, ...momentOf(clock) });
   });
 
   const discard = useAction(async () => {
@@ -67,13 +77,18 @@ export function useProposal(plan: Plan, constraints: Constraints): ProposalUnder
 
   return {
     workout,
-    isRefitted: workout !== draft,
+    reason: draft.reason,
+    isRefitted: workout !== draft.workout,
     makeLighter() {
-      const lighter = lighten(draft, constraints);
-      if (lighter) edit(lighter, copy.review.lightened(lighter));
-      else toast({ text: copy.review.lightest });
+      const lighter = lighten(draft.workout, constraints);
+      if (!lighter) {
+        toast({ text: copy.review.lightest });
+        return;
+      }
+      // The coach's reason spoke of the minutes and effort that were just changed.
+      edit({ workout: lighter, reason: copy.review.lighterReason }, copy.review.lightened(lighter));
     },
-    takeSwap: (swapped) => edit(swapped, copy.review.swapped),
+    takeSwap: (swapped) => edit({ workout: swapped, reason: draft.reason }, copy.review.swapped),
     approve: approve.run,
     discard: discard.run,
   };

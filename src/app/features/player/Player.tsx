@@ -24,7 +24,7 @@ import { PlayerControls } from './PlayerControls.tsx';
 import { PlayerHeader } from './PlayerHeader.tsx';
 import { QuitGuard } from './QuitGuard.tsx';
 import { usePlayback } from './usePlayback.ts';
-import { useVoice } from './useVoice.ts';
+import { useVoice } from '#app/state/useVoice.ts';
 
 const COMPACT_BELOW_HEIGHT = 700;
 

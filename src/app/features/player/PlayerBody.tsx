@@ -5,10 +5,14 @@ import { useFont } from '#app/ui/theme.tsx';
 import { size, space } from '#app/ui/tokens.ts';
 import type { Workout } from '#core/plan/workout.ts';
 import type { Scene } from '#core/session/scene.ts';
+import { NextUp } from './NextUp.tsx';
 import { Readout, titleVariant } from './Readout.tsx';
 import { Stage } from './Stage.tsx';
 
-/** The room kept under the video. It is the same for every move, so the video never changes size. */
+/** However large the text, the video keeps this share of the room, and the rest scrolls. */
+const MIN_VIDEO_SHARE = 0.4;
+
+/** The room kept under the video, so that it stays one size from move to move. */
 function useReadoutHeight(isCompact: boolean): number {
   const title = useFont(titleVariant(isCompact)).lineHeight;
   const hint = useFont('body').lineHeight;
@@ -25,24 +29,36 @@ interface Props {
 
 export function PlayerBody({ scene, workout, isCompact }: Props): ReactNode {
   const gutter = useGutter();
-  const readoutHeight = useReadoutHeight(isCompact);
+  const keptHeight = useReadoutHeight(isCompact);
   const [room, setRoom] = useState({ width: 0, height: 0 });
-  const side = Math.min(room.width - 2 * gutter.paddingHorizontal, room.height - readoutHeight);
+  const [wordsHeight, setWordsHeight] = useState(0);
+
+  const freeHeight = room.height - Math.max(keptHeight, isCompact ? wordsHeight : 0);
+  const side = Math.min(
+    room.width - 2 * gutter.paddingHorizontal,
+    Math.max(freeHeight, room.height * MIN_VIDEO_SHARE),
+  );
 
   return (
     <ScrollView
       tabIndex={0}
       style={styles.body}
-      contentContainerStyle={[styles.content, gutter]}
+      contentContainerStyle={[styles.grows, gutter]}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
       <Stage scene={scene} height={Math.max(0, side)} />
-      <Readout scene={scene} workout={workout} isCompact={isCompact} />
+      <View
+        style={!isCompact && styles.grows}
+        onLayout={({ nativeEvent }) => setWordsHeight(nativeEvent.layout.height)}
+      >
+        <Readout scene={scene} workout={workout} isCompact={isCompact} />
+      </View>
+      <NextUp work={scene.nextWork} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  content: { flexGrow: 1 },
+  grows: { flexGrow: 1 },
 });

@@ -11,7 +11,7 @@ import { Text } from '#app/ui/Text.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
 import { space } from '#app/ui/tokens.ts';
 import { copy } from './copy.ts';
-import type { Voice } from './useVoice.ts';
+import type { Voice } from '#app/state/useVoice.ts';
 
 interface Props {
   part: string;

@@ -1,15 +1,10 @@
 import { useAtomValue } from 'jotai';
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { profileAtom } from '#app/state/profile.ts';
-import { IconBadge } from '#app/ui/Icon.tsx';
-import { Fill } from '#app/ui/layout.tsx';
 import { Text } from '#app/ui/Text.tsx';
-import { useTheme } from '#app/ui/theme.tsx';
-import { type ColorName, radius, size, space, type TextVariant } from '#app/ui/tokens.ts';
-import { describeSet, dotted } from '#app/ui/workout/copy.ts';
-import { MovePoster } from '#app/ui/workout/MovePoster.tsx';
+import { type ColorName, space, type TextVariant } from '#app/ui/tokens.ts';
+import { dotted } from '#app/ui/workout/copy.ts';
 import type { Segment } from '#core/plan/timeline.ts';
 import type { Workout } from '#core/plan/workout.ts';
 import { formatLoad } from '#core/session/dumbbells.ts';
@@ -63,30 +58,6 @@ function Counter({ scene }: { scene: Scene }): ReactNode {
   );
 }
 
-function NextUp({ work }: { work: Segment | null }): ReactNode {
-  const { colors, isStacked } = useTheme();
-  const { weightUnit } = useAtomValue(profileAtom);
-  const picture = work ? (
-    <MovePoster exerciseId={work.exercise.id} size={size.target} />
-  ) : (
-    <IconBadge glyph={Flag} size={size.target} />
-  );
-
-  return (
-    <View style={[styles.next, { backgroundColor: colors.card }]}>
-      {!isStacked && picture}
-      <Fill>
-        <Text variant="caption">{work ? copy.next(work.exercise.name) : copy.lastMove}</Text>
-        {work && (
-          <Text variant="caption" color="inkSoft">
-            {work.side === 'right' ? copy.sides.right : describeSet(work, weightUnit)}
-          </Text>
-        )}
-      </Fill>
-    </View>
-  );
-}
-
 interface Props {
   scene: Scene;
   workout: Workout;
@@ -95,32 +66,29 @@ interface Props {
 }
 
 export function Readout({ scene, workout, isCompact }: Props): ReactNode {
-  const hint = scene.isPaused ? (
+  const { segment, isPaused } = scene;
+  // On a small screen the card that names the next move may be out of sight.
+  const namesNext = isCompact && segment.kind === 'rest';
+  const hint = isPaused ? (
     <Text variant="button" color="streak" align="center" isLive>
       {copy.paused}
     </Text>
   ) : (
     <Text color="inkSoft" align="center">
-      {hintOf(scene, workout)}
+      {namesNext ? copy.next(segment.exercise.name) : hintOf(scene, workout)}
     </Text>
   );
 
   return (
     <>
       <View style={styles.title}>
-        <Text
-          variant={titleVariant(isCompact)}
-          color={colorOf(scene.segment)}
-          align="center"
-          isLive
-        >
-          {titleOf(scene.segment)}
+        <Text variant={titleVariant(isCompact)} color={colorOf(segment)} align="center" isLive>
+          {titleOf(segment)}
         </Text>
         {!isCompact && hint}
       </View>
       <Counter scene={scene} />
       {isCompact && hint}
-      <NextUp work={scene.nextWork} />
     </>
   );
 }
@@ -133,13 +101,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'center',
     columnGap: space.sm,
-  },
-  next: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    marginTop: space.sm,
-    padding: space.xs,
-    borderRadius: radius.field + space.xs,
   },
 });

@@ -45,7 +45,7 @@ function WrittenSteps({ exercise }: { exercise: Exercise }): ReactNode {
   return (
     <Panel>
       {!isStacked && poster}
-      <MoveSteps steps={exercise.steps} />
+      <MoveSteps steps={exercise.steps} variant="caption" />
       {isStacked && poster}
     </Panel>
   );

@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { posters } from '#assets/posters/index.ts';
 import { radius, VIDEO_BACKDROP } from '../tokens.ts';
 
-export const THUMBNAIL_SIZE = 72;
+export const THUMBNAIL_SIZE = 64;
 
 interface Props {
   exerciseId: string;

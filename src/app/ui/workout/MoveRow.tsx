@@ -22,7 +22,7 @@ interface Props {
 export function MoveRow({ exerciseId, label, detail, onPress, children }: Props): ReactNode {
   const { isStacked } = useTheme();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.tight]}>
       <Touchable
         label={`${label}, ${detail}`}
         onPress={onPress}
@@ -44,6 +44,7 @@ export function MoveRow({ exerciseId, label, detail, onPress, children }: Props)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  tight: { gap: space.xs },
   link: { flex: 1, gap: space.xs, paddingVertical: space.sm },
   besidePicture: { position: 'absolute', top: space.xl, right: 0 },
 });

@@ -3,24 +3,29 @@ import { StyleSheet, View } from 'react-native';
 import { Fill, Row, Stack } from '../layout.tsx';
 import { Text } from '../Text.tsx';
 import { useFont, useTheme } from '../theme.tsx';
-import { radius } from '../tokens.ts';
+import { radius, type TextVariant } from '../tokens.ts';
 
-export function MoveSteps({ steps }: { steps: readonly string[] }): ReactNode {
+interface Props {
+  steps: readonly string[];
+  variant?: TextVariant;
+}
+
+export function MoveSteps({ steps, variant = 'body' }: Props): ReactNode {
   const { colors } = useTheme();
-  const { lineHeight } = useFont('body');
+  const { lineHeight } = useFont(variant);
   const disc = { width: lineHeight, height: lineHeight, backgroundColor: colors.brandTint };
 
   return (
     <Stack gap="sm">
       {steps.map((step, index) => (
-        <Row key={step} align="flex-start" stacks>
+        <Row key={step} align="flex-start" gap="xs">
           <View style={[styles.number, disc]}>
             <Text variant="caption" color="brand">
               {index + 1}
             </Text>
           </View>
           <Fill>
-            <Text>{step}</Text>
+            <Text variant={variant}>{step}</Text>
           </Fill>
         </Row>
       ))}
