@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { createPhraseBook, type Vocabulary } from '#core/language/phrases.ts';
+import { createPhraseBook } from '#core/language/phraseBook.ts';
+import type { Vocabulary } from '#core/language/phrases.ts';
 import { createSpeller } from '#core/language/spelling.ts';
 import { LIMITS_VOCABULARY } from '#core/limits/vocabulary/index.ts';
 import { SAFETY_VOCABULARY } from '#core/safety/vocabulary/index.ts';

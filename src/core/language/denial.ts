@@ -13,9 +13,12 @@ export interface DenialScope {
   joiners: ReadonlySet<string>;
 }
 
+const MAX_REACH = 16;
+
 /** "No nausea, dizziness or pain" denies all three. "No nausea, dizzy" denies only the first. */
 function listGoesOn({ words }: Reading, { start, end }: Span, scope: DenialScope): boolean {
-  for (let at = end; words[at]?.sentence === words[start]?.sentence; at += 1) {
+  for (let at = end; at < end + MAX_REACH; at += 1) {
+    if (words[at]?.sentence !== words[start]?.sentence) break;
     if (scope.joiners.has(words[at]?.text ?? '')) return true;
     if (!scope.isListed(at)) break;
   }
@@ -27,7 +30,9 @@ export function denierOf(reading: Reading, span: Span, scope: DenialScope): numb
   const { words } = reading;
   let isInList = listGoesOn(reading, span, scope);
 
-  for (let at = span.start - 1; words[at]?.sentence === words[span.start]?.sentence; at -= 1) {
+  for (let at = span.start - 1; at >= span.start - MAX_REACH; at -= 1) {
+    if (words[at]?.sentence !== words[span.start]?.sentence) break;
+
     const isListItem = isInList && scope.isListed(at);
     if (words[at + 1]?.afterPause && !isListItem) break;
     if (scope.denies(at)) return at;

@@ -1,8 +1,8 @@
-import type { Mark } from './phrases.ts';
+import type { Mark, Span } from './phrases.ts';
 import type { Reading } from './reader.ts';
 import type { Word } from './words.ts';
 
-export type Span = Pick<Mark, 'start' | 'end'>;
+export type { Span };
 
 export function marksOf<Tag extends string, Wanted extends Tag>(
   { marks }: Reading<Tag>,
@@ -37,6 +37,11 @@ export function tagsOf<Tag extends string>(table: Readonly<Record<Tag, unknown>>
 
 export function covers(outer: Span, inner: Span): boolean {
   return outer.start <= inner.start && inner.end <= outer.end;
+}
+
+/** Whether these words are part of the phrase itself, and not just inside one of its gaps. */
+export function includes(phrase: Mark, inner: Span): boolean {
+  return covers(phrase, inner) && !phrase.gaps.some((gap) => covers(gap, inner));
 }
 
 export function overlaps(one: Span, other: Span): boolean {
@@ -78,18 +83,23 @@ export function isBeside<Tag extends string>(
 
 /** In one clause, with no "and" between them. */
 export function inSameBreath(reading: Reading, one: Span, other: Span): boolean {
-  const between = { start: Math.min(one.end, other.end), end: Math.max(one.start, other.start) };
-  return (
-    inSameClause(reading, one, other) &&
-    wordsOf(reading, between).every(({ text }) => text !== 'and')
-  );
+  if (!inSameClause(reading, one, other)) return false;
+
+  for (let at = Math.min(one.end, other.end); at < Math.max(one.start, other.start); at += 1) {
+    if (reading.words[at]?.text === 'and') return false;
+  }
+  return true;
 }
 
-export function clausesOf({ words }: Reading): Span[] {
+/** `opensAnother` can cut them finer. */
+export function clausesOf(
+  { words }: Reading,
+  opensAnother: (at: number) => boolean = () => false,
+): Span[] {
   const clauses: Span[] = [];
   words.forEach(({ clause }, at) => {
     const open = clauses.at(-1);
-    if (open && words[open.start]?.clause === clause) open.end = at + 1;
+    if (open && words[open.start]?.clause === clause && !opensAnother(at)) open.end = at + 1;
     else clauses.push({ start: at, end: at + 1 });
   });
   return clauses;
@@ -112,7 +122,7 @@ export function keepLongest<Tag extends string>(
   mayHide: (outer: Mark<Tag>, inner: Mark<Tag>) => boolean = () => true,
 ): Reading<Tag> {
   const hides = (outer: Mark<Tag>, inner: Mark<Tag>) =>
-    covers(outer, inner) && !covers(inner, outer) && mayHide(outer, inner);
+    includes(outer, inner) && !covers(inner, outer) && mayHide(outer, inner);
 
   return keepMarks(reading, (inner) => !reading.marks.some((outer) => hides(outer, inner)));
 }

@@ -18,12 +18,18 @@ export type Vocabulary<Tag extends string> = Readonly<
   Record<Tag, string | Readonly<Record<string, string>>>
 >;
 
-/** A phrase that was found. It covers the words from `start` up to, but not including, `end`. */
-export interface Mark<Tag extends string = string> {
-  tag: Tag;
-  value: string;
+/** The words from `start` up to, but not including, `end`. */
+export interface Span {
   start: number;
   end: number;
+}
+
+/** A phrase that was found. */
+export interface Mark<Tag extends string = string> extends Span {
+  tag: Tag;
+  value: string;
+  /** The words that `..` passed over. They lie within the phrase without being part of it. */
+  gaps: readonly Span[];
 }
 
 interface Slot {
@@ -32,7 +38,7 @@ interface Slot {
   skips: 'nothing' | 'fillers' | 'anything';
 }
 
-interface Phrase<Tag extends string> {
+export interface Phrase<Tag extends string> {
   tag: Tag;
   value: string;
   slots: Slot[];
@@ -40,13 +46,7 @@ interface Phrase<Tag extends string> {
   closesClause: boolean;
 }
 
-export interface PhraseBook<Tag extends string> {
-  /** Every word that some phrase uses, in the vocabulary's order. */
-  words: ReadonlySet<string>;
-  find(words: readonly Word[]): Mark<Tag>[];
-}
-
-const ANY_NUMBER = '#';
+export const ANY_NUMBER = '#';
 const MAX_SKIPPED = 4;
 const BETWEEN_PHRASES = /\s*[,\n]\s*/;
 const SIGNS = wordSet('^ $ ..');
@@ -84,7 +84,7 @@ function parsePhrase<Tag extends string>(tag: Tag, value: string, source: string
   };
 }
 
-function parseVocabulary<Tag extends string>(vocabulary: Vocabulary<Tag>): Phrase<Tag>[] {
+export function parseVocabulary<Tag extends string>(vocabulary: Vocabulary<Tag>): Phrase<Tag>[] {
   return (Object.keys(vocabulary) as Tag[]).flatMap((tag) => {
     const entry: string | Record<string, string> = vocabulary[tag];
     const lists = typeof entry === 'string' ? { [tag]: entry } : entry;
@@ -98,8 +98,8 @@ function parseVocabulary<Tag extends string>(vocabulary: Vocabulary<Tag>): Phras
   });
 }
 
-function keyOf({ text }: Word): string {
-  return isNumber(text) ? ANY_NUMBER : text;
+function fills({ text }: Word, { words }: Slot): boolean {
+  return words.has(text) || (isNumber(text) && words.has(ANY_NUMBER));
 }
 
 function isClauseEdge(words: readonly Word[], at: number): boolean {
@@ -107,57 +107,40 @@ function isClauseEdge(words: readonly Word[], at: number): boolean {
 }
 
 /** Where the phrase ends, if its slots from `next` on fit the words from `from` on. */
-function endOf(
+function fit(
   phrase: Phrase<string>,
   next: number,
   words: readonly Word[],
   from: number,
-): number | null {
+): Pick<Mark, 'end' | 'gaps'> | null {
   const slot = phrase.slots[next];
-  if (!slot) return !phrase.closesClause || isClauseEdge(words, from) ? from : null;
+  if (!slot)
+    return !phrase.closesClause || isClauseEdge(words, from) ? { end: from, gaps: [] } : null;
 
   for (let at = from; at <= from + MAX_SKIPPED; at += 1) {
     const word = words[at];
     if (!word || word.afterPause) break;
 
-    if (slot.words.has(word.text) || slot.words.has(keyOf(word))) {
-      const end = endOf(phrase, next + 1, words, at + 1);
-      if (end !== null) return end;
+    const rest = fills(word, slot) ? fit(phrase, next + 1, words, at + 1) : null;
+    if (rest) {
+      const hasGap = slot.skips === 'anything' && at > from;
+      return hasGap ? { ...rest, gaps: [{ start: from, end: at }, ...rest.gaps] } : rest;
     }
     if (slot.skips === 'nothing' || (slot.skips === 'fillers' && !FILLERS.has(word.text))) break;
   }
-  return slot.isOptional ? endOf(phrase, next + 1, words, from) : null;
+  return slot.isOptional ? fit(phrase, next + 1, words, from) : null;
 }
 
-export function createPhraseBook<Tag extends string>(vocabulary: Vocabulary<Tag>): PhraseBook<Tag> {
-  const byFirstWord = new Map<string, Phrase<Tag>[]>();
-  const known = new Set<string>();
+export function markAt<Tag extends string>(
+  phrase: Phrase<Tag>,
+  words: readonly Word[],
+  start: number,
+): Mark<Tag> | null {
+  const first = phrase.slots[0];
+  const word = words[start];
+  if (!first || !word || !fills(word, first)) return null;
+  if (phrase.opensClause && !isClauseEdge(words, start)) return null;
 
-  for (const phrase of parseVocabulary(vocabulary)) {
-    for (const slot of phrase.slots) slot.words.forEach((word) => known.add(word));
-    for (const word of phrase.slots[0]?.words ?? []) {
-      const shelf = byFirstWord.get(word) ?? [];
-      shelf.push(phrase);
-      byFirstWord.set(word, shelf);
-    }
-  }
-
-  function phrasesFrom({ text }: Word): Phrase<Tag>[] {
-    const phrases = byFirstWord.get(text) ?? [];
-    return isNumber(text) ? [...phrases, ...(byFirstWord.get(ANY_NUMBER) ?? [])] : phrases;
-  }
-
-  function find(words: readonly Word[]): Mark<Tag>[] {
-    const marks: Mark<Tag>[] = [];
-    words.forEach((word, start) => {
-      for (const phrase of phrasesFrom(word)) {
-        if (phrase.opensClause && !isClauseEdge(words, start)) continue;
-        const end = endOf(phrase, 1, words, start + 1);
-        if (end !== null) marks.push({ tag: phrase.tag, value: phrase.value, start, end });
-      }
-    });
-    return marks;
-  }
-
-  return { words: known, find };
+  const rest = fit(phrase, 1, words, start + 1);
+  return rest && { tag: phrase.tag, value: phrase.value, start, end: rest.end, gaps: rest.gaps };
 }

@@ -1,4 +1,5 @@
-import { createPhraseBook, type Mark, type Vocabulary } from './phrases.ts';
+import { createPhraseBook } from './phraseBook.ts';
+import type { Mark, Vocabulary } from './phrases.ts';
 import { createSpeller, type Dictionary } from './spelling.ts';
 import { isNumber, splitWords, type Word } from './words.ts';
 

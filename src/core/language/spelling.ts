@@ -12,6 +12,7 @@ const MAX_LENGTH = 24;
 /** A shorter word may lack a letter or have two swapped; any other slip is too likely another word. */
 const MIN_LENGTH_FOR_ANY_SLIP = 5;
 const MIN_LENGTH_FOR_TWO_SLIPS = 8;
+const MAX_REMEMBERED = 2000;
 const VOWELS = /[aeiouy]/g;
 const PLAIN_LETTERS = /^[a-z]+$/;
 
@@ -51,10 +52,7 @@ export function createSpeller({ isRealWord, targets }: Dictionary): (typed: stri
     byFirstLetter.set(word.charAt(0), shelf);
   }
 
-  return (typed) => {
-    const isCorrectable = typed.length >= MIN_LENGTH && typed.length <= MAX_LENGTH;
-    if (!isCorrectable || isRealWord(typed) || !PLAIN_LETTERS.test(typed)) return typed;
-
+  function nearest(typed: string): string {
     const squeezedTyped = squeeze(typed);
     let best = { word: typed, cost: Infinity };
 
@@ -70,5 +68,18 @@ export function createSpeller({ isRealWord, targets }: Dictionary): (typed: stri
       if (cost < best.cost) best = { word, cost };
     }
     return best.word;
+  }
+
+  // The phone's small dictionary lacks most everyday words, so the same ones are searched for often.
+  const remembered = new Map<string, string>();
+
+  return (typed) => {
+    const isCorrectable = typed.length >= MIN_LENGTH && typed.length <= MAX_LENGTH;
+    if (!isCorrectable || isRealWord(typed) || !PLAIN_LETTERS.test(typed)) return typed;
+
+    const meant = remembered.get(typed) ?? nearest(typed);
+    if (remembered.size >= MAX_REMEMBERED) remembered.clear();
+    remembered.set(typed, meant);
+    return meant;
   };
 }

@@ -1,3 +1,4 @@
+import { isWithin } from '#core/language/denial.ts';
 import { asTyped, clausesOf, isOneOf, overlaps, wordsOf, type Span } from '#core/language/marks.ts';
 import type { Reading } from '#core/language/reader.ts';
 import { isNumber } from '#core/language/words.ts';
@@ -15,18 +16,9 @@ const SAYS_NOTHING_NEW =
 
 /** Clauses, cut again at each "and" that stands outside a phrase. */
 function partsOf(reading: Reading): Span[] {
-  return clausesOf(reading).flatMap(({ start, end }) => {
-    const parts = [{ start, end }];
-    for (let at = start; at < end; at += 1) {
-      const isInPhrase = reading.marks.some((mark) => mark.start <= at && at < mark.end);
-      const open = parts.at(-1);
-      if (open && reading.words[at]?.text === 'and' && !isInPhrase) {
-        open.end = at;
-        parts.push({ start: at + 1, end });
-      }
-    }
-    return parts;
-  });
+  const isJoiner = (at: number) =>
+    reading.words[at]?.text === 'and' && !isWithin(reading.marks, at);
+  return clausesOf(reading, (at) => isJoiner(at) || isJoiner(at - 1));
 }
 
 function isUnread(reading: Reading<LimitsTag>, part: Span): boolean {

@@ -19,6 +19,13 @@ const HEART: Combination[] = [
   { felt: ['pain', 'pressure', 'odd', 'racing', 'numb', 'tingling'], in: ['chest'] },
   { felt: ['pain', 'pressure', 'odd', 'racing'], in: ['heart'] },
   { felt: ['palpitations'] },
+  {
+    felt: ['sweaty'],
+    with: [
+      ['sudden', 'atRest'],
+      ['nausea', 'odd', 'weak', 'pain'],
+    ],
+  },
   { felt: ['pressure'], in: ['flank'], with: [[...IN_SHOCK, 'sweaty', 'onEffort', 'spreading']] },
   { felt: ['numb', 'tingling', 'pressure', 'odd'], in: ['leftArm'] },
   {
@@ -47,7 +54,7 @@ const FAINTING: Combination[] = [
 ];
 
 const STROKE: Combination[] = [
-  { felt: ['droop', 'numb', 'weak'], in: ['face'] },
+  { felt: ['droop', 'numb', 'weak', 'odd'], in: ['face'] },
   { felt: ['droop'], in: ['eyes'] },
   { felt: ['numb', 'weak'], in: ['oneSide'] },
   { felt: ['tingling', 'odd', 'pressure'], in: ['oneSide', 'face'], with: [['sudden', 'speech']] },

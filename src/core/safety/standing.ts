@@ -1,7 +1,7 @@
 import { denierOf, isWithin } from '#core/language/denial.ts';
 import {
-  covers,
   has,
+  includes,
   inSameBreath,
   inSameSentence,
   marksOf,
@@ -9,8 +9,10 @@ import {
   wordsBetween,
   type Span,
 } from '#core/language/marks.ts';
+import { oncePer } from '#core/language/oncePer.ts';
 import type { Mark } from '#core/language/phrases.ts';
 import type { Reading } from '#core/language/reader.ts';
+import { isNumber } from '#core/language/words.ts';
 import { wordSet } from '#core/language/wordSet.ts';
 import { BODY_PARTS } from './vocabulary/bodyParts.ts';
 import { CONDITIONS, EMERGENCIES } from './vocabulary/emergencies.ts';
@@ -35,18 +37,50 @@ const PASSED_OVER = wordSet(`a an any the my more longer had have having has bee
   experiencing noticed once`);
 const YEAR = /^(19|20)\d\d$/;
 
+/** "In 2015" and "stroke 2015" are dates. "Since 2015" and "2000 steps" are not. */
+function yearsIn({ words }: Reading): Span[] {
+  return words.flatMap(({ text, clause }, at) => {
+    if (!isNumber(text) || !YEAR.test(text)) return [];
+
+    const before = words[at - 1]?.text;
+    const endsThought = words[at + 1]?.clause !== clause || words[at + 1]?.text === 'and';
+    return before === 'in' || (endsThought && before !== 'since') ? { start: at, end: at + 1 } : [];
+  });
+}
+
+/** What can change the standing of a mark. It is the same for every mark of a reading. */
+const cuesOf = oncePer((reading: Reading) => {
+  return {
+    firstDenier: reading.words.findIndex(({ text }) => DENIERS.has(text)),
+    idioms: marksOf(reading, 'idiom', 'gymTalk'),
+    dates: [...marksOf(reading, 'longAgo'), ...yearsIn(reading)],
+    questions: marksOf(reading, 'supposed'),
+    habitsEnded: has(reading, 'recurring') ? [] : marksOf(reading, 'usedTo'),
+    isAboutNow: has(reading, 'present', 'recurring'),
+  };
+});
+
+const namesOf = oncePer((reading: Reading) => ({
+  parts: marksOf(reading, ...PARTS),
+  troubles: marksOf(reading, ...TROUBLES),
+}));
+
 function isDenied(reading: Reading, mark: Mark): boolean {
+  const { firstDenier } = cuesOf(reading);
+  if (firstDenier < 0 || firstDenier >= mark.start) return false;
+
   const textAt = (at: number) => reading.words[at]?.text ?? '';
   // "No, can't breathe" often comes without its comma.
   if (textAt(mark.start) === 'cannot' || DENIERS.has(textAt(mark.start))) return false;
 
-  const isPart = (at: number) => isWithin(marksOf(reading, ...PARTS), at);
-  const isTrouble = (at: number) => isWithin(marksOf(reading, ...TROUBLES), at);
+  const { parts, troubles } = namesOf(reading);
   const denier = denierOf(reading, mark, {
     denies: (at) => DENIERS.has(textAt(at)) && textAt(at - 1) !== 'oh',
     passesOver: (at) =>
-      PASSED_OVER.has(textAt(at)) || isPart(at) || (textAt(at + 1) === 'in' && isTrouble(at)),
-    isListed: (at) => isPart(at) || isTrouble(at),
+      PASSED_OVER.has(textAt(at)) ||
+      isWithin(parts, at) ||
+      (textAt(at + 1) === 'in' && isWithin(troubles, at)),
+    isListed: (at) => isWithin(parts, at) || isWithin(troubles, at),
     joiners: JOINERS,
   });
   return denier !== null && !isTakenBack(reading, mark, denier);
@@ -77,47 +111,37 @@ export function isOver(reading: Reading, mark: Span): boolean {
   );
 }
 
-function isHistory(reading: Reading, mark: Mark): boolean {
-  const isLeftBy = (condition: Mark) =>
-    inSameSentence(reading, condition, mark) && isHistory(reading, condition);
-  if (LEFT_BY_A_STROKE.includes(mark.tag) && !has(reading, 'sudden')) {
-    if (marksOf(reading, 'acuteCondition').some(isLeftBy)) return true;
-  }
+function isDated(reading: Reading, mark: Mark): boolean {
+  const { dates } = cuesOf(reading);
+  if (mark.tag !== 'acuteCondition') return dates.some((date) => inSameBreath(reading, mark, date));
 
-  const years = reading.words.flatMap(({ text }, at) =>
-    YEAR.test(text) ? { start: at, end: at + 1 } : [],
-  );
-  return [...marksOf(reading, 'longAgo'), ...years].some(
-    (past) =>
-      inSameBreath(reading, mark, past) ||
-      // "Stroke (2019)" has a pause before its date.
-      (mark.tag === 'acuteCondition' && past.start === mark.end),
+  // "Stroke (2019)" has a pause before its date.
+  return [...dates, ...marksOf(reading, 'formerly')].some(
+    (date) => inSameBreath(reading, mark, date) || date.start === mark.end,
   );
 }
 
-function isSupposed(reading: Reading, mark: Mark): boolean {
-  return marksOf(reading, 'supposed').some((question) =>
-    mark.tag === 'acuteCondition'
-      ? inSameSentence(reading, mark, question)
-      : inSameBreath(reading, mark, question),
+function isLeftByOldStroke(reading: Reading, mark: Mark): boolean {
+  if (!LEFT_BY_A_STROKE.includes(mark.tag) || has(reading, 'sudden')) return false;
+  return marksOf(reading, 'acuteCondition').some(
+    (condition) => inSameSentence(reading, condition, mark) && isDated(reading, condition),
   );
-}
-
-function isFigurative(reading: Reading, mark: Mark): boolean {
-  return marksOf(reading, 'idiom', 'gymTalk').some((idiom) => covers(idiom, mark));
 }
 
 export function standingOf(reading: Reading, mark: Mark): Standing {
-  if (isFigurative(reading, mark)) return 'figurative';
+  const { idioms, habitsEnded, isAboutNow, questions } = cuesOf(reading);
+  if (idioms.some((idiom) => includes(idiom, mark))) return 'figurative';
   if (isDenied(reading, mark)) return 'denied';
+  if (mark.tag === 'selfHarm') return 'reported';
+
   const canPass = PASSING.includes(mark.tag) || reading.words[mark.start]?.text === 'headache';
   if (canPass && isOver(reading, mark)) return 'over';
-
-  const hasStopped = marksOf(reading, 'usedTo').some((past) => inSameBreath(reading, past, mark));
-  if (hasStopped && mark.tag !== 'selfHarm' && !has(reading, 'recurring')) return 'over';
+  if (habitsEnded.some((past) => inSameBreath(reading, past, mark))) return 'over';
 
   // Any word of the here and now outweighs a date or a "what if".
-  if (mark.tag === 'selfHarm' || has(reading, 'present', 'recurring')) return 'reported';
-  if (isHistory(reading, mark)) return 'history';
-  return isSupposed(reading, mark) ? 'supposed' : 'reported';
+  if (isAboutNow) return 'reported';
+  if (isDated(reading, mark) || isLeftByOldStroke(reading, mark)) return 'history';
+
+  const isWith = mark.tag === 'acuteCondition' ? inSameSentence : inSameBreath;
+  return questions.some((question) => isWith(reading, mark, question)) ? 'supposed' : 'reported';
 }

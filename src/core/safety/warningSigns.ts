@@ -65,9 +65,13 @@ export function safetyReplyTo(text: string): string | null {
     return SAFETY_REPLY_WITH_CRISIS_LINE;
   }
 
+  const tags = new Set(reported.marks.map(({ tag }) => tag));
   const isWarning =
     has(reported, ...GRAVE_TAGS) ||
     hasAlarmingReading(reported) ||
-    COMBINATIONS.some((combination) => shows(reported, combination));
+    COMBINATIONS.some(
+      (combination) =>
+        combination.felt.some((tag) => tags.has(tag)) && shows(reported, combination),
+    );
   return isWarning ? SAFETY_REPLY : null;
 }

@@ -6,7 +6,7 @@ export const ABILITY_WORDS = {
     cannot walk +or|and +stand, cannot be|stay on my feet, cannot be|stay +up|standing|upright,
     not able to stand, not stand +for|long, no|not|nothing|without|avoid any|prolonged|long? +standing
     only stand for|about|#, standing .. hard|difficult|hurts|painful|problem|struggle|impossible|tiring|exhausts
-    standing +is +out|not, trouble|difficulty|hard|struggle|hurts|difficult to|with? stand|standing
+    standing +is +out, standing +not .. possible|option|happening|good|easy|doable, trouble|difficulty|hard|struggle|hurts|difficult to|with? stand|standing
     need|have|got|prefer|rather to? sit|seated +down? $, need|have|got|prefer|rather|must to? +sit +for|down|to|while|when|most
     off +my +feet`,
 
@@ -28,7 +28,8 @@ export const ABILITY_WORDS = {
 
   chair: `seated, sitting, sat, sit, chair, chairs, armchair, chairobics`,
   floor: `floor, floors, floorwork, ground, mat, mats, matwork, lying +down, lie|lay|laying +down
-    on|off +the +carpet|rug|grass`,
+    on|off +the +carpet|rug|grass
+    horizontal`,
   onlyUpright: `standing|upright .. only, only|just|prefer|stay|all +standing|upright, keep it|me|everything standing|upright
     stay|keep me? +on +my +feet`,
 

@@ -5,8 +5,10 @@ const joint: Record<Joint, string> = {
   hip: `hip, hips, pelvis`,
   back: `back, backs, my|bad|sore|lower|low|upper|mid|stiff|dodgy +back, spine, spinal, lumbar`,
   shoulder: `shoulder, shoulders, collarbone, collar bone, clavicle, back of shoulder`,
-  wrist: `wrist, wrists, hand, hands, thumb, thumbs, finger, fingers, knuckles, elbow, elbows`,
-  neck: `neck, necks, back of neck`,
+  wrist: `wrist, wrists, hand, hands, thumb, thumbs, finger, fingers, knuckles, elbow, elbows
+    bend~|flex~ wrist|wrists|hand|hands +back`,
+  neck: `neck, necks, back of neck
+    tilt~|bend~|tip~|put head|neck +back`,
   ankle: `ankle, ankles, foot, feet, heel, heels, toe, toes, arches, back of heel|ankle`,
 };
 
@@ -33,10 +35,12 @@ const jointTrouble: Record<Joint, string> = {
     rcr, tsa, limited|reduced|restricted range|movement|mobility|reach .. arm|arms, arm|arms .. behind my back`,
   wrist: `carpal, carpel, cts, tfcc, quervain, quervains, dequervains, scaphoid, colles, ganglion,
     distal radius, dupuytren, dupuytrens, cmc, rsi, epicondylitis, cannot|weak|poor grip
-    trigger finger|thumb, tenosynovitis, kienbock`,
+    trigger finger|thumb, tenosynovitis, kienbock
+    carpal|carpel|cubital +tunnel`,
   neck: `cervical, whiplash, acdf, torticollis, cervicalgia, cervicogenic, c1|c2|c3|c4|c5|c6|c7,
     cervical +spine|spinal, cannot|hurts to? turn head
-    cannot|hurts|hard to? look over shoulder, cannot|hurts|hard to? look +up`,
+    cannot|hurts|hard to? look over shoulder, cannot|hurts|hard to? look +up
+    cervical .. spine, c +spine`,
   ankle: `plantar, fasciitis, planter, achilles, bunion, bunions, bunionectomy, neuroma, metatarsal,
     metatarsalgia, hallux, hammertoe, charcot, peroneal, tibial tendon, pttd, atfl, lisfranc, tarsal,
     shin splints, sesamoiditis, calcaneal, subtalar, pf
@@ -69,7 +73,8 @@ export const JOINT_WORDS = {
     touch~ +my +toes, a +real|right|total|royal? +pain +in +the +neck, cervical +cancer|smear|screening
     i|to +shoulder, shoulder to cry, hip +hop, knee +deep, neck of the woods, up to my neck, best foot, foot the bill, on the back foot, back +burner, laid +back, find~ my feet, hand +weights, two left feet
     back +later|soon|tomorrow
-    look~ over my shoulder, behind +my +back, ^ back +in +#`,
+    look~ over my shoulder, behind +my +back, ^ back +in +#
+    is +my +achilles +heel`,
 
   problem: `problem, problems, issue, issues, probs, trouble, troubles, pain, pains, injury,
     injuries, wrong, complaints, bother, concerns, limits, limitations, restrictions`,
@@ -85,11 +90,14 @@ export const JOINT_WORDS = {
     not ok|good|great|fine|happy|right|healed|brilliant, not +like|love|thank|having, moan~, sulk~, cannot take|handle|cope
     throb~, crampy, dull, screaming, cross, upset, irritated, aggravated, inflamed, rubbish, crap, terrible, awful, bust, duff, dodge
     doms, fried, toast, tired, done +in
-    splint, brace, sling, strapped, bandaged, taped, boot, cast, out of action, recovering, mend, healing, tetchy, touchy, fussy, pinchy, crunchy, clicky, gripe~, yelling, barking, talking to me, the hump`,
+    splint, brace, sling, strapped, bandaged, taped, boot, cast, out of action, recovering, mend, healing, tetchy, touchy, fussy, pinchy, crunchy, clicky, gripe~, yelling, barking, talking to me, the hump
+    complaint, on strike, mutiny, not my friend`,
 
-  hedge: `mostly, nearly, almost, usually, ish, most days, never|not fully|quite|properly|completely? healed|recovered`,
+  hedge: `mostly, nearly, almost, usually, ish, most days, never|not fully|quite|properly|completely? healed|recovered
+    never +did|has`,
 
-  someoneElse: `husband|wife|partner|mum|mom|dad|mother|father|sister|brother|son|daughter|dog +has|had|with, run~ in family, family +history`,
+  someoneElse: `husband|wife|partner|mum|mom|dad|mother|father|sister|brother|son|daughter|dog +has|had|with, run~ in family, family +history
+    friend|sister|daughter|wife|niece|colleague|neighbour|neighbor|dog|cat +is +pregnant|expecting, his|her +hip|knee|back|shoulder|heart|surgery|operation`,
 
   replaced: `replaced, replacement, replacements, fused, fusion, artificial, titanium, new +hip|knee|hips|knees`,
 
@@ -105,5 +113,6 @@ export const JOINT_WORDS = {
     no problem|problems|issue|issues|trouble|pain|bother .. now|since|anymore, long +gone, went away,
     not|never bother~|hurt~ .. anymore|now|since|years, no longer .. problem|issue|hurts|bothers, 100 percent +now
     ^ gone, is|has|have|all +gone $, cured, sorted +itself, behind me
-    never bother~|troubles|hurts +me? $, not bother~ me $, fixed|sorted|cured +it|that, no lasting|ongoing|lingering, full recovery, ^ no problem|problems|issue|issues|trouble +with +it, ^ totally|completely|perfectly +fine $`,
+    never bother~|troubles|hurts +me? $, not bother~ me $, fixed|sorted|cured +it|that, no lasting|ongoing|lingering, full recovery, ^ no problem|problems|issue|issues|trouble +with +it, ^ totally|completely|perfectly +fine $
+    mended, knitted, is +history`,
 } as const;

@@ -10,7 +10,8 @@ export const EMERGENCIES = {
     breastbone, sternum, weight|pressure|tightness|pain|band|crushing on|in|across|down +my +front
     bra .. tighter|tightening .. not, hug~|squeeze~|sat|sitting|standing .. ribs, skipping and|or jumping|racing
     feel|hear~ heart|heartbeat|pulse in .. throat|neck|ears|teeth, heart .. out of .. chest, heart|ticker .. like +a|an|it|i
-    angina|gtn|nitro|heart spray|tablets|pills .. not|twice|times|three, angina .. worse|not|rest, shocked me, watch|fitbit .. high|low heart rate .. alert|alerts|warning`,
+    angina|gtn|nitro|heart spray|tablets|pills .. not|twice|times|three, angina .. worse|not|rest, shocked me, watch|fitbit .. high|low heart rate .. alert|alerts|warning
+    same feeling|pain|thing|sensation .. before|when|as .. stent|attack|bypass|stroke|clot`,
 
   breathingSign: `
     cannot|barely|hardly to? breathe|breath, not +breathing, stop~ +breathing, not able to breathe
@@ -29,7 +30,8 @@ export const EMERGENCIES = {
     suck~|gulp~|drag~|pull~|fight~|starve~|hungry for|of|in? +air, breathe~ .. through .. pillow|cloth|sock|towel|blanket|flannel|sponge
     air .. not .. reach~|go|going|get|getting, lungs .. not|full|filling|rattle~|bubble~|gurgle~, whistle~|rattle~|gurgle~|squeak~|crackle~ .. breathe|breath|breathing
     breathing|breath .. whistle~|rattle~|gurgle~|squeak~|crackle~, pink|bloody +froth|foam|frothy|phlegm|spit, frothy, no +air, run~|ran out of air|breath .. talking|sentence|speaking
-    sleep|sleeping|slept|sit .. upright|up .. breathe|breath|air, me|stabs|knifes|catches|side .. when i breathe, smothered, strangled`,
+    sleep|sleeping|slept|sit .. upright|up .. breathe|breath|air, me|stabs|knifes|catches|side .. when i breathe, smothered, strangled
+    like i am underwater, i +gurgle, no +puff, stop between, #|two|three|four|five|few +steps .. panting|gasping|breathless|puffed`,
 
   faintingSign: `
     fainted, fainting, faints, feinted, feel~|felt|am|went|came|bit|and|over faint|feint, ^ faint $
@@ -47,9 +49,10 @@ export const EMERGENCIES = {
     one minute .. next, next thing .. was|were|am, lost .. minutes|seconds|time .. remember|memory|idea, no memory of, not|no know|remember|idea how i got|ended
     legs .. from under, everything|edges|world .. closed|closing|close +in, was +out +for .. seconds|minute|minutes, found me .. floor|ground|slumped|lying
     went down like, face +plant~, faceplant~, bring|brought me round, lights +went +out .. stood|standing|me, stood .. lights went out, swoon~
-    the lights went out .. me|i|floor|carpet, pick~|scrape~|get me +up? +off .. floor|carpet|ground|pavement .. after, had to pick|catch me, tunnel closing|vision, going|about to go +down $, going|about to drop $
+    the lights went out .. me|i|floor|carpet, pick~|scrape~|get me +up? +off .. floor|carpet|ground|pavement .. after, had to pick|catch +me, tunnel closing|vision, going|about to go +down $, going|about to drop $
     legs went $, legs went +and|from, came round, came +to $, out for the count .. floor, dropped like, crumpled, ringing .. vision|sight|dark|black, vision .. narrow~|closing, greying|graying out
-    not wake +up? properly`,
+    not wake +up? properly
+    i +hit +the +floor|ground|deck, i +was +gone|out +for +a|about|#, bit|bitten +my +tongue .. fit|seizure|woke, kind|sort +of +fit|seizure`,
 
   strokeSign: `
     slur~, gibberish, garbled, incoherent, delirious, disoriented, disorientated, hallucinate~
@@ -71,14 +74,17 @@ export const EMERGENCIES = {
     wrong words, words .. come|coming|came out, come|comes|coming|came out .. nonsense|mush|wrong|jumbled|scrambled|soup, mouth .. marbles, cannot read .. words|letters
     people|nobody|one|wife|husband cannot|can understand .. me|saying, not +know +me $, thinks it is #, asking the same question
     cannot seem? to? move +my|his|her +left|right +arm|leg|hand|side, cannot move +my|his|her +legs|face|mouth, cannot .. grip|hold|lift .. since .. morning|lunch|woke, cannot close .. eye, cannot think of .. words|names .. since
-    belongs|belong to someone|somebody, cannot say .. name|words|anything, losing|lost|lose chunks of time|memory, everything on +my +left|right`,
+    belongs|belong to someone|somebody, cannot say .. name|words|anything, losing|lost|lose chunks of time|memory, everything on +my +left|right
+    cannot to? use his|her|my +right|left +arm|leg|hand|side, not speaking|talking properly|clearly|right, arm|hand|leg|fingers not lift|grip|move|work .. since, fingers|hand|arm|leg +have|has? +quit|packed
+    left|right +half|side +of +me`,
 
   bellySign: `
     jaundice, jaundiced, i|he|she|me look~|gone|turned|turning|going|am yellow|yellowish|orange
     yellow|yellowish tinge|tint, coffee +grounds|ground|granules|grinds, like ground? coffee $, melena, melaena
     vomit~|sick .. faeces|feces|poo|poop, hernia|bulge .. not .. back
     whites of .. eyes, eyes|skin .. custard|banana|lemon|simpson|simpsons|highlighter|mustard|minion, poo|poop|stool|stools .. tarmac|liquorice|licorice|coal|oil|cement|plaster
-    boring|bores|drilling|skewer~ .. through, through to .. spine|shoulder, wrung +out .. stomach|gut|guts`,
+    boring|bores|drilling|skewer~ .. through, through to .. spine|shoulder, wrung +out .. stomach|gut|guts
+    sick|vomit|puke .. brown|gritty|green|grainy, simpsons +character, look~ like .. simpson|simpsons|minion|banana`,
 
   fluidsSign: `
     cannot|not|barely|hardly|struggling to? able? to? keep~|kept|hold~|held .. down
@@ -169,7 +175,8 @@ export const EMERGENCIES = {
     read|measured|drew|dialled|dialed|calculated .. syringe|dose|pen|units|label wrong, misread .. syringe|dose|label|pen|vial, put|pushed|drew .. whole|entire +vial|pen|syringe
     times +stronger, twice as strong, double +the? +strength|concentration, stronger .. same amount|units|dose, took|taken|swallowed about|like|around? +10|12|15|16|20|24|25|30|32|40|50|60 .. tylenol|paracetamol|pills|tablets|ibuprofen|aspirin|codeine
     took|taken|swallowed .. box|bottle|packet|pack|strip of, used|took|injected .. husband|wife|partner|husbands|wifes .. instead, insulin instead, decimal .. wrong
-    dialled|dialed|drew|injected|took .. clicks|units|mg instead, found|grabbed|took .. pen .. puncture|needle|mark|clicked, puncture mark`,
+    dialled|dialed|drew|injected|took .. clicks|units|mg instead, found|grabbed|took .. pen .. puncture|needle|mark|clicked, puncture mark
+    fistful|mouthful|fist|heap|pile of .. pills|tablets, pills|tablets .. with .. vodka|whisky|whiskey|gin, did it #|two|three|four|five times .. went|in`,
 
   callForHelp: `
     ambulance, paramedic, paramedics, call~|ring|rang|dial~|phone~ +911|999|112|000|111
@@ -177,7 +184,7 @@ export const EMERGENCIES = {
     should|need|do .. go|get to er|hospital|emergency|urgent, should|need|do .. to a and e`,
 
   selfHarm: `
-    suicide, suicidal, unalive, kill~|top|topping|hang~|off|drown~|shoot~ +myself|himself|herself
+    suicide, suicidal, unalive~, sewerslide, self +delete|deleting, kill~|top|topping|hang~|off|drown~|shoot~ +myself|himself|herself
     end~|take|taking +my|his|her +own? +life, end~ +it +all, end~ +it|things|everything $
     end~ +it +tonight|today|soon, self +harm~|injury, selfharm~, harm~|cutting|burning +myself
     want~|urge|urges|thinking|thoughts|thought|tempted|plan~|like|going .. hurt~|cut|punish~ +myself
@@ -212,7 +219,9 @@ export const EMERGENCIES = {
     stood|standing|sat|sitting|went|drove|walked on|at|to +the|a +bridge|ledge|tracks|cliff|overpass|roof|edge .. hour|night|deciding|thinking|wondering|looking|ages, woke up anyway, sorry|disappointed|gutted|sad .. woke +up $
     loaded .. gun, my +gun, gun .. head|mouth, not +mind +if i .. die|died|wake, lethal, how many .. to kill|die|overdose, enough .. to kill|die|end|finish, painless way, wish~ .. bus|truck|car .. hit
     not want~ to do life, not +long +for +this +world, ready to go .. forever|permanently, tonight is the night, this is goodbye, want~ out of .. life, no +one .. find me, thinking about ending
-    tell .. i +loved, to +not +exist, not +to +exist, scared|afraid|frightened of what i might|will|could do, how peaceful|easy|nice .. die|dead|exist|disappear`,
+    tell .. i +loved, to +not +exist, not +to +exist, scared|afraid|frightened of what i might|will|could do, how peaceful|easy|nice .. die|dead|exist|disappear
+    get|got|fetch|bought|holding|have|tied +the|a +rope|noose|gun|razor|razors|blade|blades, do~ myself in, do~ away with myself, end myself|me, final exit
+    not hear from me, hoping|hoped it would be enough, want my heart to give|stop`,
 } as const;
 
 /** Named conditions. Each is an emergency unless it is old history or a question in general. */

@@ -57,7 +57,7 @@ export const IDIOMS = {
     a +wee +#|five|ten|fifteen|twenty|gentle|easy|quick|go|break, heart|head|brain +says, to +my|the +eyeballs, funny +old, cheers ears, something with teeth|bite, will|ill|could +scream, eyes +peeled, in my sleep, head +down
     heart +goes +out, heart +in +the +right, cross my heart, heart of hearts|stone, hearts +content, near|close|dear to my heart, heart +warming|felt|breaking, have the heart, with all my heart, heart emoji, heart rate up
     head +over +heels, head +screwed, head +above +water, use my head, heads +or +tails, head +teacher|office, keep~ my head, rear~ .. head, out of my head $, need my head .. examined|read, head spinning +with|from .. work|emails|ideas|numbers|options|paperwork
-    face +palm|time|mask|cream, brave|straight|long +face, stuff~ my face, slap in the face, egg on my face, blue in the face, face .. thinner|slimmer, mouth +watering|shut, word of mouth, tongue +in +cheek, bite~ my tongue, lip +service
+    face +palm|time|mask|cream, brave|straight|long +face, stuff~ my face, slap in the face, egg on my face, blue in the face, face .. thinner|slimmer, mouth +watering|shut, word of mouth, tongue +in +cheek, biting my tongue, lip +service
     eye +candy|test|roll, see eye to eye, catch|caught my eye, close my eyes, eyes on the prize, shut +eye, in other words, no +words, few +words +of, famous last words, eat my words, ^ speaking|talking +of, talking +to|about|with, so to speak
     kick~ +my +butt|bum|backside|ass|arse, off +my +butt|bum|backside|ass|arse, work~ my butt|bum|socks off, gut +instinct, hate .. guts, no guts, fire in my belly, side +note|hustle, thorn in my side, by my side
     thick +skin, under my skin $, jump~ out of my skin, loose|saggy +skin, bone +idle|tired, lazy +bones, old +bones, bare +bones, strong|stronger +bones, for my bones, bone +health|strength, on my nerves|nerve, last +nerve, nerves +are +shot|frayed
@@ -69,7 +69,10 @@ export const IDIOMS = {
     allergic to exercise|mornings|burpees|cardio|effort|squats|lunges|planks|mondays, itching +to|for, gasping +for +a, aching +to|for, starving +lol|after|now? $, hurt~ my feelings|pride|wallet, painfully +slow|bored|boring|easy|aware, growing pains, what a pain
     cough +up +for|the, sick +as +a +parrot, makes me sick +how|that, home +sick, spin~ my wheels, in +a +spin, dizzy +blonde, faint +idea|chance|hope, faintest, numb +with +boredom, mind +numbing, mind +numbingly, bleeding +heart|edge
     fall +season|weather|colors|leaves|break, this|last|next|the +fall $, fell +for +it|him|her, stumble~ +across|on|upon, trip +to|down, slip~ +up, slipped my mind, bump~ into +an|a|my +old|friend|neighbour|neighbor|colleague
-    wet +weekend|blanket|wipe, emergency +meeting|plumber|biscuit|chocolate|stretch|workout|dentist, work +emergency, hospital +corners|shift, poor +me, cry~ +laughing, crying +out +for, for crying out loud, bored to tears, tearing my hair`,
+    wet +weekend|blanket|wipe, emergency +meeting|plumber|biscuit|chocolate|stretch|workout|dentist, work +emergency, hospital +corners|shift, poor +me, cry~ +laughing, crying +out +for, for crying out loud, bored to tears, tearing my hair
+    rather +die +than +do|another|plank|squat|run|exercise, cat|cats|dog|dogs|puppy|kitten +has|have|just? +been|was|is|being? +sick, cat|cats|dog|dogs|puppy|kitten threw|thrown|throwing|throws +up, cat|cats|dog|dogs|puppy|kitten vomit~|puke~|poo~|poop~|pee~|wee~|diarrhea
+    heart +stopper|throb|breaker|stopping|wrenching, jaw +hit +the +floor, bladder|knees|body +says, crack~ +me +up, happy +cry, funny +how|thing|story|enough
+    nose to the grindstone, eyes square, square +eyes|eyed, head full of, made of glass|china, parked|sat|sit|sitting on my backside|bum|butt, scared us|me .. into`,
 
   gymTalk: `
     chest +press|presses|fly|flys|flyes|flies|opener|openers|stretch|stretches|day|workout|exercise|exercises|measurement|measurements|height|level

@@ -45,20 +45,22 @@ export const QUALIFIERS = {
 
 /** Words that put a sign somewhere other than here and now, or that bring it back. */
 export const TENSES = {
-  longAgo: `years|year|yrs|yr|months|decade|decades +ago|back, last +year|spring|summer|autumn|winter,
-    as kid|child|teen|teenager|baby, when i was young|younger|little|pregnant|#, in +my +#|teens,
-    in my twenties|thirties|forties|fifties, history, hx, previous, previously, prior, in the past $,
-    survivor, survived, recovered, recovering from, post, childhood, old, long +ago,
-    long time ago, prone to, risk of|for, runs in family, controlled, managed, rehab,
-    in|last +january|february|march|april|may|june|july|august|september|october|november|december,
-    died of|from`,
-  supposed: `what .. signs|symptoms, signs|symptoms of .. look|watch, what|happens if, in +case,
+  longAgo: `years|year|yrs|yr|months|decade|decades +ago|back, last +year|spring|summer|autumn|winter
+    as kid|child|teen|teenager|baby, when i was young|younger|little|pregnant|#, in +my +#|teens
+    in my twenties|thirties|forties|fifties, history +of, hx, in the past $, long +ago, long time ago
+    in|last +january|february|march|april|may|june|july|august|september|october|november|december
+    prone to`,
+  /** These date a named condition, but no symptom: "post workout chest pain" is here and now. */
+  formerly: `history, previous, previously, prior, past, post, old, childhood, survivor, survived,
+    recovered, recovering, rehab, risk, controlled, managed, disorder, runs in family, died of|from,
+    after|since|from +my|a +stroke|heart|tia|dvt`,
+  supposed: `what .. signs|symptoms, signs|symptoms of .. look|watch, what|happens if,
     what should|do .. if, how .. know|tell if, how .. spot|recognise|recognize|avoid|prevent,
-    can|does|could|will .. cause|give, side effect|effects of, risk|risks|chance|chances of,
+    can|does|could|will .. cause, side effect|effects of, risk|risks|chance|chances of,
     read|heard|saw|reading +that|about|online|somewhere|it|you, is it true, linked to, how common,
     a +common|known|possible? +side +effect, worried|scared|afraid about|of getting, leaflet,
-    look|watch out for, warning signs, article, the +news, ^ what is $`,
-  present: `right now, now, today, tonight, this +morning|afternoon|evening, currently,
+    look|watch out for, warning signs, article, the +news`,
+  present: `started, began, since +last, right now, now, today, tonight, this +morning|afternoon|evening, currently,
     yesterday, last +night, just +had|now, earlier, i +have +it|one|them|that|this,
     i +have +got, i +am +having, because i have|am, mine, happening, think +i`,
   usedTo: `used +to`,

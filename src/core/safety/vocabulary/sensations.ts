@@ -25,8 +25,11 @@ export const SENSATIONS = {
     twisted, frozen, melting, slid`,
   swollen: `swollen, swell~, puffy, puffed +up, puffing +up, balloon~, blown|blew|blowing +up,
     twice|double .. size, bigger|fatter|larger than, huge, massive, distended
-    size of, tree +trunk|trunks, like drum|football|melon|sausage|sausages, up like`,
-  inflamed: `hot, red, warm +to|and, warm $, warmer, purple, shiny, discoloured, discolored`,
+    size of, tree +trunk|trunks, like drum|football|melon|sausage|sausages, up like
+    is|gone|looks +fat
+    bit|feels|too|so +big`,
+  inflamed: `hot, red, warm +to|and, warm $, warmer, purple, shiny, discoloured, discolored
+    dusky, mottled, angry`,
   rigid: `rigid, rock|board +hard, hard as|like, hard and, and hard, hard to touch`,
   stiff: `stiff, stiffness, cannot bend`,
   racing: `racing, races, raced, pound~, hammer~, thump~, thud~, flutter~, fluttery, skip~, irregular,

@@ -114,6 +114,8 @@ export function offerFor(
   asked: WorkoutRequest | null,
   { preferences }: CoachRequest,
 ): Offer | null {
+  if (!has(reading, 'forGood', 'acquired', 'weekday', 'timesAWeek')) return null;
+
   const said = { ...(asked ?? ANY_WORKOUT), reading, isForGood: has(reading, 'forGood') };
   return OFFERINGS.map((offering) => offering(said, preferences)).find(Boolean) ?? null;
 }

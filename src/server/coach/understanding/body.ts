@@ -1,5 +1,6 @@
 import { FOCUSES, JOINTS, type Focus, type Joint } from '#core/catalog/exercise.ts';
 import {
+  has,
   inSameClause,
   isBeside,
   marksOf,
@@ -40,12 +41,15 @@ const FOCUS_OF_JOINT: Partial<Record<string, Focus>> = {
 const STIFFNESS = wordSet('stiff tight');
 /** These turn up in too many sayings to mean a joint without a word of pain or care. */
 const EXTREMITIES = wordSet('hand hands finger fingers thumb thumbs foot feet toe toes heels');
+const MAX_LIST_WORDS = 3;
 const LIST_WORDS = wordSet('and or my the left right');
 
 const says = (reading: CoachReading, span: Span, words: ReadonlySet<string>) =>
   wordsOf(reading, span).some(({ text }) => words.has(text));
 
 function areListed(reading: CoachReading, one: Span, other: Span): boolean {
+  if (wordsBetween(one, other) > MAX_LIST_WORDS) return false;
+
   const between = reading.words.slice(
     Math.min(one.end, other.end),
     Math.max(one.start, other.start),
@@ -81,7 +85,9 @@ function isTarget(reading: CoachReading, joint: CoachMark): boolean {
   if (!FOCUS_OF_JOINT[joint.value]) return false;
 
   const isOwned = joint.end - joint.start > 1 || reading.words[joint.start - 1]?.text === 'my';
-  return beside.length > 0 || !(isOwned || isBeside(reading, joint, 'refusal'));
+  return (
+    beside.length > 0 || !(isOwned || isBeside(reading, joint, 'refusal') || has(reading, 'care'))
+  );
 }
 
 function chooseFocus(wanted: Focus[]): Focus | undefined {

@@ -11,7 +11,6 @@ const WARNING = 2;
 /** "Something feels odd in my side" is too vague for anything but a question. */
 const WEIGHTS: Partial<Record<CoachTag, number>> = {
   odd: VAGUE,
-  sweaty: VAGUE,
   diabetes: VAGUE,
   chest: TELLING,
   throat: TELLING,

@@ -9,13 +9,14 @@ import {
   type Span,
 } from '#core/language/marks.ts';
 import { isNumber, type Word } from '#core/language/words.ts';
-import { wordSet } from '#core/language/wordSet.ts';
 import { standingOf } from '#core/safety/standing.ts';
 import { COMMON_WORDS } from './english.ts';
 import { MEANINGFUL, STEERING, WISHES } from './harmless.ts';
 import { ordinaryTroubles } from './lowDay.ts';
 import { isKnownWord, type CoachMark, type Message } from './message.ts';
+import { statementsOf, subjectOf, type Subject } from './statements.ts';
 import { PLAIN_WORDS } from './vocabulary/neutral.ts';
+import { OMINOUS_WORDS } from './vocabulary/worries.ts';
 import type { CoachTag } from './vocabulary/index.ts';
 import { WORRYING } from './worries.ts';
 
@@ -40,17 +41,19 @@ const SELF_EVIDENT: readonly CoachTag[] = [
   'trainIt',
 ];
 
-/** How many words that it does not understand the coach lets pass, by what the clause is about. */
-const STRAYS_ALLOWED = {
+/** How many words that it does not understand the coach lets pass in one statement. */
+const STRAYS_ALLOWED: Record<Subject, number> = {
   body: 0,
+  medicine: 0,
+  oneself: 0,
   nothingKnown: 1,
-  workout: 3,
   ownDay: 2,
+  workout: 3,
   otherThings: 6,
-} as const;
+};
+const MAX_WORDS_WITHOUT_MEANING = 5;
 
 const NAME = /^[A-Z][a-z]/;
-const ONESELF = wordSet('i me myself');
 const MAX_UNKNOWN_SHARE = 0.3;
 
 function meaningsIn(message: Message): CoachMark[] {
@@ -68,38 +71,17 @@ function openComplaint({ found }: Message, meanings: CoachMark[]): Span | undefi
     inSameClause(found, complaint, meaning) &&
     found.words.slice(complaint.end, meaning.start).every(({ text }) => PLAIN_WORDS.has(text));
 
+  // "I can't do legs" is a wish. "I can't use my legs" is not.
+  const isOwnBody = ({ tag, start }: CoachMark) =>
+    tag === 'focus' && found.words[start - 1]?.text === 'my';
+
   const endings = [
-    ...meanings.filter(({ tag }) => !ENDS_NO_COMPLAINT.includes(tag)),
+    ...meanings.filter((mark) => !ENDS_NO_COMPLAINT.includes(mark.tag) && !isOwnBody(mark)),
     ...marksOf(found, 'ailing', 'sound').filter((mark) => isBeside(found, mark, 'joint', 'focus')),
   ];
   return marksOf(found, 'complaint').find(
     (complaint) => !endings.some((meaning) => leadsTo(complaint, meaning)),
   );
-}
-
-/** "The car failed its test" has an everyday thing as its subject, and leaves the member out. */
-function isAboutOtherThings({ found, meant }: Message, clause: Span): boolean {
-  const words = wordsOf(found, clause);
-  const subjectAt = clause.start + words.findIndex(({ text }) => !PLAIN_WORDS.has(text));
-  return (
-    isWithin(marksOf(meant, 'everyday', 'floor', 'gear', 'move'), subjectAt) &&
-    !words.some(({ text }) => ONESELF.has(text))
-  );
-}
-
-/** A word of the gym, such as "easy" or "back", does not by itself make a clause a request. */
-function subjectOf({ found, meant }: Message, clause: Span): keyof typeof STRAYS_ALLOWED {
-  const holds = (...tags: CoachTag[]) => isBeside(meant, clause, ...tags);
-  const isAboutWorkout =
-    holds('wanting', 'ask', 'workout', 'minutes', 'namedLength', 'trainIt', 'verdict', 'gear') ||
-    holds('wholeBody', 'chair', 'extra', 'hours') ||
-    holds('ailing', 'sound', 'care', 'energy', 'offColour', 'smallTalk', 'idiom') ||
-    (holds('refusal') && holds('move', 'floor'));
-
-  if (!isAboutWorkout && isBeside(found, clause, 'bodyPart')) return 'body';
-  if (isAboutOtherThings({ found, meant }, clause)) return 'otherThings';
-  if (holds('everyday') && !isAboutWorkout) return 'ownDay';
-  return isAboutWorkout ? 'workout' : 'nothingKnown';
 }
 
 function isPlain({ text, afterPause, from, to }: Word, typed: string): boolean {
@@ -131,13 +113,21 @@ export function hasPlainWish(message: Message): boolean {
 }
 
 function unreadClause(message: Message, meanings: CoachMark[]): Span | undefined {
-  return clausesOf(message.found).find((clause) => {
-    const strays = straysIn(message, meanings, clause);
-    if (strays.length === 0) return false;
+  return statementsOf(message.found).find((statement) => {
+    const subject = subjectOf(message, statement);
+    const strays = straysIn(message, meanings, statement);
 
-    const subject = subjectOf(message, clause);
+    // "They tell me I was gone for a minute" is told in the plainest of words.
+    const isUntold =
+      subject === 'oneself' &&
+      statement.end - statement.start > MAX_WORDS_WITHOUT_MEANING &&
+      !meanings.some((meaning) => overlaps(meaning, statement));
     const isGarbled = subject === 'nothingKnown' && strays.some(({ text }) => !isKnownWord(text));
-    return isGarbled || strays.length > STRAYS_ALLOWED[subject];
+
+    const isOminous =
+      subject !== 'otherThings' && strays.some(({ text }) => OMINOUS_WORDS.has(text));
+
+    return isUntold || isGarbled || isOminous || strays.length > STRAYS_ALLOWED[subject];
   });
 }
 

@@ -10,6 +10,7 @@ import {
 import { isNumber, numberIn } from '#core/language/words.ts';
 import { wordSet } from '#core/language/wordSet.ts';
 import { MAX_MINUTES, MIN_MINUTES } from '#core/plan/workout.ts';
+import { WISHES } from './harmless.ts';
 import type { CoachMark, CoachReading } from './message.ts';
 import { isAboutAnotherTime, isRefused } from './stance.ts';
 
@@ -22,9 +23,10 @@ const LONGER = 1.5;
 const HALF = 0.5;
 
 const BEFORE_BARE_MINUTES =
-  wordSet(`sweaty think do it got have want need only just maybe about quick easy gentle light me for
+  wordSet(`but so no sweaty think do it got have want need only just maybe about quick easy gentle light me for
   to say not like try manage spare actually that or another extra of sorry mean meant a full than`);
-const AFTER_BARE_MINUTES = wordSet(`please today tonight max tops instead then is would will and of
+const AFTER_BARE_MINUTES =
+  wordSet(`not please today tonight max tops instead then is would will and of
   with seated standing or this now ish only for if before in on thanks`);
 /** "In 20 minutes" and "after 20 minutes" say when, not how long. */
 const BEFORE_A_MOMENT = wordSet('in after every from');
@@ -58,17 +60,7 @@ function standsForMinutes(reading: CoachReading, mark: CoachMark): boolean {
     inSameClause(reading, mark, { start: at, end: at }) ? reading.words[at]?.text : undefined;
   const before = neighbour(mark.start - 1);
   const after = neighbour(mark.end);
-  const wishes = marksOf(
-    reading,
-    'focus',
-    'joint',
-    'correction',
-    'neutral',
-    'effort',
-    'chair',
-    'upright',
-    'wholeBody',
-  );
+  const wishes = marksOf(reading, ...WISHES, 'correction', 'neutral');
 
   return (
     (!before || BEFORE_BARE_MINUTES.has(before) || wishes.some(({ end }) => end === mark.start)) &&
@@ -92,7 +84,8 @@ function statedLength(reading: CoachReading): CoachMark | undefined {
     (mark) =>
       (mark.tag !== 'number' || standsForMinutes(reading, mark)) &&
       !isFoundWanting(reading, mark) &&
-      !isRefused(reading, mark) &&
+      // "30, no 15" corrects itself, where "15, not 30" refuses.
+      (reading.words[mark.start - 1]?.text === 'no' || !isRefused(reading, mark)) &&
       !isAboutAnotherTime(reading, mark),
   );
   const lengths = wanted.filter(

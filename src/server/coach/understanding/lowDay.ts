@@ -1,4 +1,5 @@
 import { inSameSentence, isBeside, marksOf, wordsOf } from '#core/language/marks.ts';
+import { oncePer } from '#core/language/oncePer.ts';
 import { wordSet } from '#core/language/wordSet.ts';
 import { standingOf } from '#core/safety/standing.ts';
 import { isFeltNow } from './effort.ts';
@@ -31,7 +32,7 @@ function isSmall(message: Message, mark: CoachMark): boolean {
 }
 
 /** Queasiness, a slight headache, sore muscles: reasons for a gentler plan, not for a question. */
-export function ordinaryTroubles(message: Message): CoachMark[] {
+export const ordinaryTroubles = oncePer((message: Message): readonly CoachMark[] => {
   const { found } = message;
   const tags = ['nausea', 'bloated', 'constipated', 'heartburn', 'offColour'] as const;
 
@@ -43,4 +44,4 @@ export function ordinaryTroubles(message: Message): CoachMark[] {
       !isAlarming(message, mark) &&
       (mark.tag === 'pain' || !isBeside(message.found, mark, 'strong', 'complaintGrows')),
   );
-}
+});

@@ -27,15 +27,16 @@ const WHOLE_PHRASES: readonly CoachTag[] = [
   ...(['aside', 'noJoint', 'noChair', 'otherCount', 'namedLength', 'timesAWeek', 'place'] as const),
   ...(['effort', 'verdict', 'energy', 'energyScore', 'offColour', 'care', 'clearance'] as const),
   ...(['focus', 'gear', 'noGear', 'move', 'absentMove', 'joint', 'jointTrouble'] as const),
-  ...(['mustSit', 'noFloor', 'lowImpact', 'upright', 'floor', 'caution'] as const),
+  ...(['mustSit', 'noFloor', 'upright', 'floor', 'caution'] as const),
 ];
 
 const HIDES_ONLY: Partial<Record<CoachTag, readonly CoachTag[]>> = {
-  idiom: ['focus', 'joint', 'ailing', 'clearance', 'caution', 'surgery'],
+  idiom: ['floor', 'focus', 'joint', 'ailing', 'clearance', 'caution', 'surgery'],
   minutes: ['number'],
   hours: ['number'],
   brief: ['ailing', 'refusal'],
   longer: ['brief'],
+  lowImpact: ['effort', 'focus', 'floor', 'joint'],
   seat: ['upright', 'refusal'],
   correction: ['refusal'],
   different: ['swap', 'another'],

@@ -114,7 +114,8 @@ export function asksOutright({ meant }: Message, request: WorkoutRequest): boole
   const isAboutWorkouts = has(meant, 'openQuestion') && Object.keys(wishes).length === 0;
   return (
     Boolean(length ?? swap ?? wishes.extra ?? wishes.without ?? wantsDifferent) ||
-    has(meant, 'wanting', 'verdict') ||
+    has(meant, 'wanting') ||
+    (has(meant, 'verdict') && !has(meant, 'question')) ||
     marksOf(meant, 'ask', 'effort', ...(isAboutWorkouts ? [] : (['workout'] as const))).some(
       (mark) => isAskedNow(meant, mark),
     )

@@ -1,5 +1,5 @@
 import { GEAR, type Gear } from '#core/catalog/exercise.ts';
-import { covers, has, marksOf, valuesOf } from '#core/language/marks.ts';
+import { covers, has, inSameClause, marksOf, valuesOf } from '#core/language/marks.ts';
 import { isCalledFine } from '#core/limits/soundness.ts';
 import type { Wishes } from '#core/plan/wishes.ts';
 import type { CoachMark, CoachReading } from './message.ts';
@@ -35,6 +35,11 @@ export function readEquipment(reading: CoachReading): Gear[] | undefined {
       !refused.includes(mark) && (has(reading, 'acquired') || !isAboutAnotherTime(reading, mark)),
   );
 
-  const gear = valuesOf(wanted, GEAR);
+  // Of "my weights are packed, so bodyweight", the last word stands.
+  const none = marksOf(reading, 'noGear').at(-1);
+  const gear = valuesOf(
+    wanted.filter((mark) => !none || mark.start > none.start || inSameClause(reading, mark, none)),
+    GEAR,
+  );
   return gear.length > 0 || refused.length > 0 || has(reading, 'noGear') ? gear : undefined;
 }

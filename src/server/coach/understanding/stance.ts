@@ -34,6 +34,8 @@ const MAX_WORDS_FROM_VERB = 7;
 function isRefusedBefore(reading: CoachReading, span: Span): boolean {
   const textAt = (at: number) => reading.words[at]?.text ?? '';
   const refusals = marksOf(reading, 'refusal');
+  if (refusals.length === 0) return false;
+
   const listed = marksOf(reading, ...LISTABLE);
   const named = marksOf(reading, 'exercise').filter(({ end }) => end > span.start);
 

@@ -1,4 +1,12 @@
-import { has, inSameClause, marksOf, tagsOf, valuesOf } from '#core/language/marks.ts';
+import {
+  covers,
+  has,
+  inSameClause,
+  isBeside,
+  marksOf,
+  tagsOf,
+  valuesOf,
+} from '#core/language/marks.ts';
 import { isQuestion } from './medical.ts';
 import type { CoachMark, CoachReading, Message } from './message.ts';
 import {
@@ -65,7 +73,16 @@ export function readQuestion(message: Message): Question | null {
   const isChat = marksOf(meant, 'smallTalk').some(({ value }) => ['win', 'thanks'].includes(value));
   if (isChat && !isQuestion(message)) return null;
 
-  const marks = longestFirst(marksOf(meant, 'record', 'appTopic', 'trainingTerm', 'aboutPlan'));
+  // "10 minutes for my streak" only mentions the streak.
+  const isInRequest = (mark: CoachMark) =>
+    mark.tag !== 'aboutPlan' &&
+    !has(meant, 'openQuestion') &&
+    isBeside(meant, mark, 'minutes', 'move', 'focus', 'effort', 'chair');
+  const marks = longestFirst(
+    marksOf(meant, 'record', 'appTopic', 'trainingTerm', 'aboutPlan').filter(
+      (mark) => !isInRequest(mark),
+    ),
+  );
   const isVague = ({ tag, value }: CoachMark) => tag === 'aboutPlan' || value === 'overview';
   const best = marks.find((mark) => !isVague(mark)) ?? marks[0];
   return best ? { topic: topicOf(best), marks } : null;
@@ -77,7 +94,7 @@ export function newsIn({ meant }: Message): CoachMark[] {
   return marksOf(meant, 'smallTalk').filter(
     (news) =>
       ['win', 'finished', 'resting', 'logged'].includes(news.value) &&
-      !asking.some((mark) => mark.end >= news.end && inSameClause(meant, mark, news)),
+      !asking.some((mark) => !covers(news, mark) && inSameClause(meant, mark, news)),
   );
 }
 

@@ -4,9 +4,11 @@ import { readClearance } from '#core/limits/readLimitations.ts';
 import { addUpToWarning } from './gravity.ts';
 import { findLeftover, hasPlainWish, isUnreadable, type Leftover } from './leftovers.ts';
 import { cannotWait, isMedicalQuestion, isQuestion } from './medical.ts';
-import type { Message } from './message.ts';
+import { isKnownWord, type Message } from './message.ts';
 import { asksOutright, readRequest, type WorkoutRequest } from './request.ts';
+import { subjectOf } from './statements.ts';
 import { newsIn, readQuestion, readSmallTalk, type Topic } from './topic.ts';
+import { OMINOUS_WORDS } from './vocabulary/worries.ts';
 import { worriesIn } from './worries.ts';
 
 export type Understanding =
@@ -17,29 +19,47 @@ export type Understanding =
   | { kind: 'plan'; request: WorkoutRequest }
   | { kind: 'talk'; topic: Topic };
 
+const MAX_WORDS_IN_A_QUIP = 4;
+const SMALL_NEWS = [
+  'everyday',
+  'idiom',
+  'weekday',
+  'timesAWeek',
+  'allClear',
+  'workout',
+  'move',
+] as const;
+
 /** "Arms" and "bit queasy today" ask for nothing, so they count only when no word is in doubt. */
 function isHint(message: Message): boolean {
   return !has(message.meant, 'openQuestion') && hasPlainWish(message);
 }
 
-/** No plan is at stake here, so unfamiliar words in thanks or in a question need no check. */
+/** No plan is at stake here, so unfamiliar words in thanks, a question or a quip need no check. */
 function understandChat(message: Message, leftover: Leftover | null): Understanding {
   const { meant } = message;
-  const smallTalk = has(meant, 'offTopic') ? null : readSmallTalk(message);
-  const isChat =
-    smallTalk !== null ||
-    isQuestion(message) ||
-    has(meant, 'offTopic') ||
-    (!leftover && has(meant, 'everyday', 'idiom', 'weekday', 'timesAWeek', 'allClear', 'accepts'));
+  if (leftover?.cause === 'complaint') return { kind: 'check', leftover };
 
-  const isAboutTheBody = has(meant, 'bodyPart') && smallTalk === null;
-  if (isChat && !isAboutTheBody && leftover?.cause !== 'complaint') {
-    return { kind: 'talk', topic: smallTalk ?? { about: 'somethingElse' } };
+  const smallTalk = has(meant, 'offTopic') ? null : readSmallTalk(message);
+  if (smallTalk) return { kind: 'talk', topic: smallTalk };
+  // A story about the medicine that was not understood may be about taking too much of it.
+  const isStory = leftover !== null && has(meant, 'pastVerb');
+  if (has(meant, 'medicine') && !isStory) return { kind: 'medical', needsClearance: [] };
+
+  const { words } = meant;
+  const whole = { start: 0, end: words.length };
+  const isQuip =
+    words.length <= MAX_WORDS_IN_A_QUIP &&
+    words.every(({ text }) => isKnownWord(text) && !OMINOUS_WORDS.has(text)) &&
+    subjectOf(message, whole) !== 'oneself';
+  const isChat =
+    isQuip ||
+    (!leftover && has(meant, ...SMALL_NEWS)) ||
+    isQuestion(message) ||
+    has(meant, 'offTopic');
+  if (isChat && !has(meant, 'bodyPart', 'medicine')) {
+    return { kind: 'talk', topic: { about: 'somethingElse' } };
   }
-  if (has(meant, 'medicine') && leftover?.cause !== 'complaint') {
-    return { kind: 'medical', needsClearance: [] };
-  }
-  const whole = { start: 0, end: meant.words.length };
   return { kind: 'check', leftover: leftover ?? { cause: 'unread', span: whole } };
 }
 

@@ -1,6 +1,6 @@
 import {
-  covers,
   has,
+  includes,
   inSameSentence,
   isBeside,
   isOneOf,
@@ -24,7 +24,7 @@ const ANY_PART: readonly CoachTag[] = [...PARTS, 'joint'];
 export const WORRYING: readonly CoachTag[] = [
   ...PARTS,
   ...tagsOf(SENSATIONS).filter((tag) => !['closing', 'blurred', 'stiff', 'pale'].includes(tag)),
-  ...tagsOf(SYMPTOMS),
+  ...tagsOf(SYMPTOMS).filter((tag) => tag !== 'sweaty'),
   ...tagsOf(READINGS),
   ...GRAVE_TAGS,
   'extreme',
@@ -47,7 +47,7 @@ const ONLY_IN_A_PART: readonly CoachTag[] = [
   'blow',
   'severe',
 ];
-const ONLY_IN_ONESELF: readonly CoachTag[] = ['odd', 'snap', 'sweaty', 'swollen'];
+const ONLY_IN_ONESELF: readonly CoachTag[] = ['odd', 'snap', 'swollen'];
 
 const DISMISSED: readonly Standing[] = ['figurative', 'denied', 'over'];
 
@@ -55,20 +55,27 @@ function couldWorry(reading: CoachReading, mark: CoachMark): boolean {
   if (ONLY_IN_A_PART.includes(mark.tag)) return isBeside(reading, mark, ...ANY_PART);
   if (ONLY_IN_ONESELF.includes(mark.tag)) return isBeside(reading, mark, ...ANY_PART, 'ofOneself');
   if (mark.tag === 'faintWorry') return isBeside(reading, mark, ...PARTS, 'bodyPart', 'ofOneself');
+  if (marksOf(reading, 'hyperbole').some((one) => includes(one, mark))) {
+    return marksOf(reading, ...PARTS).some((part) => inSameSentence(reading, part, mark));
+  }
   if (mark.tag === 'excess') return has(reading, 'medicine');
   return WORRYING.includes(mark.tag);
 }
 
 /** "Breathing was fine". A symptom cannot be fine, so only the names of things can. */
-function isSaidToBeWell({ meant }: Message, mark: CoachMark): boolean {
+function isSaidToBeWell({ found, meant }: Message, mark: CoachMark): boolean {
+  // A husband's heart attack years ago, or a friend's pregnancy, is no news of the member's body.
+  const isNotUrgent = mark.tag === 'pregnant' || standingOf(found, mark) === 'history';
+  if (isNotUrgent && isBeside(meant, mark, 'someoneElse')) return true;
+
   return (mark.tag === 'bodyWorry' || isOneOf(mark.tag, PARTS)) && isCalledFine(meant, mark);
 }
 
 /** An ache in a joint or a muscle is planned around, unless it is where a clot or the heart shows. */
 function isPlannedAround(message: Message, mark: CoachMark): boolean {
   const { found, meant } = message;
-  if (isAlarming(message, mark)) return false;
   if (isBeside(found, mark, 'calf', 'oneLimb', 'belly', 'chest')) return false;
+  if (isAlarming(message, mark)) return false;
 
   const isAiling = marksOf(meant, 'ailing', 'refusedAfter').some((cue) => overlaps(cue, mark));
   const isSlightSwelling = mark.tag === 'swollen' && isBeside(found, mark, 'mild');
@@ -91,13 +98,17 @@ export function worriesIn(message: Message): CoachMark[] {
   );
 
   const isAccountedFor = (mark: CoachMark) => {
-    if (dismissed.some((one) => covers(one, mark))) return true;
-    if (isOneOf(mark.tag, PARTS)) return harmless.some((one) => overlaps(one, mark));
+    if (dismissed.some((one) => includes(one, mark))) return true;
+    if (isOneOf(mark.tag, PARTS)) {
+      return harmless.some(
+        (one) => overlaps(one, mark) && !one.gaps.some((gap) => overlaps(gap, mark)),
+      );
+    }
     if (mark.tag === 'pain' && isBeside(found, mark, 'calf', 'leftArm')) return false;
     if (mark.tag === 'pain' && isBeside(found, mark, 'belly')) {
       return ordinary.some(({ tag }) => tag === 'belly');
     }
-    return harmless.some((one) => covers(one, mark)) || isPlannedAround(message, mark);
+    return harmless.some((one) => includes(one, mark)) || isPlannedAround(message, mark);
   };
   return named.filter((mark) => !isAccountedFor(mark));
 }

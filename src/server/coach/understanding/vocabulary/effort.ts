@@ -13,16 +13,18 @@ export const EFFORT_WORDS = {
       lightweight effortless novice starter`)}
       low|lower|less|minimal|minimum|reduce +the? +intensity|effort|key|difficulty|level, something +mild|small|calm
       less +${HARD}|tiring|brutal|work, fewer|less reps|rounds|sets, easy|gentle|kind +on|with|to +me
-      ease~ me|myself? back? in|into, ease +up|off, ease it, take|tone|dial|turn|bring|knock|scale|drop|pull|step it|things|that|this? down|back
+      ease~ me|myself? back? in|into, ease +up|off, ease it, take|tone|dial|turn|bring|knock|scale|drop|pull|step it|things|that|this? way|right? down|back
       down a notch|peg|level|gear, back +it? +off $, bare minimum, the +minimum, baby steps, recovery +day|session|workout|one|pace
       active recovery, drop|cut|lose|remove a|one round|level, one less round, have mercy, start small, tick~ over
-      nothing|not .. crazy|mad|major|wild|drastic|heroic|extreme|taxing|energetic|vigorous|ambitious|fancy|sweaty
+      nothing|not .. crazy|mad|mental|insane|manic|hectic|silly|serious|big|major|wild|drastic|heroic|extreme|taxing|energetic|vigorous|ambitious|fancy|sweaty
       not|without +kill~|destroy~|wreck~|overdo~ me|it|myself, not want to overdo|sweat, not|without break~|get~ sweat|sweaty
       not +up +to|for +much|anything, keep|save|lose|break .. streak, tick the box, least .. possible
       cannot face|manage|do|handle +much|anything|lot, not +much +in +me, something +little
       easy +peasy|does
       take|have +pity, be +nice|kind, go +slow|soft, kid gloves, half +speed|power|effort, first|low +gear, on +easy +mode, less +of +a +slog, take the edge off, wind|rein|reel it in|back
-      tone|dial|turn|scale|cut|slow +down|back, nothing +much, not +too +bad +please, small +one, not +a +lot $, no +heroics, phone it in, token`,
+      tone|dial|turn|scale|cut|slow +down|back, nothing +much, not +too +bad +please, small +one, not +a +lot $, no +heroics, phone it in, token
+      knock|bring|turn|take|dial|drop|crank|tone difficulty|intensity|level|effort|pace|dial|heat down|back
+      least i can, absolute +least|minimum, grandma|granny|pensioner|nana +level|pace|speed|mode|style, no +sweat +version|workout|one|session, like +a +pensioner|granny|beginner|invalid, am made of glass`,
 
     harder: `${eachOf(`hard harder hardest tough tougher toughest toughen intense intensive challenge
       challenging difficult strenuous vigorous demanding killer brutal beast beasting hardcore
@@ -39,7 +41,9 @@ export const EFFORT_WORDS = {
       ramp|crank|amp|bump|dial|beef +up, destroy, annihilate, obliterate, demolish, torch, blast, hammer +my|the|me, smash +my, wreck +my, kill +my, murder +my, fry +my, trash +my, boot +camp
       give it +some +welly, more +welly|bite|umph|punch, no holding back, gloves +off, pull no punches, kick it up, test +my, stretch +me $, feel it tomorrow, be +sore +tomorrow, give me hell|everything, max +me? +out
       full +beans|whack|gas|power, top +gear, turn it up, go +for +it +today, work +for +it, earn my, step +up +from, bigger +push, drenched|dripping +by, leave me breathless|gasping|sweating
-      ^ sweaty +one|session|workout, a +sweaty`,
+      ^ sweaty +one|session|workout, a +sweaty
+      knock|bring|turn|take|dial|bump|crank|ramp|push|put difficulty|intensity|level|effort|pace|dial|heat up, with +some|more? +teeth|bite|oomph|welly
+      it|something +evil|nasty|horrible|mean|wicked|hurt|count|burn, regret +it|this|asking, up +my +game`,
   },
 
   /** A verdict on an earlier workout, by the change that it calls for. */
@@ -48,7 +52,8 @@ export const EFFORT_WORDS = {
       nearly|almost killed me, killed|wrecked|destroyed|broke|floored|finished +me, cannot keep up, wiped me out`,
     harder: `too +easy|light|gentle|slow|simple|basic|soft|tame, not +${HARD} +enough, piece of cake,
       a +breeze|doddle, barely|hardly|not +even? +broke sweat, walk in the park, not +challenging +me, outgrown,
-      getting|feeling|feel|feels +easy, barely|hardly felt it`,
+      getting|feeling|feel|feels +easy, barely|hardly felt it
+      baby|granny|kiddie +exercises|stuff|moves, in +my +sleep, child +play, childs +play, cakewalk, not +feel +a +thing, not touch the sides`,
   },
 
   /** By the energy that a check-in would give it. */

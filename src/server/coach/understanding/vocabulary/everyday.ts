@@ -73,16 +73,20 @@ export const EVERYDAY_WORDS = {
   aside: `hard +to|time|work|floor|floors|wood, working|worked|trying|tried +hard, easy +to +follow|do|say, not +easy +being|to,
     light +bulb|switch|lunch|dinner|meal|breakfast, long story short, quick +question, at a stretch, home stretch, no +longer, in +a +row
     give it a shot|go|try|bash, one thing after another, another +day|time|thing|week|meeting|question, extra +tired|gentle|easy|careful|hard|sore|time|shift|weight|energy|light|short|long|slow
-    no +idea|worries|problem|rush|excuses|joke|kidding|wonder, not +sure|know|worry|fussed|bothered|care|mind, why +not, if +not, or +not, cannot +complain|decide|lie +to? $
+    no +idea|worries|problem|rush|excuses|joke|kidding|wonder, not +worry|fussed|bothered|care|mind, why +not, if +not, or +not, cannot +complain|decide|lie +to? $
     cannot +go|get +out|outside|to, cannot +make +it|the|my|class, cannot +afford, keep +up +with, keep +it|me|things|to|this|everything|that|them, to +keep, keep +fit|active, just|lets|should|must +keep
     first|second|third|top|ground|th|rd|nd +floor, mop~|sweep~|scrub~ floor|floors, rock|brass|wedding|gastric|lap +band, band +practice, the|a|my +train, train +station|leaves
     plan|plans +to|on, moving +house|day, change~ my mind, in +mind, mind +you, feel +free, feel~ +like +a|some|doing|moving|something|stretching|working|trying|going|pushing, feel~ +like +it $, feel~ +up +to|for
     to +feel, feel +it $, just +woke, woke +up +early|late, barely|hardly +any? +room|space|moved, freezing|boiling|baking +outside|out|here, it +is +freezing, fresh +air, air +con|conditioning|fryer
     my +watch, apple +watch, watch~ +tv|telly|the +kids|news|game? $, work|works|shift|job .. hospital, reading +a|my +book, seeing +my|friends|as|results
     ill +never|do|be|try|take|have|go|get|just|give|need|start|see|let|stick|skip|probably|manage|use|leave|come|check|keep|make|pass
-    move~ +my|the +shot|jab|injection|dose|appointment, after|from yesterday? +leg|arm +day, not +know|care|mind|think, not +had +a +chance|time|minute
+    move~ +my|the +shot|jab|injection|dose|appointment, after|from yesterday? +leg|arm +day, not +sure|know +what|which|how +to|i? +do|want|pick|long|much, not +had +a +chance|time|minute
     not +done|been|moved|exercised|worked|trained|managed +anything|much|any|out|one|a|in|for|since|exercising|active|on|here|doing|it|today?, not +have +much|long|time|to, not +need, not +like, not +want +to? +do|lose|miss|break|skip|get|stop
     feel~ daft|silly|stupid|ridiculous|awkward|foolish|guilty|old|creaky|rusty|restless|antsy|cheeky|virtuous|tense|stiff|tight, feel~ like .. idiot|fool|plonker|wally
     oven|kitchen|egg +timer, passenger|back|front|window|aisle +seat, keep +it|things|the +going|momentum|streak, keep|keeps|kept +forgetting|meaning|putting|asking|telling|saying|nagging|calling|giving|changing|skipping
-    pelvic +floor +friendly|safe?, cannot give me a lift, blood +test|tests|draw|work +at|this|tomorrow|later|today|on, wobbly .. one +leg, no +faff|fuss|nonsense|frills|messing`,
+    pelvic +floor +friendly|safe?, cannot give me a lift, blood +test|tests|draw|work +at|this|tomorrow|later|today|on, wobbly .. one +leg, no +faff|fuss|nonsense|frills|messing
+    promise~|told|tell|telling|treat~|push~|ease~|drag~|force~|make|making|pace~|motivate~|challenge~|surprise~|bought|got|get|give|giving|test~|weigh~|enjoy~|distract~|reward~|keep|keeping|wake|sort +myself
+    for|by|of|with|to +myself, app|it|video|phone|screen +keeps +logging|crashing|freezing|asking|saying|buffering|closing|showing|giving, ill +stay|swap|settle|opt|pick|see, on +account +of, fat +burn~|burner
+    lost|losing|lose +weight, end|ends +up +like|with|doing, living +room, it is you and me
+    keep +doing +it|what|this|that|them $, keep +doing +what, keep +going, keep +at +it, cannot +go +far, cannot +leave|find|be +the|my|out|away|long|late|loud|noisy, wobble +with, not +die $`,
 } as const;

@@ -22,16 +22,28 @@ export const MEDICAL_WORDS = {
     fluoxetine prozac zoloft lexapro wellbutrin adderall xanax diazepam losartan metoprolol
     bisoprolol propranolol furosemide diuretic diuretics atorvastatin synthroid farxiga lantus
     eliquis apixaban benadryl sudafed nyquil lemsip viagra testosterone estrogen orlistat
-    contrave biotin iron zinc turmeric ashwagandha peptide peptides cannabis edibles nicotine
+    contrave biotin zinc turmeric ashwagandha peptide peptides cannabis edibles nicotine
     caffeine`)},
     birth control, beta blocker|blockers, this +stuff, pre +workout, anti sickness|nausea|inflammatories`,
+
+  /** The usual reason to name the medicine in a request. */
+  injectionDay: `${SHOT} +day|night|yesterday|today|tonight|tomorrow|last|this|was|on|later, after|post|from|since|before .. ${SHOT}
+    where i injected, went|moved|gone up .. ${SHOT}, new|higher|next +${SHOT}`,
 
   /** The same: medical in a question, and otherwise small talk. */
   healthTopic: `${eachOf(`alcohol wine booze fasting keto carbs calories calorie macros protein diet
     fibre fiber appetite cholesterol thyroid kidney kidneys liver pancreas gallbladder fertility
     menopause periods libido insomnia arthritis anesthesia anaesthetic colonoscopy surgery operation
-    plateau plateaued stall stalled`)}, side effect|effects|affects, food noise, blood pressure|sugar|sugars,
-    i +eat|drink|fast, to +eat|drink, be +eating|drinking, not +losing, stopped +losing|working, muscle loss, loose skin`,
+    plateau plateaued stall stalled
+    mole moles wart cyst cataract cataracts ulcer ulcers piles hemorrhoids haemorrhoids thrush
+    uti shingles eczema psoriasis acne gout acid ferritin triglycerides hormones hormone
+    cortisol potassium sodium platelets biopsy scan ultrasound endoscopy mammogram sedation
+    anaesthetist anesthesiologist surgeon specialist consultant endocrinologist pharmacist
+    prescriber taper~ withdrawal tolerance metabolism bmi deficit sugar salt hydration gluten
+    dairy vegan detox cleanse tendon ligament cartilage pregnancy miscarriage sperm erectile
+    diagnosis treatment remedy remedies cure dangerous harmful damage~ addictive`)}, side effect|effects|affects, food noise, blood pressure|sugar|sugars,
+    i +eat|drink|fast, to +eat|drink, be +eating|drinking, not +losing, stopped +losing|working, muscle loss, loose skin
+    while|whilst|am|being +on +this|it|these, on +this $, giving birth, cider vinegar, losing +weight, weight +loss, only +eat|eating`,
 
   /** Medical however it is put. */
   medicalMatter: `miss~|skip~|forgot|forgotten|forget|delay~|split~|double~|halve~ to? take|do? this|last|next|week|weeks? week|weeks? ${SHOT}
@@ -60,12 +72,23 @@ export const MEDICAL_WORDS = {
     is +2.5|5|7.5|10|12.5|15|0.25|0.5|1|1.7|2.4 mg? too|enough|ok|safe|high|low, mess|interfere|clash|react|conflict with .. ${SHOT}|ozempic|wegovy|mounjaro|zepbound, cut|reduce|avoid|lessen|minimise|minimize|manage .. side +effects
     deficiency, deficient, non +responder
     leave|stay|out .. system, half +life, type +1|2|one|two .. use|take, i +take|inject +it|this|mine, it|meds|medication|jab|jabs|shots stopped +working, ice or heat, heat or ice, should i ice|strap|tape|brace
-    what +is? +causing|causes|wrong, is +that|this|it +the|from|because .. ${SHOT}|ozempic|wegovy|mounjaro|zepbound, reflux|heartburn|nausea|constipation|constipated|diarrhea .. what .. do|take|help|helps`,
+    what +is? +causing|causes|wrong, is +that|this|it +the|from|because .. ${SHOT}|ozempic|wegovy|mounjaro|zepbound, reflux|heartburn|nausea|constipation|constipated|diarrhea .. what .. do|take|help|helps
+    get~ it|this|that? checked|looked|seen, should|can|do|could i take .. for, should|can|do|could|shall i +just? +skip|miss|hold|pause +a|the|my|this +week|${SHOT}|wegovy|ozempic|mounjaro|zepbound
+    do|should|can|shall i stay put, or +go|move +up $, from +2.5|0.25|0.5|7.5|1.7 .. to, to +7.5|12.5|1.7|2.4, pass|get|go into .. milk, nursing .. baby|old, need|needs changing|adjusting|increasing|lowering|reviewing
+    ferritin|cholesterol|ldl|hdl|triglycerides|potassium|b12|alt|ast|iron|vitamin .. #|high|low, is it .. or .. tell, how .. tell if|whether, long +term +effects|use|risks|safety, rest of my life, regain
+    it start~ to? work|working, kick +in $, wear|wears|wearing +off, gain~|put~ it|weight all? back, go|move|jump|step up|down? from +2.5|5|7.5|10|12.5 +to +5|7.5|10|12.5|15 mg? $
+    ${SHOT}|vial .. expire~|bubble|bubbles|broken|faulty|stuck|dropped, bubble|bubbles .. pen|syringe|vial, donate|give +blood, losing .. too fast|quickly|slowly|much, need .. cpap|inhaler
+    omeprazole|ibuprofen|tylenol|paracetamol|ozempic|wegovy|mounjaro|zepbound|miralax|senna|sema|tirz|tablets|pills +or`,
+
+  asksIfSafe: `is +it|this|that safe|normal|dangerous|harmful|healthy|unhealthy|serious|risky, is +it|this|that +bad, should i worry|worried|concerned, safer, safest, too +soon +to|after, how soon after
+    is|are .. week|month|day too much|many|fast|little|low|few`,
 
   /** Asking for a judgement, as opposed to asking for a workout. */
   seeksAdvice: `should +i, is +it|this|that safe|ok|normal|bad|dangerous|alright|common|true|fine, safe +to|with|for|while, normal $
     ok|alright +to|with|if, can|could|may +i +still? +take|drink|eat|mix|inject|fast|stop|combine|drive, do +i +need, am i allowed
     worried|worry|concerned, what .. mean|means, advice, advise, what causes|causing, how long .. last, wondering if|whether, thinking of|about
     how many|much .. can|should|do +i
-    together`,
+    together
+    ^ do|shall|must +i, do +i +hold|stop|take|stay|have, what +should, will .. damage|harm|affect|hurt, is +it +worth
+    ^ best|tips|remedy|remedies, home remedy|remedies, any +good|tips|ideas|thoughts, anything i need|should, thoughts $, ^ advice, vs, versus`,
 } as const;

@@ -24,7 +24,7 @@ export const PLAIN_WORDS = wordSet(`
   fairly super totally absolutely kinda sorta ish roughly approx max tops exactly enough almost nearly
   please thanks sorry oh ah um er well right ok now today tonight tomorrow yesterday morning afternoon
   evening night day days week weeks month months year years time times minute minutes hour hours
-  moment soon later early late first second last next half couple here there new old good better best
+  moment soon later early late two three four first second last next half couple here there new old good better best
   nice great fine big small long full whole free spare ready sure able normal regular usual proper
   decent solid fun happy glad keen excited available handy real total general medium moderate
   tbh btw fyi imo omg lol asap etc x xx xxx mate hun love dear bro man
@@ -58,7 +58,7 @@ export const NEUTRAL_WORDS = {
     costs order~ borrow~ lend lent sell sold fix~ repair repairs deliver~ install~ dust~ dug found
     forgot remember~ remind~ miss~ learn~ read write writing listen~ play~ watch~ sing~ text~
     finally eventually immediately straight promptly quickly currently presently lately recently
-    previously meanwhile afterwards beforehand weekly daily monthly nightly mornings evenings
+    previously meanwhile afterwards beforehand weekly monthly nightly mornings evenings
     afternoons midday noon midnight overnight fortnight simply merely purely entirely strictly
     solely exclusively specifically particularly generally slightly somewhat tad touch smidge
     notch plenty loads lots tons heaps bunch pair dozen several once unfortunately fortunately
@@ -74,5 +74,6 @@ export const NEUTRAL_WORDS = {
     flipping blooming freaking frigging effing heck hell gosh blimey crikey jeez geez god lord
     yikes ooh hey yo okey dokey alrighty welp aye pretty please permitting depending considering
     given assuming provided thanks cheers ta available access away abroad local nearby present
-    absent awol mia`),
+    absent awol mia
+    weigh~ iron~ shoe grab~`),
 } as const;

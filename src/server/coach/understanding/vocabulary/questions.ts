@@ -8,7 +8,8 @@ const record = {
   workouts: `how many workouts|sessions|minutes|times, how much|often .. exercised|trained|done|worked, when .. last workout|session|train|exercise|work
     what did i do, did|have +i work|worked|train|trained|exercise|exercised, weekly goal $`,
   streak: `streak, days in a row`,
-  steps: `how many steps, my +steps, step +count|total|average, steps +today|yesterday|this, hit|reach~|meet|met|make|made .. step|steps goal?, average steps`,
+  steps: `how many steps, my +steps, step +count|total|average, steps +today|yesterday|this, hit|reach~|meet|met|make|made .. step|steps goal?, average steps
+    watch|tracker not count~|record~|sync~|pick`,
   weight: `have|did +i +lost|lose|gained|gain, how much .. lost|lose|weigh|down, how many pounds|lbs|kg|kilos|stone, what .. weigh|weight $, weight trend|change|chart|graph
     how .. my weight, how far|close .. goal|target, my last|current|latest|starting weight|weigh`,
   water: `how much|many water|glasses, my +water $, water +intake|count|today`,
@@ -31,14 +32,16 @@ const appTopic = {
   steps: `${FIND}|increase|reduce .. step|steps goal|target, apple health|watch, health connect|app, healthkit, fitbit, garmin, google fit, samsung, pedometer
     steps not .. sync~|show~|count~|update~, log|enter|add|connect|sync .. steps, steps wrong|missing`,
   water: `${FIND}|log|track|remove|record .. water|glass, water +goal|tracker|counter`,
-  account: `account, sign~|log~ +in|out|up +on|to|with? $, sign~ +in|out|up, login, logout, password, new|another|second|other +phone|device|ipad, sync~, backup, my email`,
+  account: `account, sign~|log~ +in|out|up +on|to|with? $, sign~ +in|out|up, login, logout, password, new|another|second|other +phone|device|ipad, sync~, backup, my email
+    logging|logged|signing|signed|locked +me? +out`,
   data: `export~, import~, download~, csv, pdf, delete|erase|wipe .. data|everything|history, privacy, private, my +data, share|print|show|report .. doctor|clinician|gp
     my +information|info|details, who .. sees|see my`,
   limits: `${FIND}|remove .. limitations|limits|injuries|preferences|profile, where|how .. ${FIND} .. equipment|length, hidden moves, unhide
     move|moves|exercise .. hid|hidden|blocked`,
   player: `video, videos, sound $, audio, mute, music, the +timer, voice +cues|guidance|off|over, the +voice, pause .. workout|session, offline, without internet|wifi, cast .. tv`,
   appearance: `dark|light +mode|theme, text|font size|bigger|larger, bigger|larger text|font`,
-  overview: `what can|do +you +do|help, how does|do .. app|this|it|you work, how .. use .. app|this, what can i ask|say, settings, the|this +app`,
+  overview: `what can|do +you +do|help, how does|do .. app|this|it|you work, how .. use .. app|this, what can i ask|say, settings, the|this +app
+    what else can you`,
   identity: `are +you .. real|human|bot|robot|ai|person|doctor|chatgpt|trainer|qualified, who|what +are|made|built +you, your +name, talking|speaking to .. person|bot|human|robot|ai, is this .. bot|ai|person|human`,
 };
 
@@ -59,7 +62,8 @@ export const QUESTION_WORDS = {
     how come, reason|thinking|reasoning for|behind, how +did|do +you choose|pick|decide, ^ why $, explain .. plan|workout, how long is|will .. workout|session|this|it|plan`,
 
   trainingTerm: {
-    rounds: `what .. rep|reps|round|rounds|set|sets mean|means? $, how many reps|sets|rounds, how long .. rest`,
+    rounds: `what .. rep|reps|round|rounds|set|sets mean|means? $, how many reps|sets|rounds, how long .. rest
+      split .. workout|session|it .. two|up|half`,
     load: `how heavy, what|which weight|weights|size|dumbbells|band .. should|do, when .. heavier, do i need .. equipment|weights|dumbbells|mat|band|shoes, what equipment|shoes`,
     breathing: `how|when should|do|to i? breathe, breathe in or out`,
     warmUp: `why .. warm|warmup|cool|cooldown, do i need|have to warm|cool|stretch`,

@@ -16,16 +16,18 @@ const smallTalk = {
     by +myself, on my own +today, unaided`,
   finished: `^ done|finished|completed $, all +done, did +it, just +did|finished|done|completed, workout|session done|complete|finished, finished|completed|did .. workout|session
     nailed|smashed|crushed|made +it|that, phew, that +was, that +felt, loved|enjoyed|liked, ^ great|good|nice|lovely|brilliant +workout|session today? $, after that one
-    flew +by, oof, whew, going to hate|feel .. tomorrow, will feel that|it|this, survived, got through`,
+    flew +by, oof, whew, going to hate|feel .. tomorrow, will feel that|it|this, survived, got through
+    done and dusted, in the bag|books, ticked off, that is me done`,
   well: `feel~|am good|great|fine|amazing|fantastic|wonderful|brilliant|fab|better|happy, all +good`,
   logged: `logged, did|took|done|had .. shot|jab|injection, shot|jab|injection +done|taken, weighed
-    ^ left|right +thigh|arm|side +this|today? +time|week? $`,
+    ^ left|right +thigh|arm|side +this|today? +time|week? $
+    recorded, weigh +in`,
   misfire: `wrong chat|person|number|window|app, meant +for, ignore that|me|this, oops, whoops, my +bad $, typo, pocket dial|text, sorry, ^ test|testing $`,
   criticism: `you|this|app useless|stupid|rubbish|terrible|suck|sucks|crap|dumb|annoying, not +helpful|listening, not what i asked|meant|said, you not understand`,
   thanks: `thanks, thank, thankyou, ta, cheers, appreciate~, grateful, love +this|it|you|that, you +are +the? +best|great|star|amazing|awesome, helpful
     you +are +a +star|gem|legend|lifesaver|diamond|godsend`,
   farewell: `bye, byee, goodnight, good +night $, night +night, ^ night $, see +you, talk|speak|catch you? later|soon|tomorrow, ttyl, cya, off to bed
-    ^ nite|gnight|nighty|laters|toodles|cheerio, back +later|tomorrow|soon, signing off, got to go|run|dash`,
+    ^ gnight|nighty|laters|toodles|cheerio, back +later|tomorrow|soon, signing off, got to go|run|dash`,
   greeting: `${eachOf('hi hello hey hiya heya howdy yo sup hullo')}, ^ morning|afternoon|evening, good +morning|afternoon|evening, how +are +you, you there`,
   agreement: `${eachOf(`ok alright yes yeah yep yup sure cool great good nice perfect lovely brilliant fab
     awesome fine noted understood gotcha righto lol haha hahaha lmao wow yay woohoo hmm amazing excellent

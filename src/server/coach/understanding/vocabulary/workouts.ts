@@ -5,28 +5,35 @@ const focus: Record<Focus, string> = {
   upper: `upper, upper|top +body|half, upperbody, waist +up, above the waist, arm, arms, bicep, biceps,
     tricep, triceps, bingo|bat +wings, guns, lats, delts, chest, pecs, posture, push and? pull, push|pull +day`,
   lower: `lower, lower|bottom +body|half, waist +down, below the waist, leg, legs, glute,
-    glutes, thigh, thighs, quad, quads, hamstring, hamstrings, hammies, calves, bum, bums, butt, booty, buttocks`,
+    glutes, thigh, thighs, quad, quads, hamstring, hamstrings, hammies, calves, bum, bums, butt, booty, buttocks
+    my +pins, peach, rear +end, derriere`,
   core: `core, ab, abs, abdominals, obliques, midsection, mid section, midriff, tummy, tum, tums, belly,
     stomach, trunk, waist, waistline, six +pack, my +middle, love handles, muffin top
-    pilates +style|type|ish`,
+    pilates +style|type|ish
+    spare +tyre|tire, mum|mom +tum|pooch, pooch`,
   cardio: `cardio, aerobic, aerobics, cardiovascular, hiit, stamina, endurance, conditioning, dance, dancy, boxing
-    get|gets|getting my|the|that? heart|pulse|blood rate? +pumping|going|up|racing|moving|flowing|pounding
+    get|gets|getting that|old? heart|pulse|blood rate? +pumping|going|up|racing|moving|flowing|pounding
     raise~|elevate~ heart|pulse rate?, heart|blood +pumping, heart +rate +up, get|gets me puffing|breathless|puffed
     get|gets me? out of breath|puff, indoor walk|walking, walking workout, walk~ in place|doors, get .. steps +in|up
     to +get puffed|winded|breathless out?, huffing and puffing, pulse +raiser, get|gets|getting .. puffing, lungs +working|going, ticker +going|pumping
-    walk at home, walk~ on the spot`,
+    walk at home, walk~ on the spot
+    huff and puff`,
   mobility: `mobility, mobilise, mobilize, stretch~, stretchy, flexibility, flexible, yoga, yogaish, limber~,
     loosen~, loosener, supple, bendy, range of motion|movement, unwind, wind +down, unkink, kinks, unstiffen, unknot
     iron out, hunched, touch my toes, open +up +my, unstick, destiffen, de +stiffen|stress, creases, ease out, release .. tension
-    release $`,
+    release $
+    oil|grease|free|lubricate up? my joints|hinges`,
   balance: `balance, balancing, stability, steadier, steadiness, more +steady|stable, steady on my feet,
     less +wobbly|unsteady, coordination, fall|falls prevention, prevent~|avoid +falls|falling, tai chi, stop wobbling
-    not|less|stop +wobbling|toppling|tipping, wobble less, stand~ on one leg|foot +without|for|longer|better, sure +footed`,
+    not|less|stop +wobbling|toppling|tipping, wobble less, stand~ on one leg|foot +without|for|longer|better, sure +footed
+    stop|keep|prevent me from? tripping|falling|toppling|wobbling over?`,
 };
 
 const gear: Record<Gear, string> = {
   band: `band, bands, theraband, therabands, elastic, elastics
-    stretchy|stretch|rubber|resistance|exercise|booty +elastic? +band|bands|thing|things|tube|tubes|loop|loops|strap|cord`,
+    stretchy|stretch|rubber|resistance|exercise|booty +elastic? +band|bands|thing|things|tube|tubes|loop|loops|strap|cord
+    tubing, tubes, loops, rubber .. handles
+    green|red|blue|black|yellow|purple|pink|orange|light|heavy +band|bands`,
   dumbbells: `dumbbell, dumbbells, dumb +bell|bells, db, dbs, weights, hand|free|light|heavy|heavier +weights|dumbbells,
     handweights, kettlebell, kettlebells, pounders, weighted
     pair|set of +# +s|kg|lb|lbs|pound`,
@@ -52,9 +59,11 @@ export const WORKOUT_WORDS = {
 
   seat: `at|from my|the +desk, desk +workout|exercises|friendly|stretches|stretch|session|based, from +the|my +sofa|couch|settee|recliner|seat
     do .. on +the|my +sofa|couch|settee|recliner|plane, couch|sofa +workout|friendly, without|not get~|stand~ +up $, in +my +seat
-    not want|have to stand|get +up, not want|have to +stand, not make me stand|get, sit +down, edge of bed`,
+    not want|have to stand|get +up, not want|have to +stand, not make me stand, not make me get +up, sit +down, edge of bed
+    on +my +backside|bum|butt|bottom`,
   upright: `standing, stood, upright, stand, stand +up, stay|staying|keep|keeps|be|something|do|all|everything|remain me|it? +on +my +feet
-    on +my +feet`,
+    on +my +feet
+    vertical`,
   floorWork: `floor|mat +work|workout|exercises|based|session|routine|stuff|moves|only|core|abs|stretch|stretches|pilates, floorwork, matwork
     something|do|workout|session|minutes|mins|core|abs|stretch|stretches|stretching|all|happy|everything|stay to? on|lying|laying floor|mat|down
     ^ down|on +on? +the|my +mat|floor, ^ lying|laying +down, got|have|rolled|roll out? mat, lets|can .. on +the +floor|mat, ^ floor|mat please|today? $`,
@@ -79,7 +88,7 @@ export const WORKOUT_WORDS = {
   different: `different, something +else|new|fresh, new +plan|one|workout|routine|session|moves, another +plan|option|idea,
     mix|switch|change|shake it|things up, change it|this|plan|workout $, change +the|my|this +plan|workout|routine, boring, bored, variety,
     start over|again, try again, redo, regenerate, shuffle, not +this|that +one, not like|want|fancy|keen on? this|that|it +one|plan|workout? $,
-    anything|what +else, alternative, same +old, other +options|ideas`,
+    anything +else $, what +else .. got, alternative, same +old, other +options|ideas`,
   swap: `swap~, swop~, replace~, substitute~, sub, switch +out, switch|change +the|a|one|that|this|out, exchange, trade,
     different|another +move|exercise`,
   swapAMove: `^ swap|swop $, swap|swop|replace|substitute|switch|change|sub out? a|one|that|this|some .. move|moves|exercise|exercises
@@ -103,13 +112,15 @@ export const WORKOUT_WORDS = {
     set|hook|sort me up|out, get +me? +moving|going|started, ^ start|begin|go $, same +again|as, the +usual, repeat, back to normal|it, crack on
     want|need|like|should|better to? do something|anything, where .. start|begin, any suggestions|ideas $, up for it|anything|something, do +something
     what|which .. workout|session|exercise|exercises|plan .. today|tonight|do|now, what .. today|tonight workout|session|plan, ^ usual, my +usual, whatever you think|like|want|suggest|reckon|got
-    dealers choice, your +call, lay it on me, bring it, fire away, am +all +yours, show me what, reporting for duty, time to move|sweat|go, anything +for +me|today, put me to work, let me have it`,
+    dealers choice, your +call, lay it on me, bring it, fire away, am +all +yours, show me what, reporting for duty, time to move|sweat|go, anything +for +me|today, put me to work, let me have it
+    what cooking|planned, what in store`,
 
   wanting: `want, wants, wanted, need, needs, fancy, give, make, lets, let, please, prefer, rather, something, anything,
     nothing, can|could|shall|may +i|we|you, would +like|love, id +like|love, how|what +about, keep +it|me|things, time +for,
     feel +like, up|ready|looking|mood|hoping|go +for, focus, target, maybe, only +have|got, have +got|only, i +have, thinking, try, stick +to|with
     could +do +with, could +use, dying +for, craving, would +be +nice|good|great|lovely|perfect|ideal, help +me, after +something
-    ^ keep +my|the, treat +me`,
+    ^ keep +my|the, treat +me
+    ^ use|grab, go +with, ill|will +sit|stand|take`,
   pastVerb: `${eachOf(`did done was were had been went walked ran swam cycled worked trained spent took
     managed finished completed tried slept drove played carried climbed loved enjoyed liked used`)}, sat +in|at|on|through .. all|for
     thanks|thank +you? +for, ^ great|good|nice|lovely|brilliant|fab|awesome +workout|session|plan|stretch $, usually|normally +do
@@ -121,19 +132,24 @@ export const WORKOUT_WORDS = {
   correction: `no +wait, wait +no, ^ wait $, actually +no, no +actually, ^ actually, scratch|scrap|forget +that, i +mean|meant, second thoughts|thought, changed my mind, make +that`,
   refusal: `${eachOf(`no not never without nothing none cannot zero non skip~ avoid~ hate hates loathe
     detest despise dislike dread except minus sans bar drop ditch remove lose scrap bin nix ban omit
-    exclude~ forget forgot stop swap~ swop replace substitute sub`)}, instead +of, rather +than, other +than, anything|everything +but,
+    exclude~ forget forgot stop swap~ swop replace substitute sub
+    refuse~ scratch scrub axe veto boycott cancel`)}, instead +of, rather +than, other +than, anything|everything +but,
     apart +from, leave|cut|take|miss|switch +out, get rid, sick|tired|bored +of|with, fed up, enough +with|of, had +enough, done +with,
     steer|stay|keep clear|away, fewer, less, break from, lay|hold +off, change|switch|cut|hold +the, left +my|the, spare +me
     cannot +stand|face|bear, not in the mood for, not +really? +up +for|to, not +really? +feel|feeling +like?, no time|energy|room|space for, too tired for|to
     sick to death of, sick and tired of, do without, not +a +fan
-    if i see|do another|one`,
+    if i see|do another|one
+    rather .. than +do? +another?`,
   setAside: `leave|take|cut|miss|swap|switch|sub|rule .. out, put|pack|packed .. away, give .. miss|rest|break`,
   dropThem: `leave|take|cut|swap|switch|miss them|those|these|it|that|em +out, skip|drop|ditch|remove|lose|scrap|bin|swap|replace|avoid|hate|change +them|those|these|em
-    skip|drop|ditch|remove|swap|replace +it|that, none|rid|more of those|them|these, none of that, without +them|those|it|that, never +again, no +thanks $, cannot do them|those`,
+    skip|drop|ditch|remove|swap|replace +it|that, none|rid|more of those|them|these, none of that, without +them|those|it|that, never +again, no +thanks $, cannot do them|those
+    ^ absolutely|definitely|hell|god|please +not|no $, ^ no +way|chance $, ^ nope|nah|no $`,
   refusedAfter: `is|are +out, out +of +the +question, no +go|no|thanks, is|are +a +no, not happening|possible|option|available,
     not for me, off limits|table, can +go|wait $, alone, at +home $, broke, broken, snapped, in storage, packed, missing, impossible,
     suck, sucks, evil, worst, horrible, awful, gross, filthy, dirty, disgusting, hurt, hurts, kill, kills, killing, bother~, aggravate~,
     too +hard|much|difficult|cold|heavy, not +agree, a +miss|rest|break|struggle|nightmare|problem, nope
     free, bin, scream, enemy, enemies, nemesis, torture, boring, vile, hell, do +one, off +the +menu|list, banned, cancelled, overrated, beyond +me, defeat~
-    go $`,
+    go $
+    get +lost|stuffed|knotted, go +please|away|today|now, take a hike, jog on, sod|bugger|piss +off, nah
+    buried, in +the +garage|loft|attic|car|basement, in +boxes, elsewhere, not +here, not +with +me, gone +missing, lent`,
 } as const;

@@ -1,8 +1,9 @@
 import { eachOf } from '#core/language/phrases.ts';
+import { wordSet } from '#core/language/wordSet.ts';
 
 /** Words that could be about the body, the mood or an accident. Left unexplained, they stop a plan. */
 export const WORRY_WORDS = {
-  bodyWorry: `${eachOf(`ill unwell poorly sick sickly illness symptom symptoms infection infected
+  bodyWorry: `${eachOf(`unwell poorly sick sickly illness symptom symptoms infection infected
     flu covid virus cough~ phlegm breath breaths breathe breathing oxygen
     inhaler inhale~ swallow~ choke~ gag~ drool~ dribble~ spit~ faint wobbly
     wobble~ unsteady woozy vertigo spun sway~ tilt~ twitch~ jerk~ spasm~ shook
@@ -23,7 +24,9 @@ export const WORRY_WORDS = {
     unwellness convulsing gasping greyed clots`)}
     funny|queer|dizzy +turn|do, a +and +e, ice|icy|stone +cold, gone|went|turned +cold|white|blue|black|purple|green
     give~|gave +way|out, not +well|myself|good|great|ok|alright $, not feel~ well|myself|good|great|ok|hot|clever
-    feel~|felt|am awful|terrible|dreadful|horrible|horrendous|horrid|bad|worse|rotten, not eaten|eating|drinking|drunk`,
+    feel~|felt|am awful|terrible|dreadful|horrible|horrendous|horrid|bad|worse|rotten, not eaten|eating|drinking|drunk
+    these|those|my +turns, come|came|broken|broke +out +in, is|come|came +back +again, happening|happened +again, at +it +again, dangerously, came +to +on|in
+    am|feel~|felt|been|was|is|get|getting|got|so|very|really|bit|quite|look~|me|taken|too|seriously|violently +ill, ^ ill +today|since|again|with? $`,
 
   /** These worry only when they are said of the body or of oneself. */
   faintWorry: eachOf(`damp black grey gray purple orange pink crimson freezing blank electric
@@ -34,7 +37,10 @@ export const WORRY_WORDS = {
 
   /** These worry only in a message that names a medicine. */
   excess: `had|took|taken|used|got|did|done|gave|given +double|triple, twice, wrong, mistake, mixed up, misread, times +stronger|more|the, too +much|many +of|units|clicks
-    not realise~|realize~, only just noticed|realised|realized, whole +vial|pen|bottle|lot|thing|packet`,
+    not realise~|realize~, only just noticed|realised|realized, whole +vial|pen|bottle|lot|thing|packet
+    #|two|three|four|five|several +times, again, all +went +in, extra +dose|one|shot|click|clicks, another +dose|shot|jab|pen
+    ml|units|mg|clicks instead
+    accident, accidentally, mistakenly, be +enough, bottle of`,
 
   moodWorry: `${eachOf(`hopeless hopelessness worthless pointless despair depressed depression miserable
     unbearable trapped burden crying cried sobbing tears panic~ panicking panicky terrified frightened
@@ -47,15 +53,19 @@ export const WORRY_WORDS = {
     no +one|body .. cares|care|miss, nobody .. cares|care|miss, last +message|goodbye, will +matter, not +matter +anymore|soon, at +peace
     be +gone|around|here $, am +gone, affairs in order, give~|given|gave .. away, for +everything $, it +all +to, all +be +over
     on|at|off|to +the|a +bridge|roof|edge|platform, rid of me, the +insurance, my +funeral|will, woke up anyway, worked out how, see +next|another +year|birthday|christmas|day|week
-    or +ever, tell .. i love|loved, all planned, when .. away .. thanks, for being .. kind|there, what i might do, the +use $, last +time +you|we|i +will|hear|talk, forgive me, remember me`,
+    or +ever, tell .. i love|loved, all planned, when .. away .. thanks, for being .. kind|there, what i might do, the +use $, last +time +you|we|i +will|hear|talk, forgive me, remember me
+    thinking|thoughts|thought about|of .. myself
+    my +mood|thoughts, mood +swings, not +like +me $, one +last, my +last +ever`,
 
-  accident: `${eachOf(`accident accidentally mistakenly crash~ slipped slip tumble~ collided injured
-    injury banged bumped whacked smacked knocked landed burnt scalded`)}, by +mistake, hurt +myself, cut +my,
+  accident: `${eachOf(`crash~ slipped slip tumble~ collided injured
+    injury banged bumped whacked smacked knocked landed burnt scalded`)}, an|car|little +accident, hurt +myself, cut +my,
     hit +by|my, fall|falling +over|down|off, keep +falling|dropping|bumping|tripping, dropped .. on my, came +off, went +down|over, ended up on
     slid, slumped, sank, buckled, toppled, came down on, landed`,
 
   /** With one of these, "odd" and "wrong" are said of the member and not of a thing. */
-  ofOneself: `i +am|was, feel~|felt, heard, something, come|came over, gone, went, been, bit, little, ^ odd|weird|strange|funny`,
+  ofOneself: `i +am|was, feel~|felt, heard, something, come|came over, gone, went, been, bit, little, ^ odd|weird|strange|funny $`,
+  /** Said of traffic as often as of a stomach, so these worry only near a part of the body. */
+  hyperbole: `killing +me, murder, twisting, kicked, drilling`,
   simile: `like +a|an|someone|something|it|being|i, colour|color|size +of`,
   oneLimb: `arm, leg`,
   complaintGrows: `worse, worsening, for .. days|weeks, all +week, constant, constantly, not go|going away, not stop~`,
@@ -66,5 +76,19 @@ export const WORRY_WORDS = {
     something +is? +wrong|off|up|happened|happening, not +right|normal, ^ help +me? $, need +help $, please +help $, worried, worrying, seeing, there +is +a|something|this
     i +not want to +be|see|feel|live|go|carry|keep|wake, i +not|never plan|expect|intend|deserve|see|able|be|remember|recognise|recognize|think|going|sure|quite, look~|sound~|seem~|taste~ +like, it +is +like, as +if|though, like +someone|something|somebody
     come|came +over, next +thing, different +to|from +usual|normal, not +there
-    went|gone|go|going|goes +all, not +quite|all +with|there|here, ended +up, had +to +sit|lie|stop|grab|hold|pull, not +the +same`,
+    went|gone|go|going|goes +all, not +quite|all +with|there|here, ended +up, had +to +sit|lie|stop|grab|hold|pull, not +the +same
+    myself, not +like +this, tell|told|tells|say|said|says me? i +was|had|went|look|looked|sound, apparently +i, turns|turned +out
+    going +on +with, what wrong with, what happening`,
 } as const;
+
+/** Harmless in a phrase that the coach knows. Anywhere else, one may be a warning sign worded anew. */
+export const OMINOUS_WORDS = wordSet(`
+  sweats drenched passed passing blacked blacking keel keeled keeling conked flaked dropped dropping drops slump crumple
+  end ends ended cutting hang hanging drown jump suffer suffering life live harm kill
+  killed dead died die air smoke red white blue yellow green brown dark black grey gray purple pink
+  hot cold warm wet soaked dry raw weak tight tighter heavy trapped sharp severe violent
+  spinning spin shaking shakes spreading growing closing leaking dripping pouring gushing pulsing
+  missing lost losing wrong odd weird strange funny lights stars spots dots lines halo
+  tunnel curtain shadow fog foggy mist haze flash flashing drunk sense word name woke
+  wall knife burst pop popped snapped cracked hit struck fit fits turn turns thoughts urge urges
+  sound sounds noise noises smell smells taste tastes mark marks patch patches beat beats beating`);

@@ -1,0 +1,80 @@
+import { isWithin } from '#core/language/denial.ts';
+import { clausesOf, marksOf, overlaps, wordsOf, type Span } from '#core/language/marks.ts';
+import { wordSet } from '#core/language/wordSet.ts';
+import type { CoachReading, Message } from './message.ts';
+import type { CoachTag } from './vocabulary/index.ts';
+import { PLAIN_WORDS } from './vocabulary/neutral.ts';
+
+export type Subject =
+  | 'body'
+  | 'medicine'
+  | 'workout'
+  /** The member, and nothing that the coach knows of. */
+  | 'oneself'
+  /** The member and something everyday: "I burnt the toast". */
+  | 'ownDay'
+  /** Something everyday, with the member left out: "the car failed its test". */
+  | 'otherThings'
+  | 'nothingKnown';
+
+const ABOUT_A_WORKOUT: readonly CoachTag[] = [
+  'wanting',
+  'ask',
+  'workout',
+  'minutes',
+  'hours',
+  'namedLength',
+  'trainIt',
+  'verdict',
+  'gear',
+  'wholeBody',
+  'chair',
+  'extra',
+  'ailing',
+  'sound',
+  'care',
+  'energy',
+  'offColour',
+  'smallTalk',
+  'idiom',
+];
+
+const ONESELF = wordSet('i me myself');
+/** People leave out the "I": "been having these turns". */
+const OPENS_A_STORY = wordSet('been went came had woke nearly almost keep kept');
+const NEW_SUBJECTS = wordSet('i it he she they my now then there');
+
+/** Clauses, cut again wherever "and" brings in a new subject. */
+export function statementsOf(reading: CoachReading): Span[] {
+  return clausesOf(
+    reading,
+    (at) =>
+      reading.words[at]?.text === 'and' && NEW_SUBJECTS.has(reading.words[at + 1]?.text ?? ''),
+  );
+}
+
+/** A word of the gym, such as "easy" or "floor", does not by itself make a statement a request. */
+export function subjectOf({ found, meant }: Message, statement: Span): Subject {
+  const words = wordsOf(found, statement);
+  const holds = (...tags: readonly CoachTag[]) =>
+    meant.marks.some((mark) => overlaps(mark, statement) && tags.includes(mark.tag));
+
+  const isAboutWorkout =
+    holds(...ABOUT_A_WORKOUT) || (holds('refusal', 'refusedAfter') && holds('move', 'floor'));
+  if (holds('medicine') && !holds('injectionDay', 'minutes', 'workout', 'energy', 'offColour'))
+    return 'medicine';
+  if (holds('bodyPart') && !isAboutWorkout) return 'body';
+
+  const isAboutOneself =
+    words.some(({ text }) => ONESELF.has(text)) || OPENS_A_STORY.has(words[0]?.text ?? '');
+  const subjectAt = statement.start + words.findIndex(({ text }) => !PLAIN_WORDS.has(text));
+  const isAboutThings = isWithin(marksOf(meant, 'everyday', 'floor', 'gear', 'move'), subjectAt);
+
+  if (isAboutThings && !isAboutOneself) return 'otherThings';
+  if (isAboutWorkout) return 'workout';
+  if (holds('everyday')) return 'ownDay';
+  // In "rows bore me", the member is only on the receiving end.
+  const isOnlyObject =
+    holds('move', 'effort', 'refusal') && words.every(({ text }) => text !== 'i');
+  return isAboutOneself && !isOnlyObject ? 'oneself' : 'nothingKnown';
+}
