@@ -5,12 +5,12 @@ import { type DevServerOptions, startDevServer } from '#dev/server.ts';
 import { throwawayDatabase } from './throwawayDatabase.ts';
 
 /** Plain HTTP calls, with none of the app's client in between. */
-export function callsTo(url: string) {
+export function callsTo(url: string, transport = fetch) {
   async function call(
     { method, path }: Pick<Contract, 'method' | 'path'>,
     { token, body, headers }: { token?: string; body?: unknown; headers?: object } = {},
   ) {
-    const response = await fetch(url + path, {
+    const response = await transport(url + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),

@@ -226,6 +226,22 @@ describe('leaving', () => {
     ).toEqual([]);
   });
 
+  test('nor does it leave a gap in the history of a member who signs straight back in', async () => {
+    const phone = await memberPhone();
+    await phone.addWeight(90);
+    phone.network = async (deliver) => {
+      const response = await deliver();
+      phone.network = NETWORKS.working;
+      await phone.signOut();
+      await phone.acceptDisclaimer();
+      await phone.signIn(phone.name);
+      return response;
+    };
+
+    await syncInTurn(phone, phone);
+    expect(await phone.weights()).toEqual([90]);
+  });
+
   test('a phone that reconnects 120 days after a deletion is wiped, and uploads nothing', async () => {
     const [a, b] = await twoPhones();
     const uid = await uidOf(a);

@@ -9,9 +9,12 @@ export function useSyncUpkeep(): void {
   const { database, ports } = useAtomValue(servicesAtom);
   const sync = useAtomValue(syncAtom);
   const setStatus = useSetAtom(syncStatusAtom);
-  const pseudonym = useAtomValue(accountAtom)?.pseudonym ?? null;
+  const account = useAtomValue(accountAtom);
+  const pseudonym = account && account.pseudonym;
 
   useEffect(() => sync.status.subscribe(() => setStatus(sync.status.get())), [sync, setStatus]);
   useEffect(() => keepInSync(sync, database, ports), [sync, database, ports]);
-  useEffect(() => ports.crashes.identify(pseudonym), [ports, pseudonym]);
+  useEffect(() => {
+    if (pseudonym !== undefined) ports.crashes.identify(pseudonym);
+  }, [ports, pseudonym]);
 }

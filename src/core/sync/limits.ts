@@ -8,5 +8,5 @@ export const MAX_BATCH_BYTES = 512 * KILOBYTE;
 export const MAX_RECORD_LENGTH = 128 * KILOBYTE;
 export const MAX_RECORD_DEPTH = 16;
 
-/** Ten years of daily use take about a tenth of this. */
-export const MAX_ACCOUNT_LENGTH = 512 * KILOBYTE * KILOBYTE;
+/** Ten years of daily use take about 20 MB. */
+export const MAX_ACCOUNT_LENGTH = 256 * KILOBYTE * KILOBYTE;

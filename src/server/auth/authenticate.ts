@@ -1,5 +1,7 @@
 import { CompiledQuery } from 'kysely';
+import pg from 'pg';
 import { DAY_MS, MINUTE_MS } from '#core/time/day.ts';
+import type { Db } from '#server/db/tables.ts';
 import { Refusal } from '#server/http/Refusal.ts';
 import type { Services } from '#server/services.ts';
 import { extendSession, hashOf, isOfDeletedAccount, SESSION_IDLE_MS } from './sessions.ts';
@@ -18,6 +20,7 @@ interface Row extends Omit<Caller, 'tokenHash'> {
   requestCount: number;
 }
 
+const FOREIGN_KEY_VIOLATION = '23503';
 const BEARER = /^Bearer +(\S+)$/i;
 
 // Session, entitlement and the account's rate limit share a statement, so that a coach reply costs
@@ -38,6 +41,17 @@ const FIND_AND_COUNT = `
   )
   SELECT * FROM caller, counted`;
 
+async function findAndCount(db: Db, tokenHash: Buffer, nowMs: number): Promise<Row | undefined> {
+  const values = [tokenHash, new Date(nowMs), Math.floor(nowMs / MINUTE_MS)];
+  try {
+    return (await db.executeQuery<Row>(CompiledQuery.raw(FIND_AND_COUNT, values))).rows[0];
+  } catch (error) {
+    // The account went between being found and being counted.
+    if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION) return undefined;
+    throw error;
+  }
+}
+
 export async function authenticate(
   { db, clock, settings }: Pick<Services, 'db' | 'clock' | 'settings'>,
   authorization = '',
@@ -47,12 +61,7 @@ export async function authenticate(
 
   const now = clock.now();
   const tokenHash = hashOf(token);
-  const query = CompiledQuery.raw(FIND_AND_COUNT, [
-    tokenHash,
-    new Date(now),
-    Math.floor(now / MINUTE_MS),
-  ]);
-  const [row] = (await db.executeQuery<Row>(query)).rows;
+  const row = await findAndCount(db, tokenHash, now);
   if (!row) {
     throw new Refusal(
       (await isOfDeletedAccount(db, tokenHash)) ? 'account_deleted' : 'unauthenticated',

@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { API_VERSION_HEADER, type Contract, NO_BODY, type ResponseOf } from '#core/api/contract.ts';
 import { refusalSchema } from '#core/api/refusals.ts';
 import { isNestedDeeperThan } from '#core/sync/nesting.ts';
@@ -26,7 +26,7 @@ function schemaOf({ summary, audience, body, response }: Contract): FastifySchem
   return {
     summary,
     security: audience === 'public' ? [] : [{ bearer: [] }],
-    ...(body !== NO_BODY && { body }),
+    ...(body !== NO_BODY && { body: z.compile(body) }),
     response: { 200: response, default: refusalSchema },
   };
 }

@@ -63,7 +63,8 @@ export function askForCodePage(requestId: string, problem?: string): Html {
     'Check your email',
     html`
       <p>
-        Type the code that we sent you. It lasts for ${CODE_MINUTES} minutes. This cannot be undone.
+        Type the code that we sent you. It lasts for ${CODE_MINUTES} minutes. Deleting cannot be
+        undone.
       </p>
       <form method="post" action="${PAGE_PATHS.deletionCode}">
         <input type="hidden" name="requestId" value="${requestId}" />

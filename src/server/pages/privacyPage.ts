@@ -81,7 +81,8 @@ export function privacyPage({ OPERATOR_NAME, CONTACT_EMAIL, BACKUP_DAYS }: Setti
         <li>
           Deleting your account erases it at once, and from our backups within ${BACKUP_DAYS} days.
           We keep the bare account id and the token hashes, so that neither a restored backup nor an
-          offline phone brings it back.
+          offline phone brings it back. If you signed in with Apple, we ask Apple to revoke its
+          token, and keep that token for no more than 30 days while we do.
         </li>
       </ul>
 

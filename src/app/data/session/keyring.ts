@@ -27,7 +27,6 @@ export const SIGNED_OUT = { guestSecret: null, session: null, visitor: null };
 export interface Keyring {
   read(): Promise<Credentials>;
   update(changes: Partial<Credentials>): Promise<void>;
-  isSignedOut(): Promise<boolean>;
 }
 
 /** One Keychain entry, so that a change is all or nothing. It is slow to read, so it is read once. */
@@ -47,10 +46,6 @@ export function createKeyring(secrets: Secrets): Keyring {
       const changed = { ...(await read()), ...changes };
       await secrets.set(SECRET_NAME, JSON.stringify(changed));
       held = changed;
-    },
-    async isSignedOut() {
-      const { session, visitor } = await read();
-      return !session && !visitor;
     },
   };
 }

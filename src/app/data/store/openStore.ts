@@ -15,6 +15,9 @@ export async function openStore({
   ids,
 }: Pick<Ports, 'openSql' | 'clock' | 'ids'>): Promise<Store> {
   const database = createDatabase(await openSql());
+  // One flush a commit rather than three, and a save still survives a flat battery.
+  await database.query('PRAGMA journal_mode = WAL');
+  await database.query('PRAGMA synchronous = FULL');
   await migrate(database);
   await placeAgain(database);
   const records = createRecords(database, { now: () => clock.now(), newId: () => ids.uuid() });

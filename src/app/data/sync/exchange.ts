@@ -55,8 +55,10 @@ export async function exchange(
   const answeredAt = clock.now();
 
   return database.transaction(async (transaction) => {
-    // The phone changed hands while the request was out.
-    if ((await ownerSlot.read(transaction))?.uid !== uid) return false;
+    // The phone may have changed hands while the request was out.
+    const owner = await ownerSlot.read(transaction);
+    if (owner?.uid !== uid) return false;
+    if (owner.hasLapsed) await ownerSlot.write(transaction, { ...owner, hasLapsed: false });
 
     await mergePulled(transaction, answer.records);
     for (const { index, reason } of answer.refused) {

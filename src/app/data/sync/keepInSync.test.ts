@@ -12,6 +12,8 @@ async function runningApp() {
   const app = { ...store, outcome: 'idle', runTimes: [] };
   async function run() {
     app.runTimes.push(Date.now());
+    // A real run writes too, as when it starts afresh.
+    if (app.outcome === 'retrying') await store.records.add('weight', weightOf(90));
     return app.outcome;
   }
   function subscribe(onChange) {

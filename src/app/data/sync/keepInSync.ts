@@ -38,8 +38,8 @@ export function keepInSync(
     timer = undefined;
     void sync.run(options).then((outcome) => {
       failures = outcome === 'offline' || outcome === 'retrying' ? failures + 1 : 0;
-      // A write during the run has already asked for a sooner one.
-      if (timer === undefined) runIn(nextWait());
+      // A write during a good run has asked for a sooner one. A bad run's own writes must not.
+      if (timer === undefined || outcome !== 'idle') runIn(nextWait());
     });
   }
 
