@@ -1,4 +1,4 @@
-import type { Entry, Kind, Value } from '#core/records/kinds.ts';
+import type { Entry, Kind } from '#core/records/kinds.ts';
 import { useRecords } from './services.ts';
 import { useToast } from './toast.ts';
 import { useAction } from './useAction.ts';
@@ -14,7 +14,7 @@ interface Removal<T> {
   onRemoved?: () => void;
 }
 
-/** Removes at once and offers Undo, where other apps would ask first. */
+/** Removes at once and offers Undo, in place of asking first. */
 export function useRemoval<T>({
   message,
   remove,
@@ -44,6 +44,6 @@ export function useEntryRemoval<K extends Kind>(
     message,
     onRemoved,
     remove: ({ id }) => records.remove(kind, id),
-    restore: (entry) => records.add<K>(kind, { ...entry, id: undefined } as Value<K>),
+    restore: (entry) => records.add<K>(kind, { ...entry, id: undefined }),
   });
 }

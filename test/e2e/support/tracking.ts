@@ -31,7 +31,7 @@ export function stepsOn(date: string, steps: number) {
   };
 }
 
-/** Drags a row to the left, which uncovers its Edit and Delete buttons. */
+/** Drags a row to the left, which brings in its Edit and Delete buttons. */
 export async function swipe(row: Locator) {
   await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   const { x, y, width, height } = await row.boundingBox();

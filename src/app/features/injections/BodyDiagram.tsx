@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { Row } from '#app/ui/layout.tsx';
 import { Text } from '#app/ui/Text.tsx';
@@ -73,10 +73,7 @@ export function BodyDiagram({ value, last, onChange }: Props): ReactNode {
               label={covers(last, place) ? copy.diagram.spokenLast(name) : name}
               aria-checked={value.site === place.site && value.side === place.side}
               onPress={() => onChange(place)}
-              style={[
-                styles.spot,
-                { left: (FIGURE.width - size.target) / 2 + x, top: y - size.target / 2 },
-              ]}
+              style={[styles.spot, { transform: [{ translateX: x }, { translateY: y }] }]}
             />
           );
         })}
@@ -94,9 +91,7 @@ export function BodyDiagram({ value, last, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Left and right are the body's, so a right-to-left phone must not swap them.
   panel: {
-    direction: 'ltr',
     alignItems: 'center',
     paddingVertical: space.sm,
     borderRadius: radius.card,
@@ -107,10 +102,16 @@ const styles = StyleSheet.create({
     top: space.sm,
     left: space.lg,
     right: space.lg,
-    flexDirection: 'row',
+    // Left and right are the body's, so a right-to-left phone must not swap them.
+    flexDirection: I18nManager.getConstants().isRTL ? 'row-reverse' : 'row',
     justifyContent: 'space-between',
   },
-  spot: { position: 'absolute', borderRadius: radius.pill },
+  spot: {
+    position: 'absolute',
+    top: -size.target / 2,
+    left: (FIGURE.width - size.target) / 2,
+    borderRadius: radius.pill,
+  },
   lastKey: {
     width: space.lg,
     height: space.lg,

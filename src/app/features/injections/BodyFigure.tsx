@@ -1,6 +1,6 @@
 import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
-import Svg, { Defs, Ellipse, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, Ellipse, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useTheme } from '#app/ui/theme.tsx';
 import { INJECTION_SIDES, INJECTION_SITES } from '#core/records/kinds/injection.ts';
 import type { Place } from './describe.ts';
@@ -77,11 +77,8 @@ export function BodyFigure({ scale = 1, children }: Props): ReactNode {
         <Path d={HALF_BODY} fill="none" {...line} transform="scale(-1 1)" />
         <Path d={NAVEL} fill="none" {...line} />
         <Ellipse cx={0} cy={22} rx={18} ry={21} fill={colors.injectionTint} {...line} />
-        <Rect
-          x={-width / 2}
-          y={height - FADE_HEIGHT}
-          width={width}
-          height={FADE_HEIGHT + 1}
+        <Path
+          d={`M${-width / 2} ${height - FADE_HEIGHT}h${width}v${FADE_HEIGHT}h${-width}z`}
           fill={`url(#${fade})`}
         />
         {children}

@@ -13,10 +13,10 @@ import { Text } from '#app/ui/Text.tsx';
 import type { Injection } from '#core/injections/nearby.ts';
 import type { InjectionStatus } from '#core/injections/status.ts';
 import { type Day, daysBetween } from '#core/time/day.ts';
-import { formatClockTime } from '#core/time/format.ts';
+import { formatClockTime, formatLongDate } from '#core/time/format.ts';
 import { lastInjectionAtom, obstacleAtom, statusAtom } from './atoms.ts';
 import { copy } from './copy.ts';
-import { describeInjection, describeTime } from './describe.ts';
+import { describeInjection } from './describe.ts';
 
 function headline(status: InjectionStatus, today: Day): string {
   return status.name === 'upcoming'
@@ -32,7 +32,7 @@ function detail(
   if (status.name === 'scheduledToday')
     return copy.status.nothingToday(formatClockTime(status.time));
   if (status.name === 'upcoming')
-    return describeTime({ date: status.day, time: status.time }, today);
+    return copy.status.next(formatLongDate(status.day), formatClockTime(status.time));
   if (!last) return undefined;
 
   const summary = describeInjection(last, today);

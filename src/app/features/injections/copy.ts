@@ -28,6 +28,7 @@ export const copy = {
     loggedEarly: 'Already logged',
     scheduledToday: 'Scheduled today',
     upcoming: (days: number) => (days === 1 ? 'Scheduled tomorrow' : `Scheduled in ${days} days`),
+    next: (day: string, time: string) => `${day} at ${time}`,
     nothingToday: (time: string) => `At ${time}. Nothing is logged yet.`,
   },
   form: {

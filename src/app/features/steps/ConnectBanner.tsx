@@ -20,7 +20,10 @@ export function ConnectBanner(): ReactNode {
     async () => {
       const outcome = await request();
       if (outcome !== link) return;
-      if (outcome === 'unavailable') return toast({ text: copy.connect.stillUnavailable });
+      if (outcome === 'unavailable') {
+        toast({ text: copy.connect.stillUnavailable });
+        return;
+      }
 
       // Both systems stop asking after a refusal, and then only their settings can change it.
       await steps.openSettings();

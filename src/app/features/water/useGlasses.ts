@@ -39,8 +39,10 @@ export function useGlasses(): Glasses {
     async (step: 1 | -1) => {
       const next = (count ?? 0) + step;
       if (next < 0) return;
-      if (step > 0 && next > MAX_GLASSES_A_DAY)
-        return toast({ text: copy.full(MAX_GLASSES_A_DAY) });
+      if (step > 0 && next > MAX_GLASSES_A_DAY) {
+        toast({ text: copy.full(MAX_GLASSES_A_DAY) });
+        return;
+      }
 
       haptics.play('tap');
       const storing = store(step);

@@ -92,15 +92,14 @@ export function ChartFrame({
               strokeWidth={1.5}
             />
             {gridlines.map(({ y, text }, index) => (
-              <SvgText key={index} x={0} y={y + fontSize / 3} {...lettering}>
+              <SvgText key={index} transform={`translate(0 ${y + fontSize / 3})`} {...lettering}>
                 {text}
               </SvgText>
             ))}
             {dayLabels.map(({ x, text, anchor }, index) => (
               <SvgText
                 key={index}
-                x={x}
-                y={CHART_HEIGHT - space.xxs}
+                transform={`translate(${x} ${CHART_HEIGHT - space.xxs})`}
                 textAnchor={anchor}
                 {...lettering}
               >

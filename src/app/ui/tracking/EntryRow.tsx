@@ -48,11 +48,15 @@ interface Props {
   onDelete?: () => void;
 }
 
-/** One logged entry, as wide as its card. A tap edits it, and a swipe uncovers Edit and Delete. */
+/**
+ * One logged entry, as wide as its card. A tap edits it. A swipe draws Edit and Delete in over its
+ * end, which leaves in view what they would act on.
+ */
 export function EntryRow({ id, label, detail, onEdit, onDelete }: Props): ReactNode {
   const { colors } = useTheme();
   const gutter = useGutter();
-  const { gesture, offset, isClosed, close } = useSwipe(id, ACTION_WIDTH * (onDelete ? 2 : 1));
+  const width = ACTION_WIDTH * (onDelete ? 2 : 1);
+  const { gesture, offset, isClosed, close } = useSwipe(id, width);
 
   const closingFor = (action: () => void) => () => {
     close();
@@ -60,35 +64,38 @@ export function EntryRow({ id, label, detail, onEdit, onDelete }: Props): ReactN
   };
 
   return (
-    <View style={styles.row}>
-      {!isClosed && (
-        <View style={[StyleSheet.absoluteFill, styles.actions]}>
-          <Action label={copy.edit} icon={Pencil} tone="brand" onPress={closingFor(onEdit)} />
-          {onDelete && (
-            <Action label={copy.delete} icon={Trash} tone="danger" onPress={closingFor(onDelete)} />
-          )}
-        </View>
-      )}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View
-          style={[gutter, { backgroundColor: colors.card, transform: [{ translateX: offset }] }]}
-        >
-          <LinkRow label={label} detail={detail} onPress={isClosed ? onEdit : () => undefined} />
-          {!isClosed && (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View style={[styles.row, gutter, { backgroundColor: colors.card }]}>
+        <LinkRow label={label} detail={detail} onPress={isClosed ? onEdit : () => undefined} />
+        {!isClosed && (
+          <>
             <View
               style={StyleSheet.absoluteFill}
               onStartShouldSetResponder={() => true}
               onResponderRelease={close}
             />
-          )}
-        </Animated.View>
-      </GestureDetector>
-    </View>
+            <Animated.View
+              style={[styles.actions, { right: -width, transform: [{ translateX: offset }] }]}
+            >
+              <Action label={copy.edit} icon={Pencil} tone="brand" onPress={closingFor(onEdit)} />
+              {onDelete && (
+                <Action
+                  label={copy.delete}
+                  icon={Trash}
+                  tone="danger"
+                  onPress={closingFor(onDelete)}
+                />
+              )}
+            </Animated.View>
+          </>
+        )}
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   row: { overflow: 'hidden' },
-  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+  actions: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: space.xxs },
 });

@@ -8,7 +8,7 @@ interface Props<T> {
   renderEntry: (entry: T) => ReactNode;
 }
 
-/** A few `EntryRow`s inside a card, reaching its edges so that they can slide out of it. */
+/** A few `EntryRow`s inside a card, reaching its edges, where their buttons slide in. */
 export function RecentEntries<T extends { id: string }>({
   entries,
   renderEntry,

@@ -17,7 +17,7 @@ interface Swipe {
   close: () => void;
 }
 
-/** Lets the row of entry `id` slide left by `width`. A list may reuse the row for another entry. */
+/** Follows a swipe of up to `width` to the left. It resets when a list reuses the row for a new `id`. */
 export function useSwipe(id: string, width: number): Swipe {
   const { isMotionReduced } = useTheme();
   const [offset] = useState(() => new Animated.Value(0));
