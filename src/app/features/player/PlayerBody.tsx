@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useGutter } from '#app/ui/Screen.tsx';
 import { useFont } from '#app/ui/theme.tsx';
 import { size, space } from '#app/ui/tokens.ts';

@@ -84,7 +84,7 @@ export function Stage({ scene, height }: { scene: Scene; height: number }): Reac
           <Text variant="cardTitle" color="brand">
             {copy.stopSigns}
           </Text>
-          <Bullets items={STOP_SIGNS} />
+          <Bullets items={STOP_SIGNS} variant="caption" />
         </Panel>
       )}
     </View>

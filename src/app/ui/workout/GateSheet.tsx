@@ -1,7 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import type { ClearanceReason } from '#core/limits/limits.ts';
-import { safetyReplyTo } from '#core/safety/warningSigns.ts';
-import { CHECK_ANSWERS, CHECK_QUESTION } from '#core/safety/wording.ts';
+import {
+  CHECK_ANSWERS,
+  CHECK_QUESTION,
+  SAFETY_REPLY_WITH_CRISIS_LINE,
+} from '#core/safety/wording.ts';
 import { Button } from '../Button.tsx';
 import { Stack } from '../layout.tsx';
 import { Notice } from '../Notice.tsx';
@@ -12,18 +15,14 @@ import { copy } from './copy.ts';
 
 /** Neither answer is the filled button, so that neither is suggested. */
 function CheckQuestion({ onWell }: { onWell: () => void }): ReactNode {
-  const [reply, setReply] = useState<string | null>(null);
-  if (reply !== null) return <Notice tone="danger" message={reply} />;
+  const [isUnwell, setIsUnwell] = useState(false);
+  if (isUnwell) return <Notice tone="danger" message={SAFETY_REPLY_WITH_CRISIS_LINE} />;
   return (
     <>
       <Text>{CHECK_QUESTION}</Text>
       <Stack gap="xs">
         <Button label={CHECK_ANSWERS.clear} variant="tinted" onPress={onWell} />
-        <Button
-          label={CHECK_ANSWERS.warning}
-          variant="tinted"
-          onPress={() => setReply(safetyReplyTo(CHECK_ANSWERS.warning))}
-        />
+        <Button label={CHECK_ANSWERS.warning} variant="tinted" onPress={() => setIsUnwell(true)} />
       </Stack>
     </>
   );
