@@ -53,7 +53,7 @@ export function floorTrips(workout: Workout): number {
 }
 
 /** The seconds of work in the rounds, times each move's level and load. */
-export function workload(workout: Workout): number {
+function workload(workout: Workout): number {
   return timelineOf(workout)
     .filter(({ kind, phase }) => kind === 'work' && phase === 'main')
     .reduce(
@@ -63,9 +63,16 @@ export function workload(workout: Workout): number {
     );
 }
 
+function totalKg({ items }: Workout): number {
+  return items.reduce((sum, { loadKg = 0 }) => sum + loadKg, 0);
+}
+
 export function isHarder(one: Workout, other: Workout): boolean {
   if (one.difficulty !== other.difficulty) return one.difficulty > other.difficulty;
-  return one.rounds > other.rounds || workload(one) > workload(other);
+  // A heavier dumbbell is a step up even though its reps start again.
+  return (
+    one.rounds > other.rounds || totalKg(one) > totalKg(other) || workload(one) > workload(other)
+  );
 }
 
 export function isOnTime({ totalMinutes }: Workout, askedMinutes: number): boolean {

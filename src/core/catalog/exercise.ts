@@ -8,6 +8,10 @@ export type Gear = (typeof GEAR)[number];
 export const EQUIPMENT = ['chair', 'wall', 'mat', ...GEAR] as const;
 export type Equipment = (typeof EQUIPMENT)[number];
 
+export function isGear(item: Equipment): item is Gear {
+  return item === 'band' || item === 'dumbbells';
+}
+
 export const FOCUSES = ['upper', 'lower', 'core', 'cardio', 'mobility', 'balance'] as const;
 export type Focus = (typeof FOCUSES)[number];
 

@@ -2,8 +2,8 @@ import { CATALOG } from '#core/catalog/catalog.ts';
 import {
   type Caution,
   type Exercise,
-  GEAR,
   type Gear,
+  isGear,
   type Joint,
   type Position,
   POSITIONS,
@@ -59,7 +59,7 @@ export function constraintsFor(preferences: Preferences, wishes: Wishes): Constr
 function hasGearFor({ equipment, startKg }: Exercise, { gear, dumbbellsKg }: Constraints): boolean {
   const lightestKg = dumbbellsKg[0] ?? 0;
   if (startKg !== null && lightestKg > startKg * TOO_HEAVY_FACTOR) return false;
-  return GEAR.every((item) => !equipment.includes(item) || gear.includes(item));
+  return equipment.every((item) => !isGear(item) || gear.includes(item));
 }
 
 export function isAllowed(exercise: Exercise, constraints: Constraints): boolean {

@@ -96,7 +96,7 @@ describe('low days', () => {
     expect(learnLowDays(checkIns(28, (weekday) => weekday > 2))).toEqual([]);
   });
 
-  test('are not offered once marked or turned down', () => {
+  test('are not offered once marked or answered', () => {
     expect(lowDaysToOffer([5, 6, 7], [5], [7])).toEqual([6]);
   });
 });

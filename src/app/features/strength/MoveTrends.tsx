@@ -26,7 +26,7 @@ export function MoveTrends({ trends }: { trends: readonly StrengthTrend[] }): Re
   if (trends.length === 0) return <EmptyState icon={Dumbbell} {...copy.empty} />;
   return (
     <>
-      <Stack gap="sm">
+      <Stack gap="none">
         {(showsAll ? trends : trends.slice(0, FIRST_SHOWN)).map((trend) => (
           <MoveRow
             key={trend.exercise.id}

@@ -19,8 +19,8 @@ export const copy = {
     detail: (latest: string, first: string) =>
       latest === first ? latest : `${latest}\nWas ${first}`,
     since: (first: string, firstDay: Day, latest: string, latestDay: Day) =>
-      firstDay === latestDay
-        ? `${latest} on ${formatShortDate(latestDay)}.`
+      first === latest
+        ? `${latest} since ${formatShortDate(firstDay)}.`
         : `From ${first} on ${formatShortDate(firstDay)} to ${latest} on ${formatShortDate(latestDay)}.`,
     axes: { load: 'Dumbbell weight', reps: 'Reps in a set', seconds: 'Seconds in a set' },
     note: 'From your recent workouts, leaving out the lighter ones.',
@@ -43,7 +43,7 @@ export const copy = {
     putOff: 'Not now',
     steps: [
       'Set a firm chair against a wall, then march on the spot for a minute to warm up.',
-      'Sit in the middle of the seat with your feet flat and your arms crossed. If you need your hands, use them every time.',
+      'Sit in the middle of the seat with your feet flat. Rise without your hands if you can, and do it the same way at every count.',
       'Stand all the way up and sit down again, as often as you comfortably can. Count each stand.',
     ],
     start: 'Start the timer',

@@ -9,9 +9,9 @@ import {
   MIN_ROUNDS,
   type Workout,
 } from '#core/plan/workout.ts';
-import { type Bookend, bookendCount, bookendSeconds, pickBookend } from './bookends.ts';
+import { bookendSeconds, fillBookend } from './bookends.ts';
 import type { Brief } from './brief.ts';
-import { candidatesFor } from './candidates.ts';
+import { candidatesFor, without } from './candidates.ts';
 import { type Circuit, circuitSeconds, fitCircuit, type RestRange } from './circuit.ts';
 import { lineUp } from './lineUp.ts';
 import { inRoundOrder } from './roundOrder.ts';
@@ -73,25 +73,12 @@ export function assemble(brief: Brief, design: Design = {}): Workout {
   const { given = [], minRounds = MIN_ROUNDS, maxRounds = MAX_ROUNDS } = design;
   const { difficulty, focus } = brief;
   const candidates = candidatesFor(brief);
-  const bookends: Record<Bookend, PlannedMove[]> = { warmup: [], cooldown: [] };
-
-  const unused = (main: readonly PlannedMove[]) => {
-    const used = [...main, ...bookends.warmup, ...bookends.cooldown].map(
-      ({ exercise }) => exercise,
-    );
-    return candidates.filter(({ exercise }) => !used.includes(exercise));
-  };
-  const fillBookend = (phase: Bookend, count: number, main: readonly PlannedMove[]) => {
-    for (let place = bookends[phase].length; place < count; place++) {
-      const move = pickBookend(phase, place, unused(main), brief);
-      if (move) bookends[phase].push(move);
-    }
-  };
+  const spare = candidates.filter(({ exercise }) => exercise.level === 1 && !isStrength(exercise));
 
   // One move is set aside for each end first. When moves are few, the rounds get the rest.
-  fillBookend('warmup', 1, given);
-  fillBookend('cooldown', 1, given);
-  const line = lineUp(given, unused(given), brief);
+  const opener = fillBookend('warmup', [], 1, without(spare, given), brief);
+  const closer = fillBookend('cooldown', [], 1, without(spare, [...given, ...opener]), brief);
+  const line = lineUp(given, without(candidates, [...given, ...opener, ...closer]), brief);
 
   const minMoves =
     brief.minutes >= MINUTES_FOR_ALL_GROUPS && !focus ? STRENGTH_GROUPS.length : MIN_ITEMS;
@@ -111,11 +98,10 @@ export function assemble(brief: Brief, design: Design = {}): Workout {
     focus,
   });
 
-  fillBookend('warmup', bookendCount('warmup', brief.minutes), moves);
-  fillBookend('cooldown', bookendCount('cooldown', brief.minutes), moves);
+  const left = without(spare, [...moves, ...opener, ...closer]);
+  const warmup = fillBookend('warmup', opener, Infinity, left, brief);
+  const cooldown = fillBookend('cooldown', closer, Infinity, without(left, warmup), brief);
 
-  const items = [...bookends.warmup, ...inRoundOrder(moves), ...bookends.cooldown].map(
-    ({ item }) => item,
-  );
+  const items = [...warmup, ...inRoundOrder(moves), ...cooldown].map(({ item }) => item);
   return trimToTime({ rounds, difficulty, items }, minutes, rest);
 }

@@ -1,12 +1,12 @@
 import type { Exercise } from '#core/catalog/exercise.ts';
-import { isOnFloor, isStrength } from '#core/catalog/groups.ts';
+import { isOnFloor } from '#core/catalog/groups.ts';
 import { itemFor, rangeOf } from '#core/plan/amounts.ts';
 import type { PlannedMove } from '#core/plan/plannedMoves.ts';
 import { CHANGEOVER_SECONDS } from '#core/plan/timeline.ts';
 import type { Brief } from './brief.ts';
-import type { Candidate } from './candidates.ts';
+import { type Candidate, without } from './candidates.ts';
 
-export type Bookend = 'warmup' | 'cooldown';
+type Bookend = 'warmup' | 'cooldown';
 
 /** The plan lengths, in minutes, from which each further move is added. */
 const EXTRA_MOVE_FROM: Record<Bookend, readonly number[]> = {
@@ -16,7 +16,7 @@ const EXTRA_MOVE_FROM: Record<Bookend, readonly number[]> = {
 const USUAL_SECONDS = 35;
 const POINTS = { madeForIt: 20, rightKind: 6, wantedForMain: -8, inFocus: 2, staysDown: 10 };
 
-export function bookendCount(phase: Bookend, minutes: number): number {
+function bookendCount(phase: Bookend, minutes: number): number {
   return 1 + EXTRA_MOVE_FROM[phase].filter((from) => minutes >= from).length;
 }
 
@@ -38,7 +38,7 @@ function isRightKind(
 }
 
 /** The best move for one place in the warm-up or cool-down, counted from 0. */
-export function pickBookend(
+function pickBookend(
   phase: Bookend,
   place: number,
   candidates: readonly Candidate[],
@@ -50,7 +50,6 @@ export function pickBookend(
 
   for (const { exercise, score } of candidates) {
     const staysDown = isOnFloor(exercise);
-    if (isStrength(exercise) || exercise.level > 1) continue;
     if (staysDown && (phase === 'warmup' || place > 0)) continue;
 
     const total =
@@ -63,4 +62,21 @@ export function pickBookend(
     if (total > bestScore) [best, bestScore] = [exercise, total];
   }
   return best && { exercise: best, item: itemFor(best, phase, rangeOf(best).start) };
+}
+
+/** Adds moves to those picked until the warm-up or cool-down suits the plan's length, or has `most`. */
+export function fillBookend(
+  phase: Bookend,
+  picked: readonly PlannedMove[],
+  most: number,
+  spare: readonly Candidate[],
+  brief: Brief,
+): PlannedMove[] {
+  const moves = [...picked];
+  const count = Math.min(most, bookendCount(phase, brief.minutes));
+  for (let place = moves.length; place < count; place++) {
+    const move = pickBookend(phase, place, without(spare, moves), brief);
+    if (move) moves.push(move);
+  }
+  return moves;
 }

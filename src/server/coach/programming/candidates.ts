@@ -36,7 +36,8 @@ const LADDERS: readonly (readonly Exercise[])[] = CATALOG.filter(
 
 /** From 0 to 1, fixed for a day and a place in the list. It only breaks ties. */
 function variety(dayNumber: number, place: number): number {
-  return Math.abs(Math.sin(dayNumber * (place + 1)));
+  const turns = dayNumber * (place + 1) * Math.SQRT2;
+  return turns - Math.floor(turns);
 }
 
 function meritOf(exercise: Exercise, { difficulty, prefers }: Brief): number {
@@ -62,9 +63,10 @@ function meritOf(exercise: Exercise, { difficulty, prefers }: Brief): number {
 function rotationOf({ request }: Brief): (exercise: Exercise) => number {
   const { history, current } = request;
   const strength = history.workouts.filter(({ groups }) => groups.length > 0);
-  const lastTime = [strength.at(-1), history.workouts.at(-1)].flatMap(
-    (done) => done?.exerciseIds ?? [],
-  );
+  const lastTime = [
+    ...(strength.at(-1)?.exerciseIds ?? []),
+    ...(history.workouts.at(-1)?.exerciseIds ?? []),
+  ];
   const timeBefore = strength.at(-2)?.exerciseIds ?? [];
   const onTable = current?.workout.items.map(({ exerciseId }) => exerciseId) ?? [];
 
@@ -75,26 +77,23 @@ function rotationOf({ request }: Brief): (exercise: Exercise) => number {
   };
 }
 
+/** A strength move may be one level up, for when nothing else trains its group or uses the gear. */
+function isOpen(exercise: Exercise, { difficulty, groups, onFloor }: Brief): boolean {
+  const group = groupOf(exercise);
+  if (!group) return exercise.level <= difficulty && (onFloor || !isOnFloor(exercise));
+  return (
+    exercise.level <= difficulty + 1 && isOnFloor(exercise) === onFloor && groups.includes(group)
+  );
+}
+
 /** Every move that today's plan could hold, best first. */
 export function candidatesFor(brief: Brief): Candidate[] {
   const { today, history } = brief.request;
   const records = new Map(history.moves.map((record) => [record.exerciseId, record]));
-  const pool = new Set(brief.pool);
+  const open = new Set(brief.pool.filter((exercise) => isOpen(exercise, brief)));
   const rotation = rotationOf(brief);
   const dayNumber = Date.parse(today) / DAY_MS;
   const candidates: Candidate[] = [];
-
-  const isOpen = (exercise: Exercise) => {
-    const group = groupOf(exercise);
-    if (!pool.has(exercise)) return false;
-    if (!group)
-      return exercise.level <= brief.difficulty && (brief.onFloor || !isOnFloor(exercise));
-    return (
-      brief.groups.includes(group) &&
-      exercise.level <= brief.difficulty + 1 &&
-      isOnFloor(exercise) === brief.onFloor
-    );
-  };
 
   const onItsOwn = (exercise: Exercise) => {
     const record = records.get(exercise.id);
@@ -102,9 +101,9 @@ export function candidatesFor(brief: Brief): Candidate[] {
   };
 
   for (const ladder of LADDERS) {
-    const rungs = ladder.filter(isOpen);
+    const rungs = ladder.filter((rung) => open.has(rung));
     const usable = rungs.filter((rung) => isStrength(rung) && rung.level <= brief.difficulty);
-    const place = placeOnLadder(usable, records, brief);
+    const place = usable.length > 0 ? placeOnLadder(usable, records, brief) : undefined;
     let offPlace = place ? POINTS.outgrown : POINTS.notReached;
 
     for (const exercise of rungs) {
@@ -118,4 +117,11 @@ export function candidatesFor(brief: Brief): Candidate[] {
     }
   }
   return candidates.sort((a, b) => b.score - a.score);
+}
+
+export function without(
+  candidates: readonly Candidate[],
+  used: readonly PlannedMove[],
+): Candidate[] {
+  return candidates.filter(({ exercise }) => !used.some((move) => move.exercise === exercise));
 }

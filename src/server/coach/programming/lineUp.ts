@@ -1,15 +1,9 @@
-import type { Exercise, Focus, Pattern } from '#core/catalog/exercise.ts';
-import {
-  GROUP_OF_PATTERN,
-  groupOf,
-  isOnFloor,
-  isStrength,
-  STRENGTH_GROUPS,
-} from '#core/catalog/groups.ts';
-import { findExercise } from '#core/catalog/catalog.ts';
+import type { Exercise } from '#core/catalog/exercise.ts';
+import { GROUP_OF_PATTERN, groupOf, isOnFloor, isStrength } from '#core/catalog/groups.ts';
 import type { PlannedMove } from '#core/plan/plannedMoves.ts';
 import type { Brief } from './brief.ts';
 import type { Candidate } from './candidates.ts';
+import { fillCycle, slotsFor } from './slots.ts';
 
 /** Below this a move is only worth doing where nothing else trains its group. */
 const MIN_MERIT = -4.5;
@@ -17,55 +11,6 @@ const FILL_CYCLES = 3;
 const PATTERN_POINTS = 4;
 
 type Suits = (exercise: Exercise) => boolean;
-
-const FOCUS_SLOTS: Record<Focus, readonly Pattern[]> = {
-  upper: ['push', 'pull', 'push', 'pull', 'pull', 'push', 'pull', 'push'],
-  lower: ['squat', 'hinge', 'lunge', 'hinge', 'calf', 'squat', 'hinge'],
-  core: ['core', 'core', 'core', 'core', 'core', 'core'],
-  cardio: [],
-  balance: [],
-  mobility: [],
-};
-
-const ACTIVE_FILL: readonly Pattern[] = ['cardio', 'balance', 'cardio', 'mobility'];
-const EASY_FILL: readonly Pattern[] = ['mobility', 'cardio', 'mobility', 'balance'];
-/** Someone flat or queasy may be light-headed too, so balance work waits. */
-const LOW_DAY_FILL: readonly Pattern[] = ['cardio', 'mobility'];
-
-/** Legs, push, pull and core come first, so that even a short plan trains all four. */
-function wholeBodySlots({ request, walking, difficulty, groups }: Brief): Pattern[] {
-  if (groups.length === 0) return [];
-
-  const lastLegs = request.history.workouts.findLast(({ groups }) => groups.includes('legs'));
-  const ledLastTime = lastLegs?.exerciseIds
-    .map(findExercise)
-    .find((move) => move && groupOf(move) === 'legs');
-
-  const slots: Pattern[] =
-    ledLastTime?.pattern === 'squat'
-      ? [
-          'hinge',
-          'push',
-          'pull',
-          'core',
-          difficulty > 1 ? 'lunge' : 'squat',
-          'push',
-          'balance',
-          'pull',
-          'hinge',
-          'core',
-        ]
-      : ['squat', 'push', 'pull', 'core', 'hinge', 'pull', 'calf', 'balance', 'lunge', 'push'];
-
-  if (walking === 'little') slots.splice(STRENGTH_GROUPS.length, 0, 'cardio');
-  if (walking !== 'much') return slots;
-  return slots.filter((pattern, place) => place === 0 || GROUP_OF_PATTERN[pattern] !== 'legs');
-}
-
-function fillCycle({ effort, cause }: Brief): readonly Pattern[] {
-  if (effort === 'usual') return ACTIVE_FILL;
-  return effort === 'gentle' && cause !== 'extra' ? LOW_DAY_FILL : EASY_FILL;
-}
 
 /** The main moves in the order in which they deserve a place, starting with those already given. */
 export function lineUp(
@@ -97,7 +42,7 @@ export function lineUp(
     if (!has(uses) && !take((move) => uses(move) && isInFocus(move))) take(uses);
   }
 
-  const slots = focus ? [...FOCUS_SLOTS[focus]] : wholeBodySlots(brief);
+  const slots = slotsFor(brief);
   for (const { exercise } of line) {
     if (slots.includes(exercise.pattern)) slots.splice(slots.indexOf(exercise.pattern), 1);
   }
@@ -106,7 +51,7 @@ export function lineUp(
     const group = GROUP_OF_PATTERN[pattern];
     const fits = (exercise: Exercise) => exercise.pattern === pattern;
     const isInGroup = (exercise: Exercise) => groupOf(exercise) === group;
-    if (take((move) => fits(move) && usesGear(move))) continue;
+    if (gearAsked.length > 0 && take((move) => fits(move) && usesGear(move))) continue;
     if (!group || has(isInGroup)) {
       take(fits, MIN_MERIT);
       continue;
@@ -123,6 +68,8 @@ export function lineUp(
   for (let cycle = 0; cycle < FILL_CYCLES; cycle++) {
     for (const pattern of fillCycle(brief)) take((move) => move.pattern === pattern, MIN_MERIT);
   }
-  takeAll((exercise) => !isStrength(exercise));
-  return [...line, ...open];
+  return line.concat(
+    open.filter(({ exercise }) => !isStrength(exercise)),
+    open.filter(({ exercise }) => isStrength(exercise)),
+  );
 }
