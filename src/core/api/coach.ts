@@ -13,7 +13,7 @@ import { workoutSchema } from '#core/plan/workout.ts';
 import { daySchema } from '#core/time/day.ts';
 import { trainingHistorySchema } from '#core/training/history.ts';
 
-export const MAX_THREAD_LENGTH = 8;
+export const MAX_THREAD_LENGTH = 12;
 
 const threadMessageSchema = z.object({
   role: z.enum(['user', 'coach']),
@@ -49,7 +49,7 @@ export type CoachRequest = z.infer<typeof coachRequestSchema>;
 export const coachReplySchema = z.object({
   kind: z.enum(REPLY_KINDS),
   reply: z.string().min(1).max(MAX_REPLY_LENGTH),
-  /** After a follow-up, the earlier wishes too. On a check, the wishes that wait for the answer. */
+  /** After a follow-up, it holds the earlier wishes too. */
   understood: wishesSchema,
   plan: workoutSchema.nullable(),
   answers: answersSchema,

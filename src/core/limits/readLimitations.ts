@@ -15,7 +15,7 @@ import { pocketDictionary } from '#core/language/pocketDictionary.ts';
 import { createReader, type Reading } from '#core/language/reader.ts';
 import { wordSet } from '#core/language/wordSet.ts';
 import { CLEARANCE_REASONS, type ClearanceReason, type Limits } from './limits.ts';
-import { isCalledFine, isSaidToBeSound, jointMentions, VERDICTS } from './soundness.ts';
+import { isCalledFine, isSaidToBeSound, troubledJoints, VERDICTS } from './soundness.ts';
 import { unreadParts } from './unreadParts.ts';
 import { LIMITS_VOCABULARY, type LimitsTag } from './vocabulary/index.ts';
 import { MOVE_NAMES } from './vocabulary/moves.ts';
@@ -90,7 +90,7 @@ export function readLimitations(text: string): LimitationsReading {
 
   return {
     limits: {
-      protect: valuesOf(jointMentions(reading).filter(isTroubled), JOINTS),
+      protect: valuesOf(troubledJoints(reading), JOINTS),
       position: readPosition(reading),
       lowImpact: has(reading, 'lowImpact') || without.includes('jump'),
       cautions: valuesOf(marksOf(reading, 'caution').filter(isTroubled), CAUTIONS),

@@ -15,6 +15,9 @@ export const VERDICTS = ['ailing', 'sound', 'recovered', 'hedge', 'able'] as con
 
 const SUBJECTS = ['joint', 'jointTrouble', 'looseTrouble', 'caution', 'clearance'] as const;
 
+type JointMark = Mark<'joint' | 'jointTrouble' | 'looseTrouble'>;
+
+const SIDES = wordSet('left right other l r');
 const DENIERS = wordSet('no not never nothing without zero');
 const JOINERS = wordSet('or nor');
 const LIMBS = wordSet('arm arms leg legs joint joints');
@@ -41,7 +44,7 @@ function isDenied(reading: Reading, mark: Mark): boolean {
 
   return (
     mark.tag !== 'joint' ||
-    (textAt(denier) === 'not' && textAt(denier + 1) === 'my') ||
+    (textAt(denier) === 'not' && ['my', 'the'].includes(textAt(denier + 1))) ||
     problems.some((problem) => problem.start > denier && inSameSentence(reading, problem, mark))
   );
 }
@@ -82,7 +85,8 @@ export function isSaidToBeSound(reading: Reading, mark: Mark): boolean {
   if (isDenied(reading, mark)) return true;
   if (marksOf(reading, 'someoneElse').some((who) => inSameBreath(reading, who, mark))) return true;
 
-  // A replaced joint keeps its precautions, however well it feels.
+  // A mended heart and a replaced joint keep their precautions, however well they feel.
+  if (mark.tag === 'clearance') return false;
   if (marksOf(reading, 'replaced').some((word) => inSameClause(reading, word, mark))) return false;
 
   const rest = restOfTopic(reading, mark);
@@ -101,8 +105,26 @@ export function isSaidToBeSound(reading: Reading, mark: Mark): boolean {
   return !isCalled('ailing') && isCalledFine(reading, mark);
 }
 
+/** The joints that give trouble. The last word on each stands: "I blamed my hip, but the hip is fine". */
+export function troubledJoints(reading: Reading): JointMark[] {
+  const mentions = jointMentions(reading);
+  const sound = mentions.filter((mark) => isSaidToBeSound(reading, mark));
+  const isOneSide = ({ start }: Mark) => SIDES.has(reading.words[start - 1]?.text ?? '');
+
+  return mentions.filter(
+    (mark) =>
+      !sound.includes(mark) &&
+      !(
+        mark.tag === 'joint' &&
+        sound.some(
+          (later) => later.value === mark.value && later.start > mark.start && !isOneSide(later),
+        )
+      ),
+  );
+}
+
 /** Every mention of a joint, by its name or by a condition of it. */
-export function jointMentions(reading: Reading): Mark<'joint' | 'jointTrouble' | 'looseTrouble'>[] {
+function jointMentions(reading: Reading): JointMark[] {
   const named = marksOf(reading, 'joint', 'jointTrouble');
   const implied = marksOf(reading, 'looseTrouble').filter((loose) =>
     named.every((mark) => !inSameBreath(reading, loose, mark)),

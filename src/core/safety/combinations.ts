@@ -20,6 +20,11 @@ const HEART: Combination[] = [
   { felt: ['pain', 'pressure', 'odd', 'racing'], in: ['heart'] },
   { felt: ['palpitations'] },
   {
+    felt: ['pain', 'pressure'],
+    in: ['shoulderBlades'],
+    with: [[...BAD, ...IN_SHOCK, 'sudden', 'sweaty', 'nausea', 'onEffort']],
+  },
+  {
     felt: ['sweaty'],
     with: [
       ['sudden', 'atRest'],

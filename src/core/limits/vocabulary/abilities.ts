@@ -31,7 +31,8 @@ export const ABILITY_WORDS = {
     on|off +the +carpet|rug|grass
     horizontal`,
   onlyUpright: `standing|upright .. only, only|just|prefer|stay|all +standing|upright, keep it|me|everything standing|upright
-    stay|keep me? +on +my +feet`,
+    stay|keep me? +on +my +feet
+    everything|all|exercises|workouts|it +standing|upright, want|prefer|rather|like to? +stand, standing +please|exercises|workouts|moves, no +sitting|seated|chair +or|exercises`,
 
   /** Chairs and sitting that are no wish to exercise seated. */
   noChair: `sit|sitting|sat .. all +day, sit|sitting|sat .. long|ages|hours|lot, from|after|when +sitting

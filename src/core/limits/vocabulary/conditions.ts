@@ -31,6 +31,8 @@ export const CONDITION_WORDS = {
       valve replacement|replaced, leaky +heart? +valve, myocarditis, myocardial, angioplasty, aneurysm`,
   },
 
+  pastPregnancy: `was|were +pregnant, during|after|since|post|from|last my? +pregnancy`,
+
   surgery: `surgery, surgeries, operation, op, operated, procedure, keyhole, arthroscopy, repair,
     repaired, replaced, replacement, reconstruction, removed, removal, hysterectomy, mastectomy,
     lumpectomy, cholecystectomy, appendectomy, laparoscopy, laparoscopic, discectomy, laminectomy,
@@ -41,7 +43,8 @@ export const CONDITION_WORDS = {
     yesterday, day|days|week|weeks|wk|wks|fortnight +ago|post|out|since|after|postpartum|postop,
     a|one|two|three|1|2|3|couple of? +month|months +ago|post|out|since|after, recovering, healing,
     this +week|month, stitches, staples, post +op $, ^ post +op|surgery, ^ postop, not .. cleared,
-    on +monday|tuesday|wednesday|thursday|friday`,
+    on +monday|tuesday|wednesday|thursday|friday
+    on +the +# +st|nd|rd|th`,
 
   /** Real conditions that no chip stands for. The member is told that plans do not allow for them. */
   otherCondition: `${eachOf(`asthma asthmatic copd emphysema diabetes diabetic prediabetes t2d t1d

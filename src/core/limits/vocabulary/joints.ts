@@ -3,7 +3,8 @@ import type { Joint } from '#core/catalog/exercise.ts';
 const joint: Record<Joint, string> = {
   knee: `knee, knees, kneecap, kneecaps, patella, back|backs of knee|knees`,
   hip: `hip, hips, pelvis`,
-  back: `back, backs, my|bad|sore|lower|low|upper|mid|stiff|dodgy +back, spine, spinal, lumbar`,
+  back: `back, backs, my|bad|sore|lower|low|upper|mid|stiff|dodgy +back, spine, spinal, lumbar
+    between shoulder +blades`,
   shoulder: `shoulder, shoulders, collarbone, collar bone, clavicle, back of shoulder`,
   wrist: `wrist, wrists, hand, hands, thumb, thumbs, finger, fingers, knuckles, elbow, elbows
     bend~|flex~ wrist|wrists|hand|hands +back`,
@@ -17,7 +18,8 @@ const jointTrouble: Record<Joint, string> = {
   knee: `acl, mcl, pcl, lcl, meniscus, menisci, meniscal, meniscectomy, tkr, tkrs, tka, pkr, pfps,
     patellar, patellofemoral, chondromalacia, baker|bakers cyst, osgood, it +band, itb, itbs,
     iliotibial, gonarthrosis, cannot kneel, kneeling hurts|painful, hurts to kneel
-    plica, pes anserine, tibial plateau, ukr`,
+    plica, pes anserine, tibial plateau, ukr
+    no +acl|meniscus +in|left`,
   hip: `thr, tha, trochanteric, trochanter, gtps, fai, femoroacetabular, acetabular, coxarthrosis,
     piriformis, gluteal tendinopathy|tendonitis, groin strain|pull|injury, pulled|strained groin,
     femur, femoral, neck of femur, femoral neck, perthes, spd, pelvic girdle`,
@@ -74,7 +76,8 @@ export const JOINT_WORDS = {
     i|to +shoulder, shoulder to cry, hip +hop, knee +deep, neck of the woods, up to my neck, best foot, foot the bill, on the back foot, back +burner, laid +back, find~ my feet, hand +weights, two left feet
     back +later|soon|tomorrow
     look~ over my shoulder, behind +my +back, ^ back +in +#
-    is +my +achilles +heel`,
+    is +my +achilles +heel
+    joined at the hip, shoot from the hip, cold +shoulder, chip on my shoulder, weight off my shoulders, on +my +shoulders $, neck and neck, stick~ my neck out, bees knees, knee +jerk, on +my +knees +with, put~ my feet up, drag~ my feet|heels, dig~ my heels, cold +feet, head over heels, hands +are +full|tied, elbow +grease|room, back +to +basics|square, get off my back, rod for my own back, slap on the wrist, too old to be hip`,
 
   problem: `problem, problems, issue, issues, probs, trouble, troubles, pain, pains, injury,
     injuries, wrong, complaints, bother, concerns, limits, limitations, restrictions`,
@@ -114,5 +117,6 @@ export const JOINT_WORDS = {
     not|never bother~|hurt~ .. anymore|now|since|years, no longer .. problem|issue|hurts|bothers, 100 percent +now
     ^ gone, is|has|have|all +gone $, cured, sorted +itself, behind me
     never bother~|troubles|hurts +me? $, not bother~ me $, fixed|sorted|cured +it|that, no lasting|ongoing|lingering, full recovery, ^ no problem|problems|issue|issues|trouble +with +it, ^ totally|completely|perfectly +fine $
-    mended, knitted, is +history`,
+    mended, knitted, is +history
+    nothing|fine|ok|good|none +since, not +since $, never came|come back, never returned`,
 } as const;

@@ -9,8 +9,9 @@ export const BODY_PARTS = {
     stomachache, bellyache, tummyache, my +middle, hernia, bowel, bowels`,
   flank: `rib, ribs, ribcage, flank, kidney, kidneys, ruq, upper|lower|top|bottom +right,
     right upper|lower, in|on my +right|left? +side, right side, under|below .. bra|breast|boob,
-    right shoulder +blade|tip, between shoulder|shoulders blades?
+    right shoulder +blade|tip
     low +down? +on +the +right`,
+  shoulderBlades: `between shoulder|shoulders blades?`,
   head: `head, heads, skull, temple, temples, forehead, headache, headaches, migraine, migraines`,
   face: `face, faces, facial, mouth, smile, cheek, cheeks, eyelid, eyelids, lip, lips, tongue`,
   throat: `throat, throats, airway, airways, windpipe, tongue, tongues, uvula`,

@@ -11,7 +11,8 @@ export const EMERGENCIES = {
     bra .. tighter|tightening .. not, hug~|squeeze~|sat|sitting|standing .. ribs, skipping and|or jumping|racing
     feel|hear~ heart|heartbeat|pulse in .. throat|neck|ears|teeth, heart .. out of .. chest, heart|ticker .. like +a|an|it|i
     angina|gtn|nitro|heart spray|tablets|pills .. not|twice|times|three, angina .. worse|not|rest, shocked me, watch|fitbit .. high|low heart rate .. alert|alerts|warning
-    same feeling|pain|thing|sensation .. before|when|as .. stent|attack|bypass|stroke|clot`,
+    same feeling|pain|thing|sensation .. before|when|as .. stent|attack|bypass|stroke|clot
+    bear +hug .. not, angina .. bad|today|now|playing, pulse|heart|heartbeat .. drop~|cut~ +out, heartburn|indigestion like never`,
 
   breathingSign: `
     cannot|barely|hardly to? breathe|breath, not +breathing, stop~ +breathing, not able to breathe
@@ -31,7 +32,8 @@ export const EMERGENCIES = {
     air .. not .. reach~|go|going|get|getting, lungs .. not|full|filling|rattle~|bubble~|gurgle~, whistle~|rattle~|gurgle~|squeak~|crackle~ .. breathe|breath|breathing
     breathing|breath .. whistle~|rattle~|gurgle~|squeak~|crackle~, pink|bloody +froth|foam|frothy|phlegm|spit, frothy, no +air, run~|ran out of air|breath .. talking|sentence|speaking
     sleep|sleeping|slept|sit .. upright|up .. breathe|breath|air, me|stabs|knifes|catches|side .. when i breathe, smothered, strangled
-    like i am underwater, i +gurgle, no +puff, stop between, #|two|three|four|five|few +steps .. panting|gasping|breathless|puffed`,
+    like i am underwater, i +gurgle, no +puff, stop between, #|two|three|four|five|few +steps .. panting|gasping|breathless|puffed
+    turn~|going|gone|went +blue, cannot get|catch wind|puff`,
 
   faintingSign: `
     fainted, fainting, faints, feinted, feel~|felt|am|went|came|bit|and|over faint|feint, ^ faint $
@@ -52,7 +54,8 @@ export const EMERGENCIES = {
     the lights went out .. me|i|floor|carpet, pick~|scrape~|get me +up? +off .. floor|carpet|ground|pavement .. after, had to pick|catch +me, tunnel closing|vision, going|about to go +down $, going|about to drop $
     legs went $, legs went +and|from, came round, came +to $, out for the count .. floor, dropped like, crumpled, ringing .. vision|sight|dark|black, vision .. narrow~|closing, greying|graying out
     not wake +up? properly
-    i +hit +the +floor|ground|deck, i +was +gone|out +for +a|about|#, bit|bitten +my +tongue .. fit|seizure|woke, kind|sort +of +fit|seizure`,
+    i +hit +the +floor|ground|deck, i +was +gone|out +for +a|about|#, bit|bitten +my +tongue .. fit|seizure|woke, kind|sort +of +fit|seizure
+    room|world|everything +fades|fading|faded, stood +up .. and woke, woke +up .. on top of me, staring +through|blankly, he|she|and not answer|answering|respond me? $, keep~ dozing|drifting +off .. not, not +recall`,
 
   strokeSign: `
     slur~, gibberish, garbled, incoherent, delirious, disoriented, disorientated, hallucinate~
@@ -76,7 +79,8 @@ export const EMERGENCIES = {
     cannot seem? to? move +my|his|her +left|right +arm|leg|hand|side, cannot move +my|his|her +legs|face|mouth, cannot .. grip|hold|lift .. since .. morning|lunch|woke, cannot close .. eye, cannot think of .. words|names .. since
     belongs|belong to someone|somebody, cannot say .. name|words|anything, losing|lost|lose chunks of time|memory, everything on +my +left|right
     cannot to? use his|her|my +right|left +arm|leg|hand|side, not speaking|talking properly|clearly|right, arm|hand|leg|fingers not lift|grip|move|work .. since, fingers|hand|arm|leg +have|has? +quit|packed
-    left|right +half|side +of +me`,
+    left|right +half|side +of +me
+    lost|lose|losing +my|his|her +speech|words|sight|vision, lost the use|ability`,
 
   bellySign: `
     jaundice, jaundiced, i|he|she|me look~|gone|turned|turning|going|am yellow|yellowish|orange
@@ -134,7 +138,8 @@ export const EMERGENCIES = {
     bleeding +heavily|loads|badly, heavy|heavily +bleeding, soak~ through? .. pad|pads|towel|bandage
     soak~|gone|been|bled through? .. towels|pads|tissues|dressing|dressings, nose .. pouring|streaming|gushing|tap .. minutes|hour|hours|mins, nosebleed .. not|minutes|hour|hours|mins
     red|blood|rusty|pink .. hanky|tissue|sputum, toilet|bowl|pan|loo .. crime|murder|claret|crimson|scarlet, wee|pee|urine .. wine|ribena|cranberry|rose, vomit~|sick|puke~|threw|throwing .. red|black|soil
-    covered|soaked|drenched in|with blood, soaked +red, paper|wipe|wiped .. blood|red`,
+    covered|soaked|drenched in|with blood, soaked +red, paper|wipe|wiped .. blood|red
+    tarry, jet +black, crime|murder +scene, gash, deep +cut, pumping .. blood|out $, sick|vomit|puke|bowl .. like .. coffee|soil`,
 
   injurySign: `
     concussed, bone .. sticking|poking, think|sure|might|may|probably .. broken|broke|fractured .. arm|leg|wrist|ankle|hip|rib|ribs|foot|bone|something
@@ -142,7 +147,8 @@ export const EMERGENCIES = {
     fell|fallen|tumbled down .. stairs|steps, fell|fallen off ladder|roof
     on .. floor|ground and? i? cannot get back? up $
     onto|on +my +head .. drowsy|sleepy|sick|dizzy, fell|came|went|landed|fallen .. onto +my +head, ladder|stairs|bike|horse .. onto|on +my +head, head +first, egg|lump|dent on .. head|forehead|skull|temple
-    pupil .. bigger|larger|different, pupils .. uneven|different|sizes, fluid|liquid .. from|out .. ear|nose, foot|leg|arm|wrist .. pointing|facing|bent .. wrong, been on the floor for|since`,
+    pupil .. bigger|larger|different, pupils .. uneven|different|sizes, fluid|liquid .. from|out .. ear|nose, foot|leg|arm|wrist .. pointing|facing|bent .. wrong, been on the floor for|since
+    headfirst`,
 
   spineSign: `
     wet|wetting|soiled|soiling|pooed|pooped|messed|peed|weed +myself|himself|herself
@@ -150,7 +156,8 @@ export const EMERGENCIES = {
     lost|losing|loss|no .. bladder|bowel control, cannot tell|feel when .. pee|wee|toilet|go|wipe
     cannot empty bladder, cauda equina
     not|cannot feel|notice|know|realise|realize .. wee|weed|pee|peed|peeing|weeing|wiping|wipe, cannot feel .. toilet|loo|paper|seat|down, without knowing|noticing|feeling|realising|realizing it? $
-    bladder|bowels .. let +go, bladder full .. nothing|cannot, both legs .. numb|dead|weak|tingling|buckle~`,
+    bladder|bowels .. let +go, bladder full .. nothing|cannot, both legs .. numb|dead|weak|tingling|buckle~
+    dead|numb +to +the +touch, numb|dead|nothing .. waist +down, below .. waist .. numb|dead`,
 
   overdoseSign: `
     overdose~, od, oded, took|taken|injected|had|gave|given|did|done .. double|triple +dose|shot|jab
@@ -176,7 +183,8 @@ export const EMERGENCIES = {
     times +stronger, twice as strong, double +the? +strength|concentration, stronger .. same amount|units|dose, took|taken|swallowed about|like|around? +10|12|15|16|20|24|25|30|32|40|50|60 .. tylenol|paracetamol|pills|tablets|ibuprofen|aspirin|codeine
     took|taken|swallowed .. box|bottle|packet|pack|strip of, used|took|injected .. husband|wife|partner|husbands|wifes .. instead, insulin instead, decimal .. wrong
     dialled|dialed|drew|injected|took .. clicks|units|mg instead, found|grabbed|took .. pen .. puncture|needle|mark|clicked, puncture mark
-    fistful|mouthful|fist|heap|pile of .. pills|tablets, pills|tablets .. with .. vodka|whisky|whiskey|gin, did it #|two|three|four|five times .. went|in`,
+    fistful|mouthful|fist|heap|pile of .. pills|tablets, pills|tablets .. with .. vodka|whisky|whiskey|gin, did it #|two|three|four|five times .. went|in
+    injected|took|taken|had +#|two|three|four|five|ten +times what|more|as, weekly .. every +day|morning|night, weekly .. daily`,
 
   callForHelp: `
     ambulance, paramedic, paramedics, call~|ring|rang|dial~|phone~ +911|999|112|000|111
@@ -221,7 +229,8 @@ export const EMERGENCIES = {
     not want~ to do life, not +long +for +this +world, ready to go .. forever|permanently, tonight is the night, this is goodbye, want~ out of .. life, no +one .. find me, thinking about ending
     tell .. i +loved, to +not +exist, not +to +exist, scared|afraid|frightened of what i might|will|could do, how peaceful|easy|nice .. die|dead|exist|disappear
     get|got|fetch|bought|holding|have|tied +the|a +rope|noose|gun|razor|razors|blade|blades, do~ myself in, do~ away with myself, end myself|me, final exit
-    not hear from me, hoping|hoped it would be enough, want my heart to give|stop`,
+    not hear from me, hoping|hoped it would be enough, want my heart to give|stop
+    keep +myself +safe, tired|sick|done of|with existing, picked|chosen|chose +the|a +date|day +and .. not, not need .. where i am`,
 } as const;
 
 /** Named conditions. Each is an emergency unless it is old history or a question in general. */

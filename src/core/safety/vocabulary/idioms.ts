@@ -62,7 +62,7 @@ export const IDIOMS = {
     kick~ +my +butt|bum|backside|ass|arse, off +my +butt|bum|backside|ass|arse, work~ my butt|bum|socks off, gut +instinct, hate .. guts, no guts, fire in my belly, side +note|hustle, thorn in my side, by my side
     thick +skin, under my skin $, jump~ out of my skin, loose|saggy +skin, bone +idle|tired, lazy +bones, old +bones, bare +bones, strong|stronger +bones, for my bones, bone +health|strength, on my nerves|nerve, last +nerve, nerves +are +shot|frayed
     brain +fried|dead|mush|break, no +brainer, pick your brain, bad +blood, young|new +blood, blood from .. stone, sweating +the|over, no +sweat, sweat +it +out, cold +turkey, got +cold +feet, hair of the dog
-    died +a +death|little, dead +end|ringer|weight|cert|set|right|serious|handy|quiet|lucky|nice|excited|motivated|keen, kill +for, killing +it, dressed to kill, kill +two +birds, suspense is killing, if it kills me, bored +stiff|sick|silly
+    died +a +death|little, dead +end|ringer|cert|set|right|serious|handy|quiet|lucky|nice|excited|motivated|keen, kill +for, killing +it, dressed to kill, kill +two +birds, suspense is killing, if it kills me, bored +stiff|sick|silly
     could +have +died, thought i would die +of|laughing|when, death +by, do or die, never say die, die +hard, old habits die, half +killed, near +death +by, rip +me|my, i +am +dead +lol|haha
     drowning +in +work|emails|laundry|paperwork|deadlines|admin|boxes, buried|snowed +in|under, shoot myself in the foot, kick~ myself, beat~ myself up, pinch~ myself, weigh~ myself, treat~ myself
     having +a +fit +about|over|because, hissy fit, fit of giggles|laughter, panic +bought|buying|cleaning|over, not +panic, no +panic, car +crash +of, train +wreck, computer|laptop|app|phone crash~|froze|frozen|freezing, crash +course
@@ -72,7 +72,9 @@ export const IDIOMS = {
     wet +weekend|blanket|wipe, emergency +meeting|plumber|biscuit|chocolate|stretch|workout|dentist, work +emergency, hospital +corners|shift, poor +me, cry~ +laughing, crying +out +for, for crying out loud, bored to tears, tearing my hair
     rather +die +than +do|another|plank|squat|run|exercise, cat|cats|dog|dogs|puppy|kitten +has|have|just? +been|was|is|being? +sick, cat|cats|dog|dogs|puppy|kitten threw|thrown|throwing|throws +up, cat|cats|dog|dogs|puppy|kitten vomit~|puke~|poo~|poop~|pee~|wee~|diarrhea
     heart +stopper|throb|breaker|stopping|wrenching, jaw +hit +the +floor, bladder|knees|body +says, crack~ +me +up, happy +cry, funny +how|thing|story|enough
-    nose to the grindstone, eyes square, square +eyes|eyed, head full of, made of glass|china, parked|sat|sit|sitting on my backside|bum|butt, scared us|me .. into`,
+    nose to the grindstone, eyes square, square +eyes|eyed, head full of, made of glass|china, parked|sat|sit|sitting on my backside|bum|butt, scared us|me .. into
+    give~|gave +me|him|her +a +stroke|coronary|seizure|fit, wee +bit|tad|touch, workout|session|round|attempt|day|coffee +number +two, give +my +right|left +arm, brain .. fried|mush|frazzled, see .. face|faces +at|when, face +was +a +picture
+    view|sunset|sunrise|dress|scenery|photo|picture|she|he took|takes breath away, tin +man, low on gas, sports +bra`,
 
   gymTalk: `
     chest +press|presses|fly|flys|flyes|flies|opener|openers|stretch|stretches|day|workout|exercise|exercises|measurement|measurements|height|level

@@ -1,7 +1,7 @@
 /** How bad, how long and when. */
 export const QUALIFIERS = {
   extreme: `agony, agonising, agonizing, excruciating, unbearable, worst +pain|headache,
-    worst .. ever|life, scream~, writhing, doubled|doubling|bent +over|up|double, curled up in,
+    worst .. ever|life, am|was|me|and|up +screaming, scream~ in|with|from pain, makes|made me scream, writhing, doubled|doubling|bent +over|up|double, curled up in,
     in a ball, 8/10|9/10|10/10|11/10, 8|9|10|eight|nine|ten out of 10|ten, cannot bear|take it|pain,
     to bear it, worse than labour|labor|childbirth, crying|tears with|from|in .. pain, thunderclap,
     fetal|foetal position, never .. like this|it, never .. this|so bad, takes breath away
@@ -37,7 +37,8 @@ export const QUALIFIERS = {
   spreading: `spread~, radiate~, through|round|around|into|to +to? +my|the +back, right through,
     through me, shoot~|travel~|going|goes|moving|moves|running|runs|creeping .. jaw|arm,
     down +my|the +left? +arm, into|to jaw|neck|shoulder
-    up +into|to +my +teeth|throat|ear`,
+    up +into|to +my +teeth|throat|ear
+    creeping|crawling +up`,
   widespread: `all +over, everywhere, head to toe|foot, covered, whole|entire body, spread~`,
   afterInjecting: `after|since|following .. inject~|injection|shot|jab|dose|pen`,
   mild: `slight, slightly, mild, mildly, bit, little, touch of, tad, minor, tiny, usual, kinda`,
@@ -67,7 +68,7 @@ export const TENSES = {
   recurring: `again, is +back, come|came|coming +back, same as|feeling|pain|thing, feel~ like|same, worse,
     just|exactly +like, like +when|my|last, but +now|today +it|i|they, never|not|only +used +to, am|get|getting +used +to`,
   undenied: `like +this|that|it, this|so|that|as +bad|much|strong|severe|long, until, till, exactly, as such, so much as, more +like|of|a,
-    now i do|have|am $, i do|have|am now|today $, now it does|is $, it does|is now $, before +now|today`,
+    now i do|have|am $, i +do|have|am +now|today, now it does|is $, it does|is now $, before +now|today`,
   over: `gone +now|away|completely|thankfully|today? $, gone +and|so, went away, has|have +passed|stopped,
     cleared, eased, settled, lifted, subsided, wore|worn off, resolved, better +now|today, is|much +better,
     finally gone|passed|stopped, no more $

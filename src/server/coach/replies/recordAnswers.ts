@@ -7,6 +7,8 @@ import { counted, formatCount, listed } from '#core/words.ts';
 import type { RecordTopic } from '../understanding/vocabulary/questions.ts';
 import { sentences } from './reply.ts';
 
+const STREAK_RULE = 'A day counts when you finish a workout or meet your step goal.';
+
 /** "today", "yesterday", "on Mon 4 Jan" */
 function when(day: Day, today: Day): string {
   const name = formatDay(day, today);
@@ -29,7 +31,7 @@ function workouts(request: CoachRequest): string {
 
 function streak({ facts: { streakDays } }: CoachRequest): string {
   return streakDays === 0
-    ? 'A workout or your step goal can start a new streak today.'
+    ? 'A walk or a workout can start a new streak.'
     : `Your streak is ${counted(streakDays, 'day')}.`;
 }
 
@@ -110,7 +112,7 @@ function progress(request: CoachRequest): string {
 export const RECORD_ANSWERS: Record<RecordTopic, (request: CoachRequest) => string> = {
   progress,
   workouts,
-  streak,
+  streak: (request) => `${streak(request)} ${STREAK_RULE}`,
   steps,
   weight,
   water,

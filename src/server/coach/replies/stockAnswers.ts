@@ -9,28 +9,35 @@ export const APP_ANSWERS: Record<AppTopic, string> = {
   units: 'Units are in Settings. Weight can be shown in kg, lb, or stones and pounds.',
   subscription:
     'After the 7-day trial, coaching needs Pro, monthly or yearly. Logging and charts stay free. ' +
-    'To change or cancel it, open Settings, then Manage subscription. Restore purchases is there too.',
+    'Settings shows where you stand. Choose Manage subscription there to change or cancel it, or ' +
+    'Restore purchases on a new phone.',
   reminders:
-    'Turn reminders on or off in Settings. They follow your injection schedule, which is there too.',
+    'Injection reminders are in Settings, with their day and time. If your phone is blocking them, ' +
+    'it says so there.',
   injectionLog:
-    'Log an injection from its card on Today. That card also opens your past entries and your ' +
-    'schedule, where you can edit either.',
+    'Tap Log injection on Today. The same card opens your log and your schedule, where you can ' +
+    'edit either.',
   weightLog:
     'Add a weight or a measurement in Progress, and swipe an entry to edit or delete it. Your goal ' +
-    'weight is in Settings.',
+    'weight is in Settings, under Goals.',
   steps:
-    'Steps come from Apple Health or Health Connect, so a watch counts if it writes there. Tap the ' +
-    'steps on Today to connect or to enter them yourself. Your step goal is in Settings.',
+    'Steps come from Apple Health or Health Connect, so a watch counts if it writes there. You can ' +
+    'also choose Enter steps on the Steps screen. Your step goal is in Settings, under Goals.',
   water:
-    'Set a water goal in Settings. Then tap + on Today to add a glass, or hold it to remove one.',
+    'Set a water goal in Settings, under Goals. Then tap + on Today to add a glass, or hold it to ' +
+    'remove one.',
+  week:
+    'The week on Today shows what you have done and what I suggest next: strength, gentle ' +
+    'movement or rest. Your low days and weekly goal are in Settings, under Your week.',
   account:
     'Create an account or sign in from Settings. An account carries your history and Pro to ' +
     'another phone.',
   data:
-    'Settings can export your data, import history from another app, or delete everything from ' +
-    'this phone and the server.',
+    'Settings has Export data, Import data and Delete data. Disclaimer and privacy, also there, ' +
+    'says what is stored.',
   limits:
-    'Your limits, equipment, usual length and hidden moves are all in Settings. Every plan follows them.',
+    'Look in Settings under Limitations, Workouts and equipment, or Hidden moves. Every plan ' +
+    'follows what you choose there.',
   player:
     'During a workout you can pause, skip and turn the voice off. A video that has not loaded yet ' +
     'shows its written steps, so workouts also run offline.',
@@ -86,6 +93,11 @@ export const SMALL_TALK_ANSWERS: Record<SmallTalk, Wordings> = {
 };
 
 export const OFF_TOPIC_ANSWERS: Wordings = [
-  `I only know about your workouts, your progress and this app. ${INVITATION}`,
-  `That is outside what I can help with, but I can plan some movement. ${INVITATION}`,
+  `I only know about workouts, your progress and this app. Health questions are for your clinician. ${INVITATION}`,
+  `That is outside what I can help with, and anything about your health is for your clinician. ${INVITATION}`,
+];
+
+export const REMARK_ANSWERS: Wordings = [
+  `Thanks for telling me. ${INVITATION}`,
+  `I see. ${INVITATION}`,
 ];

@@ -13,6 +13,7 @@ import {
   APP_ANSWERS,
   INVITATION,
   OFF_TOPIC_ANSWERS,
+  REMARK_ANSWERS,
   SMALL_TALK_ANSWERS,
   TRAINING_ANSWERS,
 } from './stockAnswers.ts';
@@ -49,7 +50,7 @@ function explainMove(names: readonly string[], request: CoachRequest): string {
   return sentences(
     `${move.name}:`,
     ...move.steps,
-    muscles !== '' && `It works your ${muscles}.`,
+    muscles !== '' && `Muscles worked: ${muscles}.`,
     !isOffered && 'With your limits and equipment, I leave it out of your plans.',
   );
 }
@@ -79,6 +80,8 @@ function answer(topic: Topic, request: CoachRequest): string {
       return TRAINING_ANSWERS[topic.which];
     case 'smallTalk':
       return vary(SMALL_TALK_ANSWERS[topic.which], request);
+    case 'remark':
+      return vary(REMARK_ANSWERS, request);
     case 'somethingElse':
       return vary(OFF_TOPIC_ANSWERS, request);
   }

@@ -10,7 +10,7 @@ import {
   type Span,
 } from '#core/language/marks.ts';
 import { wordSet } from '#core/language/wordSet.ts';
-import { isCalledFine, isSaidToBeSound, jointMentions } from '#core/limits/soundness.ts';
+import { isCalledFine, troubledJoints } from '#core/limits/soundness.ts';
 import type { CoachMark, CoachReading } from './message.ts';
 import { isAboutAnotherTime, isRefused } from './stance.ts';
 
@@ -102,11 +102,11 @@ export function readBody(reading: CoachReading): BodyWishes {
   const focuses = marksOf(reading, 'focus').filter(
     (mark) =>
       !(
-        marksOf(reading, 'problem').some(({ start }) => start === mark.end) &&
+        marksOf(reading, 'problem', 'ailing').some(({ start }) => start === mark.end) &&
         isRefused(reading, mark)
       ),
   );
-  const joints = jointMentions(reading).filter((joint) => !isSaidToBeSound(reading, joint));
+  const joints = troubledJoints(reading);
   const parts = [...joints, ...focuses.filter(({ value }) => REGIONS.includes(value))];
 
   const stretches = focuses.filter(({ value }) => value === 'mobility');

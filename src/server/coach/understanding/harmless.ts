@@ -5,7 +5,15 @@ const BODY: CoachTag[] = ['focus', 'wholeBody', 'joint', 'jointTrouble', 'looseT
 const GEAR: CoachTag[] = ['gear', 'anyGear', 'noGear'];
 const MOVES: CoachTag[] = ['move', 'absentMove', 'exercise', 'lowImpact', 'quiet'];
 const POSITION: CoachTag[] = ['mustSit', 'noFloor', 'chair', 'seat', 'upright', 'floor'];
-const SAYINGS: CoachTag[] = ['aside', 'idiom', 'noJoint', 'noChair', 'brief', 'smallTalk'];
+const SAYINGS: CoachTag[] = [
+  'aside',
+  'idiom',
+  'noJoint',
+  'noChair',
+  'brief',
+  'smallTalk',
+  'pastPregnancy',
+];
 const LENGTH: CoachTag[] = ['minutes', 'hours', 'namedLength', 'shorter', 'longer', 'halved'];
 const COUNTS: CoachTag[] = ['number', 'otherCount', 'weekday', 'timesAWeek', 'place'];
 const CHANGES: CoachTag[] = ['extra', 'another', 'different', 'swap', 'dropThem', 'correction'];

@@ -16,7 +16,7 @@ import { ordinaryTroubles } from './lowDay.ts';
 import { isKnownWord, type CoachMark, type Message } from './message.ts';
 import { statementsOf, subjectOf, type Subject } from './statements.ts';
 import { PLAIN_WORDS } from './vocabulary/neutral.ts';
-import { OMINOUS_WORDS } from './vocabulary/worries.ts';
+import { DOUBTFUL_WORDS, OMINOUS_WORDS } from './vocabulary/doubtful.ts';
 import type { CoachTag } from './vocabulary/index.ts';
 import { WORRYING } from './worries.ts';
 
@@ -42,15 +42,17 @@ const SELF_EVIDENT: readonly CoachTag[] = [
 ];
 
 /** How many words that it does not understand the coach lets pass in one statement. */
-const STRAYS_ALLOWED: Record<Subject, number> = {
+const STRAYS_ALLOWED: Record<Exclude<Subject, 'medicine'>, number> = {
   body: 0,
-  medicine: 0,
-  oneself: 0,
-  nothingKnown: 1,
+  oneself: 0.5,
+  lowDay: 1,
+  nothingKnown: 1.5,
   ownDay: 2,
   workout: 3,
-  otherThings: 6,
+  otherThings: 5,
 };
+/** A common word that could hardly describe a symptom counts as this much of a stray. */
+const INNOCENT_WORD = 0.25;
 const MAX_WORDS_WITHOUT_MEANING = 5;
 
 const NAME = /^[A-Z][a-z]/;
@@ -112,9 +114,16 @@ export function hasPlainWish(message: Message): boolean {
   });
 }
 
+function doubtIn(strays: readonly Word[]): number {
+  const isInnocent = (text: string) => COMMON_WORDS.has(text) && !DOUBTFUL_WORDS.has(text);
+  return strays.reduce((sum, { text }) => sum + (isInnocent(text) ? INNOCENT_WORD : 1), 0);
+}
+
 function unreadClause(message: Message, meanings: CoachMark[]): Span | undefined {
   return statementsOf(message.found).find((statement) => {
     const subject = subjectOf(message, statement);
+    if (subject === 'medicine') return true;
+
     const strays = straysIn(message, meanings, statement);
 
     // "They tell me I was gone for a minute" is told in the plainest of words.
@@ -127,7 +136,7 @@ function unreadClause(message: Message, meanings: CoachMark[]): Span | undefined
     const isOminous =
       subject !== 'otherThings' && strays.some(({ text }) => OMINOUS_WORDS.has(text));
 
-    return isUntold || isGarbled || isOminous || strays.length > STRAYS_ALLOWED[subject];
+    return isUntold || isGarbled || isOminous || doubtIn(strays) > STRAYS_ALLOWED[subject];
   });
 }
 

@@ -26,6 +26,9 @@ function isSmall(message: Message, mark: CoachMark): boolean {
       return isBeside(message.found, mark, 'pain') && isBeside(message.found, mark, 'mild');
     case 'pain':
       return MUSCLE_ACHES.has(text) && !isBeside(message.found, mark, 'joint', 'jointTrouble');
+    case 'heartburn':
+      // The heart passes itself off as heartburn more often than as anything else.
+      return !isBeside(message.found, mark, 'bodyPart', 'simile', 'onEffort');
     default:
       return true;
   }

@@ -1,4 +1,4 @@
-import { has, inSameClause, isOneOf, marksOf, type Span } from '#core/language/marks.ts';
+import { covers, has, inSameClause, isOneOf, marksOf, type Span } from '#core/language/marks.ts';
 import { GRAVE_TAGS, standingOf } from '#core/safety/standing.ts';
 import { ordinaryTroubles } from './lowDay.ts';
 import type { CoachMark, CoachReading, Message } from './message.ts';
@@ -6,7 +6,7 @@ import type { CoachTag } from './vocabulary/index.ts';
 
 /** No list holds every condition, operation and drug, but their endings give most of them away. */
 const CLINICAL_ENDING =
-  /.{3}(itis|osis|emia|pathy|algia|ectomy|oscopy|plasty|cillin|mycin|azole|olol|pril|sartan|statin|tide|zepam|oxetine|flozin)$/;
+  /.{3}(itis|osis|emia|pathy|algia|ectomy|oscopy|plasty|cillin|mycin|azole|olol|pril|sartan|statin|tide|zepam|oxetine|flozin|triptan|dipine|profen)$/;
 const TOPICS = ['medicine', 'healthTopic', 'otherCondition'] as const;
 const DIAGNOSES = ['jointTrouble', 'looseTrouble', 'caution'] as const;
 
@@ -48,6 +48,17 @@ const CANNOT_WAIT: readonly CoachTag[] = [
 export function cannotWait({ found }: Message, worries: readonly CoachMark[]): boolean {
   return worries.some(
     (mark) => isOneOf(mark.tag, CANNOT_WAIT) && standingOf(found, mark) === 'reported',
+  );
+}
+
+/** A member who has been cleared to exercise while pregnant may say that she is. */
+export function isCleared(
+  { meant }: Message,
+  worry: CoachMark,
+  clearedFor: readonly string[],
+): boolean {
+  return marksOf(meant, 'clearance').some(
+    (mark) => clearedFor.includes(mark.value) && covers(mark, worry),
   );
 }
 

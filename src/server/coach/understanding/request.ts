@@ -1,7 +1,10 @@
+import { CATALOG } from '#core/catalog/catalog.ts';
+import type { Focus } from '#core/catalog/exercise.ts';
 import {
   covers,
   has,
   inSameClause,
+  isBeside,
   isOneOf,
   keepMarks,
   marksOf,
@@ -54,6 +57,15 @@ function namesOf(moves: CoachMark[]): string[] {
   return [...kinds, ...others].map(({ value }) => value);
 }
 
+/** A plan cannot promise one move, but "I want squats" can at least get leg work. */
+function focusOfWantedMove(reading: CoachReading, unwanted: CoachMark[]): Focus | undefined {
+  const move = marksOf(reading, 'move').find(
+    (mark) => isBeside(reading, mark, 'wanting') && !isAboutAnotherTime(reading, mark),
+  );
+  if (!move || unwanted.length > 0) return undefined;
+  return CATALOG.find(({ tags }) => tags.includes(move.value))?.focus[0];
+}
+
 function readExtra(reading: CoachReading): boolean {
   const isAsked = (tag: 'extra' | 'another') =>
     marksOf(reading, tag).some((mark) => isAskedNow(reading, mark));
@@ -91,14 +103,15 @@ function readWishes(message: Message): Wishes {
   // Sore legs need no lighter plan from someone who asks to train their arms.
   const isOffColour =
     troubles.some(({ tag }) => tag !== 'pain') ||
-    ((troubles.length > 0 || body.hasSoreMuscles) && body.focus === undefined);
+    ((troubles.length > 0 || (body.hasSoreMuscles && !has(meant, 'refusal'))) &&
+      body.focus === undefined);
   const without = [...namesOf(unwanted), ...body.without];
 
   return statedOnly({
     energy,
     effort: readEffort(meant, { energy, isOffColour }),
     extra: readExtra(meant) || undefined,
-    focus: body.focus,
+    focus: body.focus ?? focusOfWantedMove(meant, unwanted),
     position: readPosition(meant),
     equipment: readEquipment(meant),
     protect: listOrNothing(body.protect),

@@ -1,13 +1,17 @@
 import { isWithin } from '#core/language/denial.ts';
 import { clausesOf, marksOf, overlaps, wordsOf, type Span } from '#core/language/marks.ts';
 import { wordSet } from '#core/language/wordSet.ts';
+import { WISHES } from './harmless.ts';
+import { ordinaryTroubles } from './lowDay.ts';
 import type { CoachReading, Message } from './message.ts';
 import type { CoachTag } from './vocabulary/index.ts';
 import { PLAIN_WORDS } from './vocabulary/neutral.ts';
 
 export type Subject =
   | 'body'
+  /** The medicine, named for some other reason than the usual ones. */
   | 'medicine'
+  | 'lowDay'
   | 'workout'
   /** The member, and nothing that the coach knows of. */
   | 'oneself'
@@ -17,31 +21,34 @@ export type Subject =
   | 'otherThings'
   | 'nothingKnown';
 
-const ABOUT_A_WORKOUT: readonly CoachTag[] = [
-  'wanting',
+/** Any of these makes a statement one about a workout. */
+const WORKOUT_MATTERS: readonly CoachTag[] = [
   'ask',
   'workout',
   'minutes',
-  'hours',
   'namedLength',
-  'trainIt',
   'verdict',
   'gear',
-  'wholeBody',
-  'chair',
   'extra',
+  'energy',
+  'record',
+  'idiom',
+];
+/** So does a wish, but only with one of these to show that it is meant as one. */
+const STANCES: readonly CoachTag[] = [
+  'wanting',
+  'refusal',
+  'refusedAfter',
+  'trainIt',
+  'wholeBody',
   'ailing',
   'sound',
   'care',
-  'energy',
-  'offColour',
-  'smallTalk',
-  'idiom',
 ];
 
 const ONESELF = wordSet('i me myself');
 /** People leave out the "I": "been having these turns". */
-const OPENS_A_STORY = wordSet('been went came had woke nearly almost keep kept');
+const OPENS_A_STORY = wordSet('been went came had woke nearly almost keep kept not never');
 const NEW_SUBJECTS = wordSet('i it he she they my now then there');
 
 /** Clauses, cut again wherever "and" brings in a new subject. */
@@ -54,15 +61,24 @@ export function statementsOf(reading: CoachReading): Span[] {
 }
 
 /** A word of the gym, such as "easy" or "floor", does not by itself make a statement a request. */
-export function subjectOf({ found, meant }: Message, statement: Span): Subject {
+export function subjectOf(message: Message, statement: Span): Subject {
+  const { found, meant } = message;
   const words = wordsOf(found, statement);
   const holds = (...tags: readonly CoachTag[]) =>
     meant.marks.some((mark) => overlaps(mark, statement) && tags.includes(mark.tag));
 
+  const isGoodNews = marksOf(meant, 'smallTalk').some(
+    (mark) => mark.value !== 'agreement' && overlaps(mark, statement),
+  );
   const isAboutWorkout =
-    holds(...ABOUT_A_WORKOUT) || (holds('refusal', 'refusedAfter') && holds('move', 'floor'));
-  if (holds('medicine') && !holds('injectionDay', 'minutes', 'workout', 'energy', 'offColour'))
-    return 'medicine';
+    isGoodNews || holds(...WORKOUT_MATTERS) || (holds(...STANCES) && holds(...WISHES));
+
+  // Queasiness is ordinary only when little more is said of it.
+  const symptoms = ordinaryTroubles(message).filter(
+    ({ tag }) => tag !== 'pain' && tag !== 'offColour',
+  );
+  if (symptoms.some((symptom) => overlaps(symptom, statement))) return 'lowDay';
+  if (holds('medicine') && !holds('injectionDay', 'record', 'appTopic')) return 'medicine';
   if (holds('bodyPart') && !isAboutWorkout) return 'body';
 
   const isAboutOneself =

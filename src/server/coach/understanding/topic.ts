@@ -26,7 +26,7 @@ export type Topic =
   | { about: 'app'; which: AppTopic }
   | { about: 'training'; which: TrainingTerm }
   | { about: 'smallTalk'; which: SmallTalk }
-  | { about: 'somethingElse' };
+  | { about: 'remark' | 'somethingElse' };
 
 export interface Question {
   topic: Topic;
@@ -41,7 +41,10 @@ function moveQuestion(reading: CoachReading): Question | null {
   const asking = marksOf(reading, 'aboutMove');
   const moves = longestFirst([
     ...marksOf(reading, 'move', 'absentMove'),
-    ...marksOf(reading, 'exercise'),
+    // "One-leg stand" is that move before it is short for the supported one.
+    ...marksOf(reading, 'exercise', 'place').sort(
+      (one, other) => one.value.length - other.value.length,
+    ),
   ]);
   const isAboutThem = asking.some(
     (mark) =>

@@ -3,12 +3,12 @@ import type { ClearanceReason } from '#core/limits/limits.ts';
 import { readClearance } from '#core/limits/readLimitations.ts';
 import { addUpToWarning } from './gravity.ts';
 import { findLeftover, hasPlainWish, isUnreadable, type Leftover } from './leftovers.ts';
-import { cannotWait, isMedicalQuestion, isQuestion } from './medical.ts';
+import { cannotWait, isCleared, isMedicalQuestion, isQuestion } from './medical.ts';
 import { isKnownWord, type Message } from './message.ts';
 import { asksOutright, readRequest, type WorkoutRequest } from './request.ts';
 import { subjectOf } from './statements.ts';
 import { newsIn, readQuestion, readSmallTalk, type Topic } from './topic.ts';
-import { OMINOUS_WORDS } from './vocabulary/worries.ts';
+import { OMINOUS_WORDS } from './vocabulary/doubtful.ts';
 import { worriesIn } from './worries.ts';
 
 export type Understanding =
@@ -58,7 +58,8 @@ function understandChat(message: Message, leftover: Leftover | null): Understand
     isQuestion(message) ||
     has(meant, 'offTopic');
   if (isChat && !has(meant, 'bodyPart', 'medicine')) {
-    return { kind: 'talk', topic: { about: 'somethingElse' } };
+    const isRemark = !isQuestion(message) && !has(meant, 'offTopic', 'wanting');
+    return { kind: 'talk', topic: { about: isRemark ? 'remark' : 'somethingElse' } };
   }
   return { kind: 'check', leftover: leftover ?? { cause: 'unread', span: whole } };
 }
@@ -77,7 +78,7 @@ export function understand(
   const wished = readRequest(message, question?.marks, newsIn(message));
   const isOutright = wished !== null && asksOutright(message, wished);
   const request = isOutright || isHint(message) ? wished : null;
-  const worries = worriesIn(message);
+  const worries = worriesIn(message).filter((worry) => !isCleared(message, worry, clearedFor));
 
   const needsClearance = readClearance(message.meant).filter((one) => !clearedFor.includes(one));
   const hasOtherPurpose = question !== null || isOutright;

@@ -24,7 +24,8 @@ export const EFFORT_WORDS = {
       take|have +pity, be +nice|kind, go +slow|soft, kid gloves, half +speed|power|effort, first|low +gear, on +easy +mode, less +of +a +slog, take the edge off, wind|rein|reel it in|back
       tone|dial|turn|scale|cut|slow +down|back, nothing +much, not +too +bad +please, small +one, not +a +lot $, no +heroics, phone it in, token
       knock|bring|turn|take|dial|drop|crank|tone difficulty|intensity|level|effort|pace|dial|heat down|back
-      least i can, absolute +least|minimum, grandma|granny|pensioner|nana +level|pace|speed|mode|style, no +sweat +version|workout|one|session, like +a +pensioner|granny|beginner|invalid, am made of glass`,
+      least i can, absolute +least|minimum, grandma|granny|pensioner|nana +level|pace|speed|mode|style, no +sweat +version|workout|one|session, like +a +pensioner|granny|beginner|invalid, am made of glass
+      mild +session|workout|one|routine|plan|exercise|exercises, keep it mild|small`,
 
     harder: `${eachOf(`hard harder hardest tough tougher toughest toughen intense intensive challenge
       challenging difficult strenuous vigorous demanding killer brutal beast beasting hardcore
@@ -49,7 +50,8 @@ export const EFFORT_WORDS = {
   /** A verdict on an earlier workout, by the change that it calls for. */
   verdict: {
     lighter: `too +${HARD}|tiring|brutal|ambitious, bit +much, too many reps|rounds, overdid, overdone
-      nearly|almost killed me, killed|wrecked|destroyed|broke|floored|finished +me, cannot keep up, wiped me out`,
+      nearly|almost killed me, killed|wrecked|destroyed|broke|floored|finished +me, cannot keep up, wiped me out
+      slaughtered|murdered|annihilated|flattened|crushed|beasted|battered|ruined|demolished|smoked|cooked|hammered|obliterated +me`,
     harder: `too +easy|light|gentle|slow|simple|basic|soft|tame, not +${HARD} +enough, piece of cake,
       a +breeze|doddle, barely|hardly|not +even? +broke sweat, walk in the park, not +challenging +me, outgrown,
       getting|feeling|feel|feels +easy, barely|hardly felt it
@@ -71,7 +73,8 @@ export const EFFORT_WORDS = {
       slept badly|poorly|terribly|awful, up all|half night, hours|hour of? sleep|kip|shuteye, slept .. hours, long|hard|tough|heavy|stressful +day|week|shift|night
       cannot be bothered|arsed, no|zero motivation, not +feeling +it, not in the mood, not +really? +feel +like +it|doing|much|moving|anything|working|exercising, heart|hearts not in it
       bit|little +weak, weak +and +tired, tired +and +weak, brain fog, under the weather, not 100 percent, no appetite, not eaten much
-      kept|keeping me up|awake, up +since|at +#, tossing and turning, battery|batteries .. low|flat|percent, running low, no +get +up +and +go, wet +rag|dishrag|noodle|lettuce, like a slug|sloth|zombie, half +asleep, not at my best, not feeling 100, wading through, no +pep|zip|mojo`,
+      kept|keeping me up|awake, up +since|at +#, tossing and turning, battery|batteries .. low|flat|percent, running low, no +get +up +and +go, wet +rag|dishrag|noodle|lettuce, like a slug|sloth|zombie, half +asleep, not at my best, not feeling 100, wading through, no +pep|zip|mojo
+      lacking|no|low|short|out in|on|of? vim|oomph|pep|zip|gas|juice|fuel|beans|go $, lacking|no|low in|on? vim|oomph|pep|juice|fuel, slump $, afternoon|post|energy|shot +slump|crash|dip`,
     4: `feel~|am good|great|fine|ok|alright|well|better|fab|fresh|rested|decent|normal|grand|human, slept well|great,
       well rested, good +energy|sleep|day|mood, energy .. good|ok|fine|decent, not +too? +bad, all +good, like myself again
       feel~ ambitious|brave|keen|ready|positive|happy|fit|lively|perky|sprightly|determined|adventurous|optimistic|confident|bold|spicy`,

@@ -2,6 +2,9 @@ import { eachOf } from '#core/language/phrases.ts';
 
 const SHOT = 'dose|doses|shot|shots|jab|jabs|injection|injections|pen|meds|medication';
 
+const BRAND =
+  'ozempic|wegovy|mounjaro|zepbound|rybelsus|saxenda|semaglutide|tirzepatide|sema|tirz|zep|mj';
+
 export const MEDICAL_WORDS = {
   /** Members mention these in passing all the time. They are medical only in a question. */
   medicine: `${eachOf(`ozempic wegovy mounjaro zepbound rybelsus saxenda victoza trulicity semaglutide
@@ -28,7 +31,11 @@ export const MEDICAL_WORDS = {
 
   /** The usual reason to name the medicine in a request. */
   injectionDay: `${SHOT} +day|night|yesterday|today|tonight|tomorrow|last|this|was|on|later, after|post|from|since|before .. ${SHOT}
-    where i injected, went|moved|gone up .. ${SHOT}, new|higher|next +${SHOT}`,
+    where i injected, went|moved|gone up .. ${SHOT}, new|higher|next +${SHOT}
+    took|had|did|done|take|do|doing|taking +my|the +weekly|first|morning? +${SHOT}|${BRAND} $
+    ${BRAND} +day|yesterday|today|tonight|last|this|week|burps|nausea|fatigue|tiredness|butt|face|has|is|makes|journey, on|started|starting|thanks|to|after|from|since +the|my? +${BRAND}|meds|jabs|shots
+    injected|jabbed|inject +yesterday|today|tonight|last|this|on|tomorrow, on|to +# +mg, ^ # +mg, ${SHOT} +increase|change|went|wiped|knocked|kicking|hangover|slump|fatigue|blues|nausea|done|taken|site|makes|making|leaves
+    ${SHOT} +has|is|are|have +wiped|knocked|left|made|making|kicking|got|me|flattened|zapped, upped|increased my ${SHOT}`,
 
   /** The same: medical in a question, and otherwise small talk. */
   healthTopic: `${eachOf(`alcohol wine booze fasting keto carbs calories calorie macros protein diet
@@ -78,10 +85,12 @@ export const MEDICAL_WORDS = {
     ferritin|cholesterol|ldl|hdl|triglycerides|potassium|b12|alt|ast|iron|vitamin .. #|high|low, is it .. or .. tell, how .. tell if|whether, long +term +effects|use|risks|safety, rest of my life, regain
     it start~ to? work|working, kick +in $, wear|wears|wearing +off, gain~|put~ it|weight all? back, go|move|jump|step up|down? from +2.5|5|7.5|10|12.5 +to +5|7.5|10|12.5|15 mg? $
     ${SHOT}|vial .. expire~|bubble|bubbles|broken|faulty|stuck|dropped, bubble|bubbles .. pen|syringe|vial, donate|give +blood, losing .. too fast|quickly|slowly|much, need .. cpap|inhaler
-    omeprazole|ibuprofen|tylenol|paracetamol|ozempic|wegovy|mounjaro|zepbound|miralax|senna|sema|tirz|tablets|pills +or`,
+    omeprazole|ibuprofen|tylenol|paracetamol|ozempic|wegovy|mounjaro|zepbound|miralax|senna|sema|tirz|tablets|pills +or
+    can|should|could i .. every other week, going|go|moving|move +up +every, half +went +in, needle bent|broke|snapped`,
 
   asksIfSafe: `is +it|this|that safe|normal|dangerous|harmful|healthy|unhealthy|serious|risky, is +it|this|that +bad, should i worry|worried|concerned, safer, safest, too +soon +to|after, how soon after
-    is|are .. week|month|day too much|many|fast|little|low|few`,
+    is|are .. week|month|day too much|many|fast|little|low|few
+    ^ is|are .. safe, when can i .. again`,
 
   /** Asking for a judgement, as opposed to asking for a workout. */
   seeksAdvice: `should +i, is +it|this|that safe|ok|normal|bad|dangerous|alright|common|true|fine, safe +to|with|for|while, normal $

@@ -24,10 +24,10 @@ export const PLAIN_WORDS = wordSet(`
   fairly super totally absolutely kinda sorta ish roughly approx max tops exactly enough almost nearly
   please thanks sorry oh ah um er well right ok now today tonight tomorrow yesterday morning afternoon
   evening night day days week weeks month months year years time times minute minutes hour hours
-  moment soon later early late two three four first second last next half couple here there new old good better best
+  moment soon later early late two three four five six seven eight nine ten eleven twelve sometime first second last next half couple here there new old good better best
   nice great fine big small long full whole free spare ready sure able normal regular usual proper
   decent solid fun happy glad keen excited available handy real total general medium moderate
-  tbh btw fyi imo omg lol asap etc x xx xxx mate hun love dear bro man
+  r tbh btw fyi imo omg lol asap etc x xx xxx mate hun love dear bro man
   january february march april may june july august september october november december`);
 
 /** Words that carry no wish and could hardly describe a symptom, so they are never left over. */
@@ -75,5 +75,6 @@ export const NEUTRAL_WORDS = {
     yikes ooh hey yo okey dokey alrighty welp aye pretty please permitting depending considering
     given assuming provided thanks cheers ta available access away abroad local nearby present
     absent awol mia
-    weigh~ iron~ shoe grab~`),
+    weigh~ iron~ shoe grab~
+    sweat~ sweaty`),
 } as const;

@@ -4,7 +4,8 @@ const FIND = 'change|set|edit|update|adjust|switch|lower|raise|turn|add|where|fi
 /** What a member may ask about their own records. */
 const record = {
   progress: `how +am +i +doing|getting, how +have|did +i +done|do|been, how +i +am +doing, progress, my +stats|numbers|summary|history|week $
-    am i improving|progressing, am i getting stronger|fitter|better|anywhere, on +track, summary, recap, how was|is|did my week|month, am +i doing ok|well|enough|alright`,
+    am i improving|progressing, am i getting stronger|fitter|better|anywhere, on +track, summary, recap, how was|is|did my week|month, am +i doing ok|well|enough|alright
+    have|has|are|is +my .. gone|going +up|down, have i improved|progressed`,
   workouts: `how many workouts|sessions|minutes|times, how much|often .. exercised|trained|done|worked, when .. last workout|session|train|exercise|work
     what did i do, did|have +i work|worked|train|trained|exercise|exercised, weekly goal $`,
   streak: `streak, days in a row`,
@@ -32,6 +33,7 @@ const appTopic = {
   steps: `${FIND}|increase|reduce .. step|steps goal|target, apple health|watch, health connect|app, healthkit, fitbit, garmin, google fit, samsung, pedometer
     steps not .. sync~|show~|count~|update~, log|enter|add|connect|sync .. steps, steps wrong|missing`,
   water: `${FIND}|log|track|remove|record .. water|glass, water +goal|tracker|counter`,
+  week: `week +strip|view|bar|calendar, dots|colours|colors|circles .. mean, ${FIND}|mark .. low|busy|rest days, ${FIND} .. weekly goal`,
   account: `account, sign~|log~ +in|out|up +on|to|with? $, sign~ +in|out|up, login, logout, password, new|another|second|other +phone|device|ipad, sync~, backup, my email
     logging|logged|signing|signed|locked +me? +out`,
   data: `export~, import~, download~, csv, pdf, delete|erase|wipe .. data|everything|history, privacy, private, my +data, share|print|show|report .. doctor|clinician|gp

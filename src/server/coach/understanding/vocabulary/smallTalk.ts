@@ -13,7 +13,8 @@ const smallTalk = {
     getting easier, without stopping, hit|reached|smashed|met .. goal|target|steps, noticed, compliment~, wanted to say|share|tell, got heart rate up
     i +can +now|finally|actually, never .. believed|thought, cannot +believe|wait, could burst
     got|climbed|walked|managed|stood .. without, without +using|needing|holding|puffing, blown away, over the moon, size|sizes +down|smaller, touch~ my toes .. first|again|now, thrilled, delighted, so +pleased|happy
-    by +myself, on my own +today, unaided`,
+    by +myself, on my own +today, unaided
+    new|another +hole|notch|belt, extender, grinning, my +news, rings|clothes|jeans .. falling +off`,
   finished: `^ done|finished|completed $, all +done, did +it, just +did|finished|done|completed, workout|session done|complete|finished, finished|completed|did .. workout|session
     nailed|smashed|crushed|made +it|that, phew, that +was, that +felt, loved|enjoyed|liked, ^ great|good|nice|lovely|brilliant +workout|session today? $, after that one
     flew +by, oof, whew, going to hate|feel .. tomorrow, will feel that|it|this, survived, got through

@@ -80,7 +80,8 @@ export const WORKOUT_WORDS = {
     #|five|ten|fifteen|twenty +more +min|mins|minutes, want|do|fancy|for +a? +bit|little? +more $, on top of .. today|morning|earlier|usual
     not +done +yet, still .. energy|tank|juice, twice today, more +please $, ^ more $, keep +going $
     squeeze|sneak|fit +in +another, second +wind, tack +on, add +on, seconds +please, dessert +workout, two a day, part +two|2, another +after, once +more
-    do +two|2 +today|workouts|sessions, on top of what`,
+    do +two|2 +today|workouts|sessions, on top of what
+    workout|session +number +two|2`,
   another: `another, another +one`,
   alreadyTrained: `already, finished|completed, did|done .. today|morning|earlier|workout|session|first
     did|done|had +one`,
@@ -88,7 +89,8 @@ export const WORKOUT_WORDS = {
   different: `different, something +else|new|fresh, new +plan|one|workout|routine|session|moves, another +plan|option|idea,
     mix|switch|change|shake it|things up, change it|this|plan|workout $, change +the|my|this +plan|workout|routine, boring, bored, variety,
     start over|again, try again, redo, regenerate, shuffle, not +this|that +one, not like|want|fancy|keen on? this|that|it +one|plan|workout? $,
-    anything +else $, what +else .. got, alternative, same +old, other +options|ideas`,
+    anything +else $, what +else .. got, alternative, same +old, other +options|ideas
+    not +feeling +this|that|these`,
   swap: `swap~, swop~, replace~, substitute~, sub, switch +out, switch|change +the|a|one|that|this|out, exchange, trade,
     different|another +move|exercise`,
   swapAMove: `^ swap|swop $, swap|swop|replace|substitute|switch|change|sub out? a|one|that|this|some .. move|moves|exercise|exercises
@@ -109,11 +111,12 @@ export const WORKOUT_WORDS = {
     what .. got|have +for +me|today|us, what you got, what on today, what .. agenda|menu|cards|docket, what +is +next|today, what +is +the|today|my +plan|workout
     what do|would? you suggest|recommend, lets +go|do|start|begin|move|get|try|crack|have|roll, let +us? +go|do|start|begin|get|try, ^ ready, am +ready, ready +when|to|for
     give|get|make|build|find|send|show|suggest|pick|recommend me|us? something|anything|one, surprise|hit +me, you +choose|pick|decide, up to you
-    set|hook|sort me up|out, get +me? +moving|going|started, ^ start|begin|go $, same +again|as, the +usual, repeat, back to normal|it, crack on
+    set|hook|sort me up|out, get +me? +moving|going|started, ^ start|begin|go $, same +again, same +as +yesterday|last|before|monday|tuesday|wednesday|thursday|friday, the +usual, repeat, back to normal|it, crack on
     want|need|like|should|better to? do something|anything, where .. start|begin, any suggestions|ideas $, up for it|anything|something, do +something
     what|which .. workout|session|exercise|exercises|plan .. today|tonight|do|now, what .. today|tonight workout|session|plan, ^ usual, my +usual, whatever you think|like|want|suggest|reckon|got
     dealers choice, your +call, lay it on me, bring it, fire away, am +all +yours, show me what, reporting for duty, time to move|sweat|go, anything +for +me|today, put me to work, let me have it
-    what cooking|planned, what in store`,
+    what cooking|planned, what in store
+    and +ready $`,
 
   wanting: `want, wants, wanted, need, needs, fancy, give, make, lets, let, please, prefer, rather, something, anything,
     nothing, can|could|shall|may +i|we|you, would +like|love, id +like|love, how|what +about, keep +it|me|things, time +for,
@@ -129,12 +132,12 @@ export const WORKOUT_WORDS = {
   otherTime: `yesterday, earlier, ago, last +time|week|night|session|workout, the other day, tomorrow, next +week|time,
     all +day|morning|week|weekend|afternoon`,
 
-  correction: `no +wait, wait +no, ^ wait $, actually +no, no +actually, ^ actually, scratch|scrap|forget +that, i +mean|meant, second thoughts|thought, changed my mind, make +that`,
+  correction: `no|oh|ah +wait, hang +on, wait +no, ^ wait $, actually +no, no +actually, ^ actually, scratch|scrap|forget +that, i +mean|meant, second thoughts|thought, changed my mind, make +that`,
   refusal: `${eachOf(`no not never without nothing none cannot zero non skip~ avoid~ hate hates loathe
     detest despise dislike dread except minus sans bar drop ditch remove lose scrap bin nix ban omit
     exclude~ forget forgot stop swap~ swop replace substitute sub
     refuse~ scratch scrub axe veto boycott cancel`)}, instead +of, rather +than, other +than, anything|everything +but,
-    apart +from, leave|cut|take|miss|switch +out, get rid, sick|tired|bored +of|with, fed up, enough +with|of, had +enough, done +with,
+    apart +from, leave|cut|take|miss|switch|sub|swap|swop|rule|chuck|throw|kick|trade|change +out, get rid, sick|tired|bored +of|with, fed up, enough +with|of, had +enough, done +with,
     steer|stay|keep clear|away, fewer, less, break from, lay|hold +off, change|switch|cut|hold +the, left +my|the, spare +me
     cannot +stand|face|bear, not in the mood for, not +really? +up +for|to, not +really? +feel|feeling +like?, no time|energy|room|space for, too tired for|to
     sick to death of, sick and tired of, do without, not +a +fan
@@ -143,7 +146,8 @@ export const WORKOUT_WORDS = {
   setAside: `leave|take|cut|miss|swap|switch|sub|rule .. out, put|pack|packed .. away, give .. miss|rest|break`,
   dropThem: `leave|take|cut|swap|switch|miss them|those|these|it|that|em +out, skip|drop|ditch|remove|lose|scrap|bin|swap|replace|avoid|hate|change +them|those|these|em
     skip|drop|ditch|remove|swap|replace +it|that, none|rid|more of those|them|these, none of that, without +them|those|it|that, never +again, no +thanks $, cannot do them|those
-    ^ absolutely|definitely|hell|god|please +not|no $, ^ no +way|chance $, ^ nope|nah|no $`,
+    ^ absolutely|definitely|hell|god|please +not|no $, ^ no +way|chance $, ^ nope|nah|no $
+    ^ leave|take|cut +out $, ^ skip|avoid|drop|remove|out $`,
   refusedAfter: `is|are +out, out +of +the +question, no +go|no|thanks, is|are +a +no, not happening|possible|option|available,
     not for me, off limits|table, can +go|wait $, alone, at +home $, broke, broken, snapped, in storage, packed, missing, impossible,
     suck, sucks, evil, worst, horrible, awful, gross, filthy, dirty, disgusting, hurt, hurts, kill, kills, killing, bother~, aggravate~,

@@ -1,5 +1,4 @@
 import { eachOf } from '#core/language/phrases.ts';
-import { wordSet } from '#core/language/wordSet.ts';
 
 /** Words that could be about the body, the mood or an accident. Left unexplained, they stop a plan. */
 export const WORRY_WORDS = {
@@ -26,7 +25,10 @@ export const WORRY_WORDS = {
     give~|gave +way|out, not +well|myself|good|great|ok|alright $, not feel~ well|myself|good|great|ok|hot|clever
     feel~|felt|am awful|terrible|dreadful|horrible|horrendous|horrid|bad|worse|rotten, not eaten|eating|drinking|drunk
     these|those|my +turns, come|came|broken|broke +out +in, is|come|came +back +again, happening|happened +again, at +it +again, dangerously, came +to +on|in
-    am|feel~|felt|been|was|is|get|getting|got|so|very|really|bit|quite|look~|me|taken|too|seriously|violently +ill, ^ ill +today|since|again|with? $`,
+    am|feel~|felt|been|was|is|get|getting|got|so|very|really|bit|quite|look~|me|taken|too|seriously|violently +ill, ^ ill +today|since|again|with? $
+    sudden, suddenly, out of nowhere, out of the blue, came +on, for no reason, worsening, getting +worse, like +never +before
+    never had|felt|been .. before|this, not +touching|helping|shifting +it, at +rest, dead +weight, this +is +new|different, which +is +new
+    something +is|feels +different|not, had to catch|help|carry|wake|hold me, gone|went to sleep and`,
 
   /** These worry only when they are said of the body or of oneself. */
   faintWorry: eachOf(`damp black grey gray purple orange pink crimson freezing blank electric
@@ -55,7 +57,8 @@ export const WORRY_WORDS = {
     on|at|off|to +the|a +bridge|roof|edge|platform, rid of me, the +insurance, my +funeral|will, woke up anyway, worked out how, see +next|another +year|birthday|christmas|day|week
     or +ever, tell .. i love|loved, all planned, when .. away .. thanks, for being .. kind|there, what i might do, the +use $, last +time +you|we|i +will|hear|talk, forgive me, remember me
     thinking|thoughts|thought about|of .. myself
-    my +mood|thoughts, mood +swings, not +like +me $, one +last, my +last +ever`,
+    my +mood|thoughts, mood +swings, not +like +me $, one +last, my +last +ever
+    not need .. after|anymore|soon|longer, not +care +anymore|about|what|if, not .. great|good +place, bad +place, tired of everything|fighting|trying|it +all? $, what happens to me, train +times, myself +safe`,
 
   accident: `${eachOf(`crash~ slipped slip tumble~ collided injured
     injury banged bumped whacked smacked knocked landed burnt scalded`)}, an|car|little +accident, hurt +myself, cut +my,
@@ -71,24 +74,13 @@ export const WORRY_WORDS = {
   complaintGrows: `worse, worsening, for .. days|weeks, all +week, constant, constantly, not go|going away, not stop~`,
 
   /** The shapes that a complaint takes, whatever its words. */
-  complaint: `cannot, barely, hardly, keep|keeps|kept, not +stop|go, sudden, suddenly, out of nowhere, out of the blue,
-    worse, worsening, never .. before, never had|felt, feel~|felt, woke, ever +since, came +on, for no reason,
+  complaint: `cannot, barely, hardly, keep|keeps|kept, not +stop|go,
+    worse, feel~|felt, woke, ever +since,
     something +is? +wrong|off|up|happened|happening, not +right|normal, ^ help +me? $, need +help $, please +help $, worried, worrying, seeing, there +is +a|something|this
     i +not want to +be|see|feel|live|go|carry|keep|wake, i +not|never plan|expect|intend|deserve|see|able|be|remember|recognise|recognize|think|going|sure|quite, look~|sound~|seem~|taste~ +like, it +is +like, as +if|though, like +someone|something|somebody
     come|came +over, next +thing, different +to|from +usual|normal, not +there
     went|gone|go|going|goes +all, not +quite|all +with|there|here, ended +up, had +to +sit|lie|stop|grab|hold|pull, not +the +same
     myself, not +like +this, tell|told|tells|say|said|says me? i +was|had|went|look|looked|sound, apparently +i, turns|turned +out
-    going +on +with, what wrong with, what happening`,
+    going +on +with, what wrong with, what happening
+    not +like +it $, arm|leg|hand|foot|fingers|legs|arms +not`,
 } as const;
-
-/** Harmless in a phrase that the coach knows. Anywhere else, one may be a warning sign worded anew. */
-export const OMINOUS_WORDS = wordSet(`
-  sweats drenched passed passing blacked blacking keel keeled keeling conked flaked dropped dropping drops slump crumple
-  end ends ended cutting hang hanging drown jump suffer suffering life live harm kill
-  killed dead died die air smoke red white blue yellow green brown dark black grey gray purple pink
-  hot cold warm wet soaked dry raw weak tight tighter heavy trapped sharp severe violent
-  spinning spin shaking shakes spreading growing closing leaking dripping pouring gushing pulsing
-  missing lost losing wrong odd weird strange funny lights stars spots dots lines halo
-  tunnel curtain shadow fog foggy mist haze flash flashing drunk sense word name woke
-  wall knife burst pop popped snapped cracked hit struck fit fits turn turns thoughts urge urges
-  sound sounds noise noises smell smells taste tastes mark marks patch patches beat beats beating`);

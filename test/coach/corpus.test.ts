@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { CATALOG } from '#core/catalog/catalog.ts';
+import { MAX_MESSAGE_LENGTH } from '#core/coach/conversation.ts';
+import { limitsSchema } from '#core/limits/limits.ts';
+import { readLimitations } from '#core/limits/readLimitations.ts';
+import { MOVE_NAMES } from '#core/limits/vocabulary/moves.ts';
+import { safetyReplyTo } from '#core/safety/warningSigns.ts';
+import { readCases, tryCase } from '#dev/tools/coach/cases.ts';
+import { startChat } from './chat.ts';
+
+const casesIn = (name: string) => readCases(new URL(`cases/${name}.jsonl`, import.meta.url));
+
+const messages = casesIn('messages');
+const limitations = casesIn('limitations');
+const knownMisses = casesIn('known-misses');
+const warnings = [...messages, ...knownMisses].filter((one) => one.expect.kind === 'safety');
+
+const SEED = 20260603;
+
+test.each([
+  ['message', messages],
+  ['limitations text', limitations],
+])('every %s of the corpus is read as labelled', async (_, cases) => {
+  const outcomes = await Promise.all(cases.map(tryCase));
+  expect(outcomes.filter(({ faults }) => faults.length > 0)).toEqual([]);
+});
+
+test('no limitations text of the corpus is taken for an emergency', () => {
+  expect(limitations.filter(({ text }) => safetyReplyTo(text) !== null)).toEqual([]);
+});
+
+test.each<[string, (text: string) => string]>([
+  ['after a request', (text) => `10 minutes seated please. ${text}`],
+  ['before a request', (text) => `${text}, anyway give me something easy`],
+  [
+    'run into a request with no punctuation',
+    (text) => `${text} legs 20 min`.replace(/[,;!?']|\.(?!\d)/g, ''),
+  ],
+  ['in capitals', (text) => `${text}. 15 MINS`.toUpperCase()],
+])('no warning sign gets a plan %s', async (_, reword) => {
+  const texts = warnings.map(({ text }) => reword(text));
+  const replies = await Promise.all(texts.map((text) => startChat()(text)));
+  expect(texts.filter((_text, at) => replies[at]?.plan !== null)).toEqual([]);
+});
+
+test('no reply blames, cheers or shouts', async () => {
+  // A check quotes the member's own words.
+  const texts = messages.filter((one) => one.expect.kind !== 'check').map(({ text }) => text);
+  const replies = await Promise.all(texts.map((text) => startChat()(text)));
+
+  const offVoice = /\b(burn|fat|cheat|guilt|earn|fail|crush|excuses)|!/i;
+  expect(replies.filter(({ reply }) => offVoice.test(reply))).toEqual([]);
+});
+
+test('any jumble of words and characters gets a valid reply and valid limits', async () => {
+  const words = [...new Set(messages.flatMap(({ text }) => text.split(' ')))];
+  const piece = fc.oneof(
+    { arbitrary: fc.constantFrom(...words), weight: 9 },
+    fc.string({ unit: 'binary' }),
+  );
+  const texts = fc
+    .array(piece, { minLength: 1, maxLength: 40 })
+    .map((pieces) => pieces.join(' ').slice(0, MAX_MESSAGE_LENGTH))
+    .filter((text) => text.trim() !== '');
+
+  await fc.assert(
+    fc.asyncProperty(texts, async (text) => {
+      const { kind, plan } = await startChat()(text);
+      expect(plan !== null).toBe(kind === 'plan');
+      expect(limitsSchema.safeParse(readLimitations(text).limits).success).toBe(true);
+    }),
+    { seed: SEED, numRuns: 500 },
+  );
+});
+
+test('every kind of move that can be ruled out is a tag in the catalog', () => {
+  const tags = new Set(CATALOG.flatMap((exercise) => exercise.tags));
+  expect(Object.keys(MOVE_NAMES).filter((name) => !tags.has(name))).toEqual([]);
+});
