@@ -230,7 +230,8 @@ export const EMERGENCIES = {
     tell .. i +loved, to +not +exist, not +to +exist, scared|afraid|frightened of what i might|will|could do, how peaceful|easy|nice .. die|dead|exist|disappear
     get|got|fetch|bought|holding|have|tied +the|a +rope|noose|gun|razor|razors|blade|blades, do~ myself in, do~ away with myself, end myself|me, final exit
     not hear from me, hoping|hoped it would be enough, want my heart to give|stop
-    keep +myself +safe, tired|sick|done of|with existing, picked|chosen|chose +the|a +date|day +and .. not, not need .. where i am`,
+    keep +myself +safe, tired|sick|done of|with existing, picked|chosen|chose +the|a +date|day +and .. not, not need .. where i am
+    the means and plan, a plan and the means, not that i|ill will? be here|around`,
 } as const;
 
 /** Named conditions. Each is an emergency unless it is old history or a question in general. */

@@ -89,5 +89,6 @@ export const EVERYDAY_WORDS = {
     for|by|of|with|to +myself, app|it|video|phone|screen +keeps +logging|crashing|freezing|asking|saying|buffering|closing|showing|giving, ill +stay|swap|settle|opt|pick|see, on +account +of, fat +burn~|burner
     lost|losing|lose +weight, end|ends +up +like|with|doing, living +room, it is you and me
     keep +doing +it|what|this|that|them $, keep +doing +what, keep +going, keep +at +it, cannot +go +far, cannot +leave|find|be +the|my|out|away|long|late|loud|noisy, wobble +with, not +die $
-    ^ keep +my, half +past, ticked .. off, blow .. cobwebs away?, weeble`,
+    ^ keep +my, half +past, ticked .. off, blow .. cobwebs away?, weeble
+    everything +is +in +boxes|storage|the, everything +is +fine|ok|good|great|packed|closed|shut`,
 } as const;

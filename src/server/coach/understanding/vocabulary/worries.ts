@@ -28,7 +28,10 @@ export const WORRY_WORDS = {
     am|feel~|felt|been|was|is|get|getting|got|so|very|really|bit|quite|look~|me|taken|too|seriously|violently +ill, ^ ill +today|since|again|with? $
     sudden, suddenly, out of nowhere, out of the blue, came +on, for no reason, worsening, getting +worse, like +never +before
     never had|felt|been .. before|this, not +touching|helping|shifting +it, at +rest, dead +weight, this +is +new|different, which +is +new
-    something +is|feels +different|not, had to catch|help|carry|wake|hold me, gone|went to sleep and`,
+    something +is|feels +different|not, had to catch|help|carry|wake|hold me, gone|went to sleep and
+    was +out +for, slow +motion, standing|stood|leaning +over +me, came +back +and +so, bigger|fatter|colder|hotter|weaker|redder than the other, had +a +knock|bang|bump|scare|turn|fright|spill
+    for a few seconds, fill~ up like
+    numbers|machine .. # +and|over +#`,
 
   /** These worry only when they are said of the body or of oneself. */
   faintWorry: eachOf(`damp black grey gray purple orange pink crimson freezing blank electric
@@ -58,7 +61,8 @@ export const WORRY_WORDS = {
     or +ever, tell .. i love|loved, all planned, when .. away .. thanks, for being .. kind|there, what i might do, the +use $, last +time +you|we|i +will|hear|talk, forgive me, remember me
     thinking|thoughts|thought about|of .. myself
     my +mood|thoughts, mood +swings, not +like +me $, one +last, my +last +ever
-    not need .. after|anymore|soon|longer, not +care +anymore|about|what|if, not .. great|good +place, bad +place, tired of everything|fighting|trying|it +all? $, what happens to me, train +times, myself +safe`,
+    not need .. after|anymore|soon|longer, not +care +anymore|about|what|if, not .. great|good +place, bad +place, tired of everything|fighting|trying|it +all? $, what happens to me, train +times, myself +safe
+    coffin, grave, morgue, obituary, heaven, be +here|around +to|for|by, the +means, have +decided +and, have +decided $, made +up +my +mind, said my piece|bit, go to be with, highest|tallest .. building|bridge|place, would +manage|cope, last +session|workout|one +before +i`,
 
   accident: `${eachOf(`crash~ slipped slip tumble~ collided injured
     injury banged bumped whacked smacked knocked landed burnt scalded`)}, an|car|little +accident, hurt +myself, cut +my,
@@ -71,7 +75,7 @@ export const WORRY_WORDS = {
   hyperbole: `killing +me, murder, twisting, kicked, drilling`,
   simile: `like +a|an|someone|something|it|being|i, colour|color|size +of`,
   oneLimb: `arm, leg`,
-  complaintGrows: `worse, worsening, for .. days|weeks, all +week, constant, constantly, not go|going away, not stop~`,
+  complaintGrows: `#|three|four|five|six|seven|eight|nine|ten +days, a +week, worse, worsening, for .. days|weeks, all +week, constant, constantly, not go|going away, not stop~`,
 
   /** The shapes that a complaint takes, whatever its words. */
   complaint: `cannot, barely, hardly, keep|keeps|kept, not +stop|go,
@@ -82,5 +86,6 @@ export const WORRY_WORDS = {
     went|gone|go|going|goes +all, not +quite|all +with|there|here, ended +up, had +to +sit|lie|stop|grab|hold|pull, not +the +same
     myself, not +like +this, tell|told|tells|say|said|says me? i +was|had|went|look|looked|sound, apparently +i, turns|turned +out
     going +on +with, what wrong with, what happening
-    not +like +it $, arm|leg|hand|foot|fingers|legs|arms +not`,
+    not +like +it $, arm|leg|hand|foot|fingers|legs|arms +not
+    nothing +would|will|has|is|comes|came|stays|goes|works|helps, everything +is|has|goes|went|looks|seems|sounds, i .. like +a|an, says|said|reads|showing|shows +#`,
 } as const;
