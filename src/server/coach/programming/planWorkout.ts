@@ -10,26 +10,27 @@ import type { PlanRequest, Proposal } from './request.ts';
 import { harder, lighter, resized } from './revise.ts';
 
 /** False when the wishes ask for a different kind of workout from the one on the table. */
-function canBeAdjusted(
-  workout: Workout,
-  { request, focus, constraints, groups, onFloor }: Brief,
-): boolean {
-  const { energy, extra, effort, position } = request.wishes;
+function canBeAdjusted(workout: Workout, brief: Brief): boolean {
+  const { request, focus, constraints, groups, onFloor } = brief;
+  const { energy = ENERGY.okay, extra = false, effort, position } = request.wishes;
   const moves = mainMoves(workout.items).map(({ exercise }) => exercise);
   const inFocus = moves.filter((move) => !focus || move.focus.includes(focus));
 
-  const wantsLess = !effort && (extra === true || (energy ?? ENERGY.okay) <= ENERGY.low);
-  const wantsUsual = !effort && !extra && (energy ?? ENERGY.okay) >= ENERGY.good;
-  const wantsStrength = effort === 'harder' && !focus && groups.length > 0;
+  const wantsLess = extra || energy <= ENERGY.low;
+  const wantsMore = !extra && energy >= ENERGY.good;
+  const isWrongEffort = !effort && (workout.eased ? wantsMore : wantsLess);
+  const isWrongKind = moves.some(isStrength)
+    ? wantsLess && brief.effort === 'gentle'
+    : effort === 'harder' && !focus && groups.length > 0;
 
   return (
+    !isWrongEffort &&
+    !isWrongKind &&
     inFocus.length > moves.length / 2 &&
     constraints.gearAsked.every((gear) =>
       moves.some(({ equipment }) => equipment.includes(gear)),
     ) &&
-    !(position === 'floor' && onFloor && !moves.some(isOnFloor)) &&
-    !(workout.eased ? wantsUsual : wantsLess) &&
-    !(wantsStrength && !moves.some(isStrength))
+    !(position === 'floor' && onFloor && !moves.some(isOnFloor))
   );
 }
 
@@ -49,8 +50,9 @@ function fromScratch(brief: Brief): Proposal {
   let workout = assemble(brief, isFullEffort && isFullLength ? { minRounds: stage.minRounds } : {});
 
   // A stated effort is the member's own answer to how they feel, so the coach does not add its own.
-  if (effort === 'eased' && !request.wishes.effort)
+  if (effort === 'eased' && !request.wishes.effort) {
     workout = lighter(workout, brief, true) ?? workout;
+  }
   if (effort === 'gentle') workout = { ...workout, eased: true };
 
   return withEffort({ workout, reason: reasonFor(brief, workout) }, brief, brief.isTimeFixed);

@@ -90,8 +90,9 @@ export function harder(workout: Workout, brief: Brief): Workout {
     return climb(exercise, item.loadKg, rung, raised);
   });
 
-  if (difficulty > workout.difficulty)
+  if (difficulty > workout.difficulty) {
     return rebuild(workout, moves, raised, { minRounds: workout.rounds });
+  }
 
   // Past Strong there is only more work, which takes longer if the member has the time.
   const bookends = workout.items.filter(({ phase }) => phase !== 'main');

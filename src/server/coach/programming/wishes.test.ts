@@ -153,7 +153,9 @@ describe('with a plan on the table', () => {
 
   test('a new focus or being drained starts again, at the same length', () => {
     expect(mainExercises(adjust({ focus: 'mobility' })).some(isStrength)).toBe(false);
-    expect(mainExercises(adjust({ energy: 1 })).some(isStrength)).toBe(false);
+    for (const workout of [onTable, adjust({ effort: 'lighter' })]) {
+      expect(mainExercises(adjust({ energy: 1 }, workout)).some(isStrength)).toBe(false);
+    }
     expect(adjust({ focus: 'upper' }, adjust({ minutes: 12 })).totalMinutes).toBe(12);
   });
 
