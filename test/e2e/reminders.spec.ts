@@ -68,7 +68,7 @@ test('acceptance 6: editing the time moves the reminder and its follow-up', asyn
   await expect(phone.button(/Nothing is logged for today yet/)).toBeVisible();
 });
 
-test('denied notifications and inexact alarms are shown, each with its fix', async ({
+test('reminders follow the permissions, each switch and a deletion of all data', async ({
   phone,
   page,
 }) => {
@@ -91,5 +91,10 @@ test('denied notifications and inexact alarms are shown, each with its fix', asy
   await page.getByRole('switch', { name: 'Follow-up reminder' }).click();
   await pendingToday(phone).toEqual(['17:00']);
   await page.getByRole('switch', { name: 'Weekly reminder' }).click();
+  await pendingToday(phone).toEqual([]);
+
+  await page.getByRole('switch', { name: 'Weekly reminder', checked: false }).click();
+  await pendingToday(phone).toEqual(['17:00']);
+  for (const step of ['Delete data', 'Delete my data', 'Delete everything']) await phone.tap(step);
   await pendingToday(phone).toEqual([]);
 });

@@ -6,9 +6,9 @@ import {
   type Reminder,
 } from '#core/reminders/plannedReminders.ts';
 import { dayAt } from '#core/time/day.ts';
-import { createQueue } from './createQueue.ts';
 import { readSchedule } from './profile.ts';
 import type { Records } from './store/records.ts';
+import { takeTurns } from './store/takeTurns.ts';
 
 export interface ReminderKeeper {
   /** Makes the phone's pending reminders the planned ones. Calls run one at a time. */
@@ -23,7 +23,7 @@ export function createReminderKeeper(
   records: Records,
   { notifier, clock }: Pick<Ports, 'notifier' | 'clock'>,
 ): ReminderKeeper {
-  const inTurn = createQueue();
+  const inTurn = takeTurns();
 
   async function readPlanned(): Promise<Reminder[]> {
     const zone = clock.zone();

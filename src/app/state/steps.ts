@@ -1,5 +1,4 @@
 import { atom, useAtomValue, useSetAtom } from 'jotai';
-import { createQueue } from '#app/data/createQueue.ts';
 import {
   connectHealthSteps,
   type HealthLink,
@@ -7,11 +6,12 @@ import {
   refreshHealthSteps,
 } from '#app/data/healthSteps.ts';
 import { applyStepGoal } from '#app/data/steps.ts';
+import { takeTurns } from '#app/data/store/takeTurns.ts';
 import { slotAtom } from './liveAtom.ts';
 import { servicesAtom } from './services.ts';
 import { todayAtom } from './time.ts';
 
-const queueAtom = atom(createQueue);
+const queueAtom = atom(takeTurns);
 const healthLinkAtom = slotAtom(healthLinkSlot);
 
 export const refreshStepsAtom = atom(null, (get) =>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { Row } from '#app/ui/layout.tsx';
 import { Text } from '#app/ui/Text.tsx';
@@ -102,8 +102,7 @@ const styles = StyleSheet.create({
     top: space.sm,
     left: space.lg,
     right: space.lg,
-    // Left and right are the body's, so a right-to-left phone must not swap them.
-    flexDirection: I18nManager.getConstants().isRTL ? 'row-reverse' : 'row',
+    flexDirection: 'row',
     justifyContent: 'space-between',
   },
   spot: {
