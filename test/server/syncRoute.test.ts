@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { deleteAccountContract } from '#core/api/account.ts';
 import { syncContract } from '#core/api/sync.ts';
@@ -8,6 +9,8 @@ import {
   MAX_BATCH_RECORDS,
   MAX_RECORD_LENGTH,
 } from '#core/sync/limits.ts';
+import { readPage } from '#server/sync/readPage.ts';
+import { readRows } from '#server/sync/recordRows.ts';
 import { type TestServer, testServer } from '#test/support/testServer.ts';
 
 let server: TestServer;
@@ -154,4 +157,26 @@ test('a full account takes no more, but can still delete', async () => {
   const { refused } = await sync(guest, [weight('b'), tombstone('a')]);
   expect(refused).toEqual([{ index: 0, reason: 'account_full' }]);
   expect((await sync(guest)).records).toEqual([tombstone('a')]);
+});
+
+test('a sync does not walk a large account, even where statistics say that all are small', async () => {
+  const { uid } = await server.guest();
+  const walked = await server.db.transaction().execute(async (db) => {
+    await sql`
+      TRUNCATE records;
+      WITH small AS (INSERT INTO accounts (created_at) SELECT now() FROM generate_series(1, 3000) RETURNING id)
+      INSERT INTO records SELECT id, 1, false, 'weight', id, '{}' FROM small;
+      ANALYZE records`.execute(db);
+    await sql`INSERT INTO records SELECT ${uid}, n, false, 'weight', n, '{}' FROM generate_series(1, 1000) AS n`.execute(
+      db,
+    );
+    await db.updateTable('accounts').set({ sync_version: 1000 }).where('id', '=', uid).execute();
+
+    const rowsRead = sql`SELECT sum(pg_stat_get_xact_tuples_returned(oid))::int FROM pg_class WHERE relname LIKE 'records%'`;
+    const before = await rowsRead.execute(db);
+    await readRows(db, uid, [weight('1'), weight('new')]);
+    await readPage(db, { uid, cursor: 995, mark: null });
+    return (await rowsRead.execute(db)).rows[0].sum - before.rows[0].sum;
+  });
+  expect(walked).toBeLessThan(20);
 });

@@ -34,7 +34,7 @@ export async function readPage(db: Db, { uid, cursor, mark }: Position): Promise
       ) AS records
       FROM (
         SELECT *, sum(octet_length(fields)) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING) - octet_length(fields) AS bytes_before
-        FROM records WHERE uid = ${uid} AND version > ${cursor}
+        FROM records WHERE uid = ${uid} AND version > ${cursor} AND version > 0 -- as the index says
         ORDER BY version LIMIT ${sql.lit(MAX_BATCH_RECORDS)}
       ) AS next
       WHERE bytes_before < ${sql.lit(MAX_BATCH_BYTES)}

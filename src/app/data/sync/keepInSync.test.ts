@@ -11,7 +11,7 @@ async function runningApp() {
   const store = await testStore();
   const app = { ...store, outcome: 'idle', runTimes: [] };
   async function run() {
-    app.runTimes.push(Date.now());
+    app.runTimes.push(Number(vi.getMockedSystemTime()));
     // A real run writes too, as when it starts afresh.
     if (app.outcome === 'retrying') await store.records.add('weight', weightOf(90));
     return app.outcome;

@@ -28,7 +28,9 @@ export const accountsAndRecords = `
     fields text NOT NULL,
     PRIMARY KEY (uid, kind, id)
   );
-  CREATE INDEX records_by_version ON records (uid, version);
+  -- The condition is always true. It keeps a look-up by key from walking a whole account on this
+  -- index, which the planner prefers when most accounts are small.
+  CREATE INDEX records_by_version ON records (uid, version) WHERE version > 0;
 
   CREATE TABLE sync_marks (
     uid uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
