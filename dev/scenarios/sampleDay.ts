@@ -1,8 +1,8 @@
 import type { Change } from '#app/data/store/applyChanges.ts';
-import type { Workout } from '#core/plan/workout.ts';
 import { INJECTION_SITES } from '#core/records/kinds/injection.ts';
 import { type ClockTime, type Day, instantAt, weekdayOf } from '#core/time/day.ts';
 import { epochAt } from '#core/time/epochAt.ts';
+import type { Proposal } from '#server/coach/programming/request.ts';
 
 export const SAMPLE_SLOT = { weekday: 5, time: '19:00' } as const;
 const WORKOUT_WEEKDAYS = [1, 3, 5];
@@ -12,7 +12,6 @@ export interface SampleDay {
   date: Day;
   daysAgo: number;
   zone: string;
-  workout: Workout;
 }
 
 /** From -1 to 1, and the same for the same day. */
@@ -78,11 +77,14 @@ function weeklyLogs(day: SampleDay, id: string): Change[] {
   ];
 }
 
-function workoutLogs(day: SampleDay, id: string): Change[] {
-  const { date, workout } = day;
+export function isWorkoutDay(date: Day): boolean {
+  return WORKOUT_WEEKDAYS.includes(weekdayOf(date));
+}
+
+export function workoutLogs(day: SampleDay, id: string, { workout, reason }: Proposal): Change[] {
+  const { date } = day;
   const createdAt = instantOf(day, '17:00');
   const completedAt = instantOf(day, '17:30');
-  const reason = `Here are ${workout.totalMinutes} minutes for your whole body.`;
   const moves = workout.items.map((item) => ({
     ...item,
     sets: item.phase === 'main' ? workout.rounds : 1,
@@ -129,12 +131,8 @@ function workoutLogs(day: SampleDay, id: string): Change[] {
   ];
 }
 
-/** All that a diligent member logs on one day. */
-export function sampleDay(day: SampleDay, id: string): Change[] {
+/** All that a diligent member tracks on one day. */
+export function trackerLogs(day: SampleDay, id: string): Change[] {
   const weekday = weekdayOf(day.date);
-  return [
-    ...dailyLogs(day, id),
-    ...(weekday === SAMPLE_SLOT.weekday ? weeklyLogs(day, id) : []),
-    ...(WORKOUT_WEEKDAYS.includes(weekday) ? workoutLogs(day, id) : []),
-  ];
+  return [...dailyLogs(day, id), ...(weekday === SAMPLE_SLOT.weekday ? weeklyLogs(day, id) : [])];
 }

@@ -31,11 +31,12 @@ export function TodayScreen(): ReactNode {
       {isInjectionDay && <InjectionCard />}
       <PlanRequestStatus />
       <PlanCard />
-      <WeekCard />
+
       <TrialNotice />
       <StepsCard />
       {!isInjectionDay && <InjectionCard />}
       <WaterCard />
+      <WeekCard />
       <ChairStandPrompt />
       <RowGroup>
         <LinkRow
