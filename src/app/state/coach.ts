@@ -6,9 +6,9 @@ import {
   starterReply,
 } from '#app/data/askCoach.ts';
 import { type OutgoingMessage, safetyReplyOf, saveExchange } from '#app/data/chat.ts';
-import { createQueue } from '#app/data/createQueue.ts';
 import { momentOf } from '#app/data/moment.ts';
 import { readProfile } from '#app/data/profile.ts';
+import { takeTurns } from '#app/data/store/takeTurns.ts';
 import { awaitsClearance } from '#core/plan/preferences.ts';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
 import { refreshEntitlementAtom } from './access.ts';
@@ -26,7 +26,7 @@ export interface CoachSetback {
   question: Question;
 }
 
-const queueAtom = atom(createQueue);
+const queueAtom = atom(takeTurns);
 
 export const awaitedQuestionsAtom = atom<Question[]>([]);
 export const coachSetbackAtom = atom<CoachSetback | null>(null);
