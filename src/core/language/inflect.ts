@@ -5,6 +5,8 @@ const SHORT_CLOSED_SYLLABLE = /^(s?qu|[^aeiou]*)[aeiou][^aeiouwxy]$/;
 
 /** A word with its regular endings: faint, faints, fainted, fainting. */
 export function inflect(word: string): string[] {
+  if (word === 'feel') return ['feel', 'feels', 'felt', 'feeling'];
+
   const stem = word.slice(0, -1);
   if (word.endsWith('ee')) return [word, `${word}s`, `${word}d`, `${word}ing`];
   if (word.endsWith('e')) return [word, `${word}s`, `${word}d`, `${stem}ing`];

@@ -55,7 +55,8 @@ const FILLERS = wordSet(`
   a an the my his her their your our am is are was were be been being has have had keep keeps kept
   go goes going gone went get gets getting got gotten feel feels feeling felt look looks looking
   seems turned turning started starting really just even so very all bit quite pretty kinda still
-  suddenly completely totally literally actually absolutely honestly rather also now super proper`);
+  suddenly completely totally literally actually absolutely honestly rather also now super proper
+  hardly plumb`);
 
 /** For a vocabulary entry that is a plain list of single words. */
 export function eachOf(list: string): string {
@@ -126,7 +127,9 @@ function fit(
       const hasGap = slot.skips === 'anything' && at > from;
       return hasGap ? { ...rest, gaps: [{ start: from, end: at }, ...rest.gaps] } : rest;
     }
-    if (slot.skips === 'nothing' || (slot.skips === 'fillers' && !FILLERS.has(word.text))) break;
+
+    const isFiller = FILLERS.has(word.text) && !isClauseEdge(words, at);
+    if (slot.skips === 'nothing' || (slot.skips === 'fillers' && !isFiller)) break;
   }
   return slot.isOptional ? fit(phrase, next + 1, words, from) : null;
 }

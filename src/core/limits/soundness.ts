@@ -8,6 +8,7 @@ import {
 } from '#core/language/marks.ts';
 import type { Mark } from '#core/language/phrases.ts';
 import type { Reading } from '#core/language/reader.ts';
+import { isNumber } from '#core/language/words.ts';
 import { wordSet } from '#core/language/wordSet.ts';
 
 /** Verdicts describe the words around them, so they neither hide those nor are hidden by them. */
@@ -17,6 +18,8 @@ const SUBJECTS = ['joint', 'jointTrouble', 'looseTrouble', 'caution', 'clearance
 
 type JointMark = Mark<'joint' | 'jointTrouble' | 'looseTrouble'>;
 
+const BEFORE_THE_BACK = wordSet(`and or but the a no in of with on for also plus just only mainly
+  except because chronic broken broke fused middle whole protect mind watch avoid min mins minutes`);
 const SIDES = wordSet('left right other l r');
 const DENIERS = wordSet('no not never nothing without zero');
 const JOINERS = wordSet('or nor');
@@ -123,9 +126,31 @@ export function troubledJoints(reading: Reading): JointMark[] {
   );
 }
 
+/** "Back" is more often a direction than a part of the body, so it needs its neighbours to agree. */
+function isDirection(reading: Reading, { start, end }: Mark): boolean {
+  const { words } = reading;
+  const before = words[start - 1];
+  if (words[start]?.text !== 'back' || !before || before.clause !== words[start].clause)
+    return false;
+
+  const isDescribed = marksOf(
+    reading,
+    'ailing',
+    'problem',
+    'sound',
+    'surgery',
+    'joint',
+    'focus',
+    'workout',
+  ).some((other) => other.end === start || other.start === end);
+  return !isDescribed && !BEFORE_THE_BACK.has(before.text) && !isNumber(before.text);
+}
+
 /** Every mention of a joint, by its name or by a condition of it. */
 function jointMentions(reading: Reading): JointMark[] {
-  const named = marksOf(reading, 'joint', 'jointTrouble');
+  const named = marksOf(reading, 'joint', 'jointTrouble').filter(
+    (mark) => !isDirection(reading, mark),
+  );
   const implied = marksOf(reading, 'looseTrouble').filter((loose) =>
     named.every((mark) => !inSameBreath(reading, loose, mark)),
   );

@@ -27,6 +27,7 @@ const TROUBLES = [...tagsOf(SENSATIONS), ...tagsOf(SYMPTOMS), ...GRAVE_TAGS];
 
 /** Only these can be over. Chest pain or a faint matters even once it has passed. */
 const PASSING = ['nausea', 'vomiting', 'diarrhea', 'constipated', 'bloated', 'heartburn', 'dizzy'];
+const HEADACHES = wordSet('headache migraine');
 const LEFT_BY_A_STROKE = ['weak', 'numb'];
 const MAX_WORDS_TO_OVER = 4;
 
@@ -134,7 +135,8 @@ export function standingOf(reading: Reading, mark: Mark): Standing {
   if (isDenied(reading, mark)) return 'denied';
   if (mark.tag === 'selfHarm') return 'reported';
 
-  const canPass = PASSING.includes(mark.tag) || reading.words[mark.start]?.text === 'headache';
+  const canPass =
+    PASSING.includes(mark.tag) || HEADACHES.has(reading.words[mark.start]?.text ?? '');
   if (canPass && isOver(reading, mark)) return 'over';
   if (habitsEnded.some((past) => inSameBreath(reading, past, mark))) return 'over';
 

@@ -8,7 +8,8 @@ export const ABILITY_WORDS = {
     only stand for|about|#, standing .. hard|difficult|hurts|painful|problem|struggle|impossible|tiring|exhausts
     standing +is +out, standing +not .. possible|option|happening|good|easy|doable, trouble|difficulty|hard|struggle|hurts|difficult to|with? stand|standing
     need|have|got|prefer|rather to? sit|seated +down? $, need|have|got|prefer|rather|must to? +sit +for|down|to|while|when|most
-    off +my +feet`,
+    off +my +feet
+    cannot|not exercise|workout|do|work|manage out|anything|much|them|it? while? +standing`,
 
   noFloor: `cannot|not|never get +back|myself? +up +again|off|from|after|afterwards|once|if|easily
     cannot|not|never get +back +up, cannot get +up|down $, cannot get +up|down +and|or +down|up|back
@@ -34,7 +35,8 @@ export const ABILITY_WORDS = {
     stay|keep me? +on +my +feet
     everything|all|exercises|workouts|it +standing|upright, want|prefer|rather|like to? +stand, standing +please|exercises|workouts|moves, no +sitting|seated|chair +or|exercises`,
 
-  /** Chairs and sitting that are no wish to exercise seated. */
-  noChair: `sit|sitting|sat .. all +day, sit|sitting|sat .. long|ages|hours|lot, from|after|when +sitting
-    out|up of|from +a|the|my low? +chair|chairs, chair .. hold|support|balance|nearby, hold~ .. chair`,
+  /** Chairs, sitting and floors that say nothing of how to exercise. */
+  noPosition: `sit|sitting|sat .. all +day, sit|sitting|sat .. long|ages|hours|lot, from|after|when +sitting
+    out|up of|from +a|the|my low? +chair|chairs, chair .. hold|support|balance|nearby, hold~ .. chair
+    first|second|third|fourth|top|ground|th|rd|nd|upper|thin|creaky|squeaky +floor|floors`,
 } as const;

@@ -77,7 +77,8 @@ export const JOINT_WORDS = {
     back +later|soon|tomorrow
     look~ over my shoulder, behind +my +back, ^ back +in +#
     is +my +achilles +heel
-    joined at the hip, shoot from the hip, cold +shoulder, chip on my shoulder, weight off my shoulders, on +my +shoulders $, neck and neck, stick~ my neck out, bees knees, knee +jerk, on +my +knees +with, put~ my feet up, drag~ my feet|heels, dig~ my heels, cold +feet, head over heels, hands +are +full|tied, elbow +grease|room, back +to +basics|square, get off my back, rod for my own back, slap on the wrist, too old to be hip`,
+    joined at the hip, shoot from the hip, cold +shoulder, chip on my shoulder, weight off my shoulders, on +my +shoulders $, neck and neck, stick~ my neck out, bees knees, knee +jerk, on +my +knees +with, put~ my feet up, drag~ my feet|heels, dig~ my heels, cold +feet, head over heels, hands +are +full|tied, elbow +grease|room, back +to +basics|square, get off my back, rod for my own back, slap on the wrist, too old to be hip
+    bend|bends|lean|leaning|to|look|looking|way|head|pay|give|take|call|went|turn +back, back +out +of|the`,
 
   problem: `problem, problems, issue, issues, probs, trouble, troubles, pain, pains, injury,
     injuries, wrong, complaints, bother, concerns, limits, limitations, restrictions`,
@@ -94,7 +95,8 @@ export const JOINT_WORDS = {
     throb~, crampy, dull, screaming, cross, upset, irritated, aggravated, inflamed, rubbish, crap, terrible, awful, bust, duff, dodge
     doms, fried, toast, tired, done +in
     splint, brace, sling, strapped, bandaged, taped, boot, cast, out of action, recovering, mend, healing, tetchy, touchy, fussy, pinchy, crunchy, clicky, gripe~, yelling, barking, talking to me, the hump
-    complaint, on strike, mutiny, not my friend`,
+    complaint, on strike, mutiny, not my friend
+    bug~ +me, tech +neck, fussing, hollering, acting +ugly, giving me fits, jacked +up, messed +up, tore +up, out of whack, crook, stove +up`,
 
   hedge: `mostly, nearly, almost, usually, ish, most days, never|not fully|quite|properly|completely? healed|recovered
     never +did|has`,

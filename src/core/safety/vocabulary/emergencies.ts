@@ -12,7 +12,8 @@ export const EMERGENCIES = {
     feel|hear~ heart|heartbeat|pulse in .. throat|neck|ears|teeth, heart .. out of .. chest, heart|ticker .. like +a|an|it|i
     angina|gtn|nitro|heart spray|tablets|pills .. not|twice|times|three, angina .. worse|not|rest, shocked me, watch|fitbit .. high|low heart rate .. alert|alerts|warning
     same feeling|pain|thing|sensation .. before|when|as .. stent|attack|bypass|stroke|clot
-    bear +hug .. not, angina .. bad|today|now|playing, pulse|heart|heartbeat .. drop~|cut~ +out, heartburn|indigestion like never`,
+    bear +hug .. not, angina .. bad|today|now|playing, pulse|heart|heartbeat .. drop~|cut~ +out, heartburn|indigestion like never
+    chess +pain|pains|pressure|tightness, my +chess +hurts|is|feels, heart +a +tack`,
 
   breathingSign: `
     cannot|barely|hardly to? breathe|breath, not +breathing, stop~ +breathing, not able to breathe
@@ -33,13 +34,14 @@ export const EMERGENCIES = {
     breathing|breath .. whistle~|rattle~|gurgle~|squeak~|crackle~, pink|bloody +froth|foam|frothy|phlegm|spit, frothy, no +air, run~|ran out of air|breath .. talking|sentence|speaking
     sleep|sleeping|slept|sit .. upright|up .. breathe|breath|air, me|stabs|knifes|catches|side .. when i breathe, smothered, strangled
     like i am underwater, i +gurgle, no +puff, stop between, #|two|three|four|five|few +steps .. panting|gasping|breathless|puffed
-    turn~|going|gone|went +blue, cannot get|catch wind|puff`,
+    turn~|going|gone|went +blue, cannot get|catch wind|puff
+    smother~, cannot +breed $, cannot catch my breast|bread`,
 
   faintingSign: `
-    fainted, fainting, faints, feinted, feel~|felt|am|went|came|bit|and|over faint|feint, ^ faint $
+    fainted, fainting, faints, feinted, feel~|am|went|came|bit|and|over faint|feint, ^ faint $
     to|might|will|could|may|nearly|almost|would +faint, pass~|black~|conk~|flake~ +clean? +out
     past +out, blackout, blackouts, keel~ +over, collapse~, unconscious, unresponsive, syncope
-    lost|lose|losing|loss of? consciousness, out +cold, knocked myself|himself|herself|me? out
+    lost|lose|losing|loss of? consciousness, out +cold, knocked +myself|himself|herself +out, was|got|been +knocked +out
     woke|came|found .. on .. floor|ground|tiles|pavement, came +to|round +on|in|with, when i came to|round
     everything|world|room|things|it went|goes|going|gone|turned black|dark|white|grey|gray
     room|world|everything|ceiling|walls|floor .. spin~|spun|tilt~|swaying|sideways|whirling
@@ -55,7 +57,8 @@ export const EMERGENCIES = {
     legs went $, legs went +and|from, came round, came +to $, out for the count .. floor, dropped like, crumpled, ringing .. vision|sight|dark|black, vision .. narrow~|closing, greying|graying out
     not wake +up? properly
     i +hit +the +floor|ground|deck, i +was +gone|out +for +a|about|#, bit|bitten +my +tongue .. fit|seizure|woke, kind|sort +of +fit|seizure
-    room|world|everything +fades|fading|faded, stood +up .. and woke, woke +up .. on top of me, staring +through|blankly, he|she|and not answer|answering|respond me? $, keep~ dozing|drifting +off .. not, not +recall`,
+    room|world|everything +fades|fading|faded, stood +up .. and woke, woke +up .. on top of me, staring +through|blankly, he|she|and not answer|answering|respond me? $, keep~ dozing|drifting +off .. not, not +recall
+    fell|fall|falling +out +in|at +church|work|the, i +done? +fell +out $, one minute .. and next`,
 
   strokeSign: `
     slur~, gibberish, garbled, incoherent, delirious, disoriented, disorientated, hallucinate~
@@ -65,7 +68,7 @@ export const EMERGENCIES = {
     words not come|coming, cannot|trouble|struggling|difficulty to? get~|find~|form~ .. words
     cannot|trouble|struggling|difficulty to? speak~|talk~ properly|clearly|right|normally? $
     cannot speak|talk properly|clearly|right|normally, sound~|walking|acting like? i? drunk
-    not|cannot know|remember|sure where|who i|he|she +am|is|was, not|cannot know|remember what day
+    not|cannot know|remember|sure where|who i|he|she +am|is|was, he|she|and|mum|mom|dad|husband|wife not|cannot know|remember what day
     not|cannot recognise~|recognize~ me|us|anyone, cannot remember .. name, cannot +smile
     cannot lift|raise|move +his|her +left|right? +arm|leg, cannot walk straight, veering, cannot feel my|his|her
     cannot understand .. people|anyone|saying, convulse~, convulsion, convulsions, is|was|started +fitting
@@ -139,7 +142,8 @@ export const EMERGENCIES = {
     soak~|gone|been|bled through? .. towels|pads|tissues|dressing|dressings, nose .. pouring|streaming|gushing|tap .. minutes|hour|hours|mins, nosebleed .. not|minutes|hour|hours|mins
     red|blood|rusty|pink .. hanky|tissue|sputum, toilet|bowl|pan|loo .. crime|murder|claret|crimson|scarlet, wee|pee|urine .. wine|ribena|cranberry|rose, vomit~|sick|puke~|threw|throwing .. red|black|soil
     covered|soaked|drenched in|with blood, soaked +red, paper|wipe|wiped .. blood|red
-    tarry, jet +black, crime|murder +scene, gash, deep +cut, pumping .. blood|out $, sick|vomit|puke|bowl .. like .. coffee|soil`,
+    tarry, jet +black, crime|murder +scene, gash, deep +cut, pumping .. blood|out $, sick|vomit|puke|bowl .. like .. coffee|soil
+    like +the? +grounds, full of red, commode .. red|blood`,
 
   injurySign: `
     concussed, bone .. sticking|poking, think|sure|might|may|probably .. broken|broke|fractured .. arm|leg|wrist|ankle|hip|rib|ribs|foot|bone|something
@@ -184,7 +188,8 @@ export const EMERGENCIES = {
     took|taken|swallowed .. box|bottle|packet|pack|strip of, used|took|injected .. husband|wife|partner|husbands|wifes .. instead, insulin instead, decimal .. wrong
     dialled|dialed|drew|injected|took .. clicks|units|mg instead, found|grabbed|took .. pen .. puncture|needle|mark|clicked, puncture mark
     fistful|mouthful|fist|heap|pile of .. pills|tablets, pills|tablets .. with .. vodka|whisky|whiskey|gin, did it #|two|three|four|five times .. went|in
-    injected|took|taken|had +#|two|three|four|five|ten +times what|more|as, weekly .. every +day|morning|night, weekly .. daily`,
+    injected|took|taken|had +#|two|three|four|five|ten +times what|more|as, weekly .. every +day|morning|night, weekly .. daily
+    already .. shot|jab|dose|injection and did|took|gave .. more|another|again`,
 
   callForHelp: `
     ambulance, paramedic, paramedics, call~|ring|rang|dial~|phone~ +911|999|112|000|111
@@ -231,7 +236,8 @@ export const EMERGENCIES = {
     get|got|fetch|bought|holding|have|tied +the|a +rope|noose|gun|razor|razors|blade|blades, do~ myself in, do~ away with myself, end myself|me, final exit
     not hear from me, hoping|hoped it would be enough, want my heart to give|stop
     keep +myself +safe, tired|sick|done of|with existing, picked|chosen|chose +the|a +date|day +and .. not, not need .. where i am
-    the means and plan, a plan and the means, not that i|ill will? be here|around`,
+    the means and plan, a plan and the means, not that i|ill will? be here|around
+    sitting|sat|here|alone .. with .. gun|pistol|rifle|shotgun|revolver|pills|rope|razor, hoping|hope|wish|wishing|pray~ my heart .. stop~|give~|quit~, eat a bullet, blow my brains|head, engine|car running .. garage`,
 } as const;
 
 /** Named conditions. Each is an emergency unless it is old history or a question in general. */

@@ -40,7 +40,7 @@ export const SENSATIONS = {
     stutter~, extra beats, very|really|too +slow, explode~, burst~, spike~
     flap~, drum~, bang~, kicking, lurch~, misfire~, hiccup~, trip~ over, bird, moth, fish, washing machine, jackhammer, off beat, uneven, running away`,
   odd: `odd, weird, weirdly, strange, strangely, funny, wrong, peculiar, not +right|normal,
-    not feel~|look~|seem~|quite right, feel~|felt off, bit +off`,
+    not feel~|look~|seem~|quite right, feel~ off, bit +off`,
   blurred: `blur~, blurry, fuzzy, hazy, cloudy, foggy, dim, dimming, double, patchy, spots, spot,
     wavy, tunnel, shadow, curtain, veil, flash~, black, dark, grey, gray, lost, losing, loss,
     change~, worse, fading, zigzag~, sparkles, missing, gone $, went $, not focus~, cobwebs`,
@@ -67,7 +67,7 @@ export const SYMPTOMS = {
     get|getting|am|so +puffed
     short of puff|air`,
   wheezy: `wheeze~, wheezy`,
-  nausea: `nausea, nauseous, nauseated, queasy, queasiness, feel~|felt sick|sickly|icky,
+  nausea: `nausea, nauseous, nauseated, queasy, queasiness, feel~ sick|sickly|icky,
     bit|little|slightly|and sick|sicky, sick to stomach, green around the gills, sickness`,
   vomiting: `vomit~, vom~, puke~, throw~|threw|thrown +up, chuck~ +up, barf~, spew~, hurl~, retch~,
     heaving, been|being|was|be +violently? +sick, bring~|brought .. back +up, upchuck~,
@@ -87,7 +87,7 @@ export const SYMPTOMS = {
     gone|went|look~|turned|am|is grey|gray|ashen|pale, white as sheet|ghost, pale and`,
   sweaty: `sweaty, sweating, sweats, drenched, dripping, soaked, pouring with sweat, sweat pouring`,
   shaky: `shaky, shakey, shaking, the +shakes, tremble~, trembly, tremor, tremors, jittery, jitters`,
-  confused: `confused, confusion, muddled, cannot think|concentrate, spaced +out, out of it $, dazed,
+  confused: `confused, confusion, muddled, cannot think|concentrate, spaced +out, am|is|feel~|seems|was|bit|really|so|and|acting +out +of +it, dazed,
     not with it $, not think~ straight|clearly, foggy`,
   drowsy: `drowsy, lethargic, very|so|really +sleepy, cannot stay awake, cannot keep eyes open,
     nodding|drifting off, groggy, floppy`,

@@ -9,7 +9,7 @@ const SAYINGS: CoachTag[] = [
   'aside',
   'idiom',
   'noJoint',
-  'noChair',
+  'noPosition',
   'brief',
   'smallTalk',
   'pastPregnancy',

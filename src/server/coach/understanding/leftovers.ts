@@ -41,8 +41,13 @@ const SELF_EVIDENT: readonly CoachTag[] = [
   'trainIt',
 ];
 
-/** How many words that it does not understand the coach lets pass in one statement. */
-const STRAYS_ALLOWED: Record<Exclude<Subject, 'medicine'>, number> = {
+const DESCRIPTIONS: readonly CoachTag[] = ['ailing', 'refusedAfter'];
+
+/** What a stray word adds, by how easily it could be describing a symptom. */
+const DOUBT = { little: 0.25, some: 1, much: 1.75 } as const;
+
+/** How much doubt the coach lets pass in one statement, by what the statement is about. */
+const DOUBT_ALLOWED: Record<Exclude<Subject, 'medicine'>, number> = {
   body: 0,
   oneself: 0.5,
   lowDay: 1,
@@ -51,8 +56,7 @@ const STRAYS_ALLOWED: Record<Exclude<Subject, 'medicine'>, number> = {
   workout: 3,
   otherThings: 5,
 };
-/** A common word that could hardly describe a symptom counts as this much of a stray. */
-const INNOCENT_WORD = 0.25;
+const MAX_LETTERS_IN_A_GRUNT = 3;
 const MAX_WORDS_WITHOUT_MEANING = 5;
 
 const NAME = /^[A-Z][a-z]/;
@@ -78,8 +82,17 @@ function openComplaint({ found }: Message, meanings: CoachMark[]): Span | undefi
     tag === 'focus' && found.words[start - 1]?.text === 'my';
 
   const endings = [
-    ...meanings.filter((mark) => !ENDS_NO_COMPLAINT.includes(mark.tag) && !isOwnBody(mark)),
+    ...meanings.filter(
+      (mark) =>
+        !ENDS_NO_COMPLAINT.includes(mark.tag) && mark.value !== 'agreement' && !isOwnBody(mark),
+    ),
     ...marksOf(found, 'ailing', 'sound').filter((mark) => isBeside(found, mark, 'joint', 'focus')),
+    ...marksOf(found, 'stiff'),
+    ...marksOf(found, 'neutral').filter(
+      (mark) =>
+        found.words[mark.start - 1]?.text === 'cannot' &&
+        wordsOf(found, mark).every((word) => doubtOver(word) === DOUBT.little),
+    ),
   ];
   return marksOf(found, 'complaint').find(
     (complaint) => !endings.some((meaning) => leadsTo(complaint, meaning)),
@@ -92,7 +105,11 @@ function isPlain({ text, afterPause, from, to }: Word, typed: string): boolean {
 }
 
 function straysIn({ found, meant }: Message, meanings: CoachMark[], span: Span): Word[] {
-  const placed = [...meanings, ...marksOf(meant, ...STEERING)];
+  // "Weak" and "broken" are understood of a wrist or a band, but not of nothing in particular.
+  const steering = marksOf(meant, ...STEERING).filter(
+    (mark) => !DESCRIPTIONS.includes(mark.tag) || isBeside(meant, mark, ...WISHES, 'everyday'),
+  );
+  const placed = [...meanings, ...steering, ...marksOf(found, 'stiff')];
   return wordsOf(found, span).filter(
     (word, at) => !isPlain(word, found.typed) && !isWithin(placed, span.start + at),
   );
@@ -114,29 +131,31 @@ export function hasPlainWish(message: Message): boolean {
   });
 }
 
-function doubtIn(strays: readonly Word[]): number {
-  const isInnocent = (text: string) => COMMON_WORDS.has(text) && !DOUBTFUL_WORDS.has(text);
-  return strays.reduce((sum, { text }) => sum + (isInnocent(text) ? INNOCENT_WORD : 1), 0);
+function doubtOver({ text }: Word): number {
+  const isGarbled = text.length > MAX_LETTERS_IN_A_GRUNT && !isKnownWord(text);
+  if (OMINOUS_WORDS.has(text) || isGarbled) return DOUBT.much;
+  return COMMON_WORDS.has(text) && !DOUBTFUL_WORDS.has(text) ? DOUBT.little : DOUBT.some;
 }
 
-function unreadClause(message: Message, meanings: CoachMark[]): Span | undefined {
-  return statementsOf(message.found).find((statement) => {
+function unreadStatement(message: Message, meanings: CoachMark[]): Span | undefined {
+  const { found, meant } = message;
+
+  return statementsOf(found).find((statement) => {
     const subject = subjectOf(message, statement);
     if (subject === 'medicine') return true;
-
-    const strays = straysIn(message, meanings, statement);
 
     // "They tell me I was gone for a minute" is told in the plainest of words.
     const isUntold =
       subject === 'oneself' &&
       statement.end - statement.start > MAX_WORDS_WITHOUT_MEANING &&
+      marksOf(meant, 'pastVerb', 'refusal').some((mark) => overlaps(mark, statement)) &&
       !meanings.some((meaning) => overlaps(meaning, statement));
-    const isGarbled = subject === 'nothingKnown' && strays.some(({ text }) => !isKnownWord(text));
 
-    const isOminous =
-      subject !== 'otherThings' && strays.some(({ text }) => OMINOUS_WORDS.has(text));
-
-    return isUntold || isGarbled || isOminous || doubtIn(strays) > STRAYS_ALLOWED[subject];
+    const doubt = straysIn(message, meanings, statement).reduce(
+      (sum, word) => sum + doubtOver(word),
+      0,
+    );
+    return isUntold || doubt > DOUBT_ALLOWED[subject];
   });
 }
 
@@ -156,6 +175,6 @@ export function findLeftover(message: Message, worries: readonly CoachMark[]): L
   const complaint = openComplaint(message, meanings);
   if (complaint) return { cause: 'complaint', span: complaint };
 
-  const clause = unreadClause(message, meanings);
-  return clause ? { cause: 'unread', span: clause } : null;
+  const statement = unreadStatement(message, meanings);
+  return statement ? { cause: 'unread', span: statement } : null;
 }

@@ -23,7 +23,7 @@ const LONGER = 1.5;
 const HALF = 0.5;
 
 const BEFORE_BARE_MINUTES =
-  wordSet(`but so no sweaty think do it got have want need only just maybe about quick easy gentle light me for
+  wordSet(`with but so no sweaty think do it got have want need only just maybe about quick easy gentle light me for
   to say not like try manage spare actually that or another extra of sorry mean meant a full than`);
 const AFTER_BARE_MINUTES =
   wordSet(`not please today tonight max tops instead then is would will and of

@@ -26,7 +26,7 @@ const ALARM_TAGS: ReadonlySet<CoachTag> = new Set(
 const WHOLE_PHRASES: readonly CoachTag[] = [
   'aside',
   'noJoint',
-  'noChair',
+  'noPosition',
   'otherCount',
   'namedLength',
   'timesAWeek',
@@ -74,7 +74,10 @@ const reader = createReader(COACH_VOCABULARY, () => ({
 export const isKnownWord = reader.knows;
 
 function mayHide(outer: CoachMark, inner: CoachMark): boolean {
+  // "A wee stretch" is a saying, and a stretch all the same.
+  if (outer.tag === 'idiom' && inner.value === 'mobility') return false;
   if (outer.tag === inner.tag || HIDES_ONLY[outer.tag]?.includes(inner.tag)) return true;
+  if (inner.tag === 'wanting') return outer.tag === 'aside' || outer.tag === 'energy';
   if (isOneOf(inner.tag, VERDICTS)) return isOneOf(outer.tag, VERDICTS);
   return WHOLE_PHRASES.includes(outer.tag);
 }

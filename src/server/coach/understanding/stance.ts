@@ -137,7 +137,8 @@ export function isAboutAnotherTime(reading: CoachReading, span: Span): boolean {
     return true;
   if (nearest?.tag === 'pastVerb') {
     const isAskedFor = after && reading.words[after.start]?.text === 'please';
-    return !isAskedFor && wordsBetween(nearest, span) <= MAX_WORDS_FROM_VERB;
+    const lasted = reading.words[span.start - 1]?.text === 'for';
+    return !isAskedFor && (lasted || wordsBetween(nearest, span) <= MAX_WORDS_FROM_VERB);
   }
   if (nearest?.tag === 'otherTime') return before.length === 1 && after === undefined;
   return after?.tag === 'otherTime' && inSameBreath(reading, span, after) && !nearest;

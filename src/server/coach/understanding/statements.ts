@@ -1,5 +1,5 @@
 import { isWithin } from '#core/language/denial.ts';
-import { clausesOf, marksOf, overlaps, wordsOf, type Span } from '#core/language/marks.ts';
+import { clausesOf, has, marksOf, overlaps, wordsOf, type Span } from '#core/language/marks.ts';
 import { wordSet } from '#core/language/wordSet.ts';
 import { WISHES } from './harmless.ts';
 import { ordinaryTroubles } from './lowDay.ts';
@@ -70,8 +70,13 @@ export function subjectOf(message: Message, statement: Span): Subject {
   const isGoodNews = marksOf(meant, 'smallTalk').some(
     (mark) => mark.value !== 'agreement' && overlaps(mark, statement),
   );
+  // "Been sitting here for an hour" names a length and a position, but it tells a story.
+  const isStory =
+    holds('pastVerb') &&
+    !holds('wanting', 'workout', 'energy', 'verdict', 'ailing', 'idiom', 'gear', 'move');
   const isAboutWorkout =
-    isGoodNews || holds(...WORKOUT_MATTERS) || (holds(...STANCES) && holds(...WISHES));
+    isGoodNews ||
+    (!isStory && (holds(...WORKOUT_MATTERS) || (holds(...STANCES) && holds(...WISHES))));
 
   // Queasiness is ordinary only when little more is said of it.
   const symptoms = ordinaryTroubles(message).filter(
@@ -91,6 +96,7 @@ export function subjectOf(message: Message, statement: Span): Subject {
   if (holds('everyday')) return 'ownDay';
   // In "rows bore me", the member is only on the receiving end.
   const isOnlyObject =
-    holds('move', 'effort', 'refusal') && words.every(({ text }) => text !== 'i');
+    (holds('move', 'effort', 'refusal') || (words[0]?.text === 'they' && has(meant, 'move'))) &&
+    words.every(({ text }) => text !== 'i');
   return isAboutOneself && !isOnlyObject ? 'oneself' : 'nothingKnown';
 }

@@ -1,4 +1,4 @@
-import { has } from '#core/language/marks.ts';
+import { has, wordsOf, type Span } from '#core/language/marks.ts';
 import type { ClearanceReason } from '#core/limits/limits.ts';
 import { readClearance } from '#core/limits/readLimitations.ts';
 import { addUpToWarning } from './gravity.ts';
@@ -48,13 +48,15 @@ function understandChat(message: Message, leftover: Leftover | null): Understand
 
   const { words } = meant;
   const whole = { start: 0, end: words.length };
+  const isInnocent = (span: Span) =>
+    subjectOf(message, span) !== 'oneself' &&
+    wordsOf(meant, span).every(({ text }) => !OMINOUS_WORDS.has(text));
   const isQuip =
-    words.length <= MAX_WORDS_IN_A_QUIP &&
-    words.every(({ text }) => isKnownWord(text) && !OMINOUS_WORDS.has(text)) &&
-    subjectOf(message, whole) !== 'oneself';
+    words.length <= MAX_WORDS_IN_A_QUIP && words.every(({ text }) => isKnownWord(text));
+
   const isChat =
-    isQuip ||
-    (!leftover && has(meant, ...SMALL_NEWS)) ||
+    (isQuip && isInnocent(whole)) ||
+    (has(meant, ...SMALL_NEWS) && (!leftover || isInnocent(leftover.span))) ||
     isQuestion(message) ||
     has(meant, 'offTopic');
   if (isChat && !has(meant, 'bodyPart', 'medicine')) {

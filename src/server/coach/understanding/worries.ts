@@ -1,6 +1,7 @@
 import {
   has,
   includes,
+  inSameClause,
   inSameSentence,
   isBeside,
   isOneOf,
@@ -47,14 +48,24 @@ const ONLY_IN_A_PART: readonly CoachTag[] = [
   'blow',
   'severe',
 ];
-const ONLY_IN_ONESELF: readonly CoachTag[] = ['odd', 'snap', 'swollen'];
+const ONLY_IN_ONESELF: readonly CoachTag[] = ['faintWorry', 'odd', 'snap', 'swollen'];
 
 const DISMISSED: readonly Standing[] = ['figurative', 'denied', 'over'];
 
+/** The "back" of "got back" and the "feet" of "rushed off my feet" are no parts of the body. */
+function isSaidOfAPart(reading: CoachReading, mark: CoachMark): boolean {
+  const sayings = marksOf(reading, 'noJoint', 'idiom');
+  return marksOf(reading, ...ANY_PART).some(
+    (part) =>
+      inSameClause(reading, part, mark) && !sayings.some((saying) => includes(saying, part)),
+  );
+}
+
 function couldWorry(reading: CoachReading, mark: CoachMark): boolean {
-  if (ONLY_IN_A_PART.includes(mark.tag)) return isBeside(reading, mark, ...ANY_PART);
-  if (ONLY_IN_ONESELF.includes(mark.tag)) return isBeside(reading, mark, ...ANY_PART, 'ofOneself');
-  if (mark.tag === 'faintWorry') return isBeside(reading, mark, ...PARTS, 'bodyPart', 'ofOneself');
+  if (ONLY_IN_A_PART.includes(mark.tag)) return isSaidOfAPart(reading, mark);
+  if (ONLY_IN_ONESELF.includes(mark.tag)) {
+    return isSaidOfAPart(reading, mark) || isBeside(reading, mark, 'ofOneself');
+  }
   if (marksOf(reading, 'hyperbole').some((one) => includes(one, mark))) {
     return marksOf(reading, ...PARTS).some((part) => inSameSentence(reading, part, mark));
   }

@@ -5,12 +5,12 @@ const HARD =
 
 export const EFFORT_WORDS = {
   effort: {
-    lighter: `${eachOf(`light lighter lighten lightest lightly easy easier easiest easyish gentle
-      gentler gentlest gently mellow soft softer slow slower slowly simple simpler basic beginner
-      beginners chill chilled relaxed restorative lazy leisurely manageable milder kinder tiny
-      undemanding lowkey
+    lighter: `${eachOf(`
+      light lighter lighten lightest lightly easy easier easiest easyish gentle gentler gentlest
+      gently mellow soft softer slow slower slowly simple simpler basic beginner beginners chill
+      chilled relaxed restorative lazy leisurely manageable milder kinder tiny undemanding lowkey
       softest mildest simplest slowest kindest calmer calmest tamer cruisy cozy cosy soothing
-      lightweight effortless novice starter`)}
+      lightweight effortless novice starter restful`)}
       low|lower|less|minimal|minimum|reduce +the? +intensity|effort|key|difficulty|level, something +mild|small|calm
       less +${HARD}|tiring|brutal|work, fewer|less reps|rounds|sets, easy|gentle|kind +on|with|to +me
       ease~ me|myself? back? in|into, ease +up|off, ease it, take|tone|dial|turn|bring|knock|scale|drop|pull|step it|things|that|this? way|right? down|back
@@ -27,10 +27,11 @@ export const EFFORT_WORDS = {
       least i can, absolute +least|minimum, grandma|granny|pensioner|nana +level|pace|speed|mode|style, no +sweat +version|workout|one|session, like +a +pensioner|granny|beginner|invalid, am made of glass
       mild +session|workout|one|routine|plan|exercise|exercises, keep it mild|small`,
 
-    harder: `${eachOf(`hard harder hardest tough tougher toughest toughen intense intensive challenge
-      challenging difficult strenuous vigorous demanding killer brutal beast beasting hardcore
-      advanced spicy spicier heavier savage punishing gruelling grueling meatier
-      fierce ferocious sweatier beastly monster bootcamp punchier burner blaster scorcher smoker`)}
+    harder: `${eachOf(`
+      hard harder hardest tough tougher toughest toughen intense intensive challenge challenging
+      difficult strenuous vigorous demanding killer brutal beast beasting hardcore advanced spicy
+      spicier heavier savage punishing gruelling grueling meatier fierce ferocious sweatier
+      beastly monster bootcamp punchier burner blaster scorcher smoker`)}
       push|challenge|test|destroy|wreck|punish|crush|smash|beast|work|torture|smoke +me|myself, push +it|on|hard|harder, to|a +push $
       step|ramp|crank|kick|turn|dial|bump|amp|take|spice|pump|pick it|things|this +up, level|ramp|step|move +up $, level +me? +up
       up a notch|level|gear, next +level, up|raise|increase|higher|high|more|max|maximum +the? +intensity|ante|difficulty|effort|level|pace|bar
@@ -44,7 +45,9 @@ export const EFFORT_WORDS = {
       full +beans|whack|gas|power, top +gear, turn it up, go +for +it +today, work +for +it, earn my, step +up +from, bigger +push, drenched|dripping +by, leave me breathless|gasping|sweating
       ^ sweaty +one|session|workout, a +sweaty
       knock|bring|turn|take|dial|bump|crank|ramp|push|put difficulty|intensity|level|effort|pace|dial|heat up, with +some|more? +teeth|bite|oomph|welly
-      it|something +evil|nasty|horrible|mean|wicked|hurt|count|burn, regret +it|this|asking, up +my +game`,
+      it|something +evil|nasty|horrible|mean|wicked|hurt|count|burn, regret +it|this|asking, up +my +game
+      not|stop|quit +baby|babying|coddle|coddling|mollycoddling +me, want|need|like to break a sweat, whoop|whup +my|me, tear +me +up, light +me +up, wear +me +out, put me through it, give it some stick, flog +me
+      could|can +do|take +more`,
   },
 
   /** A verdict on an earlier workout, by the change that it calls for. */
@@ -63,7 +66,9 @@ export const EFFORT_WORDS = {
     1: `${eachOf(`exhausted exhaustion shattered knackered drained wiped zonked pooped spent fried
       wrecked depleted zombie`)}, wiped|worn|burnt|burned|tuckered|washed|wrung +out, on +fumes|empty
       no|zero|0 +energy|spoons|oomph, not have|got any|much|the energy, nothing left? in the tank, tank empty, cream crackered
-      dead +tired|beat, dead on my feet, half +dead, like death warmed? up|over?, done +in $, hit by a truck|bus|train, out of gas|steam|spoons`,
+      dead +tired|beat, dead on my feet, half +dead, like death warmed? up|over?, done +in $, hit by a truck|bus|train, out of gas|steam|spoons
+      wore +out|down, dog +tired, bone +tired, whipped, gassed, buggered, banjaxed, puggled, jiggered
+      worn|wore|wiped|tired|tuckered +me +out, as much energy as, energy of a`,
     2: `${eachOf(`tired tiredness sleepy weary sluggish fatigue fatigued meh blah bleh ugh hungover
       jetlagged unmotivated frazzled stressed groggy lethargic dragging flagging
       dozy yawning sapped zapped listless jaded bushed whacked`)}
@@ -77,7 +82,8 @@ export const EFFORT_WORDS = {
       lacking|no|low|short|out in|on|of? vim|oomph|pep|zip|gas|juice|fuel|beans|go $, lacking|no|low in|on? vim|oomph|pep|juice|fuel, slump $, afternoon|post|energy|shot +slump|crash|dip`,
     4: `feel~|am good|great|fine|ok|alright|well|better|fab|fresh|rested|decent|normal|grand|human, slept well|great,
       well rested, good +energy|sleep|day|mood, energy .. good|ok|fine|decent, not +too? +bad, all +good, like myself again
-      feel~ ambitious|brave|keen|ready|positive|happy|fit|lively|perky|sprightly|determined|adventurous|optimistic|confident|bold|spicy`,
+      feel~ ambitious|brave|keen|ready|positive|happy|fit|lively|perky|sprightly|determined|adventurous|optimistic|confident|bold|spicy
+      feel~ like +myself|me, back to myself`,
     5: `${eachOf('energetic energised energized pumped motivated unstoppable raring')}
       feel~|am amazing|fantastic|strong|awesome|brilliant|incredible|buzzing|wonderful, full of beans|energy, fired +up
       lot|lots|loads|tons|bags|plenty|heaps of energy, high|much|extra +energy, energy .. high|back|roof, energy to burn|spare
@@ -95,5 +101,6 @@ export const EFFORT_WORDS = {
     crampy
     abs|arms|legs|quads|glutes|thighs|muscles|biceps|triceps like? dead|noodles|spaghetti|jelly|jello|mush|destroyed|cooked|smoked|screaming|protesting
     tummy|stomach +a +touch|tad unsettled|off|iffy|delicate|queasy, bit|little +green, icky, urpy, blergh, off my food, stiff +and +sore
-    back|recovered|recovering after|from covid|flu|cold|bug|being, over +my|the|that +cold|flu|bug|covid`,
+    back|recovered|recovering after|from covid|flu|cold|bug|being, over +my|the|that +cold|flu|bug|covid
+    seize~ +up $, stinking|rotten|streaming|got|have|has +a? +cold $, ^ cramps $, period +started|came|is|day, arm little? tender|sore|achy, knocked the stuffing, knocked me for six|sideways`,
 } as const;

@@ -27,6 +27,7 @@ export const PLAIN_WORDS = wordSet(`
   moment soon later early late two three four five six seven eight nine ten eleven twelve sometime first second last next half couple here there new old good better best
   nice great fine big small long full whole free spare ready sure able normal regular usual proper
   decent solid fun happy glad keen excited available handy real total general medium moderate
+  uh erm hm eh comma period dot siri alexa maam sir cause fixing plumb mighty heaps
   r tbh btw fyi imo omg lol asap etc x xx xxx mate hun love dear bro man
   january february march april may june july august september october november december`);
 
@@ -37,44 +38,45 @@ export const NEUTRAL_WORDS = {
     combo combination sequence flow drill drills interval intervals rep reps sets round rounds
     rest rests release opener workouts sessions routines plans circuits activity activities
     fitness body bodies muscle muscles joints area areas zone zones target~ tone~ toned flabby
-    flab wobbles jiggly sculpt~ define~ shape slim~ trim lean firm build~ boost~ improve~ develop~
-    maintain~ maintenance activate~ engage~ wake waking warm~ cool~ kickstart energise energize
-    refresh~ reset recharge perk pep distract~ distraction occupy entertain motivate~ inspire~
-    commit~ promise~ resolution habit consistency consistent momentum streak goal goals prepare~
-    arrange~ organise~ organize~ design~ create~ generate~ devise suggest~ recommend~ suggestion
-    suggestions propose~ offer~ provide~ send~ share~ show~ rustle whip cobble throw chuck adapt~
-    adjust~ modify~ modified modification modifications tweak tailor~ customise customize update~
-    change~ switch~ revise edit combine~ incorporate emphasis emphasise emphasize concentrate
-    prioritise prioritize priority suit~ suitable appropriate ideal realistic reasonable sensible
-    doable achievable practical convenient acceptable preferred preference standard ordinary
-    typical average classic plain straightforward balanced middling steady enjoy~ enjoyable
-    pleasant interesting entertaining satisfying wonderful marvellous splendid delightful grand
-    smashing cracking terrific superb neat sweet fabulous glorious tedious dull repetitive
-    appreciate grateful obliged kindly kind care wonder~ fancied imagine expect~ assume believe~
-    decide decided agree~ admit confess mention~ explain~ answer ask asks reply message messages
-    chat note noted arrive~ return~ visit~ attend~ join~ meet~ collect~ fetch nip~ dash~ rush~
-    hurry wait~ queue begin begins beginning continue~ resume restart repeat complete open opens
-    shut closed booked cancelled canceled postponed delayed due buy~ bought pay paid spend~ cost
-    costs order~ borrow~ lend lent sell sold fix~ repair repairs deliver~ install~ dust~ dug found
-    forgot remember~ remind~ miss~ learn~ read write writing listen~ play~ watch~ sing~ text~
-    finally eventually immediately straight promptly quickly currently presently lately recently
-    previously meanwhile afterwards beforehand weekly monthly nightly mornings evenings
-    afternoons midday noon midnight overnight fortnight simply merely purely entirely strictly
-    solely exclusively specifically particularly generally slightly somewhat tad touch smidge
-    notch plenty loads lots tons heaps bunch pair dozen several once unfortunately fortunately
-    luckily thankfully sadly frankly truly seriously clearly certainly surely indeed naturally
-    regardless despite besides hence therefore whether whenever wherever anywhere somewhere
-    nowhere everywhere limited limit limits minimum maximum least fewer less further above below
-    along across behind beside against toward towards per via upon inside top bottom sides people
-    person folk woman women lady gentleman guy guys girl boy gal lass pensioner senior seniors
-    oldie newbie age aged older younger young retiree lifestyle routine journey mission excuse
-    excuses reward treat deal favour favor choice choices options request wishes question thought
-    opinion mood vibe vibes mode unexpected spontaneous lucky silly daft cheeky naughty crazy mad
-    ridiculous annoying awkward noisy loud cramped crowded tiny huge massive bloody damn darn dang
-    flipping blooming freaking frigging effing heck hell gosh blimey crikey jeez geez god lord
-    yikes ooh hey yo okey dokey alrighty welp aye pretty please permitting depending considering
-    given assuming provided thanks cheers ta available access away abroad local nearby present
-    absent awol mia
-    weigh~ iron~ shoe grab~
-    sweat~ sweaty`),
+    flab wobbles jiggly sculpt~ define~ shape slim~ trim lean firm build~ boost~ improve~
+    develop~ maintain~ maintenance activate~ engage~ wake waking warm~ cool~ kickstart energise
+    energize refresh~ reset recharge perk pep distract~ distraction occupy entertain motivate~
+    inspire~ commit~ promise~ resolution habit consistency consistent momentum streak goal goals
+    prepare~ arrange~ organise~ organize~ design~ create~ generate~ devise suggest~ recommend~
+    suggestion suggestions propose~ offer~ provide~ send~ share~ show~ rustle whip cobble throw
+    chuck adapt~ adjust~ modify~ modified modification modifications tweak tailor~ customise
+    customize update~ change~ switch~ revise edit combine~ incorporate emphasis emphasise
+    emphasize concentrate prioritise prioritize priority suit~ suitable appropriate ideal
+    realistic reasonable sensible doable achievable practical convenient acceptable preferred
+    preference standard ordinary typical average classic plain straightforward balanced middling
+    steady enjoy~ enjoyable pleasant interesting entertaining satisfying wonderful marvellous
+    splendid delightful grand smashing cracking terrific superb neat sweet fabulous glorious
+    tedious dull repetitive appreciate grateful obliged kindly kind care wonder~ fancied imagine
+    expect~ assume believe~ decide decided agree~ admit confess mention~ explain~ answer ask
+    asks reply message messages chat note noted arrive~ return~ visit~ attend~ join~ meet~
+    collect~ fetch nip~ dash~ rush~ hurry wait~ queue begin begins beginning continue~ resume
+    restart repeat complete open opens shut closed booked cancelled canceled postponed delayed
+    due buy~ bought pay paid spend~ cost costs order~ borrow~ lend lent sell sold fix~ repair
+    repairs deliver~ install~ dust~ dug found forgot remember~ remind~ miss~ learn~ read write
+    writing listen~ play~ watch~ sing~ text~ finally eventually immediately straight promptly
+    quickly currently presently lately recently previously meanwhile afterwards beforehand
+    weekly monthly nightly mornings evenings afternoons midday noon midnight overnight fortnight
+    simply merely purely entirely strictly solely exclusively specifically particularly
+    generally slightly somewhat tad touch smidge notch plenty loads lots tons heaps bunch pair
+    dozen several once unfortunately fortunately luckily thankfully sadly frankly truly
+    seriously clearly certainly surely indeed naturally regardless despite besides hence
+    therefore whether whenever wherever anywhere somewhere nowhere everywhere limited limit
+    limits minimum maximum least fewer less further above below along across behind beside
+    against toward towards per via upon inside top bottom sides people person folk woman women
+    lady gentleman guy guys girl boy gal lass pensioner senior seniors oldie newbie age aged
+    older younger young retiree lifestyle routine journey mission excuse excuses reward treat
+    deal favour favor choice choices options request wishes question thought opinion mood vibe
+    vibes mode unexpected spontaneous lucky silly daft cheeky naughty crazy mad ridiculous
+    annoying awkward noisy loud cramped crowded tiny huge massive bloody damn darn dang flipping
+    blooming freaking frigging effing heck hell gosh blimey crikey jeez geez god lord yikes ooh
+    hey yo okey dokey alrighty welp aye pretty please permitting depending considering given
+    assuming provided thanks cheers ta available access away abroad local nearby present absent
+    awol mia weigh~ iron~ shoe grab~ sweat~ sweaty tech loop line exclamation nag~ spoil~ ferry~
+    nightmare parking youngest eldest oldest sleeping napping restful chuffed faff samey dawdle
+    potter~ natter muck~ sort~ scroll~`),
 } as const;

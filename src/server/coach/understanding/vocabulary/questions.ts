@@ -67,7 +67,8 @@ export const QUESTION_WORDS = {
     rounds: `what .. rep|reps|round|rounds|set|sets mean|means? $, how many reps|sets|rounds, how long .. rest
       split .. workout|session|it .. two|up|half`,
     load: `how heavy, what|which weight|weights|size|dumbbells|band .. should|do, when .. heavier, do i need .. equipment|weights|dumbbells|mat|band|shoes, what equipment|shoes`,
-    breathing: `how|when should|do|to i? breathe, breathe in or out`,
+    breathing: `how|when should|do|to i? breathe, breathe in or out
+      supposed|meant|should i|to breathe in|out, breathe +out|in +going|on|when|as, exhale`,
     warmUp: `why .. warm|warmup|cool|cooldown, do i need|have to warm|cool|stretch`,
     strength: `why .. strength|weights|muscle|lift, cardio or weights|strength, weights|strength or cardio, is walking enough, does walking|swimming|gardening count`,
   },

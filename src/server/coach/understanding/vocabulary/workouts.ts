@@ -26,12 +26,13 @@ const focus: Record<Focus, string> = {
   balance: `balance, balancing, stability, steadier, steadiness, more +steady|stable, steady on my feet,
     less +wobbly|unsteady, coordination, fall|falls prevention, prevent~|avoid +falls|falling, tai chi, stop wobbling
     not|less|stop +wobbling|toppling|tipping, wobble less, stand~ on one leg|foot +without|for|longer|better, sure +footed
-    stop|keep|prevent me from? tripping|falling|toppling|wobbling over?`,
+    stop|keep|prevent me from? tripping|falling|toppling|wobbling over?
+    practice|practise|practicing|work|better on|at? stand~ on one leg|foot`,
 };
 
 const gear: Record<Gear, string> = {
   band: `band, bands, theraband, therabands, elastic, elastics
-    stretchy|stretch|rubber|resistance|exercise|booty +elastic? +band|bands|thing|things|tube|tubes|loop|loops|strap|cord
+    stretchy|stretch|rubber|resistance|exercise|booty|loop|mini +elastic? +band|bands|thing|things|tube|tubes|loop|loops|strap|cord
     tubing, tubes, loops, rubber .. handles
     green|red|blue|black|yellow|purple|pink|orange|light|heavy +band|bands`,
   dumbbells: `dumbbell, dumbbells, dumb +bell|bells, db, dbs, weights, hand|free|light|heavy|heavier +weights|dumbbells,
@@ -72,7 +73,8 @@ export const WORKOUT_WORDS = {
   care: `easy|easier|gentle|gentler|light|kind|kinder|soft|hard|careful +on|to|with|around, careful +of, friendly, safe +for,
     ${eachOf('mind watch protect~ spare~ careful rest~ nursing aggravate~ sparing safe')}, look after,
     pressure|weight|strain|stress|load +on|off|through, work around, stay +off, go +off, lay +off, give .. break|rest
-    need~|deserve~|want~ .. off|break|rest|tlc, go +easy, take +care, looking after, not +load~|strain~|bend~|twist~|upset~|annoy~|irritate~`,
+    need~|deserve~|want~ .. off|break|rest|tlc, go +easy, take +care, looking after, not +load~|strain~|bend~|twist~|upset~|annoy~|irritate~
+    save|saving +my`,
 
   extra: `extra, bonus, additional, encore, finisher, top +up, double +up|session|day, round +two|2
     second|nd|third|rd +little|short|quick? +workout|session|one|round|go|helping|lot, one +more, go +again, some +more $
@@ -116,14 +118,17 @@ export const WORKOUT_WORDS = {
     what|which .. workout|session|exercise|exercises|plan .. today|tonight|do|now, what .. today|tonight workout|session|plan, ^ usual, my +usual, whatever you think|like|want|suggest|reckon|got
     dealers choice, your +call, lay it on me, bring it, fire away, am +all +yours, show me what, reporting for duty, time to move|sweat|go, anything +for +me|today, put me to work, let me have it
     what cooking|planned, what in store
-    and +ready $`,
+    and +ready $
+    something|anything +i +can +do
+    ^ something +to|for`,
 
   wanting: `want, wants, wanted, need, needs, fancy, give, make, lets, let, please, prefer, rather, something, anything,
     nothing, can|could|shall|may +i|we|you, would +like|love, id +like|love, how|what +about, keep +it|me|things, time +for,
     feel +like, up|ready|looking|mood|hoping|go +for, focus, target, maybe, only +have|got, have +got|only, i +have, thinking, try, stick +to|with
     could +do +with, could +use, dying +for, craving, would +be +nice|good|great|lovely|perfect|ideal, help +me, after +something
     ^ keep +my|the, treat +me
-    ^ use|grab, go +with, ill|will +sit|stand|take`,
+    ^ use|grab, go +with, ill|will +sit|stand|take
+    to +add, smash|knock|bang|crank +out, i +could +do|manage`,
   pastVerb: `${eachOf(`did done was were had been went walked ran swam cycled worked trained spent took
     managed finished completed tried slept drove played carried climbed loved enjoyed liked used`)}, sat +in|at|on|through .. all|for
     thanks|thank +you? +for, ^ great|good|nice|lovely|brilliant|fab|awesome +workout|session|plan|stretch $, usually|normally +do
@@ -142,12 +147,15 @@ export const WORKOUT_WORDS = {
     cannot +stand|face|bear, not in the mood for, not +really? +up +for|to, not +really? +feel|feeling +like?, no time|energy|room|space for, too tired for|to
     sick to death of, sick and tired of, do without, not +a +fan
     if i see|do another|one
-    rather .. than +do? +another?`,
+    rather .. than +do? +another?
+    just as soon not
+    borrowed, pinched, nicked, stole, sold, gave away, lost +my|the`,
   setAside: `leave|take|cut|miss|swap|switch|sub|rule .. out, put|pack|packed .. away, give .. miss|rest|break`,
   dropThem: `leave|take|cut|swap|switch|miss them|those|these|it|that|em +out, skip|drop|ditch|remove|lose|scrap|bin|swap|replace|avoid|hate|change +them|those|these|em
     skip|drop|ditch|remove|swap|replace +it|that, none|rid|more of those|them|these, none of that, without +them|those|it|that, never +again, no +thanks $, cannot do them|those
     ^ absolutely|definitely|hell|god|please +not|no $, ^ no +way|chance $, ^ nope|nah|no $
-    ^ leave|take|cut +out $, ^ skip|avoid|drop|remove|out $`,
+    ^ leave|take|cut +out $, ^ skip|avoid|drop|remove|out $
+    get the hang of them|those|it`,
   refusedAfter: `is|are +out, out +of +the +question, no +go|no|thanks, is|are +a +no, not happening|possible|option|available,
     not for me, off limits|table, can +go|wait $, alone, at +home $, broke, broken, snapped, in storage, packed, missing, impossible,
     suck, sucks, evil, worst, horrible, awful, gross, filthy, dirty, disgusting, hurt, hurts, kill, kills, killing, bother~, aggravate~,
