@@ -1,0 +1,2 @@
+export { ExportScreen } from './ExportScreen.tsx';
+export { ImportScreen } from './ImportScreen.tsx';

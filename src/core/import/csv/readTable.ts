@@ -1,0 +1,116 @@
+import { eachInSlices, type Pace } from '../pace.ts';
+import { reasons } from '../problems.ts';
+import { type Heading, headingOf, isSubject } from './headings.ts';
+import { type Layout, layoutOf, TYPES_SAMPLED } from './layout.ts';
+import { clockIn, type WrittenDate, type WrittenTime } from './moments.ts';
+import { amountReader, type WrittenAmount } from './rowAmounts.ts';
+import { injectionReader, partAt, type WrittenInjection } from './rowInjections.ts';
+import { dateReader, timeColumns } from './rowMoments.ts';
+import { cellAt, type Row } from './rows.ts';
+import { columnsFor, sampleOf, type Table } from './tables.ts';
+import { NOT_A_READING } from './vocabulary.ts';
+import { hasAny, isBlank, remembering } from './words.ts';
+
+/** An entry as the file has it, before units, the order of dates and the zone are settled. */
+export interface Written {
+  line: number;
+  date: WrittenDate;
+  clock: WrittenTime | null;
+  person: string;
+  what: WrittenAmount | WrittenInjection;
+}
+
+export interface Findings {
+  entries: Written[];
+  skipped: { line: number; reason: string }[];
+}
+
+/** Gives the reader of what a row says that it is, where it says so. */
+function typeReader(table: Table, layout: Layout): (row: Row) => Heading | undefined {
+  const readHeading = remembering(headingOf);
+  const { type: column } = layout;
+  if (!column) {
+    const [label] = columnsFor(table, 'type');
+    return (row) => {
+      const type = readHeading(cellAt(row, label));
+      return hasAny(type.words, NOT_A_READING) ? { ...type, role: 'other' } : undefined;
+    };
+  }
+
+  // Of "Weight" and "Weight average" in one column, only the plainer is the weight.
+  const types = sampleOf(table, column, TYPES_SAMPLED).map(readHeading);
+  const weights = types.filter(({ role }) => role === 'weight');
+  const leastDoubt = Math.min(...weights.map(({ doubt }) => doubt));
+  return (row) => {
+    const type = readHeading(cellAt(row, column));
+    return type.role === 'weight' && type.doubt > leastDoubt ? { ...type, role: 'other' } : type;
+  };
+}
+
+/** An unquoted comma moves every later cell along, and makes 95 out of "95,4". */
+function spillsOver({ cells }: Row, { columns }: Table, { weights }: Layout): boolean {
+  if (cells.length <= columns.length) return false;
+  const isWeightSplit = weights.some(({ index }) =>
+    /^\d+,\d\d?$/.test(cells.slice(index, index + 2).join()),
+  );
+  const hasExtras = cells.slice(columns.length).some((cell) => !isBlank(cell));
+  return isWeightSplit || (hasExtras && columns.at(-1)?.role !== 'note');
+}
+
+/** Adds a table's entries to `findings`. Gives false for a table about something else. */
+export async function readTable(table: Table, findings: Findings, pace: Pace): Promise<boolean> {
+  const layout = layoutOf(table);
+  if (!layout) return false;
+  const readInjections = injectionReader(table, layout);
+  if (!readInjections && layout.weights.length + layout.bodyParts.length === 0) return false;
+
+  const readAmounts = amountReader(layout);
+  const readType = typeReader(table, layout);
+  const readClock = remembering(clockIn);
+  const { readDate, hasDateLines } = dateReader(table, layout);
+  const times = timeColumns(table, layout);
+  const isUtc = [layout.date, ...layout.times].some(({ text }) => /(utc|gmt)\W*$/i.test(text));
+  const otherTypes = new Set<string>();
+
+  await eachInSlices(table.rows, pace, (row) => {
+    const { line } = row;
+    function skip(reason: string): void {
+      findings.skipped.push({ line, reason });
+    }
+
+    const moment = readDate(row);
+    if (spillsOver(row, table, layout)) return skip(reasons.extraCells);
+    if (!moment) return skip(reasons.badDate(cellAt(row, layout.date)));
+    const { date, clock: dateClock } = moment;
+    if (!date) return skip(reasons.noDate);
+    if (hasDateLines && row.cells.filter(Boolean).length === 1) return;
+
+    const type = readType(row);
+    if (type && !isSubject(type.role)) {
+      if (!otherTypes.has(type.text)) skip(reasons.otherType(type.text));
+      otherTypes.add(type.text);
+      return;
+    }
+
+    const add = (what: Written['what'], timeCell: string) => {
+      const written = timeCell ? readClock(timeCell) : dateClock;
+      if (timeCell && !written) return skip(reasons.badTime(timeCell));
+
+      // A date with its own offset is a whole moment, which a local time beside it only repeats.
+      const own = typeof dateClock?.offsetMinutes === 'number' ? dateClock : written;
+      const clock = own && isUtc ? { ...own, offsetMinutes: own.offsetMinutes ?? 0 } : own;
+      findings.entries.push({ line, date, clock, person: cellAt(row, layout.person), what });
+    };
+
+    const amounts = readAmounts(row, type);
+    const injections = readInjections?.(row, type) ?? [];
+    if (amounts.length + injections.length === 0) skip(reasons.noValue);
+
+    for (const amount of amounts) add(amount, partAt(cellAt(row, times.amount), 0));
+    for (const injection of injections) {
+      if (injection.objection) skip(injection.objection);
+      else add(injection, partAt(cellAt(row, times.injection), injection.position));
+    }
+  });
+  return true;
+}

@@ -1,0 +1,110 @@
+import Papa from 'papaparse';
+import type { Pace } from '../pace.ts';
+import { MAX_CSV_COLUMNS, MAX_CSV_LINES, refusals, UnusableFile } from '../problems.ts';
+import { headingOf } from './headings.ts';
+
+export interface Row {
+  /** Where the row starts, as a text editor counts. */
+  line: number;
+  cells: string[];
+}
+
+export interface CellSource {
+  index: number;
+  /** For a value that is spread over several columns, all of them. */
+  parts?: number[];
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const CHUNK_LENGTH = 32_768;
+const MAX_CHUNKS_IN_A_ROW = 8;
+const LINES_SEARCHED = 100;
+
+/** Spreadsheets keep a value as text by writing ="value" or 'value. */
+const KEPT_AS_TEXT = /^=?"([^"]*)"$|^'(?=\d)([^']*)'?$/;
+const INVISIBLE = /[\0\u200b\u200e\u200f]/g;
+const FULL_WIDTH = /[\uff01-\uff5e]+/g;
+
+function tidied(cell: string): string {
+  return cell
+    .trim()
+    .replace(KEPT_AS_TEXT, '$1$2')
+    .replace(INVISIBLE, '')
+    .replace(FULL_WIDTH, (letters) => letters.normalize('NFKC'))
+    .trim();
+}
+
+/** Counting separators would be misled by titles and decimal commas, so the header decides. */
+function delimiterOf(text: string): string {
+  const lines = text.slice(0, CHUNK_LENGTH).split('\n', LINES_SEARCHED);
+  const scores = DELIMITERS.map((delimiter) => {
+    const rolesByLine = lines.map((line) => {
+      const cells = line.split(delimiter);
+      const roles = new Set(cells.map((cell) => headingOf(cell).role));
+      roles.delete('other');
+      if (cells.length < 2) return 0;
+      return roles.has('when') ? 2 * roles.size : roles.size;
+    });
+    return Math.max(...rolesByLine);
+  });
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+function linesIn(cells: readonly string[]): number {
+  return cells.reduce((sum, cell) => sum + (cell.match(/\n/g)?.length ?? 0), 1);
+}
+
+export function cellAt({ cells }: Row, column: CellSource | undefined): string {
+  if (column?.parts)
+    return column.parts
+      .map((index) => cells[index])
+      .join(' ')
+      .trim();
+  return (column && cells[column.index]) ?? '';
+}
+
+/** The rows that hold anything. */
+export function readRows(file: string, pace: Pace): Promise<Row[]> {
+  const lines = file.replace(/\r*\n|\r/g, '\n');
+  const delimiter = delimiterOf(lines);
+  // A quote opens a cell only straight after the separator, and people type a space between them.
+  const text = lines.replace(new RegExp(`[${delimiter}] +"(?!")`, 'g'), `${delimiter}"`);
+  const rows: Row[] = [];
+  let line = 1;
+  let chunksInOneRow = 0;
+
+  async function take({ data, errors, meta }: Papa.ParseResult<string[]>): Promise<void> {
+    const misquoted = new Set(errors.map(({ row }) => row));
+    data.forEach((written, index) => {
+      const lineCount = linesIn(written);
+      // A stray quote swallows the rows below it, which must not go missing unnoticed.
+      if (misquoted.has(index) && lineCount > 1) throw new UnusableFile(refusals.openQuote(line));
+
+      // Spreadsheets can pad a row with thousands of empty cells.
+      if (written.slice(MAX_CSV_COLUMNS).some(Boolean))
+        throw new UnusableFile(refusals.tooWide(line));
+      const cells = written.slice(0, MAX_CSV_COLUMNS).map((cell) => cell && tidied(cell));
+      if (cells.some(Boolean)) rows.push({ line, cells });
+      line += lineCount;
+    });
+
+    chunksInOneRow = data.length === 0 ? chunksInOneRow + 1 : 0;
+    if (chunksInOneRow > MAX_CHUNKS_IN_A_ROW) throw new UnusableFile(refusals.endlessRow(line));
+    if (rows.length > MAX_CSV_LINES) throw new UnusableFile(refusals.tooLong);
+    await pace(meta.cursor / text.length);
+  }
+
+  return new Promise((resolve, reject) => {
+    const config = {
+      delimiter,
+      newline: '\n' as const,
+      chunkSize: CHUNK_LENGTH,
+      chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
+        parser.pause();
+        take(results).then(() => parser.resume(), reject);
+      },
+      complete: () => resolve(rows),
+    };
+    Papa.parse<string[]>(text, config);
+  });
+}
