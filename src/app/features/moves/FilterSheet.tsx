@@ -1,19 +1,12 @@
 import type { ReactNode } from 'react';
 import { Button } from '#app/ui/Button.tsx';
-import { AnyOf, type Option } from '#app/ui/choices.tsx';
+import { AnyOf, optionsOf } from '#app/ui/choices.tsx';
 import { RowGroup, SwitchRow } from '#app/ui/rows.tsx';
 import { Sheet } from '#app/ui/Sheet.tsx';
 import { FOCUSES, GEAR, LEVELS, POSITIONS } from '#core/catalog/exercise.ts';
 import { EQUIPMENT_NAMES, FOCUS_NAMES, LEVEL_NAMES, POSITION_NAMES } from '#core/catalog/names.ts';
 import { copy } from './copy.ts';
 import type { Filters } from './filters.ts';
-
-function optionsOf<T extends PropertyKey>(
-  values: readonly T[],
-  names: Record<NoInfer<T>, string>,
-): Option<T>[] {
-  return values.map((value) => ({ value, label: names[value] }));
-}
 
 const OPTIONS = {
   positions: optionsOf(POSITIONS, POSITION_NAMES),

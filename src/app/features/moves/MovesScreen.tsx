@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useAtomValue } from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
 import type { ScreenProps } from '#app/navigation/routes.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { Button } from '#app/ui/Button.tsx';
@@ -20,8 +20,8 @@ import { countFilters, NO_FILTERS, passesFilters } from './filters.ts';
 import { FilterSheet } from './FilterSheet.tsx';
 import { namesHiding } from './namesHiding.ts';
 
-/** A new search is a new list, so the old one's first row must not be held in view. */
-const FREE_SCROLLING = { disabled: true };
+/** How many screens of rows are kept drawn. */
+const WINDOW_SIZE = 5;
 
 export function MovesScreen({ navigation }: ScreenProps<'Moves'>): ReactNode {
   const gutter = useGutter();
@@ -68,11 +68,12 @@ export function MovesScreen({ navigation }: ScreenProps<'Moves'>): ReactNode {
 
   return (
     <ScreenFrame>
-      <FlashList
+      {/* FlashList throws when a row is measured just after typing has filtered it out. */}
+      <FlatList
         data={moves}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={FREE_SCROLLING}
+        windowSize={WINDOW_SIZE}
         contentContainerStyle={gutter}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}

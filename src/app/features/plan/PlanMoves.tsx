@@ -8,28 +8,53 @@ import { Text } from '#app/ui/Text.tsx';
 import { Touchable } from '#app/ui/Touchable.tsx';
 import { describeSet, PHASE_NAMES } from '#app/ui/workout/copy.ts';
 import { MoveRow } from '#app/ui/workout/MoveRow.tsx';
-import type { SwapTarget } from '#app/ui/workout/SwapSheet.tsx';
+import type { Exercise } from '#core/catalog/exercise.ts';
 import { plannedMoves } from '#core/plan/plannedMoves.ts';
 import { PHASES, type Workout } from '#core/plan/workout.ts';
 import { copy } from './copy.ts';
 
-function SwapButton({ name, onPress }: { name: string; onPress: () => void }): ReactNode {
-  return (
-    <Touchable label={copy.review.swapMove(name)} onPress={onPress} style={styles.swap}>
-      <Text variant="button" color="brand">
-        {copy.review.swap}
-      </Text>
-    </Touchable>
-  );
+interface RowProps {
+  exercise: Exercise;
+  detail: string;
+  itemIndex: number;
+  onSwap?: (itemIndex: number) => void;
 }
 
-interface Props {
-  workout: Workout;
-  onSwap?: (target: SwapTarget) => void;
-}
-
-export const PlanMoves = memo(function PlanMoves({ workout, onSwap }: Props): ReactNode {
+const PlanRow = memo(function PlanRow({
+  exercise,
+  detail,
+  itemIndex,
+  onSwap,
+}: RowProps): ReactNode {
   const navigation = useAppNavigation();
+  const { id: exerciseId, name } = exercise;
+  return (
+    <MoveRow
+      exerciseId={exerciseId}
+      label={name}
+      detail={detail}
+      onPress={() => navigation.navigate('Move', { exerciseId })}
+    >
+      {onSwap && (
+        <Touchable
+          label={copy.review.swapMove(name)}
+          onPress={() => onSwap(itemIndex)}
+          style={styles.swap}
+        >
+          <Text variant="button" color="brand">
+            {copy.review.swap}
+          </Text>
+        </Touchable>
+      )}
+    </MoveRow>
+  );
+});
+
+interface Props extends Pick<RowProps, 'onSwap'> {
+  workout: Workout;
+}
+
+export function PlanMoves({ workout, onSwap }: Props): ReactNode {
   const { weightUnit } = useAtomValue(profileAtom);
 
   return PHASES.map((phase) => {
@@ -40,28 +65,19 @@ export const PlanMoves = memo(function PlanMoves({ workout, onSwap }: Props): Re
         key={phase}
         title={phase === 'main' ? copy.review.main(workout.rounds) : PHASE_NAMES[phase]}
       >
-        {moves.map(({ item, exercise }, place) => (
-          <MoveRow
+        {moves.map((move, place) => (
+          <PlanRow
             key={place}
-            exerciseId={exercise.id}
-            label={exercise.name}
-            detail={describeSet({ item, exercise }, weightUnit)}
-            onPress={() => navigation.navigate('Move', { exerciseId: exercise.id })}
-          >
-            {onSwap && (
-              <SwapButton
-                name={exercise.name}
-                onPress={() =>
-                  onSwap({ workout, exercise, itemIndex: workout.items.indexOf(item) })
-                }
-              />
-            )}
-          </MoveRow>
+            exercise={move.exercise}
+            detail={describeSet(move, weightUnit)}
+            itemIndex={workout.items.indexOf(move.item)}
+            onSwap={onSwap}
+          />
         ))}
       </RowGroup>
     );
   });
-});
+}
 
 const styles = StyleSheet.create({
   swap: { alignItems: 'center', justifyContent: 'center' },

@@ -14,7 +14,7 @@ import { Text } from '#app/ui/Text.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
 import { Bullets } from '#app/ui/workout/Bullets.tsx';
 import { copy as workoutCopy } from '#app/ui/workout/copy.ts';
-import { SwapSheet, type SwapTarget } from '#app/ui/workout/SwapSheet.tsx';
+import { SwapSheet } from '#app/ui/workout/SwapSheet.tsx';
 import { STOP_SIGNS } from '#core/safety/wording.ts';
 import { copy } from './copy.ts';
 import { PlanFacts } from './PlanFacts.tsx';
@@ -32,10 +32,10 @@ export function ProposalReview({ plan, gate }: { plan: Plan; gate: WorkoutGate }
   const setHidden = useSetHidden();
   const constraints = useConstraints(plan);
   const { workout, ...proposal } = useProposal(plan, constraints);
-  const [swapping, setSwapping] = useState<SwapTarget | null>(null);
-  // Unchanging, so that opening the sheet does not draw every move again.
+  const [swapIndex, setSwapIndex] = useState<number | null>(null);
+  // Unchanging, so that only the moves that change are drawn again.
   const startSwap = useCallback(
-    (target: SwapTarget) => withPro(() => setSwapping(target)),
+    (itemIndex: number) => withPro(() => setSwapIndex(itemIndex)),
     [withPro],
   );
 
@@ -88,16 +88,17 @@ export function ProposalReview({ plan, gate }: { plan: Plan; gate: WorkoutGate }
         variant="plain"
         onPress={() => navigation.navigate('Moves')}
       />
-      {swapping && (
+      {swapIndex !== null && (
         <SwapSheet
-          target={swapping}
+          workout={workout}
+          itemIndex={swapIndex}
           constraints={constraints}
           onSetHidden={setHidden}
           onSwap={(swapped) => {
-            setSwapping(null);
+            setSwapIndex(null);
             proposal.takeSwap(swapped);
           }}
-          onClose={() => setSwapping(null)}
+          onClose={() => setSwapIndex(null)}
         />
       )}
     </Screen>

@@ -88,7 +88,8 @@ export function Player({ plan, initial }: { plan: Plan; initial: Playback }): Re
       {gate.question && <GateSheet {...gate.question} />}
       {isSwapping && (
         <SwapSheet
-          target={{ ...scene.segment, workout }}
+          workout={workout}
+          itemIndex={scene.segment.itemIndex}
           constraints={constraints}
           onSetHidden={setHidden}
           onSwap={endSwap}

@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Exercise } from '#core/catalog/exercise.ts';
 import type { Constraints } from '#core/plan/constraints.ts';
+import { plannedMoves } from '#core/plan/plannedMoves.ts';
 import { swapChoices, swapMove } from '#core/plan/swap.ts';
 import type { Workout } from '#core/plan/workout.ts';
 import { RowGroup, SwitchRow } from '../rows.tsx';
@@ -13,15 +14,12 @@ import { Touchable } from '../Touchable.tsx';
 import { copy, describeMove } from './copy.ts';
 import { MovePoster } from './MovePoster.tsx';
 
-/** The workout as it was when the sheet opened: hiding the move changes the one behind it. */
-export interface SwapTarget {
-  workout: Workout;
-  itemIndex: number;
-  exercise: Exercise;
-}
+/** These fill the screen. The rest are drawn just after, so that the sheet opens sooner. */
+const FIRST_CHOICES = 4;
 
 interface Props {
-  target: SwapTarget;
+  workout: Workout;
+  itemIndex: number;
   constraints: Constraints;
   onSwap: (workout: Workout) => void;
   onSetHidden: (exerciseId: string, isHidden: boolean) => void;
@@ -49,9 +47,20 @@ function Choice({ exercise, onPress }: { exercise: Exercise; onPress: () => void
   );
 }
 
-export function SwapSheet({ target, constraints, onSwap, onSetHidden, onClose }: Props): ReactNode {
-  const { workout, itemIndex, exercise } = target;
+export function SwapSheet({
+  itemIndex,
+  constraints,
+  onSwap,
+  onSetHidden,
+  onClose,
+  ...props
+}: Props): ReactNode {
+  // Both are kept from when the sheet opened, because hiding the move refits the workout behind it.
+  const [workout] = useState(props.workout);
   const [choices] = useState(() => swapChoices(workout, itemIndex, constraints));
+  const shown = useDeferredValue(choices, choices.slice(0, FIRST_CHOICES));
+  const exercise = plannedMoves(workout.items)[itemIndex]?.exercise;
+  if (!exercise) return null;
 
   return (
     <Sheet title={copy.swap.title} onClose={onClose}>
@@ -67,7 +76,7 @@ export function SwapSheet({ target, constraints, onSwap, onSetHidden, onClose }:
         />
       </RowGroup>
       <View style={styles.choices}>
-        {choices.map((choice) => (
+        {shown.map((choice) => (
           <Choice
             key={choice.id}
             exercise={choice}

@@ -5,6 +5,7 @@ import type { Workout } from '#core/plan/workout.ts';
 import { counted } from '#core/words.ts';
 import { Row, Stack } from '../layout.tsx';
 import { Text } from '../Text.tsx';
+import { dotted } from './copy.ts';
 import { MovePoster } from './MovePoster.tsx';
 
 const STRIP_LENGTH = 4;
@@ -22,7 +23,7 @@ export function WorkoutSummary({ workout }: { workout: Workout }): ReactNode {
     <Stack gap="sm">
       <View>
         <Text variant="figure">{counted(workout.totalMinutes, 'minute')}</Text>
-        <Text color="inkSoft">{facts.join(' · ')}</Text>
+        <Text color="inkSoft">{dotted(...facts)}</Text>
       </View>
       <Row gap="xs">
         {mainItems.slice(0, STRIP_LENGTH).map(({ exerciseId }, index) => (
