@@ -21,7 +21,7 @@ export const copy = {
   export: {
     title: 'Export data',
     problem: "The file couldn't be made. Check that your phone has space, then try again.",
-    privacy: 'These files are not encrypted. Anyone who has one can read it.',
+    privacy: 'These files are not encrypted, so share them with care.',
     summary: {
       title: 'For an appointment',
       message: 'One page with your weight chart, injections, activity and strength.',

@@ -3,7 +3,7 @@ import { type Heading, headingOf, isSubject, type Role } from './headings.ts';
 import { momentIn } from './moments.ts';
 import { cellAt, type CellSource, type Row } from './rows.ts';
 import { nameFor, UNIT_WORDS } from './vocabulary.ts';
-import { remembering, wordsIn } from './words.ts';
+import { isBlank, remembering, wordsIn } from './words.ts';
 
 export type Column = Heading & CellSource;
 
