@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Exercise } from '#core/catalog/exercise.ts';
 import type { Constraints } from '#core/plan/constraints.ts';
@@ -13,9 +13,6 @@ import { radius, space } from '../tokens.ts';
 import { Touchable } from '../Touchable.tsx';
 import { copy, describeMove } from './copy.ts';
 import { MovePoster } from './MovePoster.tsx';
-
-/** These fill the screen. The rest are drawn just after, so that the sheet opens sooner. */
-const FIRST_CHOICES = 4;
 
 interface Props {
   workout: Workout;
@@ -58,7 +55,6 @@ export function SwapSheet({
   // Both are kept from when the sheet opened, because hiding the move refits the workout behind it.
   const [workout] = useState(props.workout);
   const [choices] = useState(() => swapChoices(workout, itemIndex, constraints));
-  const shown = useDeferredValue(choices, choices.slice(0, FIRST_CHOICES));
   const exercise = plannedMoves(workout.items)[itemIndex]?.exercise;
   if (!exercise) return null;
 
@@ -76,7 +72,7 @@ export function SwapSheet({
         />
       </RowGroup>
       <View style={styles.choices}>
-        {shown.map((choice) => (
+        {choices.map((choice) => (
           <Choice
             key={choice.id}
             exercise={choice}
