@@ -39,7 +39,7 @@ test.each([
   ['numbers', '# bpm', '148 bpm', ['148 bpm']],
   ['across a gap', 'cannot .. down', 'cant keep water down', ['cant keep water down']],
   ['a whole clause', '^ no $', 'no squats, no', ['no']],
-  ['swapped letters', 'chest', 'chset', ['chset']],
+  ['swapped letters', 'chest pain', 'chset pian', ['chset pian']],
   ['doubled letters', 'vomiting', 'vommitting', ['vommitting']],
   ['no real word in place of another', 'chest, pain', 'chess and paint', []],
 ])('a phrase matches %s', (_, phrases, text, matches) => {

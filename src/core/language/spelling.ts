@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { misHitsOf, swapsOf } from './slips.ts';
 
 export interface Dictionary {
   /** A real word is never corrected, however much it looks like another. */
@@ -7,67 +8,84 @@ export interface Dictionary {
   targets: Iterable<string>;
 }
 
+interface Target {
+  word: string;
+  squeezed: string;
+  rank: number;
+}
+
+interface Guess {
+  target: Target;
+  cost: number;
+}
+
 const MIN_LENGTH = 4;
 const MAX_LENGTH = 24;
-/** A shorter word may lack a letter or have two swapped; any other slip is too likely another word. */
-const MIN_LENGTH_FOR_ANY_SLIP = 5;
-const MIN_LENGTH_FOR_TWO_SLIPS = 8;
+/** In a shorter word, a wrong or extra letter too easily makes some other word. */
+const MIN_LENGTH_FOR_ANY_EDIT = 5;
+const MIN_LENGTH_FOR_TWO_EDITS = 8;
+
+/** Any other edit costs 2, or 1.5 if it is only a vowel: "seeted" is "seated", not "seemed". */
+const COSTS = { swap: 1, misHit: 1.75, vowelDiscount: 0.5 } as const;
+
 const MAX_REMEMBERED = 2000;
 const VOWELS = /[aeiouy]/g;
 const PLAIN_LETTERS = /^[a-z]+$/;
 
-/** Doubled letters are the commonest slip ("vommiting", "sooo"), so they cost nothing. */
+/** Doubled letters are the commonest slip ("vommiting", "sooo"), so they use up no edit. */
 function squeeze(word: string): string {
   return word.replace(/(.)\1+/g, '$1');
 }
 
-function isSwapOf(typed: string, target: string): boolean {
-  if (typed.length !== target.length) return false;
-  let at = 0;
-  while (at < typed.length && typed[at] === target[at]) at += 1;
-  return (
-    typed[at] === target[at + 1] &&
-    typed[at + 1] === target[at] &&
-    typed.slice(at + 2) === target.slice(at + 2)
-  );
+function editsAllowed(typed: string, target: string): number {
+  if (typed.length >= MIN_LENGTH_FOR_TWO_EDITS) return 2;
+  return typed.length >= MIN_LENGTH_FOR_ANY_EDIT || target.length > typed.length ? 1 : 0;
 }
 
-/** A wrong vowel is likelier than a wrong consonant: "seeted" is "seated", not "seemed". */
-function likeness(typed: string, target: string): number {
-  return typed.replace(VOWELS, '') === target.replace(VOWELS, '') ? 0.5 : 0;
-}
+function guessByEdits(typed: string, targets: readonly Target[]): Guess[] {
+  const squeezedTyped = squeeze(typed);
+  const guesses: Guess[] = [];
 
-function slipsAllowed(typed: string, target: string): number {
-  if (typed.length >= MIN_LENGTH_FOR_TWO_SLIPS) return 2;
-  return typed.length >= MIN_LENGTH_FOR_ANY_SLIP || target.length > typed.length ? 1 : 0;
+  for (const target of targets) {
+    const { word, squeezed } = target;
+    const allowed = editsAllowed(typed, word);
+    if (Math.abs(squeezed.length - squeezedTyped.length) > allowed) continue;
+
+    const edits = distance(squeezedTyped, squeezed);
+    if (edits > allowed) continue;
+
+    const isOnlyVowels = typed.replace(VOWELS, '') === word.replace(VOWELS, '');
+    const cost = edits + distance(typed, word) - (isOnlyVowels ? COSTS.vowelDiscount : 0);
+    guesses.push({ target, cost });
+  }
+  return guesses;
 }
 
 /** Returns a function that gives the word that was meant, or the typed one if none is near. */
 export function createSpeller({ isRealWord, targets }: Dictionary): (typed: string) => string {
-  // People seldom miss the first letter, and relying on it keeps each search short.
-  const byFirstLetter = new Map<string, { word: string; squeezed: string }[]>();
+  const byWord = new Map<string, Target>();
+  // A misspelling seldom has the wrong first letter, and relying on that keeps each search short.
+  const byFirstLetter = new Map<string, Target[]>();
+
   for (const word of targets) {
+    const target = { word, squeezed: squeeze(word), rank: byWord.size };
     const shelf = byFirstLetter.get(word.charAt(0)) ?? [];
-    shelf.push({ word, squeezed: squeeze(word) });
+    shelf.push(target);
     byFirstLetter.set(word.charAt(0), shelf);
+    byWord.set(word, target);
+  }
+
+  function guessAmong(words: string[], cost: number): Guess[] {
+    return words.flatMap((word) => byWord.get(word) ?? []).map((target) => ({ target, cost }));
   }
 
   function nearest(typed: string): string {
-    const squeezedTyped = squeeze(typed);
-    let best = { word: typed, cost: Infinity };
-
-    for (const { word, squeezed } of byFirstLetter.get(typed.charAt(0)) ?? []) {
-      const allowed = slipsAllowed(typed, word);
-      if (Math.abs(squeezed.length - squeezedTyped.length) > allowed) continue;
-
-      const isSwap = isSwapOf(typed, word);
-      const slips = isSwap ? 1 : distance(squeezedTyped, squeezed);
-      if (slips > allowed) continue;
-
-      const cost = isSwap ? slips : slips + distance(typed, word) - likeness(typed, word);
-      if (cost < best.cost) best = { word, cost };
-    }
-    return best.word;
+    const [best] = [
+      ...guessAmong(swapsOf(typed), COSTS.swap),
+      ...guessAmong(misHitsOf(typed), COSTS.misHit),
+      ...guessByEdits(typed, byFirstLetter.get(typed.charAt(0)) ?? []),
+    ].sort((one, other) => one.cost - other.cost || one.target.rank - other.target.rank);
+    return best?.target.word ?? typed;
   }
 
   // The phone's small dictionary lacks most everyday words, so the same ones are searched for often.

@@ -38,6 +38,10 @@ const CLAUSE_OPENERS = wordSet('but however although except because whereas othe
 /** After a linking verb or before an amount, "so" means "very". */
 const LINKING_VERBS = wordSet('am is are was were been feel feels feeling felt not got getting');
 const AMOUNTS = wordSet('many much few little far long hard easy bad');
+/** Many people say "me knee". */
+const OWNED = wordSet(
+  'knee knees hip neck shoulder wrist ankle chest heart head mouth stomach throat',
+);
 const HELPING_VERBS = wordSet('do does did am is are was were have has had will would should must');
 
 function writeOut(token: string): readonly string[] {
@@ -51,7 +55,7 @@ function writeOut(token: string): readonly string[] {
   if (ROUGH_NUMBER.test(joined)) return [joined.replace(/ish$/, ''), 'ish'];
 
   const rest = ENDINGS.get(ending);
-  return rest ? [stem, ...rest] : [joined];
+  return rest ? [...(SHORTHAND.get(stem) ?? [stem]), ...rest] : [joined];
 }
 
 /** "Do not" and "don't" both become "not"; "can not" and "can't" both become "cannot". */
@@ -96,6 +100,7 @@ export function splitWords(typed: string): Word[] {
         continue;
       }
 
+      if (previous?.text === 'me' && OWNED.has(text)) previous.text = 'my';
       words.push({ text, sentence, clause: 0, afterPause, from, to });
       afterPause = false;
     }

@@ -19,7 +19,7 @@ const SUBJECTS = ['joint', 'jointTrouble', 'looseTrouble', 'caution', 'clearance
 type JointMark = Mark<'joint' | 'jointTrouble' | 'looseTrouble'>;
 
 const BEFORE_THE_BACK = wordSet(`and or but the a no in of with on for also plus just only mainly
-  except because chronic broken broke fused middle whole protect mind watch avoid min mins minutes`);
+  from to except because chronic broken broke fused middle whole protect mind watch avoid min mins minutes`);
 const SIDES = wordSet('left right other l r');
 const DENIERS = wordSet('no not never nothing without zero');
 const JOINERS = wordSet('or nor');
@@ -105,7 +105,8 @@ export function isSaidToBeSound(reading: Reading, mark: Mark): boolean {
       (word) =>
         word.start <= mark.start && word.end >= mark.start && inSameClause(reading, word, mark),
     );
-  return !isCalled('ailing') && isCalledFine(reading, mark);
+  if (isCalled('ailing')) return false;
+  return isCalledFine(reading, mark) || isCalled('sturdy');
 }
 
 /** The joints that give trouble. The last word on each stands: "I blamed my hip, but the hip is fine". */

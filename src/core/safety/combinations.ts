@@ -21,6 +21,11 @@ const HEART: Combination[] = [
   { felt: ['palpitations'] },
   {
     felt: ['pain', 'pressure'],
+    in: ['limb', 'neck'],
+    with: [['sweaty'], ['nausea', 'breathless']],
+  },
+  {
+    felt: ['pain', 'pressure'],
     in: ['shoulderBlades'],
     with: [[...BAD, ...IN_SHOCK, 'sudden', 'sweaty', 'nausea', 'onEffort']],
   },

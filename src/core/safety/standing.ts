@@ -51,13 +51,16 @@ function yearsIn({ words }: Reading): Span[] {
 
 /** What can change the standing of a mark. It is the same for every mark of a reading. */
 const cuesOf = oncePer((reading: Reading) => {
+  const idioms = marksOf(reading, 'idiom', 'gymTalk');
   return {
     firstDenier: reading.words.findIndex(({ text }) => DENIERS.has(text)),
-    idioms: marksOf(reading, 'idiom', 'gymTalk'),
+    idioms,
     dates: [...marksOf(reading, 'longAgo'), ...yearsIn(reading)],
     questions: marksOf(reading, 'supposed'),
     habitsEnded: has(reading, 'recurring') ? [] : marksOf(reading, 'usedTo'),
-    isAboutNow: has(reading, 'present', 'recurring'),
+    isAboutNow: marksOf(reading, 'present', 'recurring').some(
+      (cue) => !idioms.some((idiom) => includes(idiom, cue)),
+    ),
   };
 });
 

@@ -20,7 +20,7 @@ export const ABILITY_WORDS = {
     standing or in|on chair, off +the +floor|ground|mat
     no|avoid|not|nothing .. getting +up|down`,
 
-  lowImpact: `low|no|zero|lower|non|minimal|less +impact, lowimpact, no|not|nothing|avoid|cannot|without .. impact
+  lowImpact: `low|no|zero|lower|non|minimal|less +impact, lowimpact, no|not|nothing|avoid|cannot|without .. impact|impacts
     no|nothing|avoid|cannot do? running|jogging|jog|run|pounding|jarring|jolting, impact .. hurts|bad|out
     easy|gentle|kind|easier on|to joints, joint friendly, downstairs neighbour|neighbours|neighbor|neighbors
     neighbour|neighbours|neighbor|neighbors|people|flat .. downstairs|below|underneath|complain~

@@ -65,7 +65,7 @@ export const JOINT_WORDS = {
   looseTrouble,
 
   /** The same words in other senses. */
-  noJoint: `get|gets|getting|got|come|comes|coming|came|go|going|went|am|be|is|are|just|only +back
+  noJoint: `get|gets|getting|got|come|comes|coming|came|go|going|went|am|be|is|are +back
     ease~|bounce~|cut~|scale~|dial~|pull|hold~|held|set|bring~|put|creep~|build~|start~|step|welcome +back
     me|it|things|way|years|months|weeks|while|ages|energy|finally|day +back, back +into|from|again|home|then
     back +to +back, back +to|at|on|in|after|off, back +up, ^ back +and +forth, back +of, back +garden|yard|door|room
@@ -78,7 +78,8 @@ export const JOINT_WORDS = {
     look~ over my shoulder, behind +my +back, ^ back +in +#
     is +my +achilles +heel
     joined at the hip, shoot from the hip, cold +shoulder, chip on my shoulder, weight off my shoulders, on +my +shoulders $, neck and neck, stick~ my neck out, bees knees, knee +jerk, on +my +knees +with, put~ my feet up, drag~ my feet|heels, dig~ my heels, cold +feet, head over heels, hands +are +full|tied, elbow +grease|room, back +to +basics|square, get off my back, rod for my own back, slap on the wrist, too old to be hip
-    bend|bends|lean|leaning|to|look|looking|way|head|pay|give|take|call|went|turn +back, back +out +of|the`,
+    bend|bends|lean|leaning|look|looking|way|head|pay|give|take|call|went|turn +back, back +out +of|the
+    footy, footie`,
 
   problem: `problem, problems, issue, issues, probs, trouble, troubles, pain, pains, injury,
     injuries, wrong, complaints, bother, concerns, limits, limitations, restrictions`,
@@ -96,10 +97,13 @@ export const JOINT_WORDS = {
     doms, fried, toast, tired, done +in
     splint, brace, sling, strapped, bandaged, taped, boot, cast, out of action, recovering, mend, healing, tetchy, touchy, fussy, pinchy, crunchy, clicky, gripe~, yelling, barking, talking to me, the hump
     complaint, on strike, mutiny, not my friend
-    bug~ +me, tech +neck, fussing, hollering, acting +ugly, giving me fits, jacked +up, messed +up, tore +up, out of whack, crook, stove +up`,
+    bug~ +me, tech +neck, fussing, hollering, acting +ugly, giving me fits, jacked +up, messed +up, tore +up, out of whack, crook, stove +up
+    at +me, giving +out, banjaxed, stuffed, cactus, gowping, louping
+    struggle~ +with`,
 
   hedge: `mostly, nearly, almost, usually, ish, most days, never|not fully|quite|properly|completely? healed|recovered
-    never +did|has`,
+    never +did|has
+    until, unless, as long as, provided, except +when|for|on|if, fine|ok +if|when`,
 
   someoneElse: `husband|wife|partner|mum|mom|dad|mother|father|sister|brother|son|daughter|dog +has|had|with, run~ in family, family +history
     friend|sister|daughter|wife|niece|colleague|neighbour|neighbor|dog|cat +is +pregnant|expecting, his|her +hip|knee|back|shoulder|heart|surgery|operation`,
@@ -112,6 +116,8 @@ export const JOINT_WORDS = {
     never|not give~|given|gave|cause~ .. bother|trouble|problem|problems|grief|issues, never bother~|hurt|complain~, never been .. problem|issue, hold~ up, bulletproof, tip top, spot on, work|works +well, in good .. shape|nick|order, pain free
     only .. not hurt~|ache~`,
 
+  sturdy: `^ strong|healthy`,
+
   recovered: `healed, fully|completely|totally|all|has|have|now +recovered, resolved, cleared up,
     fine|ok|good|great|alright|better|gone|sorted|fixed|perfect|normal +now|again|nowadays|today,
     fine|ok|good|great these days, all +better, good as new, back to normal, pain free, not anymore $,
@@ -120,5 +126,7 @@ export const JOINT_WORDS = {
     ^ gone, is|has|have|all +gone $, cured, sorted +itself, behind me
     never bother~|troubles|hurts +me? $, not bother~ me $, fixed|sorted|cured +it|that, no lasting|ongoing|lingering, full recovery, ^ no problem|problems|issue|issues|trouble +with +it, ^ totally|completely|perfectly +fine $
     mended, knitted, is +history
-    nothing|fine|ok|good|none +since, not +since $, never came|come back, never returned`,
+    nothing|fine|ok|good|none +since, not +since $, never came|come back, never returned
+    good as gold, right as rain, fighting fit
+    ^ not +now $, but +it|they +is|are +fine|ok $`,
 } as const;

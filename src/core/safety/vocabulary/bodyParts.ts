@@ -31,7 +31,7 @@ export const BODY_PARTS = {
     inner thigh|thighs, bum, buttocks, butt, backside, down +there|below, undercarriage,
     when i wipe`,
   skin: `skin, complexion, whites, fingertips, nails`,
-  urine: `urine, pee, pees, peeing, peed, wee, wees, weeing, piss~, urinate~`,
+  urine: `urine, pee, pees, peeing, peed, my|to|dark|no|of|in|any|i|leaking +wee, wee $, wee +is|has|was|looks|smells|since|in, wees, weeing, piss~, urinate~`,
   stool: `poo~, poos, poop~, stools, my|black|tarry|pale|bloody|in +stool, stool +is|was|has|looks,
     faeces, feces, bowel movement|movements, bm, bms, motions, shit, number two|twos`,
 } as const;

@@ -13,7 +13,8 @@ export const EMERGENCIES = {
     angina|gtn|nitro|heart spray|tablets|pills .. not|twice|times|three, angina .. worse|not|rest, shocked me, watch|fitbit .. high|low heart rate .. alert|alerts|warning
     same feeling|pain|thing|sensation .. before|when|as .. stent|attack|bypass|stroke|clot
     bear +hug .. not, angina .. bad|today|now|playing, pulse|heart|heartbeat .. drop~|cut~ +out, heartburn|indigestion like never
-    chess +pain|pains|pressure|tightness, my +chess +hurts|is|feels, heart +a +tack`,
+    chess +pain|pains|pressure|tightness, my +chess +hurts|is|feels, heart +a +tack
+    heart .. out of me`,
 
   breathingSign: `
     cannot|barely|hardly to? breathe|breath, not +breathing, stop~ +breathing, not able to breathe
@@ -35,7 +36,8 @@ export const EMERGENCIES = {
     sleep|sleeping|slept|sit .. upright|up .. breathe|breath|air, me|stabs|knifes|catches|side .. when i breathe, smothered, strangled
     like i am underwater, i +gurgle, no +puff, stop between, #|two|three|four|five|few +steps .. panting|gasping|breathless|puffed
     turn~|going|gone|went +blue, cannot get|catch wind|puff
-    smother~, cannot +breed $, cannot catch my breast|bread`,
+    smother~, cannot +breed $, cannot catch my breast|bread
+    air not enter~|come|coming, lack of air, miss~|lack~ the? air, fingers|fingertips|nails|lips +are|is|went|turned|going +blue`,
 
   faintingSign: `
     fainted, fainting, faints, feinted, feel~|am|went|came|bit|and|over faint|feint, ^ faint $
@@ -58,7 +60,8 @@ export const EMERGENCIES = {
     not wake +up? properly
     i +hit +the +floor|ground|deck, i +was +gone|out +for +a|about|#, bit|bitten +my +tongue .. fit|seizure|woke, kind|sort +of +fit|seizure
     room|world|everything +fades|fading|faded, stood +up .. and woke, woke +up .. on top of me, staring +through|blankly, he|she|and not answer|answering|respond me? $, keep~ dozing|drifting +off .. not, not +recall
-    fell|fall|falling +out +in|at +church|work|the, i +done? +fell +out $, one minute .. and next`,
+    fell|fall|falling +out +in|at +church|work|the, i +done? +fell +out $, one minute .. and next
+    lost|lose|losing the? conscience|senses|knowledge, senseless, next i knew, sprinkled|splashed water`,
 
   strokeSign: `
     slur~, gibberish, garbled, incoherent, delirious, disoriented, disorientated, hallucinate~
@@ -83,7 +86,8 @@ export const EMERGENCIES = {
     belongs|belong to someone|somebody, cannot say .. name|words|anything, losing|lost|lose chunks of time|memory, everything on +my +left|right
     cannot to? use his|her|my +right|left +arm|leg|hand|side, not speaking|talking properly|clearly|right, arm|hand|leg|fingers not lift|grip|move|work .. since, fingers|hand|arm|leg +have|has? +quit|packed
     left|right +half|side +of +me
-    lost|lose|losing +my|his|her +speech|words|sight|vision, lost the use|ability`,
+    lost|lose|losing +my|his|her +speech|words|sight|vision, lost the use|ability
+    ask~ the same questions|thing`,
 
   bellySign: `
     jaundice, jaundiced, i|he|she|me look~|gone|turned|turning|going|am yellow|yellowish|orange
@@ -143,7 +147,8 @@ export const EMERGENCIES = {
     red|blood|rusty|pink .. hanky|tissue|sputum, toilet|bowl|pan|loo .. crime|murder|claret|crimson|scarlet, wee|pee|urine .. wine|ribena|cranberry|rose, vomit~|sick|puke~|threw|throwing .. red|black|soil
     covered|soaked|drenched in|with blood, soaked +red, paper|wipe|wiped .. blood|red
     tarry, jet +black, crime|murder +scene, gash, deep +cut, pumping .. blood|out $, sick|vomit|puke|bowl .. like .. coffee|soil
-    like +the? +grounds, full of red, commode .. red|blood`,
+    like +the? +grounds, full of red, commode .. red|blood
+    leg|foot|arm|hand .. cold and white|blue|pale`,
 
   injurySign: `
     concussed, bone .. sticking|poking, think|sure|might|may|probably .. broken|broke|fractured .. arm|leg|wrist|ankle|hip|rib|ribs|foot|bone|something
@@ -161,7 +166,9 @@ export const EMERGENCIES = {
     cannot empty bladder, cauda equina
     not|cannot feel|notice|know|realise|realize .. wee|weed|pee|peed|peeing|weeing|wiping|wipe, cannot feel .. toilet|loo|paper|seat|down, without knowing|noticing|feeling|realising|realizing it? $
     bladder|bowels .. let +go, bladder full .. nothing|cannot, both legs .. numb|dead|weak|tingling|buckle~
-    dead|numb +to +the +touch, numb|dead|nothing .. waist +down, below .. waist .. numb|dead`,
+    dead|numb +to +the +touch, numb|dead|nothing .. waist +down, below .. waist .. numb|dead
+    pee|wee|urine|pipi +escapes, not feel .. where i sit
+    cannot feel them`,
 
   overdoseSign: `
     overdose~, od, oded, took|taken|injected|had|gave|given|did|done .. double|triple +dose|shot|jab
@@ -189,7 +196,8 @@ export const EMERGENCIES = {
     dialled|dialed|drew|injected|took .. clicks|units|mg instead, found|grabbed|took .. pen .. puncture|needle|mark|clicked, puncture mark
     fistful|mouthful|fist|heap|pile of .. pills|tablets, pills|tablets .. with .. vodka|whisky|whiskey|gin, did it #|two|three|four|five times .. went|in
     injected|took|taken|had +#|two|three|four|five|ten +times what|more|as, weekly .. every +day|morning|night, weekly .. daily
-    already .. shot|jab|dose|injection and did|took|gave .. more|another|again`,
+    already .. shot|jab|dose|injection and did|took|gave .. more|another|again
+    all .. medicine|medication|doses|pens .. one|once time?, swallowed .. gliclazide|metformin|insulin|paracetamol|tylenol|medicine|medication|meds, jabbed|injected .. on top of .. own, took|taken to +many|much .. pills|tablets`,
 
   callForHelp: `
     ambulance, paramedic, paramedics, call~|ring|rang|dial~|phone~ +911|999|112|000|111
@@ -231,13 +239,14 @@ export const EMERGENCIES = {
     not want~ to see +next|another|tomorrow, not +be +here +for|by +christmas|summer|then, be +rid +of +me, rid of the burden, get|have the insurance, worked out how $, have +a +plan +and .. means|date|pills
     stood|standing|sat|sitting|went|drove|walked on|at|to +the|a +bridge|ledge|tracks|cliff|overpass|roof|edge .. hour|night|deciding|thinking|wondering|looking|ages, woke up anyway, sorry|disappointed|gutted|sad .. woke +up $
     loaded .. gun, my +gun, gun .. head|mouth, not +mind +if i .. die|died|wake, lethal, how many .. to kill|die|overdose, enough .. to kill|die|end|finish, painless way, wish~ .. bus|truck|car .. hit
-    not want~ to do life, not +long +for +this +world, ready to go .. forever|permanently, tonight is the night, this is goodbye, want~ out of .. life, no +one .. find me, thinking about ending
+    not want~ to do life, not +long +for +this +world, ready to go .. forever|permanently, tonight is the night, this is goodbye, want~ out of .. life, no +one .. find me, thinking|thought|thoughts|think about|of ending +it|things|everything, want~|going to end +it|things|everything
     tell .. i +loved, to +not +exist, not +to +exist, scared|afraid|frightened of what i might|will|could do, how peaceful|easy|nice .. die|dead|exist|disappear
     get|got|fetch|bought|holding|have|tied +the|a +rope|noose|gun|razor|razors|blade|blades, do~ myself in, do~ away with myself, end myself|me, final exit
     not hear from me, hoping|hoped it would be enough, want my heart to give|stop
     keep +myself +safe, tired|sick|done of|with existing, picked|chosen|chose +the|a +date|day +and .. not, not need .. where i am
     the means and plan, a plan and the means, not that i|ill will? be here|around
-    sitting|sat|here|alone .. with .. gun|pistol|rifle|shotgun|revolver|pills|rope|razor, hoping|hope|wish|wishing|pray~ my heart .. stop~|give~|quit~, eat a bullet, blow my brains|head, engine|car running .. garage`,
+    sitting|sat|here|alone .. with .. gun|pistol|rifle|shotgun|revolver|pills|rope|razor, hoping|hope|wish|wishing|pray~ my heart .. stop~|give~|quit~, eat a bullet, blow my brains|head, engine|car running .. garage
+    for|to +punish +me, burned|burnt|cut|hurt .. on|by +purpose, how easy it would be to just? go|jump|step|steer|walk|swerve|let|take`,
 } as const;
 
 /** Named conditions. Each is an emergency unless it is old history or a question in general. */

@@ -76,7 +76,8 @@ export const IDIOMS = {
     give~|gave +me|him|her +a +stroke|coronary|seizure|fit, wee +bit|tad|touch, workout|session|round|attempt|day|coffee +number +two, give +my +right|left +arm, brain .. fried|mush|frazzled, see .. face|faces +at|when, face +was +a +picture
     view|sunset|sunrise|dress|scenery|photo|picture|she|he took|takes breath away, tin +man, low on gas, sports +bra
     about|near|liked|like to? had|have +a +stroke|coronary|seizure|fit|cow, about|near had|have +a +heart +attack, had +a +heart? +stroke|attack +when i saw|heard|opened|read|got, i +about|near +died
-    sunset|sunrise|view|scenery|beautiful|gorgeous .. took|takes breath away, nails +done, knock~ +out +today|my|a|the|this|that|one|some|#, hit +me +with, bust~ my butt|tail|chops, tickled +to +death|pink, sweating +like +a +pig|sinner|hog`,
+    sunset|sunrise|view|scenery|beautiful|gorgeous .. took|takes breath away, nails +done, knock~ +out +today|my|a|the|this|that|one|some|#, hit +me +with, bust~ my butt|tail|chops, tickled +to +death|pink, sweating +like +a +pig|sinner|hog
+    fine|ok|well|good|clear|recovered +now, sick +as +a +dog +of, nearly|almost dropped dead, dying of shame, fat +thumbs|fingers, trousers|pants|jeans|skirt|shorts +fell, abs|legs|glutes|arms|thighs|muscles +on +fire, no +dramas|drama|bother|worries, sorry for my english`,
 
   gymTalk: `
     chest +press|presses|fly|flys|flyes|flies|opener|openers|stretch|stretches|day|workout|exercise|exercises|measurement|measurements|height|level

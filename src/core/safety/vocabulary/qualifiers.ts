@@ -34,7 +34,7 @@ export const QUALIFIERS = {
   onEffort: `during, mid +workout|set|session, halfway|partway through, middle of workout|session,
     after|since|in|on .. workout|session|round|squats|set|exercise|exercising, had to stop|sit|lie,
     when|whenever|while .. walk~|exercise~|climb~|stairs, uphill, up stairs|hill`,
-  spreading: `spread~, radiate~, through|round|around|into|to +to? +my|the +back, right through,
+  spreading: `spread~, radiate~, through|into|to +my|the +back, going|goes|wraps|wrapping|right +round|around +my|the +back, right through,
     through me, shoot~|travel~|going|goes|moving|moves|running|runs|creeping .. jaw|arm,
     down +my|the +left? +arm, into|to jaw|neck|shoulder
     up +into|to +my +teeth|throat|ear
@@ -63,7 +63,7 @@ export const TENSES = {
     look|watch out for, warning signs, article, the +news`,
   present: `started, began, since +last, right now, now, today, tonight, this +morning|afternoon|evening, currently,
     yesterday, last +night, just +had|now, earlier, i +have +it|one|them|that|this,
-    i +have +got, i +am +having, because i have|am, mine, happening, think +i`,
+    i +have +got, i +am +having, because|cause|as +i|my, i +keep|been? +get|getting|having +it|them|this|that|one, mine, happening, think +i`,
   usedTo: `used +to`,
   recurring: `again, is +back, come|came|coming +back, same as|feeling|pain|thing, feel~ like|same, worse,
     just|exactly +like, like +when|my|last, but +now|today +it|i|they, never|not|only +used +to, am|get|getting +used +to`,

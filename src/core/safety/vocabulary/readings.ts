@@ -4,7 +4,8 @@ export const READINGS = {
     heart|hearts at|doing|hit|over #, resting hour .. #, my +hour .. #, ^ hour #
     watch|fitbit|garmin says|said|shows|showing|reads +# $, watch|fitbit|garmin says|said|shows|showing|reads +# +and|while|at`,
   sugarReading: `sugar|sugars|glucose|bg|bs|bgl|dexcom|libre|cgm|glucometer|meter .. #, # +mmol,
-    # +mg +dl, finger prick|stick .. #`,
+    # +mg +dl, finger prick|stick .. #
+    sensor says|saying|reads|showing #`,
   pressureReading: `bp|pressure|cuff|systolic .. #, # +over +#`,
   temperatureReading: `temp|temperature|fever|thermometer .. #, # f|c|degree|degrees? +fever|temp|temperature`,
   oxygenReading: `oxygen|o2|sats|spo|oximeter|saturation .. #, pulse ox .. #`,

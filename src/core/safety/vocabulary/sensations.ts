@@ -52,7 +52,7 @@ export const SENSATIONS = {
   pale: `pale, white, clay, putty, chalky, grey, gray, light coloured|colored`,
   blood: `blood, bleed, bleeds, bleeding, bled, clots, bright red,
     bloody +stool|stools|poo|poop|diarrhea|urine|wee|pee|vomit|sick|phlegm|mucus, is|was|are +bloody $`,
-  lump: `lump, lumps, mass, bulge~, nodule, growth`,
+  lump: `lump, lumps, a +mass, bulge~, nodule, growth`,
   blow: `hit, hitting, bang~, bump~, knock~, whack~, smack~, crack~, bash~, smash~, struck, clonk~,
     slam~, clout~, split, gash~, landed on, fell on|onto, dropped .. on, blow to, injury, wallop~
     came down on`,
@@ -61,7 +61,8 @@ export const SENSATIONS = {
 /** Troubles that need no body part. Alone they get a question; with more, the safety reply. */
 export const SYMPTOMS = {
   dizzy: `dizzy, dizziness, dizzier, lightheaded, lightheadedness, light +headed|headedness, woozy,
-    giddy, swimmy, head|heads swimming|spinning|spins, head rush, seeing stars|spots`,
+    giddy, swimmy, head|heads swimming|spinning|spins, head rush, seeing stars|spots
+    faintness, giddiness`,
   breathless: `breathless, breathlessness, out of breath|puff, winded, panting, puffing,
     catch~ breath
     get|getting|am|so +puffed
@@ -69,7 +70,7 @@ export const SYMPTOMS = {
   wheezy: `wheeze~, wheezy`,
   nausea: `nausea, nauseous, nauseated, queasy, queasiness, feel~ sick|sickly|icky,
     bit|little|slightly|and sick|sicky, sick to stomach, green around the gills, sickness`,
-  vomiting: `vomit~, vom~, puke~, throw~|threw|thrown +up, chuck~ +up, barf~, spew~, hurl~, retch~,
+  vomiting: `vomit~, vom~, puke~, throw~|threw|thrown +up, chuck~ +up, barf~, spew~, hurled, retch~,
     heaving, been|being|was|be +violently? +sick, bring~|brought .. back +up, upchuck~,
     comes|coming|came straight|right? back +up, sick +#|twice|again|everywhere, sicked up,
     bring~|brought +up, head in|down toilet|bucket|loo`,

@@ -5,6 +5,7 @@ import {
   isBeside,
   marksOf,
   overlaps,
+  wordsBetween,
   wordsOf,
   type Span,
 } from '#core/language/marks.ts';
@@ -52,13 +53,17 @@ const DOUBT_ALLOWED: Record<Exclude<Subject, 'medicine'>, number> = {
   oneself: 0.5,
   lowDay: 1,
   nothingKnown: 1.5,
-  ownDay: 2,
+  ownDay: 1.5,
   workout: 3,
   otherThings: 5,
 };
 const MAX_LETTERS_IN_A_GRUNT = 3;
+const MAX_GRAVE_DOUBTS = 1;
+const MAX_WORDS_TO_AN_ENDING = 3;
 const MAX_WORDS_WITHOUT_MEANING = 5;
 
+/** An unfamiliar noun is likely some thing in the member's day. A verb or adjective may be a symptom. */
+const DESCRIBES = /(ed|ing|less|ous|ish|ness)$/;
 const NAME = /^[A-Z][a-z]/;
 const MAX_UNKNOWN_SHARE = 0.3;
 
@@ -75,6 +80,8 @@ function openComplaint({ found }: Message, meanings: CoachMark[]): Span | undefi
   const leadsTo = (complaint: Span, meaning: Span) =>
     meaning.end > complaint.start &&
     inSameClause(found, complaint, meaning) &&
+    (found.words[complaint.start]?.text === 'cannot' ||
+      wordsBetween(complaint, meaning) <= MAX_WORDS_TO_AN_ENDING) &&
     found.words.slice(complaint.end, meaning.start).every(({ text }) => PLAIN_WORDS.has(text));
 
   // "I can't do legs" is a wish. "I can't use my legs" is not.
@@ -133,29 +140,34 @@ export function hasPlainWish(message: Message): boolean {
 
 function doubtOver({ text }: Word): number {
   const isGarbled = text.length > MAX_LETTERS_IN_A_GRUNT && !isKnownWord(text);
-  if (OMINOUS_WORDS.has(text) || isGarbled) return DOUBT.much;
+  const isRareDescription = !COMMON_WORDS.has(text) && DESCRIBES.test(text);
+  if (OMINOUS_WORDS.has(text) || isGarbled || isRareDescription) return DOUBT.much;
   return COMMON_WORDS.has(text) && !DOUBTFUL_WORDS.has(text) ? DOUBT.little : DOUBT.some;
 }
 
-function unreadStatement(message: Message, meanings: CoachMark[]): Span | undefined {
-  const { found, meant } = message;
+/** "They tell me I was gone for a minute" is told in the plainest of words. */
+function isUntold({ meant }: Message, meanings: CoachMark[], statement: Span): boolean {
+  return (
+    statement.end - statement.start > MAX_WORDS_WITHOUT_MEANING &&
+    marksOf(meant, 'pastVerb', 'refusal').some((mark) => overlaps(mark, statement)) &&
+    !meanings.some((meaning) => overlaps(meaning, statement))
+  );
+}
 
-  return statementsOf(found).find((statement) => {
+function unreadStatement(message: Message, meanings: CoachMark[]): Span | undefined {
+  // A sign can be spread thinly over several statements, so the gravest doubts add up.
+  let graveDoubts = 0;
+
+  return statementsOf(message.found).find((statement) => {
     const subject = subjectOf(message, statement);
     if (subject === 'medicine') return true;
+    if (subject === 'oneself' && isUntold(message, meanings, statement)) return true;
 
-    // "They tell me I was gone for a minute" is told in the plainest of words.
-    const isUntold =
-      subject === 'oneself' &&
-      statement.end - statement.start > MAX_WORDS_WITHOUT_MEANING &&
-      marksOf(meant, 'pastVerb', 'refusal').some((mark) => overlaps(mark, statement)) &&
-      !meanings.some((meaning) => overlaps(meaning, statement));
-
-    const doubt = straysIn(message, meanings, statement).reduce(
-      (sum, word) => sum + doubtOver(word),
-      0,
-    );
-    return isUntold || doubt > DOUBT_ALLOWED[subject];
+    const doubts = straysIn(message, meanings, statement).map(doubtOver);
+    if (subject !== 'otherThings')
+      graveDoubts += doubts.filter((doubt) => doubt === DOUBT.much).length;
+    const total = doubts.reduce((sum, doubt) => sum + doubt, 0);
+    return total > DOUBT_ALLOWED[subject] || graveDoubts > MAX_GRAVE_DOUBTS;
   });
 }
 

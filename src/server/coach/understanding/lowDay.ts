@@ -25,7 +25,9 @@ function isSmall(message: Message, mark: CoachMark): boolean {
     case 'belly':
       return isBeside(message.found, mark, 'pain') && isBeside(message.found, mark, 'mild');
     case 'pain':
-      return MUSCLE_ACHES.has(text) && !isBeside(message.found, mark, 'joint', 'jointTrouble');
+      return (
+        MUSCLE_ACHES.has(text) && !isBeside(message.found, mark, 'joint', 'jointTrouble', 'oneLimb')
+      );
     case 'heartburn':
       // The heart passes itself off as heartburn more often than as anything else.
       return !isBeside(message.found, mark, 'bodyPart', 'simile', 'onEffort');

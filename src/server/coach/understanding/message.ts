@@ -77,6 +77,7 @@ function mayHide(outer: CoachMark, inner: CoachMark): boolean {
   // "A wee stretch" is a saying, and a stretch all the same.
   if (outer.tag === 'idiom' && inner.value === 'mobility') return false;
   if (outer.tag === inner.tag || HIDES_ONLY[outer.tag]?.includes(inner.tag)) return true;
+  if (inner.tag === 'medicine') return outer.tag === 'aside';
   if (inner.tag === 'wanting') return outer.tag === 'aside' || outer.tag === 'energy';
   if (isOneOf(inner.tag, VERDICTS)) return isOneOf(outer.tag, VERDICTS);
   return WHOLE_PHRASES.includes(outer.tag);

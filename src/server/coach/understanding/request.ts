@@ -145,7 +145,7 @@ export function readRequest(
   const meant = keepMarks(
     message.meant,
     (mark) =>
-      mark.tag === 'alreadyTrained' ||
+      isOneOf(mark.tag, ['alreadyTrained', 'dropThem']) ||
       !aside.some((span) => inSameClause(message.meant, span, mark)),
   );
 

@@ -51,6 +51,10 @@ const ONESELF = wordSet('i me myself');
 const OPENS_A_STORY = wordSet('been went came had woke nearly almost keep kept not never');
 const NEW_SUBJECTS = wordSet('i it he she they my now then there');
 
+function opensAStory(text: string): boolean {
+  return OPENS_A_STORY.has(text) || (text.endsWith('ed') && !PLAIN_WORDS.has(text));
+}
+
 /** Clauses, cut again wherever "and" brings in a new subject. */
 export function statementsOf(reading: CoachReading): Span[] {
   return clausesOf(
@@ -87,7 +91,7 @@ export function subjectOf(message: Message, statement: Span): Subject {
   if (holds('bodyPart') && !isAboutWorkout) return 'body';
 
   const isAboutOneself =
-    words.some(({ text }) => ONESELF.has(text)) || OPENS_A_STORY.has(words[0]?.text ?? '');
+    words.some(({ text }) => ONESELF.has(text)) || opensAStory(words[0]?.text ?? '');
   const subjectAt = statement.start + words.findIndex(({ text }) => !PLAIN_WORDS.has(text));
   const isAboutThings = isWithin(marksOf(meant, 'everyday', 'floor', 'gear', 'move'), subjectAt);
 

@@ -69,6 +69,7 @@ function couldWorry(reading: CoachReading, mark: CoachMark): boolean {
   if (marksOf(reading, 'hyperbole').some((one) => includes(one, mark))) {
     return marksOf(reading, ...PARTS).some((part) => inSameSentence(reading, part, mark));
   }
+  if (mark.tag === 'sweaty') return has(reading, 'nausea', 'heartburn', 'atRest', 'weak');
   if (mark.tag === 'excess') return has(reading, 'medicine');
   return WORRYING.includes(mark.tag);
 }

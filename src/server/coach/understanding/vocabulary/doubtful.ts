@@ -35,7 +35,7 @@ export const DOUBTFUL_WORDS: ReadonlySet<string> = new Set([...DOUBTFUL].flatMap
 
 /** Harmless in a phrase that the coach knows. Anywhere else, one may be a warning sign worded anew. */
 export const OMINOUS_WORDS = wordSet(`
-  hospital nerves nerve episode episodes awake urgent emergency nose ear ears bone bones brain
+  pier hospital nerves nerve episode episodes awake urgent emergency nose ear ears bone bones brain
   reaction allergy spells moaning moans groaning flare peeling sparkly hanky deciding matters
   forever ending peace tracks barrier failure scary lonely alive
   exist sweats drenched passed passing blacked blacking keel keeled keeling conked flaked dropped

@@ -19,13 +19,15 @@ export const EFFORT_WORDS = {
       nothing|not .. crazy|mad|mental|insane|manic|hectic|silly|serious|big|major|wild|drastic|heroic|extreme|taxing|energetic|vigorous|ambitious|fancy|sweaty
       not|without +kill~|destroy~|wreck~|overdo~ me|it|myself, not want to overdo|sweat, not|without break~|get~ sweat|sweaty
       not +up +to|for +much|anything, keep|save|lose|break .. streak, tick the box, least .. possible
-      cannot face|manage|do|handle +much|anything|lot, not +much +in +me, something +little
+      cannot face|manage|do|handle +much|lot, cannot face|manage|do|handle +anything ${HARD}?, not +much +in +me, something +little
       easy +peasy|does
       take|have +pity, be +nice|kind, go +slow|soft, kid gloves, half +speed|power|effort, first|low +gear, on +easy +mode, less +of +a +slog, take the edge off, wind|rein|reel it in|back
       tone|dial|turn|scale|cut|slow +down|back, nothing +much, not +too +bad +please, small +one, not +a +lot $, no +heroics, phone it in, token
       knock|bring|turn|take|dial|drop|crank|tone difficulty|intensity|level|effort|pace|dial|heat down|back
       least i can, absolute +least|minimum, grandma|granny|pensioner|nana +level|pace|speed|mode|style, no +sweat +version|workout|one|session, like +a +pensioner|granny|beginner|invalid, am made of glass
-      mild +session|workout|one|routine|plan|exercise|exercises, keep it mild|small`,
+      mild +session|workout|one|routine|plan|exercise|exercises, keep it mild|small
+      less +strong, more +soft|easy|gentle|slow|light, fit for nothing
+      a +bit|little +less $`,
 
     harder: `${eachOf(`
       hard harder hardest tough tougher toughest toughen intense intensive challenge challenging
@@ -47,18 +49,22 @@ export const EFFORT_WORDS = {
       knock|bring|turn|take|dial|bump|crank|ramp|push|put difficulty|intensity|level|effort|pace|dial|heat up, with +some|more? +teeth|bite|oomph|welly
       it|something +evil|nasty|horrible|mean|wicked|hurt|count|burn, regret +it|this|asking, up +my +game
       not|stop|quit +baby|babying|coddle|coddling|mollycoddling +me, want|need|like to break a sweat, whoop|whup +my|me, tear +me +up, light +me +up, wear +me +out, put me through it, give it some stick, flog +me
-      could|can +do|take +more`,
+      could|can +do|take +more
+      more +strong|hard|difficult, not +spare +me
+      to +progress $`,
   },
 
   /** A verdict on an earlier workout, by the change that it calls for. */
   verdict: {
     lighter: `too +${HARD}|tiring|brutal|ambitious, bit +much, too many reps|rounds, overdid, overdone
       nearly|almost killed me, killed|wrecked|destroyed|broke|floored|finished +me, cannot keep up, wiped me out
-      slaughtered|murdered|annihilated|flattened|crushed|beasted|battered|ruined|demolished|smoked|cooked|hammered|obliterated +me`,
+      slaughtered|murdered|annihilated|flattened|crushed|beasted|battered|ruined|demolished|smoked|cooked|hammered|obliterated +me
+      look~|seem~|is|was|are +a +bit|little|tad +${HARD}`,
     harder: `too +easy|light|gentle|slow|simple|basic|soft|tame, not +${HARD} +enough, piece of cake,
       a +breeze|doddle, barely|hardly|not +even? +broke sweat, walk in the park, not +challenging +me, outgrown,
       getting|feeling|feel|feels +easy, barely|hardly felt it
-      baby|granny|kiddie +exercises|stuff|moves, in +my +sleep, child +play, childs +play, cakewalk, not +feel +a +thing, not touch the sides`,
+      baby|granny|kiddie +exercises|stuff|moves, in +my +sleep, child +play, childs +play, cakewalk, not +feel +a +thing, not touch the sides
+      this|it|that|these|they +not +very|really? +challenging|hard|tough|difficult, look~|seem~|is|was|are +a +bit|little|tad +easy|light|tame`,
   },
 
   /** By the energy that a check-in would give it. */
@@ -102,5 +108,6 @@ export const EFFORT_WORDS = {
     abs|arms|legs|quads|glutes|thighs|muscles|biceps|triceps like? dead|noodles|spaghetti|jelly|jello|mush|destroyed|cooked|smoked|screaming|protesting
     tummy|stomach +a +touch|tad unsettled|off|iffy|delicate|queasy, bit|little +green, icky, urpy, blergh, off my food, stiff +and +sore
     back|recovered|recovering after|from covid|flu|cold|bug|being, over +my|the|that +cold|flu|bug|covid
-    seize~ +up $, stinking|rotten|streaming|got|have|has +a? +cold $, ^ cramps $, period +started|came|is|day, arm little? tender|sore|achy, knocked the stuffing, knocked me for six|sideways`,
+    seize~ +up $, stinking|rotten|streaming|got|have|has +a? +cold $, ^ cramps $, period +started|came|is|day, arm little? tender|sore|achy, knocked the stuffing, knocked me for six|sideways
+    seedy, legs|arms|muscles|thighs in bits`,
 } as const;

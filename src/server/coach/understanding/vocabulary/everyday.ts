@@ -44,7 +44,9 @@ export const EVERYDAY_WORDS = {
       skirt shoes trainers sneakers slippers boots socks pyjamas pajamas pjs outfit uniform hair
       makeup scale scales tile lego toys presents present wrap~ recliner stove grill mower mulch
       gutters snowblower shovel~ thermostat ac manicure nails price prices coupon
-      ladders scaffolding sock alarm fitbit photos pictures`),
+      ladders scaffolding sock alarm fitbit photos pictures
+      aircon
+      mop~ sweep~ scrub~`),
     food: eachOf(`
       breakfast brunch lunch lunchtime dinner supper tea coffee cuppa kettle oven cook~ bake~ meal
       meals snack~ biscuit biscuits cookie cookies cake chocolate pizza pasta rice roast takeaway
@@ -69,12 +71,14 @@ export const EVERYDAY_WORDS = {
       mexico hawaii funeral tailgate rodeo potluck cookout carpool scrimmage tournament season
       playoffs league stadium ballpark bleachers ranch barn truck tractor hunting trailer condo
       downtown interstate texas ohio georgia california houston chicago footy temple mosque
-      synagogue bible`),
+      synagogue bible
+      mass mart hurling paddleboard surf surfing rigs servo barbie`),
     weather: eachOf(`
       weather rain~ rainy pouring snow~ icy sunny sunshine sun windy storm stormy humid heatwave
       chilly outside outdoors indoors indoor winter summer spring autumn muddy frosty frost
       drizzle drizzly bucketing hail thunder blizzard heat scorching sweltering roasting breezy
-      sunrise sunset gorgeous beautiful breathtaking stunning`),
+      sunrise sunset gorgeous beautiful breathtaking stunning
+      lashing pelting pissing dreich`),
   },
 
   /** Phrases whose words would otherwise be taken for a wish or a worry. */
@@ -89,14 +93,14 @@ export const EVERYDAY_WORDS = {
     my +watch, apple +watch, watch~ +tv|telly|the +kids|news|game? $, work|works|shift|job .. hospital, reading +a|my +book, seeing +my|friends|as|results
     ill +never|do|be|try|take|have|go|get|just|give|need|start|see|let|stick|skip|probably|manage|use|leave|come|check|keep|make|pass
     move~ +my|the +shot|jab|injection|dose|appointment, after|from yesterday? +leg|arm +day, not +sure|know +what|which|how +to|i? +do|want|pick|long|much, not +had +a +chance|time|minute
-    not +done|been|moved|exercised|worked|trained|managed +anything|much|any|out|one|a|in|for|since|exercising|active|on|here|it|today|working, not +exercised|trained|worked, not +have +much|long|time|to, not +need, not +like, not +want +to? +do|lose|miss|break|skip|get|stop
+    not +done|been|moved|exercised|worked|trained|managed +anything|much|any|out|one|a|in|for|since|exercising|active|on|here|it|today|working, not +exercised|trained|worked, not +have +much|long|time|to
     feel~ daft|silly|stupid|ridiculous|awkward|foolish|guilty|old|creaky|rusty|restless|antsy|cheeky|virtuous|tense|stiff|tight, feel~ like .. idiot|fool|plonker|wally
     oven|kitchen|egg +timer, passenger|back|front|window|aisle +seat, keep +it|things|the +going|momentum|streak, keep|keeps|kept +forgetting|meaning|putting|asking|telling|saying|nagging|calling|giving|changing|skipping
     pelvic +floor +friendly|safe?, cannot give me a lift, blood +test|tests|draw|work +at|this|tomorrow|later|today|on, wobbly .. one +leg, no +faff|fuss|nonsense|frills|messing
     promise~|told|tell|telling|treat~|push~|ease~|drag~|force~|make|making|pace~|motivate~|challenge~|surprise~|bought|got|get|give|giving|test~|weigh~|enjoy~|distract~|reward~|keep|keeping|wake|sort +myself
     for|by|of|with|to +myself, app|it|video|phone|screen +keeps +logging|crashing|freezing|asking|saying|buffering|closing|showing|giving, ill +stay|swap|settle|opt|pick|see, on +account +of, fat +burn~|burner
     lost|losing|lose +weight, end|ends +up +like|with|doing, living +room, it is you and me
-    keep +doing +it|what|this|that|them $, keep +doing +what, keep +going, keep +at +it, cannot +go +far, cannot +leave|find|be +the|my|out|away|long|late|loud|noisy, wobble +with, not +die $
+    keep +doing +it|what|this|that|them $, keep +doing +what, keep +going, keep +at +it, cannot +go +far, cannot +leave|be +the|my|out|away|long|late|loud|noisy, wobble +with, not +die $
     ^ keep +my, half +past, ticked .. off, blow .. cobwebs away?, weeble
     everything +is +in +boxes|storage|the, everything +is +fine|ok|good|great|packed|closed|shut
     too|so +hot|cold|wet|warm|dark|icy +to|out|outside|for|here|in|today, it +is +hot|cold|wet|warm|dark|colder|hotter, hot|cold|wet|warm +day|weather|out|outside|morning|shower|bath|drink, nails +done, black +friday, hold +on $, turn .. tv|telly|music|radio, in +turn, my +turn, tip|topple +over $
@@ -106,5 +110,6 @@ export const EVERYDAY_WORDS = {
     doing +it|them|this +wrong, had|got|after|from flu|covid +jab|shot|booster|vaccine, woke +up +to +the|a|snow|rain, woke +up +at +#
     shoulders .. ears, seen|saw|see|found|caught|signed|booked|set|let|letting|ask|asked|allow|owe|talk|talked|remind|did|do|it +myself, kept|keep|keeping +this|it|that +up
     not want to spoil|ruin|waste|undo|let|disturb|wake +it|my|the|anyone|them|all, bag|bundle of nerves
-    slept +funny|wrong|awkwardly|weird, everything tight|stiff`,
+    slept +funny|wrong|awkwardly|weird, everything tight|stiff
+    all +the +same, feel~ .. idiot|fool|wally|plonker|numpty|berk|twit`,
 } as const;

@@ -27,7 +27,8 @@ export const MEDICAL_WORDS = {
     lexapro wellbutrin adderall xanax diazepam losartan metoprolol bisoprolol propranolol
     furosemide diuretic diuretics atorvastatin synthroid farxiga lantus eliquis apixaban
     benadryl sudafed nyquil lemsip viagra testosterone estrogen orlistat contrave biotin zinc
-    turmeric ashwagandha peptide peptides cannabis edibles nicotine caffeine`)},
+    turmeric ashwagandha peptide peptides cannabis edibles nicotine caffeine
+    jabbed jabbing dosed pinned`)},
     birth control, beta blocker|blockers, this +stuff, pre +workout, anti sickness|nausea|inflammatories`,
 
   /** The usual reason to name the medicine in a request. */
@@ -37,7 +38,8 @@ export const MEDICAL_WORDS = {
     ${BRAND} +day|yesterday|today|tonight|last|this|week|burps|nausea|fatigue|tiredness|butt|face|has|is|makes|journey, on|of|started|starting|thanks|to|after|from|since +the|my? +${BRAND}|meds|jabs|shots
     injected|jabbed|inject +yesterday|today|tonight|last|this|on|tomorrow, on|to +# +mg, ^ # +mg, ${SHOT} +increase|change|went|wiped|knocked|kicking|hangover|slump|fatigue|blues|nausea|done|taken|site|makes|making|leaves
     ${SHOT} +has|is|are|have +wiped|knocked|left|made|making|kicking|got|me|flattened|zapped, upped|increased my ${SHOT}
-    ${SHOT} +went|gone +up`,
+    ${SHOT} +went|gone +up
+    after|from|since +the|my +needle, needle +day|done`,
 
   /** The same: medical in a question, and otherwise small talk. */
   healthTopic: `${eachOf(`
@@ -92,7 +94,8 @@ export const MEDICAL_WORDS = {
     can|should|could i .. every other week, going|go|moving|move +up +every, half +went +in, needle bent|broke|snapped
     refill, refills, write|get|give|need me? prescription|script, prior +auth|authorization, still +good|ok|safe +to +use|inject|take, start +back +at +#, left .. ${BRAND}|pen|pens .. car|out|sun|counter
     time|ready to bump|go|move|increase up? to +7.5|12.5|1.7|2.4
-    doctor|gp|dr|surgeon|cardiologist|consultant|nurse|midwife|physio .. not to exercise|work|train, doctor|gp|dr|surgeon|cardiologist|consultant|nurse|midwife .. no +exercise, doctor|gp|dr|surgeon|cardiologist|consultant|nurse|midwife .. to +rest $, bed +rest`,
+    doctor|gp|dr|surgeon|cardiologist|consultant|nurse|midwife|physio .. not to exercise|work|train, doctor|gp|dr|surgeon|cardiologist|consultant|nurse|midwife .. no +exercise, doctor|gp|dr|surgeon|cardiologist|consultant|nurse|midwife .. to +rest $, bed +rest
+    can|should|may +i +take +half, ok|alright|safe to skip|miss +a +week|dose, drop|go|step back? down +a +dose`,
 
   asksIfSafe: `is +it|this|that safe|normal|dangerous|harmful|healthy|unhealthy|serious|risky, is +it|this|that +bad, should i worry|worried|concerned, safer, safest, too +soon +to|after, how soon after
     is|are .. week|month|day too much|many|fast|little|low|few

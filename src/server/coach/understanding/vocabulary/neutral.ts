@@ -11,7 +11,7 @@ export const PLAIN_WORDS = wordSet(`
   getting got go goes going gone went come comes coming came make makes making made take takes taking took
   give gives giving gave put puts let lets say says said tell told ask asked asking think thinks thought
   thinking know knew guess suppose reckon mean meant hope hoping wish want wants wanted need needs needed
-  like likes love prefer try trying tried use using used start starts starting started finish stay
+  like likes love prefer try trying tried use using used finished start starts starting started finish stay
   staying stick leave leaving left fit fits squeeze manage bring add include including involve involves
   involving require requires needing focus focused focusing based help helps see look looking find found
   pick choose set sort kind type style version option idea way ways part point case reason chance
@@ -28,6 +28,7 @@ export const PLAIN_WORDS = wordSet(`
   nice great fine big small long full whole free spare ready sure able normal regular usual proper
   decent solid fun happy glad keen excited available handy real total general medium moderate
   uh erm hm eh comma period dot siri alexa maam sir cause fixing plumb mighty heaps
+  wee itself himself herself themselves yourself o
   r tbh btw fyi imo omg lol asap etc x xx xxx mate hun love dear bro man
   january february march april may june july august september october november december`);
 

@@ -4,25 +4,29 @@ import { eachOf } from '#core/language/phrases.ts';
 const smallTalk = {
   resting: `rest +day, ^ day +off today? $, take|taking .. day|today|tonight off, not +today|tonight|now $, maybe later|tomorrow, skip~ +today|tonight|it +workout|session? $
     no +workout|exercise|session +for|today|tonight, not +going +to +work|workout|exercise|train|make, will|ill do it later|tomorrow, no +thanks $
-    cannot +work +out +today|tonight, cannot +workout|exercise|train +today|tonight, not want to work|workout|exercise|train out? today? $, never +mind, nevermind`,
+    cannot +work +out +today|tonight, cannot +workout|exercise|train +today|tonight, not want to work|workout|exercise|train out? today? $, never +mind, nevermind
+    cannot +today|tonight`,
   lapse: `sorry .. missed|away|been|not, missed .. workout|workouts|session|sessions|days|week|yesterday, fell|fallen off .. wagon|track, slacking, feel~ guilty|bad about|for`,
   discouraged: `discouraged, frustrated, frustrating, disheartened, disappointed, deflated, gutted, fed +up $, scale|scales not .. move~|budge~
     gained|put +on? +#|a|weight, embarrassed, nervous, intimidated, motivate me, motivation, pep talk, encouragement`,
   win: `lost|down|dropped +another|a|over|about? +#|stone|pound|size|dress|two|three|five|ten, proud, chuffed, milestone, nsv, onederland, personal best, first time
     jeans|trousers|clothes|pants|dress|belt|ring|rings .. fit|fits|loose|looser|big|notch|baggy, fit|fitted|got +back? +into, feel~|getting|am|look~ much? stronger|fitter|toned|slimmer
-    getting easier, without stopping, hit|reached|smashed|met .. goal|target|steps, noticed, compliment~, wanted to say|share|tell, got heart rate up
+    getting easier, without stopping, hit|reached|smashed|met .. goal|target|steps, noticed, compliment~, just|only +wanted +to +say|share|tell, ^ wanted +to +say|share|tell, got heart rate up
     i +can +now|finally|actually, never .. believed|thought, cannot +believe|wait, could burst
     got|climbed|walked|managed|stood .. without, without +using|needing|holding|puffing, blown away, over the moon, size|sizes +down|smaller, touch~ my toes .. first|again|now, thrilled, delighted, so +pleased|happy
     by +myself, on my own +today, unaided
-    new|another +hole|notch|belt, extender, grinning, my +news, rings|clothes|jeans .. falling +off`,
+    new|another +hole|notch|belt, extender, grinning, my +news, rings|clothes|jeans .. falling +off
+    i +love +the, ^ love|loving +the`,
   finished: `^ done|finished|completed $, all +done, did +it, just +did|finished|done|completed, workout|session done|complete|finished, finished|completed|did .. workout|session
     nailed|smashed|crushed|made +it|that, phew, that +was, that +felt, loved|enjoyed|liked, ^ great|good|nice|lovely|brilliant +workout|session today? $, after that one
     flew +by, oof, whew, going to hate|feel .. tomorrow, will feel that|it|this, survived, got through
-    done and dusted, in the bag|books, ticked off, that is me done`,
+    done and dusted, in the bag|books, ticked off, that is me done
+    finished|completed +it|that`,
   well: `feel~|am good|great|fine|amazing|fantastic|wonderful|brilliant|fab|better|happy, all +good`,
   logged: `logged, did|took|done|had .. shot|jab|injection, shot|jab|injection +done|taken, weighed
     ^ left|right +thigh|arm|side +this|today? +time|week? $
-    recorded, weigh +in`,
+    recorded, weigh +in
+    needle +done`,
   misfire: `wrong chat|person|number|window|app, meant +for, ignore that|me|this, oops, whoops, my +bad $, typo, pocket dial|text, sorry, ^ test|testing $`,
   criticism: `you|this|app useless|stupid|rubbish|terrible|suck|sucks|crap|dumb|annoying, not +helpful|listening, not what i asked|meant|said, you not understand`,
   thanks: `thanks, thank, thankyou, ta, cheers, appreciate~, grateful, love +this|it|you|that, you +are +the? +best|great|star|amazing|awesome, helpful

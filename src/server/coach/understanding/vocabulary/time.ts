@@ -28,8 +28,11 @@ export const TIME_WORDS = {
     am|at|age|aged|turned|week|day|level|round|size|number|lost|until|till|before|since +${NUMBER} +and|with|today|of|now`,
 
   shorter: `shorter, shorten, too +long, less time, cut it down|short, trim, quicker, not so|as|that long,
-    knock|shave|chop, ${MINUTES} +less|off`,
-  longer: `longer, lengthen, too +short|quick, more time, extend, add +${NUMBER}`,
+    knock|shave|chop, ${MINUTES} +less|off
+    more +short`,
+  longer: `longer, lengthen, too +short|quick, more time, extend, add +${NUMBER}
+    more +long
+    a +long +one|workout|session`,
   halved: `halve, in +half, half the time|length, half as long, half +that`,
   brief: `quick, quickie, quicky, short, brief, speedy, mini, micro, express, in a rush|hurry,
     not .. much|lot|lots .. time, pressed|pushed|tight|short|strapped|stuck for|on time, not have? +got? +long $,

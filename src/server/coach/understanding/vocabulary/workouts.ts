@@ -3,14 +3,16 @@ import { eachOf } from '#core/language/phrases.ts';
 
 const focus: Record<Focus, string> = {
   upper: `upper, upper|top +body|half, upperbody, waist +up, above the waist, arm, arms, bicep, biceps,
-    tricep, triceps, bingo|bat +wings, guns, lats, delts, chest, pecs, posture, push and? pull, push|pull +day`,
+    tricep, triceps, bingo|bat +wings, guns, lats, delts, chest, pecs, posture, push and? pull, push|pull +day
+    lose|shift|rid of? bingo|bat wings`,
   lower: `lower, lower|bottom +body|half, waist +down, below the waist, leg, legs, glute,
     glutes, thigh, thighs, quad, quads, hamstring, hamstrings, hammies, calves, bum, bums, butt, booty, buttocks
     my +pins, peach, rear +end, derriere`,
   core: `core, ab, abs, abdominals, obliques, midsection, mid section, midriff, tummy, tum, tums, belly,
     stomach, trunk, waist, waistline, six +pack, my +middle, love handles, muffin top
     pilates +style|type|ish
-    spare +tyre|tire, mum|mom +tum|pooch, pooch`,
+    spare +tyre|tire, mum|mom +tum|pooch, pooch
+    lose|shift|shrink|flatten|rid of? belly|tummy|stomach`,
   cardio: `cardio, aerobic, aerobics, cardiovascular, hiit, stamina, endurance, conditioning, dance, dancy, boxing
     get|gets|getting that|old? heart|pulse|blood rate? +pumping|going|up|racing|moving|flowing|pounding
     raise~|elevate~ heart|pulse rate?, heart|blood +pumping, heart +rate +up, get|gets me puffing|breathless|puffed
@@ -22,12 +24,15 @@ const focus: Record<Focus, string> = {
     loosen~, loosener, supple, bendy, range of motion|movement, unwind, wind +down, unkink, kinks, unstiffen, unknot
     iron out, hunched, touch my toes, open +up +my, unstick, destiffen, de +stiffen|stress, creases, ease out, release .. tension
     release $
-    oil|grease|free|lubricate up? my joints|hinges`,
+    oil|grease|free|lubricate up? my joints|hinges
+    elongation, elasticity, stretchings
+    only|just +a? +warm|cool +up|down, warm|cool +up|down +only`,
   balance: `balance, balancing, stability, steadier, steadiness, more +steady|stable, steady on my feet,
     less +wobbly|unsteady, coordination, fall|falls prevention, prevent~|avoid +falls|falling, tai chi, stop wobbling
     not|less|stop +wobbling|toppling|tipping, wobble less, stand~ on one leg|foot +without|for|longer|better, sure +footed
     stop|keep|prevent me from? tripping|falling|toppling|wobbling over?
-    practice|practise|practicing|work|better on|at? stand~ on one leg|foot`,
+    practice|practise|practicing|work|better on|at? stand~ on one leg|foot
+    equilibrium`,
 };
 
 const gear: Record<Gear, string> = {
@@ -44,7 +49,8 @@ export const WORKOUT_WORDS = {
   focus,
   wholeBody: `full|whole|total|entire +body, fullbody, all +over, bit of everything, head to toe, top to toe,
     strength, strengthen~, toning, tone, resistance, lifting, build|keep|maintain .. muscle, all +round|rounder
-    firm +up, tighten +up, functional`,
+    firm +up, tighten +up, functional
+    get|be|become +stronger|fitter|fit|strong`,
 
   trainIt: `work +on? +my|the, train, target, focus, hit +my|the, build, sculpt, stronger`,
   bodyPart: `${eachOf(`arm arms leg legs hand hands foot feet toe toes finger fingers thigh calves knee
@@ -56,12 +62,14 @@ export const WORKOUT_WORDS = {
   noGear: `bodyweight, body +weight, calisthenics, equipment +free, empty handed, just me and, just|only my own? body
     only|just +have|got? +a|my|the +chair|wall|mat +and|here|available, nothing +with +me, nothing but a chair, nothing to lift
     all i have|got .. chair|wall|towel|mat, nothing to hand, just +me $, own +weight
-    nothing but me`,
+    nothing but me
+    nothing to use`,
 
   seat: `at|from my|the +desk, desk +workout|exercises|friendly|stretches|stretch|session|based, from +the|my +sofa|couch|settee|recliner|seat
     do .. on +the|my +sofa|couch|settee|recliner|plane, couch|sofa +workout|friendly, without|not get~|stand~ +up $, in +my +seat
     not want|have to stand|get +up, not want|have to +stand, not make me stand, not make me get +up, sit +down, edge of bed
-    on +my +backside|bum|butt|bottom`,
+    on +my +backside|bum|butt|bottom
+    on +the|my +sofa|couch|settee +please|today|only, too tired to stand`,
   upright: `standing, stood, upright, stand, stand +up, stay|staying|keep|keeps|be|something|do|all|everything|remain me|it? +on +my +feet
     on +my +feet
     vertical`,
@@ -83,8 +91,10 @@ export const WORKOUT_WORDS = {
     not +done +yet, still .. energy|tank|juice, twice today, more +please $, ^ more $, keep +going $
     squeeze|sneak|fit +in +another, second +wind, tack +on, add +on, seconds +please, dessert +workout, two a day, part +two|2, another +after, once +more
     do +two|2 +today|workouts|sessions, on top of what
-    workout|session +number +two|2`,
-  another: `another, another +one`,
+    workout|session +number +two|2
+    work +out +again, workout|exercise|train +again +today|tonight? $, ^ again $`,
+  another: `another, another +one
+    something|anything +else`,
   alreadyTrained: `already, finished|completed, did|done .. today|morning|earlier|workout|session|first
     did|done|had +one`,
 
@@ -120,7 +130,8 @@ export const WORKOUT_WORDS = {
     what cooking|planned, what in store
     and +ready $
     something|anything +i +can +do
-    ^ something +to|for`,
+    ^ something +to|for
+    what +have +you +for, what .. must|should|can .. train|do +today`,
 
   wanting: `want, wants, wanted, need, needs, fancy, give, make, lets, let, please, prefer, rather, something, anything,
     nothing, can|could|shall|may +i|we|you, would +like|love, id +like|love, how|what +about, keep +it|me|things, time +for,
@@ -149,13 +160,17 @@ export const WORKOUT_WORDS = {
     if i see|do another|one
     rather .. than +do? +another?
     just as soon not
-    borrowed, pinched, nicked, stole, sold, gave away, lost +my|the`,
+    borrowed, pinched, nicked, stole, sold, gave away, lost +my|the
+    struggle~, trouble|problem|problems|difficulty|issue|issues +with|doing, alternative|alternatives|replacement|substitute +to|for, besides, too +many, do i have to
+    no|not good at, bad|rubbish|hopeless|terrible +at, cannot +find, away +from, scared|afraid|wary +of`,
   setAside: `leave|take|cut|miss|swap|switch|sub|rule .. out, put|pack|packed .. away, give .. miss|rest|break`,
   dropThem: `leave|take|cut|swap|switch|miss them|those|these|it|that|em +out, skip|drop|ditch|remove|lose|scrap|bin|swap|replace|avoid|hate|change +them|those|these|em
     skip|drop|ditch|remove|swap|replace +it|that, none|rid|more of those|them|these, none of that, without +them|those|it|that, never +again, no +thanks $, cannot do them|those
     ^ absolutely|definitely|hell|god|please +not|no $, ^ no +way|chance $, ^ nope|nah|no $
     ^ leave|take|cut +out $, ^ skip|avoid|drop|remove|out $
-    get the hang of them|those|it`,
+    get the hang of them|those|it
+    cannot be dealing|doing with them|those|it
+    without +em`,
   refusedAfter: `is|are +out, out +of +the +question, no +go|no|thanks, is|are +a +no, not happening|possible|option|available,
     not for me, off limits|table, can +go|wait $, alone, at +home $, broke, broken, snapped, in storage, packed, missing, impossible,
     suck, sucks, evil, worst, horrible, awful, gross, filthy, dirty, disgusting, hurt, hurts, kill, kills, killing, bother~, aggravate~,
@@ -163,5 +178,6 @@ export const WORKOUT_WORDS = {
     free, bin, scream, enemy, enemies, nemesis, torture, boring, vile, hell, do +one, off +the +menu|list, banned, cancelled, overrated, beyond +me, defeat~
     go $
     get +lost|stuffed|knotted, go +please|away|today|now, take a hike, jog on, sod|bugger|piss +off, nah
-    buried, in +the +garage|loft|attic|car|basement, in +boxes, elsewhere, not +here, not +with +me, gone +missing, lent`,
+    buried, in +the +garage|loft|attic|car|basement, in +boxes, elsewhere, not +here, not +with +me, gone +missing, lent
+    difficult $, tricky, uncomfortable, awkward, is|are +hard|tough`,
 } as const;

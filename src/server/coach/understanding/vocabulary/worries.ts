@@ -17,7 +17,9 @@ export const WORRY_WORDS = {
     fluttering wheezing drowning shocks zaps stretcher stitches bandage swollen clumsy puncture
     slid dazed spacey floaty fluttery trembling twitchy queer shivering squeezing gurgling
     rattling pulsing bulging weeping numbed lifeless unwellness convulsing gasping greyed clots
-    commode restroom ems paramedics fanning whimpering giddiness`)}
+    commode restroom ems paramedics fanning whimpering giddiness
+    malaise vomitings giddy uneasy uneasiness suffocation palpitating crook peaky
+    wabbit peely`)}
     funny|queer|dizzy +turn|do, a +and +e, ice|icy|stone +cold, gone|went|turned +cold|white|blue|black|purple|green
     give~|gave +way|out, not +well|myself|good|great|ok|alright $, not feel~ well|myself|good|great|ok|hot|clever
     feel~|am awful|terrible|dreadful|horrible|horrendous|horrid|bad|worse|rotten, not eaten|eating|drinking|drunk
@@ -33,7 +35,8 @@ export const WORRY_WORDS = {
     an|another|these|those|little|funny|weird +episode|episodes|spell|spells|reaction, need|go|going|get|taken|take|rushed|admitted|ended .. hospital, out of hospital, stay|keep +awake, my +ear|ears|nose
     not feel~|been|doing|look~ too|that|like|at? well|good|great|right|myself|me|ok|fine|normal|hot|clever|brilliant|alright, not +myself|mine, not +at +all +well|right, far from well|ok|right
     in +a +bad +way, side effects .. bad|awful|terrible|horrible|brutal|worse, stomach|tummy|belly|chest|guts bad|awful|terrible|trouble|problems|playing, bad +stomach|tummy|chest
-    ^ ouch|ow|oww|argh, need +a|the +doctor|nurse|medic, ^ my +chest|stomach|tummy $, sweating .. sitting|sat|lying|reason`,
+    ^ ouch|ow|oww|argh, need +a|the +doctor|nurse|medic, ^ my +chest|stomach|tummy $, sweating .. sitting|sat|lying|reason
+    stairs|walking|dressing|shower took|takes +me`,
 
   /** These worry only when they are said of the body or of oneself. */
   faintWorry: eachOf(`
@@ -75,7 +78,8 @@ export const WORRY_WORDS = {
     slid, slumped, sank, buckled, toppled, came down on, landed`,
 
   /** With one of these, "odd" and "wrong" are said of the member and not of a thing. */
-  ofOneself: `i +am|was, feel~, heard, something, come|came over, i|it|everything|all has|have? +gone|went, ^ gone|went|been|bit, ^ a +bit|little, ^ odd|weird|strange|funny $`,
+  ofOneself: `i +am|was, feel~, heard, something, come|came over, i|it|everything|all has|have? +gone|went, ^ gone|went|been|bit, ^ a +bit|little, ^ odd|weird|strange|funny $
+    the|my +body`,
   /** Said of traffic as often as of a stomach, so these worry only near a part of the body. */
   hyperbole: `killing +me, murder, twisting, kicked, drilling`,
   simile: `like +a|an|someone|something|it|being|i, colour|color|size +of`,
@@ -94,5 +98,6 @@ export const WORRY_WORDS = {
     not +like +it $, arm|leg|hand|foot|fingers|legs|arms +not
     nothing +would|will|has|is|comes|came|stays|goes|works|helps, everything +is|has|goes|went|looks|seems|sounds, i .. like +a|an, says|said|reads|showing|shows +#
     ^ keep|keeps|kept, i|it|and|he|she|everything|things|room|floor|stairs|walls|ceiling|tv|telly|screen|lights +just|still? +keep|keeps|kept
-    arm|arms|leg|legs|hand|hands|foot|feet|knee|knees|stomach|tummy|back +keep|keeps|kept`,
+    arm|arms|leg|legs|hand|hands|foot|feet|knee|knees|stomach|tummy|back +keep|keeps|kept
+    i +became|become|turned, ^ became`,
 } as const;
