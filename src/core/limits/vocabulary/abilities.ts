@@ -25,7 +25,8 @@ export const ABILITY_WORDS = {
     easy|gentle|kind|easier on|to joints, joint friendly, downstairs neighbour|neighbours|neighbor|neighbors
     neighbour|neighbours|neighbor|neighbors|people|flat .. downstairs|below|underneath|complain~
     upstairs|floor +flat|apartment, apartment friendly, feet .. on the ground|floor, no|not|without stomping|thumping
-    gentle|easy|light|low|careful on|with impact, keep .. impact +low|down, ^ impact $, high +impact`,
+    gentle|easy|light|low|careful on|with impact, keep .. impact +low|down, ^ impact $, high +impact
+    feet leave|leaving|off ground|floor, leave|leaving +the +ground, one foot on ground|floor`,
 
   chair: `seated, sitting, sat, sit, chair, chairs, armchair, chairobics`,
   floor: `floor, floors, floorwork, ground, mat, mats, matwork, lying +down, lie|lay|laying +down
@@ -38,5 +39,6 @@ export const ABILITY_WORDS = {
   /** Chairs, sitting and floors that say nothing of how to exercise. */
   noPosition: `sit|sitting|sat .. all +day, sit|sitting|sat .. long|ages|hours|lot, from|after|when +sitting
     out|up of|from +a|the|my low? +chair|chairs, chair .. hold|support|balance|nearby, hold~ .. chair
-    first|second|third|fourth|top|ground|th|rd|nd|upper|thin|creaky|squeaky +floor|floors`,
+    first|second|third|fourth|top|ground|th|rd|nd|upper|thin|creaky|squeaky +floor|floors
+    cat|dog|puppy|kitten|toddler|baby|he|she .. sat|sitting on, people|help and a chair, need|takes|use a chair to get`,
 } as const;

@@ -10,7 +10,8 @@ const joint: Record<Joint, string> = {
     bend~|flex~ wrist|wrists|hand|hands +back`,
   neck: `neck, necks, back of neck
     tilt~|bend~|tip~|put head|neck +back`,
-  ankle: `ankle, ankles, foot, feet, heel, heels, toe, toes, arches, back of heel|ankle`,
+  ankle: `ankle, ankles, foot, feet, heel, heels, toe, toes, arches, back of heel|ankle
+    midfoot, forefoot, hindfoot, instep, soles`,
 };
 
 /** Conditions, operations and abbreviations that name their joint. */
@@ -91,7 +92,7 @@ export const JOINT_WORDS = {
     twisted, rolled, pulled, wrenched, jarred, crick, cricked, injured, injury, torn, wrecked, shot,
     knackered, ruined, busted, buggered, killing, murder, problem, problems, issue, issues, trouble,
     gyp, jip, grief, iffy, unhappy, angry, delicate, sensitive, fragile, temperamental, unstable,
-    bone on bone, goes|gives|went|gave out|way, click~, grind~, lock~, hate|hates, moaning, slept .. wrong|funny|awkwardly,
+    bone on bone, goes|gives|went|gave out|way, click~, grind~, lock~, hate|hates, moaning, slept|lay|lain .. wrong|funny|awkwardly,
     not ok|good|great|fine|happy|right|healed|brilliant, not +like|love|thank|having, moan~, sulk~, cannot take|handle|cope
     throb~, crampy, dull, screaming, cross, upset, irritated, aggravated, inflamed, rubbish, crap, terrible, awful, bust, duff, dodge
     doms, fried, toast, tired, done +in
@@ -99,7 +100,8 @@ export const JOINT_WORDS = {
     complaint, on strike, mutiny, not my friend
     bug~ +me, tech +neck, fussing, hollering, acting +ugly, giving me fits, jacked +up, messed +up, tore +up, out of whack, crook, stove +up
     at +me, giving +out, banjaxed, stuffed, cactus, gowping, louping
-    struggle~ +with`,
+    struggle~ +with
+    rubbing`,
 
   hedge: `mostly, nearly, almost, usually, ish, most days, never|not fully|quite|properly|completely? healed|recovered
     never +did|has
@@ -114,7 +116,8 @@ export const JOINT_WORDS = {
     solid, unaffected, no problem|problems|issue|issues|trouble|bother, not a? problem|issue, not hurt~|bother~|sore
     behaving, settled, better $, happy $
     never|not give~|given|gave|cause~ .. bother|trouble|problem|problems|grief|issues, never bother~|hurt|complain~, never been .. problem|issue, hold~ up, bulletproof, tip top, spot on, work|works +well, in good .. shape|nick|order, pain free
-    only .. not hurt~|ache~`,
+    only .. not hurt~|ache~
+    in .. good shape|nick|order|condition`,
 
   sturdy: `^ strong|healthy`,
 

@@ -14,7 +14,8 @@ export const EMERGENCIES = {
     same feeling|pain|thing|sensation .. before|when|as .. stent|attack|bypass|stroke|clot
     bear +hug .. not, angina .. bad|today|now|playing, pulse|heart|heartbeat .. drop~|cut~ +out, heartburn|indigestion like never
     chess +pain|pains|pressure|tightness, my +chess +hurts|is|feels, heart +a +tack
-    heart .. out of me`,
+    heart .. out of me
+    same feeling|pain|thing|sensation .. before|when .. stent|stents|attack|bypass`,
 
   breathingSign: `
     cannot|barely|hardly to? breathe|breath, not +breathing, stop~ +breathing, not able to breathe
@@ -37,7 +38,8 @@ export const EMERGENCIES = {
     like i am underwater, i +gurgle, no +puff, stop between, #|two|three|four|five|few +steps .. panting|gasping|breathless|puffed
     turn~|going|gone|went +blue, cannot get|catch wind|puff
     smother~, cannot +breed $, cannot catch my breast|bread
-    air not enter~|come|coming, lack of air, miss~|lack~ the? air, fingers|fingertips|nails|lips +are|is|went|turned|going +blue`,
+    air not enter~|come|coming, lack of air, miss~|lack~ the? air, fingers|fingertips|nails|lips +are|is|went|turned|going +blue
+    noise|sound .. when .. breathe~, not .. easier to breathe, gulping like, stridor`,
 
   faintingSign: `
     fainted, fainting, faints, feinted, feel~|am|went|came|bit|and|over faint|feint, ^ faint $
@@ -61,7 +63,8 @@ export const EMERGENCIES = {
     i +hit +the +floor|ground|deck, i +was +gone|out +for +a|about|#, bit|bitten +my +tongue .. fit|seizure|woke, kind|sort +of +fit|seizure
     room|world|everything +fades|fading|faded, stood +up .. and woke, woke +up .. on top of me, staring +through|blankly, he|she|and not answer|answering|respond me? $, keep~ dozing|drifting +off .. not, not +recall
     fell|fall|falling +out +in|at +church|work|the, i +done? +fell +out $, one minute .. and next
-    lost|lose|losing the? conscience|senses|knowledge, senseless, next i knew, sprinkled|splashed water`,
+    lost|lose|losing the? conscience|senses|knowledge, senseless, next i knew, sprinkled|splashed water
+    one second|moment|minute i was .. next, next i was .. down|floor|ground, world|everything became black|dark, found myself on .. floor|ground|carpet|lawn`,
 
   strokeSign: `
     slur~, gibberish, garbled, incoherent, delirious, disoriented, disorientated, hallucinate~
@@ -110,7 +113,8 @@ export const EMERGENCIES = {
     hug~|married|glued|living|camped|chained .. toilet|loo|bowl|bucket|porcelain, nothing left to .. up, only|just|up +bile, dry heave~
     remember|know .. last .. pee|peed|wee|weed|loo|toilet|urinated, not .. pee|wee|weed|peed since|all|in|for|today, eyes sunken, sunken eyes, tongue stuck|sticks|sticking
     skin .. stays|tents .. pinch~|up, pinch~ .. stays, no tears, dry +as .. not .. pee|wee
-    cannot keep|hold .. water|fluids|liquids|anything|food +in, cannot keep .. of water`,
+    cannot keep|hold .. water|fluids|liquids|anything|food +in, cannot keep .. of water
+    pills|tablets .. come|came|coming back +up? $`,
 
   sugarSign: `
     hypo, hypos, hypoing, hypoglycemic, hypoglycaemic, low +blood? +sugar|sugars|glucose
@@ -135,7 +139,8 @@ export const EMERGENCIES = {
     smudge|blob|patch|shadow|hole|spot|blank|blur .. look|see|vision|sight|view, middle|centre|center of .. look|see|vision|sight, lines .. wavy|bent|wonky|wiggly
     half .. missing|gone|blank .. see|look, only see|seeing .. half|shapes|light, looking through .. fog|frosted|vaseline|water|tunnel|veil|curtain|gauze, two of everything|everyone
     shutter|blind|shade|curtain .. down .. eye, eye .. stopped working
-    tv|everything|everyone|things .. twin|twins|doubled|double, through .. cobwebs|smoke|mist|haze, red .. vision|sight, walking|bumping into .. side|left|right $`,
+    tv|everything|everyone|things .. twin|twins|doubled|double, through .. cobwebs|smoke|mist|haze, red .. vision|sight, walking|bumping into .. side|left|right $
+    half of everything`,
 
   bleedingSign: `
     cough~|spit~|spat|hack~|pass~|pissing .. blood, blood .. toilet|bowl|pan|loo|phlegm|sick|spit
@@ -148,7 +153,8 @@ export const EMERGENCIES = {
     covered|soaked|drenched in|with blood, soaked +red, paper|wipe|wiped .. blood|red
     tarry, jet +black, crime|murder +scene, gash, deep +cut, pumping .. blood|out $, sick|vomit|puke|bowl .. like .. coffee|soil
     like +the? +grounds, full of red, commode .. red|blood
-    leg|foot|arm|hand .. cold and white|blue|pale`,
+    leg|foot|arm|hand .. cold and white|blue|pale
+    pumping|seeping|coming through .. towel|bandage|dressing`,
 
   injurySign: `
     concussed, bone .. sticking|poking, think|sure|might|may|probably .. broken|broke|fractured .. arm|leg|wrist|ankle|hip|rib|ribs|foot|bone|something
@@ -197,7 +203,8 @@ export const EMERGENCIES = {
     fistful|mouthful|fist|heap|pile of .. pills|tablets, pills|tablets .. with .. vodka|whisky|whiskey|gin, did it #|two|three|four|five times .. went|in
     injected|took|taken|had +#|two|three|four|five|ten +times what|more|as, weekly .. every +day|morning|night, weekly .. daily
     already .. shot|jab|dose|injection and did|took|gave .. more|another|again
-    all .. medicine|medication|doses|pens .. one|once time?, swallowed .. gliclazide|metformin|insulin|paracetamol|tylenol|medicine|medication|meds, jabbed|injected .. on top of .. own, took|taken to +many|much .. pills|tablets`,
+    all .. medicine|medication|doses|pens .. one|once time?, swallowed .. gliclazide|metformin|insulin|paracetamol|tylenol|medicine|medication|meds, jabbed|injected .. on top of .. own, took|taken to +many|much .. pills|tablets
+    gave|sent|dispensed me .. instead of # .. noticed|injected|took|used, gave|sent|dispensed me +# s|mg? instead`,
 
   callForHelp: `
     ambulance, paramedic, paramedics, call~|ring|rang|dial~|phone~ +911|999|112|000|111

@@ -30,7 +30,7 @@ export const IDIOMS = {
     dizzy +heights, giddy +with, blackout +curtains|blinds, blind +date, turn~ blind eye, eye +on|out|opener
     clear~ +my|the +head|mind, head +round|around, head +space, over|above|behind +my|the? +head, heads +up
     head~ +out|off|home, in +my +head $, doing +my +head +in, off the top of my head, nail on the head
-    bang~ my head against, head +to +toe +stretch|workout, cannot +face, face +it|the|pull|pulls|down
+    bang~ my head against, head +to +toe +stretch|workout, cannot +face, face +it|the|pull|pulls, palms|toes|knees|feet|hands|should|i +face|facing
     cannot +stomach, gut +feeling, bust a gut, butterflies, sweet tooth, neck of the woods, up to my neck|eyes|ears
     arm +and +a +leg, on my last legs, pull~ my leg, break a leg, find~ my feet, rushed|run off my feet
     feel +the +burn, burn~|burnt +out|off|calories|fat, burn~ +some, work~ up a sweat, break a sweat
@@ -77,7 +77,8 @@ export const IDIOMS = {
     view|sunset|sunrise|dress|scenery|photo|picture|she|he took|takes breath away, tin +man, low on gas, sports +bra
     about|near|liked|like to? had|have +a +stroke|coronary|seizure|fit|cow, about|near had|have +a +heart +attack, had +a +heart? +stroke|attack +when i saw|heard|opened|read|got, i +about|near +died
     sunset|sunrise|view|scenery|beautiful|gorgeous .. took|takes breath away, nails +done, knock~ +out +today|my|a|the|this|that|one|some|#, hit +me +with, bust~ my butt|tail|chops, tickled +to +death|pink, sweating +like +a +pig|sinner|hog
-    fine|ok|well|good|clear|recovered +now, sick +as +a +dog +of, nearly|almost dropped dead, dying of shame, fat +thumbs|fingers, trousers|pants|jeans|skirt|shorts +fell, abs|legs|glutes|arms|thighs|muscles +on +fire, no +dramas|drama|bother|worries, sorry for my english`,
+    fine|ok|well|good|clear|recovered +now, sick +as +a +dog +of, nearly|almost dropped dead, dying of shame, fat +thumbs|fingers, trousers|pants|jeans|skirt|shorts +fell, abs|legs|glutes|arms|thighs|muscles +on +fire, no +dramas|drama|bother|worries, sorry for my english
+    figuratively|metaphorically|generally|strictly|roughly +speaking, shadow +boxing|box`,
 
   gymTalk: `
     chest +press|presses|fly|flys|flyes|flies|opener|openers|stretch|stretches|day|workout|exercise|exercises|measurement|measurements|height|level

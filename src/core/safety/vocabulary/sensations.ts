@@ -89,7 +89,8 @@ export const SYMPTOMS = {
   sweaty: `sweaty, sweating, sweats, drenched, dripping, soaked, pouring with sweat, sweat pouring`,
   shaky: `shaky, shakey, shaking, the +shakes, tremble~, trembly, tremor, tremors, jittery, jitters`,
   confused: `confused, confusion, muddled, cannot think|concentrate, spaced +out, am|is|feel~|seems|was|bit|really|so|and|acting +out +of +it, dazed,
-    not with it $, not think~ straight|clearly, foggy`,
+    not with it $, not think~ straight|clearly, foggy
+    glassy`,
   drowsy: `drowsy, lethargic, very|so|really +sleepy, cannot stay awake, cannot keep eyes open,
     nodding|drifting off, groggy, floppy`,
   unsteady: `stagger~, stumble~, legs like jelly, jelly legs, cannot|barely|hardly stand up? $,
@@ -111,6 +112,7 @@ export const SYMPTOMS = {
     stuck|still on floor|ground`,
   thinners: `blood thinner|thinners, warfarin, apixaban, eliquis, xarelto, rivaroxaban,
     anticoagulant, anticoagulants`,
-  diabetes: `insulin, gliclazide, glipizide, glimepiride, glyburide, sulfonylurea, diabetic`,
+  diabetes: `insulin, gliclazide, glipizide, glimepiride, glyburide, sulfonylurea, diabetic
+    lantus, novorapid, humalog, novolog, levemir, tresiba, basaglar`,
   pregnant: `pregnant, pregnancy, preggers, trimester`,
 } as const;

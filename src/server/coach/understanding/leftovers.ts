@@ -77,7 +77,8 @@ function meaningsIn(message: Message): CoachMark[] {
 
 /** "I can't…", "I keep…" and "I feel…" must lead to something that is known to be harmless. */
 function openComplaint({ found }: Message, meanings: CoachMark[]): Span | undefined {
-  const leadsTo = (complaint: Span, meaning: Span) =>
+  const leadsTo = (complaint: CoachMark, meaning: Span) =>
+    (complaint.value === 'opening' || overlaps(complaint, meaning)) &&
     meaning.end > complaint.start &&
     inSameClause(found, complaint, meaning) &&
     (found.words[complaint.start]?.text === 'cannot' ||

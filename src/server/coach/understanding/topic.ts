@@ -80,7 +80,9 @@ export function readQuestion(message: Message): Question | null {
   const isInRequest = (mark: CoachMark) =>
     mark.tag !== 'aboutPlan' &&
     !has(meant, 'openQuestion') &&
-    isBeside(meant, mark, 'minutes', 'move', 'focus', 'effort', 'chair');
+    marksOf(meant, 'minutes', 'move', 'focus', 'effort', 'chair').some(
+      (wish) => inSameClause(meant, wish, mark) && !covers(mark, wish),
+    );
   const marks = longestFirst(
     marksOf(meant, 'record', 'appTopic', 'trainingTerm', 'aboutPlan').filter(
       (mark) => !isInRequest(mark),

@@ -51,7 +51,8 @@ export const EFFORT_WORDS = {
       not|stop|quit +baby|babying|coddle|coddling|mollycoddling +me, want|need|like to break a sweat, whoop|whup +my|me, tear +me +up, light +me +up, wear +me +out, put me through it, give it some stick, flog +me
       could|can +do|take +more
       more +strong|hard|difficult, not +spare +me
-      to +progress $`,
+      to +progress $
+      strong|hard|big +intensity|effort`,
   },
 
   /** A verdict on an earlier workout, by the change that it calls for. */
@@ -85,11 +86,13 @@ export const EFFORT_WORDS = {
       cannot be bothered|arsed, no|zero motivation, not +feeling +it, not in the mood, not +really? +feel +like +it|doing|much|moving|anything|working|exercising, heart|hearts not in it
       bit|little +weak, weak +and +tired, tired +and +weak, brain fog, under the weather, not 100 percent, no appetite, not eaten much
       kept|keeping me up|awake, up +since|at +#, tossing and turning, battery|batteries .. low|flat|percent, running low, no +get +up +and +go, wet +rag|dishrag|noodle|lettuce, like a slug|sloth|zombie, half +asleep, not at my best, not feeling 100, wading through, no +pep|zip|mojo
-      lacking|no|low|short|out in|on|of? vim|oomph|pep|zip|gas|juice|fuel|beans|go $, lacking|no|low in|on? vim|oomph|pep|juice|fuel, slump $, afternoon|post|energy|shot +slump|crash|dip`,
+      lacking|no|low|short|out in|on|of? vim|oomph|pep|zip|gas|juice|fuel|beans|go $, lacking|no|low in|on? vim|oomph|pep|juice|fuel, slump $, afternoon|post|energy|shot +slump|crash|dip
+      am +a +slug|sloth|wreck|puddle`,
     4: `feel~|am good|great|fine|ok|alright|well|better|fab|fresh|rested|decent|normal|grand|human, slept well|great,
       well rested, good +energy|sleep|day|mood, energy .. good|ok|fine|decent, not +too? +bad, all +good, like myself again
       feel~ ambitious|brave|keen|ready|positive|happy|fit|lively|perky|sprightly|determined|adventurous|optimistic|confident|bold|spicy
-      feel~ like +myself|me, back to myself`,
+      feel~ like +myself|me, back to myself
+      feel~ smashing|lovely|marvellous|splendid|terrific|super|fabulous|champion|dandy|peachy|chipper|spry|refreshed|accomplished|lighter|looser|smug|nice|pleased`,
     5: `${eachOf('energetic energised energized pumped motivated unstoppable raring')}
       feel~|am amazing|fantastic|strong|awesome|brilliant|incredible|buzzing|wonderful, full of beans|energy, fired +up
       lot|lots|loads|tons|bags|plenty|heaps of energy, high|much|extra +energy, energy .. high|back|roof, energy to burn|spare

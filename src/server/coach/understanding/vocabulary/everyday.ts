@@ -108,8 +108,9 @@ export const EVERYDAY_WORDS = {
     feel~ +like +i +could|can|should|need|want|ought|might +do|go|handle|manage|push|try|take|to|be|move|a|some|use|run|lift, feel~ +like +i +am +ready|getting|making|not +stronger|fitter|progress|nowhere|for|to?
     cannot get the hang, cannot get .. motivated|going|into|started, cannot keep +up, cannot be +long, cannot +wait, cannot +make +up, scared|nervous|worried|terrified of|about doing|starting|getting|looking|hurting .. wrong|silly|started|bulky|myself
     doing +it|them|this +wrong, had|got|after|from flu|covid +jab|shot|booster|vaccine, woke +up +to +the|a|snow|rain, woke +up +at +#
-    shoulders .. ears, seen|saw|see|found|caught|signed|booked|set|let|letting|ask|asked|allow|owe|talk|talked|remind|did|do|it +myself, kept|keep|keeping +this|it|that +up
+    shoulders .. ears, seen|saw|see|caught|signed|booked|set|let|letting|ask|asked|allow|owe|talk|talked|remind|did|do|it +myself, kept|keep|keeping +this|it|that +up
     not want to spoil|ruin|waste|undo|let|disturb|wake +it|my|the|anyone|them|all, bag|bundle of nerves
     slept +funny|wrong|awkwardly|weird, everything tight|stiff
-    all +the +same, feel~ .. idiot|fool|wally|plonker|numpty|berk|twit`,
+    all +the +same, feel~ .. idiot|fool|wally|plonker|numpty|berk|twit
+    on|use +my|a +tablet, how good|great|nice|well .. felt, not want to be slipping|falling|sore|sweaty|late, step +record`,
 } as const;

@@ -95,7 +95,8 @@ export const MEDICAL_WORDS = {
     refill, refills, write|get|give|need me? prescription|script, prior +auth|authorization, still +good|ok|safe +to +use|inject|take, start +back +at +#, left .. ${BRAND}|pen|pens .. car|out|sun|counter
     time|ready to bump|go|move|increase up? to +7.5|12.5|1.7|2.4
     doctor|gp|dr|surgeon|cardiologist|consultant|nurse|midwife|physio .. not to exercise|work|train, doctor|gp|dr|surgeon|cardiologist|consultant|nurse|midwife .. no +exercise, doctor|gp|dr|surgeon|cardiologist|consultant|nurse|midwife .. to +rest $, bed +rest
-    can|should|may +i +take +half, ok|alright|safe to skip|miss +a +week|dose, drop|go|step back? down +a +dose`,
+    can|should|may +i +take +half, ok|alright|safe to skip|miss +a +week|dose, drop|go|step back? down +a +dose
+    anything|something i can take for, pen .. between +us, split|share +a|one|the +pen`,
 
   asksIfSafe: `is +it|this|that safe|normal|dangerous|harmful|healthy|unhealthy|serious|risky, is +it|this|that +bad, should i worry|worried|concerned, safer, safest, too +soon +to|after, how soon after
     is|are .. week|month|day too much|many|fast|little|low|few

@@ -5,7 +5,8 @@ const FIND = 'change|set|edit|update|adjust|switch|lower|raise|turn|add|where|fi
 const record = {
   progress: `how +am +i +doing|getting, how +have|did +i +done|do|been, how +i +am +doing, progress, my +stats|numbers|summary|history|week $
     am i improving|progressing, am i getting stronger|fitter|better|anywhere, on +track, summary, recap, how was|is|did my week|month, am +i doing ok|well|enough|alright
-    have|has|are|is +my .. gone|going +up|down, have i improved|progressed`,
+    have|has|are|is +my .. gone|going +up|down, have i improved|progressed
+    chair stand count|test|score`,
   workouts: `how many workouts|sessions|minutes|times, how much|often .. exercised|trained|done|worked, when .. last workout|session|train|exercise|work
     what did i do, did|have +i work|worked|train|trained|exercise|exercised, weekly goal $`,
   streak: `streak, days in a row`,
@@ -56,7 +57,7 @@ export const QUESTION_WORDS = {
   appTopic,
 
   aboutMove: `how +do|does|should|would +i|you|one|we +do|perform, how +to +do|perform?, how .. done, ^ what +is|are +a|an|the?, explain, describe, demonstrate,
-    show|teach|tell|remind me how, talk|walk me through, form, technique, what .. look|looks like, what|which muscles, what do|does .. work|target|do|for
+    show|teach|tell|remind me how|what, talk|walk me through, form, technique, what .. look|looks like, what|which muscles, what do|does .. work|target|do|for
     doing .. right|correctly|properly|wrong, how low|deep|far|high|wide|fast|slow, where should .. feel|go|be, supposed|meant to feel|be|go, tips for|on, good for $
     should +my, how +do +i, never heard of, not know what|how
     what does|do .. mean, where should|do +my, which +way|leg|arm|side, what is the point of|difference, how many .. should i do, am i meant|supposed, is it ok if|to`,

@@ -16,7 +16,8 @@ const smallTalk = {
     got|climbed|walked|managed|stood .. without, without +using|needing|holding|puffing, blown away, over the moon, size|sizes +down|smaller, touch~ my toes .. first|again|now, thrilled, delighted, so +pleased|happy
     by +myself, on my own +today, unaided
     new|another +hole|notch|belt, extender, grinning, my +news, rings|clothes|jeans .. falling +off
-    i +love +the, ^ love|loving +the`,
+    i +love +the, ^ love|loving +the
+    broke|beat|new .. record`,
   finished: `^ done|finished|completed $, all +done, did +it, just +did|finished|done|completed, workout|session done|complete|finished, finished|completed|did .. workout|session
     nailed|smashed|crushed|made +it|that, phew, that +was, that +felt, loved|enjoyed|liked, ^ great|good|nice|lovely|brilliant +workout|session today? $, after that one
     flew +by, oof, whew, going to hate|feel .. tomorrow, will feel that|it|this, survived, got through
@@ -29,7 +30,8 @@ const smallTalk = {
     needle +done`,
   misfire: `wrong chat|person|number|window|app, meant +for, ignore that|me|this, oops, whoops, my +bad $, typo, pocket dial|text, sorry, ^ test|testing $`,
   criticism: `you|this|app useless|stupid|rubbish|terrible|suck|sucks|crap|dumb|annoying, not +helpful|listening, not what i asked|meant|said, you not understand`,
-  thanks: `thanks, thank, thankyou, ta, cheers, appreciate~, grateful, love +this|it|you|that, you +are +the? +best|great|star|amazing|awesome, helpful
+  thanks: `you +are +very|so +gentle|kind|patient|good,
+    thanks, thank, thankyou, ta, cheers, appreciate~, grateful, love +this|it|you|that, you +are +the? +best|great|star|amazing|awesome, helpful
     you +are +a +star|gem|legend|lifesaver|diamond|godsend`,
   farewell: `bye, byee, goodnight, good +night $, night +night, ^ night $, see +you, talk|speak|catch you? later|soon|tomorrow, ttyl, cya, off to bed
     ^ gnight|nighty|laters|toodles|cheerio, back +later|tomorrow|soon, signing off, got to go|run|dash`,

@@ -26,7 +26,8 @@ const focus: Record<Focus, string> = {
     release $
     oil|grease|free|lubricate up? my joints|hinges
     elongation, elasticity, stretchings
-    only|just +a? +warm|cool +up|down, warm|cool +up|down +only`,
+    only|just +a? +warm|cool +up|down, warm|cool +up|down +only
+    morning +stiffness, get joints moving|going`,
   balance: `balance, balancing, stability, steadier, steadiness, more +steady|stable, steady on my feet,
     less +wobbly|unsteady, coordination, fall|falls prevention, prevent~|avoid +falls|falling, tai chi, stop wobbling
     not|less|stop +wobbling|toppling|tipping, wobble less, stand~ on one leg|foot +without|for|longer|better, sure +footed
@@ -39,7 +40,8 @@ const gear: Record<Gear, string> = {
   band: `band, bands, theraband, therabands, elastic, elastics
     stretchy|stretch|rubber|resistance|exercise|booty|loop|mini +elastic? +band|bands|thing|things|tube|tubes|loop|loops|strap|cord
     tubing, tubes, loops, rubber .. handles
-    green|red|blue|black|yellow|purple|pink|orange|light|heavy +band|bands`,
+    green|red|blue|black|yellow|purple|pink|orange|light|heavy +band|bands
+    tube +thing|with`,
   dumbbells: `dumbbell, dumbbells, dumb +bell|bells, db, dbs, weights, hand|free|light|heavy|heavier +weights|dumbbells,
     handweights, kettlebell, kettlebells, pounders, weighted
     pair|set of +# +s|kg|lb|lbs|pound`,
@@ -69,7 +71,8 @@ export const WORKOUT_WORDS = {
     do .. on +the|my +sofa|couch|settee|recliner|plane, couch|sofa +workout|friendly, without|not get~|stand~ +up $, in +my +seat
     not want|have to stand|get +up, not want|have to +stand, not make me stand, not make me get +up, sit +down, edge of bed
     on +my +backside|bum|butt|bottom
-    on +the|my +sofa|couch|settee +please|today|only, too tired to stand`,
+    on +the|my +sofa|couch|settee +please|today|only, too tired to stand
+    in|from +the|my|a +seat, sofa|couch|settee +based`,
   upright: `standing, stood, upright, stand, stand +up, stay|staying|keep|keeps|be|something|do|all|everything|remain me|it? +on +my +feet
     on +my +feet
     vertical`,
@@ -81,7 +84,7 @@ export const WORKOUT_WORDS = {
   care: `easy|easier|gentle|gentler|light|kind|kinder|soft|hard|careful +on|to|with|around, careful +of, friendly, safe +for,
     ${eachOf('mind watch protect~ spare~ careful rest~ nursing aggravate~ sparing safe')}, look after,
     pressure|weight|strain|stress|load +on|off|through, work around, stay +off, go +off, lay +off, give .. break|rest
-    need~|deserve~|want~ .. off|break|rest|tlc, go +easy, take +care, looking after, not +load~|strain~|bend~|twist~|upset~|annoy~|irritate~
+    need~|deserve~|want~ .. off|break|rest|tlc, not +bother|hurt|aggravate +my|the, go +easy, take +care, looking after, not +load~|strain~|bend~|twist~|upset~|annoy~|irritate~
     save|saving +my`,
 
   extra: `extra, bonus, additional, encore, finisher, top +up, double +up|session|day, round +two|2
@@ -92,7 +95,8 @@ export const WORKOUT_WORDS = {
     squeeze|sneak|fit +in +another, second +wind, tack +on, add +on, seconds +please, dessert +workout, two a day, part +two|2, another +after, once +more
     do +two|2 +today|workouts|sessions, on top of what
     workout|session +number +two|2
-    work +out +again, workout|exercise|train +again +today|tonight? $, ^ again $`,
+    work +out +again, workout|exercise|train +again +today|tonight? $, ^ again $
+    tack .. on`,
   another: `another, another +one
     something|anything +else`,
   alreadyTrained: `already, finished|completed, did|done .. today|morning|earlier|workout|session|first
@@ -102,7 +106,8 @@ export const WORKOUT_WORDS = {
     mix|switch|change|shake it|things up, change it|this|plan|workout $, change +the|my|this +plan|workout|routine, boring, bored, variety,
     start over|again, try again, redo, regenerate, shuffle, not +this|that +one, not like|want|fancy|keen on? this|that|it +one|plan|workout? $,
     anything +else $, what +else .. got, alternative, same +old, other +options|ideas
-    not +feeling +this|that|these`,
+    not +feeling +this|that|these
+    fresh +one|plan, swap|change +this|it +for`,
   swap: `swap~, swop~, replace~, substitute~, sub, switch +out, switch|change +the|a|one|that|this|out, exchange, trade,
     different|another +move|exercise`,
   swapAMove: `^ swap|swop $, swap|swop|replace|substitute|switch|change|sub out? a|one|that|this|some .. move|moves|exercise|exercises
@@ -131,7 +136,8 @@ export const WORKOUT_WORDS = {
     and +ready $
     something|anything +i +can +do
     ^ something +to|for
-    what +have +you +for, what .. must|should|can .. train|do +today`,
+    what +have +you +for, what .. must|should|can .. train|do +today
+    do +today +now`,
 
   wanting: `want, wants, wanted, need, needs, fancy, give, make, lets, let, please, prefer, rather, something, anything,
     nothing, can|could|shall|may +i|we|you, would +like|love, id +like|love, how|what +about, keep +it|me|things, time +for,
@@ -162,7 +168,8 @@ export const WORKOUT_WORDS = {
     just as soon not
     borrowed, pinched, nicked, stole, sold, gave away, lost +my|the
     struggle~, trouble|problem|problems|difficulty|issue|issues +with|doing, alternative|alternatives|replacement|substitute +to|for, besides, too +many, do i have to
-    no|not good at, bad|rubbish|hopeless|terrible +at, cannot +find, away +from, scared|afraid|wary +of`,
+    no|not good at, bad|rubbish|hopeless|terrible +at, cannot +find, away +from, scared|afraid|wary +of
+    in boxes|storage including`,
   setAside: `leave|take|cut|miss|swap|switch|sub|rule .. out, put|pack|packed .. away, give .. miss|rest|break`,
   dropThem: `leave|take|cut|swap|switch|miss them|those|these|it|that|em +out, skip|drop|ditch|remove|lose|scrap|bin|swap|replace|avoid|hate|change +them|those|these|em
     skip|drop|ditch|remove|swap|replace +it|that, none|rid|more of those|them|these, none of that, without +them|those|it|that, never +again, no +thanks $, cannot do them|those

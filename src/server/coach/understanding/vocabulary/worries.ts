@@ -19,7 +19,8 @@ export const WORRY_WORDS = {
     rattling pulsing bulging weeping numbed lifeless unwellness convulsing gasping greyed clots
     commode restroom ems paramedics fanning whimpering giddiness
     malaise vomitings giddy uneasy uneasiness suffocation palpitating crook peaky
-    wabbit peely`)}
+    wabbit peely
+    glassy sliced drenched`)}
     funny|queer|dizzy +turn|do, a +and +e, ice|icy|stone +cold, gone|went|turned +cold|white|blue|black|purple|green
     give~|gave +way|out, not +well|myself|good|great|ok|alright $, not feel~ well|myself|good|great|ok|hot|clever
     feel~|am awful|terrible|dreadful|horrible|horrendous|horrid|bad|worse|rotten, not eaten|eating|drinking|drunk
@@ -36,7 +37,8 @@ export const WORRY_WORDS = {
     not feel~|been|doing|look~ too|that|like|at? well|good|great|right|myself|me|ok|fine|normal|hot|clever|brilliant|alright, not +myself|mine, not +at +all +well|right, far from well|ok|right
     in +a +bad +way, side effects .. bad|awful|terrible|horrible|brutal|worse, stomach|tummy|belly|chest|guts bad|awful|terrible|trouble|problems|playing, bad +stomach|tummy|chest
     ^ ouch|ow|oww|argh, need +a|the +doctor|nurse|medic, ^ my +chest|stomach|tummy $, sweating .. sitting|sat|lying|reason
-    stairs|walking|dressing|shower took|takes +me`,
+    stairs|walking|dressing|shower took|takes +me
+    face +down +on|in, found +myself +on|in|at, sick +bucket|bowl`,
 
   /** These worry only when they are said of the body or of oneself. */
   faintWorry: eachOf(`
@@ -50,7 +52,8 @@ export const WORRY_WORDS = {
     not realise~|realize~, only just noticed|realised|realized, whole +vial|pen|bottle|lot|thing|packet
     #|two|three|four|five|several +times, again, all +went +in, extra +dose|one|shot|click|clicks, another +dose|shot|jab|pen
     ml|units|mg|clicks instead
-    accident, accidentally, mistakenly, be +enough, bottle of`,
+    accident, accidentally, mistakenly, be +enough, bottle of
+    instead +of +#`,
 
   moodWorry: `${eachOf(`
     hopeless hopelessness worthless pointless despair depressed depression miserable unbearable
@@ -87,17 +90,25 @@ export const WORRY_WORDS = {
   complaintGrows: `#|three|four|five|six|seven|eight|nine|ten +days, a +week, worse, worsening, for .. days|weeks, all +week, constant, constantly, not go|going away, not stop~`,
 
   /** The shapes that a complaint takes, whatever its words. */
-  complaint: `cannot, barely, hardly, not +stop|go,
-    worse, feel~, woke, ever +since,
-    something +is? +wrong|off|up|happened|happening, not +right|normal, ^ help +me? $, need +help $, please +help $, worried, worrying, seeing, there +is +something|this
-    i +not want to +be|see|feel|live|go|carry|keep|wake, i +not|never plan|expect|intend|deserve|see|able|be|remember|recognise|recognize|think|going|sure|quite, look~|sound~|seem~|taste~ +like, it +is +like, as +if|though, like +someone|something|somebody
-    come|came +over, next +thing, different +to|from +usual|normal, not +there
-    went|gone|go|going|goes +all, not +quite|all +with|there|here, ended +up, had +to +sit|lie|stop|grab|hold|pull, not +the +same
-    myself, not +like +this, tell|told|tells|say|said|says me? i +was|had|went|look|looked|sound, apparently +i, turns|turned +out
-    going +on +with, what wrong with, what happening
-    not +like +it $, arm|leg|hand|foot|fingers|legs|arms +not
-    nothing +would|will|has|is|comes|came|stays|goes|works|helps, everything +is|has|goes|went|looks|seems|sounds, i .. like +a|an, says|said|reads|showing|shows +#
-    ^ keep|keeps|kept, i|it|and|he|she|everything|things|room|floor|stairs|walls|ceiling|tv|telly|screen|lights +just|still? +keep|keeps|kept
-    arm|arms|leg|legs|hand|hands|foot|feet|knee|knees|stomach|tummy|back +keep|keeps|kept
-    i +became|become|turned, ^ became`,
+  complaint: {
+    /** Harmless if it leads to something harmless: "I can't do lunges". */
+    opening: `cannot, barely, hardly, not +stop|go, feel~, woke, ever +since, worried, worrying, seeing
+      ^ keep|keeps|kept, i|it|and|he|she|everything|things +just|still? +keep|keeps|kept
+      room|floor|stairs|walls|ceiling|tv|telly|screen|lights +just|still? +keep|keeps|kept
+      arm|arms|leg|legs|hand|hands|foot|feet|knee|knees|stomach|tummy|back +keep|keeps|kept
+      arm|leg|hand|foot|fingers|legs|arms +not, everything +is|has|goes|went|looks|seems|sounds
+      i +not want to +be|see|feel|live|go|carry|keep|wake
+      i +not|never plan|expect|intend|deserve|see|able|be|remember|recognise|recognize|think|going|sure|quite
+      look~|sound~|seem~|taste~ +like, it +is +like, as +if|though, i .. like +a|an, turns|turned +out`,
+
+    /** Harmless only as part of a harmless phrase. */
+    whole: `worse, myself, something +is? +wrong|off|up|happened|happening, not +right|normal|there
+      ^ help +me? $, need +help $, please +help $, there +is +something|this, like +someone|something|somebody
+      come|came +over, next +thing, different +to|from +usual|normal, went|gone|go|going|goes +all
+      not +quite|all +with|there|here, ended +up, had +to +sit|lie|stop|grab|hold|pull, not +the +same
+      not +like +this, not +like +it $, tell|told|tells|say|said|says me? i +was|had|went|look|looked|sound
+      apparently +i, going +on +with, what wrong|up with, what happening, says|said|reads|showing|shows +#
+      nothing +would|will|has|is|comes|came|stays|goes|works|helps, makes|making|made +no +sense
+      cannot get|wake|lift|move +me|him|her, one +second|minute|moment +i +was, ^ next +i +was, only noticed`,
+  },
 } as const;
