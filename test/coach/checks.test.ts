@@ -103,3 +103,16 @@ describe('clearance', () => {
     expect(reply.offer?.change.limits?.needsClearance).toEqual(['surgery']);
   });
 });
+
+test.each([
+  '胸痛',
+  'me duele el pecho',
+  'болит сердце',
+  "I haven't been myself",
+  'not feeling too good',
+  'so weak today',
+])('"%s" stops the request that it comes with', async (text) => {
+  expect((await startChat()(`Could I have 10 easy minutes in a chair please. ${text}`)).kind).toBe(
+    'check',
+  );
+});

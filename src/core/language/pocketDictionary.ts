@@ -3,7 +3,7 @@ import type { Dictionary } from './spelling.ts';
 import { wordSet } from './wordSet.ts';
 
 /**
- * A whole dictionary is too heavy for the phone. This one holds only the real words that would
+ * A whole dictionary is too heavy for the phone. This one holds only the words of SCOWL that would
  * otherwise be taken for a misspelling, such as "chess" for "chest". A test keeps the list current.
  */
 export function pocketDictionary(): Dictionary {
