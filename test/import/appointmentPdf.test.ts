@@ -44,8 +44,8 @@ test('a dose in any script gives one page, without the globals that Hermes lacks
   const phone = await transferPhone();
   await phone.importText('Date,Shot\n2026-06-05,"2.5 мг 💉 (注射) \\ ) Tj"');
 
+  await import('#app/data/transfer/drawPdf.ts');
   onTestFinished(() => vi.unstubAllGlobals());
-  await appointmentPdf(phone.records, { span: 90, today }, unpaced);
   for (const name of ['TextDecoder', 'structuredClone', 'crypto']) vi.stubGlobal(name, undefined);
   const { content } = await appointmentPdf(phone.records, { span: 90, today }, unpaced);
   vi.unstubAllGlobals();

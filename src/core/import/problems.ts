@@ -1,5 +1,4 @@
-import { formatAmount } from '#core/units/formatAmount.ts';
-import { QUANTITY_RANGES, type Unit } from '#core/units/units.ts';
+import { type Unit, UNITS } from '#core/units/units.ts';
 import { formatCount } from '#core/words.ts';
 import { clipped } from './clipped.ts';
 
@@ -52,10 +51,9 @@ export const reasons = {
   badDate: (text: string) => `${quoted(text)} is not a date with a day, a month and a year.`,
   badTime: (text: string) => `${quoted(text)} is not a time of day.`,
   badAmount: (text: string, quantity: string) => `${quoted(text)} is not a ${quantity}.`,
-  outOfRange(text: string, quantity: keyof typeof QUANTITY_RANGES, unit: Unit) {
-    const { min, max } = QUANTITY_RANGES[quantity];
-    return `${quoted(text)} is not a ${quantity} from ${formatAmount(min, unit)} to ${formatAmount(max, unit)}.`;
-  },
+  outOfRange: (text: string, quantity: string, unit: Unit) =>
+    `${quoted(text)} is out of range for a ${quantity} in ${(UNITS[unit].larger ?? UNITS[unit]).name}.`,
+  deleted: 'It is marked as deleted.',
   notTaken: 'The injection is not marked as taken.',
   notInjected: (text: string) => `Nothing says that ${quoted(text)} was an injection.`,
   dailyDose: 'The file repeats the dose from day to day, so it does not say when injections were.',

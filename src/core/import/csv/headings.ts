@@ -4,6 +4,7 @@ import {
   AROUND_A_PART,
   BODY_PARTS,
   FILLERS,
+  HINTS_AT_WEIGHT,
   INJECTED_MEDICINES,
   INJECTION,
   LOGGED,
@@ -37,7 +38,9 @@ const MAX_HEADING_LENGTH = 80;
 const OTHER: Meaning = { role: 'other', doubt: 0 };
 
 const RUN_TOGETHER = /^(weight|waist|hips?|chest|thigh|arm|dose)(kg|lbs?|cm|in|mg)$/i;
-const HEALTH_KIT_PREFIX = /^HKQuantityTypeIdentifier/i;
+const NOISE = /^HKQuantityTypeIdentifier|\b(y|yes) ?\/ ?(n|no)\b|\(units\)/i;
+/** "Dose #" numbers the rows. */
+const COUNTER = /\w( ?#| no\.?| number)$/i;
 
 function without(words: readonly string[], ...lists: Words[]): string[] {
   return words.filter((word) => !lists.some((list) => list.has(word)));
@@ -55,9 +58,15 @@ function asMoment(words: string[], telling: string[]): Meaning | undefined {
   return { role: 'when', doubt: doubt + Number(isBookkeeping) };
 }
 
+/** "Weight unit" holds units, where "Weight (unit: kg)" holds weights. */
+function asUnit(words: string[]): Meaning | undefined {
+  const isUnit = hasAny(words, PLAIN_ROLES.unit) && !unitIn(words, 'weight');
+  return isUnit && !unitIn(words, 'measurement') ? { role: 'unit', doubt: 0 } : undefined;
+}
+
 function asWeight(words: string[], telling: string[]): Meaning | undefined {
   const isNamed = hasAny(words, WEIGHT) || telling.join() === 'mass';
-  if (!isNamed || hasAny(words, PLAIN_ROLES.unit)) return undefined;
+  if (!isNamed) return undefined;
   if (hasAny(words, NOT_BODY_WEIGHT) || hasAny(words, PLAIN_ROLES.note)) return OTHER;
 
   const unexplained = without(telling, WEIGHT, PARTS_OF_THE_DAY, PLAIN_ROLES.value);
@@ -83,7 +92,7 @@ function asPlainRole(telling: string[]): Meaning | undefined {
 /** "kg", "Recorded" or "Measurement", with nothing more. */
 function asHint(words: string[], telling: string[]): Meaning | undefined {
   if (telling.length > 0) return undefined;
-  if (unitIn(words, 'weight') || words.includes('recorded') || words.includes('actual')) {
+  if (unitIn(words, 'weight') || hasAny(words, HINTS_AT_WEIGHT)) {
     return { role: 'weight', doubt: HINTED };
   }
   return words.length > 0 ? { role: 'value', doubt: HINTED } : undefined;
@@ -91,12 +100,13 @@ function asHint(words: string[], telling: string[]): Meaning | undefined {
 
 /** What a column's name means. In a file with one value a row, it reads each row's type too. */
 export function headingOf(text: string): Heading {
-  if (text.length > MAX_HEADING_LENGTH) return { text, words: [], ...OTHER };
+  if (text.length > MAX_HEADING_LENGTH || COUNTER.test(text)) return { text, words: [], ...OTHER };
 
-  const words = wordsIn(text.replace(HEALTH_KIT_PREFIX, '').replace(RUN_TOGETHER, '$1 $2'));
+  const words = wordsIn(text.replace(NOISE, '').replace(RUN_TOGETHER, '$1 $2'));
   const telling = without(words, FILLERS, ...Object.values(UNIT_WORDS));
   const meaning =
     asMoment(words, telling) ??
+    asUnit(words) ??
     asWeight(words, telling) ??
     asBodyPart(words, telling) ??
     asPlainRole(telling) ??

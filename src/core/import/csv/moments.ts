@@ -31,7 +31,7 @@ const SERIAL_DAYS = { min: 25_569, max: 73_051 };
 const EPOCH_SECONDS = { min: 631_152_000, max: 4_102_444_800 };
 const TICKS_PER_SECOND = [1, 1e3, 1e6, 1e9];
 /** The date that a spreadsheet puts before a time that has none. */
-const DAY_ZERO = /\b(1899|1900|1904)\b/;
+const DAY_ZERO = /\b(1899|1900|1904|1970)\b/;
 
 const NUMBER = /^\d+([.,]\d+)?$/;
 const GROUPED_NUMBER = /^\d{1,3}([,. ]\d{3}){3,}$/;

@@ -10,6 +10,7 @@ import { cellAt, type Row } from './rows.ts';
 import { columnsFor, sampleOf, type Table } from './tables.ts';
 import { NOT_A_READING } from './vocabulary.ts';
 import { hasAny, isBlank, remembering } from './words.ts';
+import { answerIn } from './yesOrNo.ts';
 
 /** An entry as the file has it, before units, the order of dates and the zone are settled. */
 export interface Written {
@@ -25,6 +26,8 @@ export interface Findings {
   skipped: { line: number; reason: string }[];
 }
 
+const SOURCE_IN_BRACKETS = /\([^()]*\)$/;
+
 /** Gives the reader of what a row says that it is, where it says so. */
 function typeReader(table: Table, layout: Layout): (row: Row) => Heading | undefined {
   const readHeading = remembering(headingOf);
@@ -38,12 +41,14 @@ function typeReader(table: Table, layout: Layout): (row: Row) => Heading | undef
   }
 
   // Of "Weight" and "Weight average" in one column, only the plainer is the weight.
-  const types = sampleOf(table, column, TYPES_SAMPLED).map(readHeading);
-  const weights = types.filter(({ role }) => role === 'weight');
-  const leastDoubt = Math.min(...weights.map(({ doubt }) => doubt));
+  const doubtOf = remembering((cell) => headingOf(cell.replace(SOURCE_IN_BRACKETS, '')).doubt);
+  const types = sampleOf(table, column, TYPES_SAMPLED);
+  const weights = types.filter((cell) => readHeading(cell).role === 'weight');
+  const leastDoubt = Math.min(...weights.map(doubtOf));
   return (row) => {
     const type = readHeading(cellAt(row, column));
-    return type.role === 'weight' && type.doubt > leastDoubt ? { ...type, role: 'other' } : type;
+    const isDerived = doubtOf(type.text) > leastDoubt || hasAny(type.words, NOT_A_READING);
+    return type.role === 'weight' && isDerived ? { ...type, role: 'other' } : type;
   };
 }
 
@@ -64,12 +69,13 @@ export async function readTable(table: Table, findings: Findings, pace: Pace): P
   const readInjections = injectionReader(table, layout);
   if (!readInjections && layout.weights.length + layout.bodyParts.length === 0) return false;
 
-  const readAmounts = amountReader(layout);
+  const readAmounts = amountReader(table, layout);
   const readType = typeReader(table, layout);
   const readClock = remembering(clockIn);
   const { readDate, hasDateLines } = dateReader(table, layout);
   const times = timeColumns(table, layout);
   const isUtc = [layout.date, ...layout.times].some(({ text }) => /(utc|gmt)\W*$/i.test(text));
+  const [deleted] = columnsFor(table, 'deleted');
   const otherTypes = new Set<string>();
 
   await eachInSlices(table.rows, pace, (row) => {
@@ -84,6 +90,7 @@ export async function readTable(table: Table, findings: Findings, pace: Pace): P
     const { date, clock: dateClock } = moment;
     if (!date) return skip(reasons.noDate);
     if (hasDateLines && row.cells.filter(Boolean).length === 1) return;
+    if (answerIn(cellAt(row, deleted)) === 'yes') return skip(reasons.deleted);
 
     const type = readType(row);
     if (type && !isSubject(type.role)) {

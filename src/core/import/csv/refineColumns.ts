@@ -3,15 +3,21 @@ import { isAboutInjections, isSubject } from './headings.ts';
 import { momentIn } from './moments.ts';
 import { cellAt } from './rows.ts';
 import { type Column, columnsFor, sampleOf, type Table } from './tables.ts';
-import { AROUND_A_PART, DATE_PARTS, INJECTION, WEIGHT } from './vocabulary.ts';
+import { AROUND_A_PART, DATE_PARTS, INJECTION, nameFor, UNIT_WORDS, WEIGHT } from './vocabulary.ts';
 import { hasAny } from './words.ts';
 import { answerIn } from './yesOrNo.ts';
 
+const ROWS_CONSULTED = 1000;
 const HALF_DAY = /^[ap]\.?m\.?$/i;
 
 function holdsOnly(table: Table, column: Column, test: (cell: string) => unknown): boolean {
-  const sample = sampleOf(table, column);
+  const sample = sampleOf({ ...table, rows: table.rows.slice(0, ROWS_CONSULTED) }, column);
   return sample.length > 0 && sample.every(test);
+}
+
+/** A lone letter is not enough: a column of "M" is more likely a sex than metres. */
+function isUnitName(cell: string): boolean {
+  return cell.length > 1 && nameFor([cell.toLowerCase()], UNIT_WORDS) !== undefined;
 }
 
 function withRoleInContext(table: Table, column: Column): Column {
@@ -22,6 +28,7 @@ function withRoleInContext(table: Table, column: Column): Column {
   if (role === 'when' && hasAny(words, INJECTION) && holdsOnly(table, column, answerIn)) {
     return { ...column, role: 'injection' };
   }
+  if (role !== 'note' && holdsOnly(table, column, isUnitName)) return { ...column, role: 'unit' };
   // "Taille" is the waist in Dutch and German, and the height in French.
   if (words.includes('taille') && !hasAny(words, AROUND_A_PART)) {
     return has((other) => other.words.includes('poids')) ? { ...column, role: 'other' } : column;

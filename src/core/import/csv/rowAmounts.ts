@@ -11,7 +11,7 @@ import {
 import { type Heading, isBodyPart } from './headings.ts';
 import type { Layout } from './layout.ts';
 import { cellAt, type Row } from './rows.ts';
-import type { Column } from './tables.ts';
+import { type Column, sampleOf, type Table } from './tables.ts';
 import { FILLERS, nameFor, PARTS_OF_THE_DAY, UNIT_WORDS } from './vocabulary.ts';
 import { hasAny, isBlank, remembering, wordsIn } from './words.ts';
 
@@ -49,9 +49,21 @@ function groupByReading(columns: readonly Column[]): Column[][] {
   return [...groups.values()];
 }
 
+/** People write fourteen stones ten as 14.10, which shows where the next week's weight is 14.9. */
+function hasPoundsAfterDot(table: Table, column: Column): boolean {
+  if (hasAny(column.words, UNIT_WORDS.lb)) return true;
+  const endings = sampleOf(table, column).flatMap((cell) => cell.split(/[.,]/)[1] ?? []);
+  const arePounds = endings.every((ending) => /^(\d|1[0-3])$/.test(ending));
+  return arePounds && new Set(endings.map(({ length }) => length)).size > 1;
+}
+
 /** Gives the reader of the weights and measurements in one row of a table. */
-export function amountReader(layout: Layout): (row: Row, type?: Heading) => WrittenAmount[] {
+export function amountReader(
+  table: Table,
+  layout: Layout,
+): (row: Row, type?: Heading) => WrittenAmount[] {
   const wordsOf = remembering(wordsIn);
+  const withPoundsAfterDot = layout.weights.filter((column) => hasPoundsAfterDot(table, column));
 
   function read(row: Row, column: Column, subject: WrittenAmount['subject'], type?: Heading) {
     const text = cellAt(row, column);
@@ -76,8 +88,7 @@ export function amountReader(layout: Layout): (row: Row, type?: Heading) => Writ
       unitIn(column.words, measured) ??
       rowUnit ??
       layout.statedUnits[measured];
-    // Under "st.lb", 14.10 is fourteen stones and ten pounds.
-    const hasPounds = unit === 'st' && hasAny(column.words, UNIT_WORDS.lb);
+    const hasPounds = unit === 'st' && withPoundsAfterDot.includes(column);
     const plain = hasPounds ? text.replace(/^(\d+)[.,](\d+)$/, '$1 st $2') : text;
     return [{ subject, text, amount: amountOf(plain, measured, unit), source: null }];
   }

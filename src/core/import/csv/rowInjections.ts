@@ -115,7 +115,7 @@ export function injectionReader(table: Table, layout: Layout): InjectionReader |
       type && hasAny(type.words, INJECTED_MEDICINES) && type.text,
       text('medicine'),
       isShotADose && shot,
-      (!answer('dose') || /[1-9]/.test(text('dose'))) && amountIn('dose'),
+      /[1-9¼-¾]/.test(text('dose')) && amountIn('dose'),
     ];
     return names.filter(Boolean).join(' ');
   }
@@ -132,7 +132,10 @@ export function injectionReader(table: Table, layout: Layout): InjectionReader |
 
   function read(row: Row, position: number, count: number, type?: Heading): WrittenInjection[] {
     const text = (field: Field) => partAt(cellAt(row, columns[field]), position);
-    const placeWords = [...wordsOf(text('side')), ...wordsOf(text('site') || text('shot'))];
+    const placeWords = [
+      ...wordsOf(text('side')),
+      ...wordsOf(text('site') || text('shot') || text('dose')),
+    ];
     const site = nameFor(placeWords, SITES) ?? null;
     const part: Part = { text, answer: (field) => answerOf(text(field)), site, type };
     if (!isMentioned(part)) return [];

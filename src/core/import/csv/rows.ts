@@ -15,7 +15,8 @@ export interface CellSource {
   parts?: number[];
 }
 
-const DELIMITERS = [',', ';', '\t', '|'];
+/** The first wins a tie, and a comma is the likeliest to be only punctuation. */
+const DELIMITERS = ['\t', ';', ',', '|'];
 const CHUNK_LENGTH = 32_768;
 const MAX_CHUNKS_IN_A_ROW = 8;
 const LINES_SEARCHED = 100;
@@ -65,7 +66,7 @@ export function cellAt({ cells }: Row, column: CellSource | undefined): string {
 
 /** The rows that hold anything. */
 export function readRows(file: string, pace: Pace): Promise<Row[]> {
-  const lines = file.replace(/\r*\n|\r/g, '\n');
+  const lines = file.replace(/\r{1,2}\n|\r/g, '\n');
   const delimiter = delimiterOf(lines);
   // A quote opens a cell only straight after the separator, and people type a space between them.
   const text = lines.replace(new RegExp(`[${delimiter}] +"(?!")`, 'g'), `${delimiter}"`);

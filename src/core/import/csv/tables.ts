@@ -81,7 +81,11 @@ function takeTitle({ rows }: Table): string[] {
   return [last.cells.join(' ')];
 }
 
-export async function findTables(rows: readonly Row[], pace: Pace): Promise<Table[]> {
+async function splitAtHeaders(
+  rows: readonly Row[],
+  isFirstHeader: typeof standsOverDates,
+  pace: Pace,
+): Promise<Table[]> {
   const readHeading = remembering(headingOf);
   const tables: Table[] = [];
   const opening: string[] = [];
@@ -90,7 +94,7 @@ export async function findTables(rows: readonly Row[], pace: Pace): Promise<Tabl
     const table = tables.at(-1);
     const headings = holdsValues(row) ? [] : row.cells.map(readHeading);
 
-    if (isHeader(headings) || (!table && standsOverDates(headings, rows[index + 1]))) {
+    if (table ? isHeader(headings) : isFirstHeader(headings, rows[index + 1])) {
       const preamble = table ? [...opening, ...takeTitle(table)] : opening;
       tables.push({ line: row.line, columns: columnsOf(headings), rows: [], preamble });
     } else if (!table) {
@@ -103,4 +107,9 @@ export async function findTables(rows: readonly Row[], pace: Pace): Promise<Tabl
     }
   });
   return tables;
+}
+
+export async function findTables(rows: readonly Row[], pace: Pace): Promise<Table[]> {
+  const tables = await splitAtHeaders(rows, isHeader, pace);
+  return tables.length > 0 ? tables : splitAtHeaders(rows, standsOverDates, pace);
 }

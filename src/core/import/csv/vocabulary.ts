@@ -22,11 +22,14 @@ export const DATE_PARTS = [
 
 export const NOT_THE_ENTRYS_TIME = wordsFrom(`
   birth born naissance nacimiento nascimento nascita next due goal target expiry expiration expires
-  zone offset since export exported notes note format duration`);
+  zone offset since export exported notes note format duration sleep bed wake active exercise workout
+  fasting`);
 
 export const WEIGHT = wordsFrom(`
   weight weights bodyweight bodymass wt weigh weighin gewicht lichaamsgewicht körpergewicht poids
   peso vikt vekt vægt paino waga hmotnost ağırlık вес 体重 體重 체중`);
+
+export const HINTS_AT_WEIGHT = wordsFrom('recorded actual scale');
 
 export const NOT_BODY_WEIGHT = wordsFrom(`
   % fat lean muscle muscles bone water protein skeletal visceral free index bmi ratio percent
@@ -34,13 +37,15 @@ export const NOT_BODY_WEIGHT = wordsFrom(`
   predicted projected forecast estimated trend moving rolling smoothed day days ema change
   changes diff difference delta loss lost gain gained remaining left go rate control level status
   score start starting initial baseline previous prev last min max minimum maximum lowest highest
-  lifted lift dumbbell barbell set reps food serving baby birth pet id source method
+  lifted lift lifting training dumbbell barbell set reps food serving baby birth pet id source method
   doel streef vet spier verschil ziel fett muskel differenz objectif cible idéal graisse grasse
   maigre perte perdu tendance objetivo meta grasa graso gordura magro muscular óseo perdido
   tendencia obiettivo ideale grasso mål`);
 
-/** In a column that labels each row, these mark a weight that no scale showed. */
-export const NOT_A_READING = wordsFrom('goal target trend predicted projected forecast average');
+/** In a column that labels each row, these mark a weight that no scale showed, or no injection. */
+export const NOT_A_READING = wordsFrom(
+  'goal target trend predicted projected forecast average oral pill tablet',
+);
 
 /** Beside these, "Weight" is what was lifted or eaten. */
 export const OTHER_LOGS = wordsFrom('reps repetitions serving servings');
@@ -87,9 +92,12 @@ export const PLAIN_ROLES = {
   site: wordsFrom(`
     site location area spot place where part region plek plaats injectieplaats prikplek stelle
     injektionsstelle einstichstelle zone endroit sitio lugar zona local sede sito`),
+  deleted: wordsFrom('deleted removed'),
   missed: wordsFrom('skipped missed'),
   taken: wordsFrom('taken status done completed given administered genomen genommen pris tomada'),
-  dose: wordsFrom('dose doses dosage strength mg dosis dosering dosierung dosaggio dosagem'),
+  dose: wordsFrom(
+    'dose doses dosage strength mg mcg ml clicks dosis dosering dosierung dosaggio dosagem',
+  ),
   medicine: wordsFrom(`
     medication medications medicine med meds drug brand product compound peptide pen medicijn
     medicatie medikament médicament medicamento medicación farmaco`),
@@ -107,7 +115,7 @@ export const PLAIN_ROLES = {
 
 /** Words that change no heading's meaning. */
 export const FILLERS = wordsFrom(`
-  of the at on in and or my your body measurement measurements measure measured recorded record
+  of the is at on in and or my your body measurement measurements measure measured recorded record
   reading logged log entry scale actual daily today s local utc gmt iso identifier hk
   dd mm yy yyyy hh ss van meting der messung de du d la l mesure corporel del da do di
   medición medida medição corporal corporeo misura`);
