@@ -26,7 +26,6 @@ function InjectionRow({ entry }: { entry: Entry<'injection'> }): ReactNode {
   const facts = [describePlace(entry), entry.dose].filter(Boolean).join(' · ');
   return (
     <EntryRow
-      id={entry.id}
       label={describeTime(entry.taken, today)}
       detail={entry.note ? `${facts}\n${entry.note}` : facts}
       onEdit={() => navigation.navigate('LogInjection', { id: entry.id })}

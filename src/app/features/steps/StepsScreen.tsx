@@ -28,7 +28,6 @@ function DayRow({ total }: { total: StepTotal }): ReactNode {
   ];
   return (
     <EntryRow
-      id={total.date}
       label={copy.steps(total.steps)}
       detail={details.filter(Boolean).join(' · ')}
       onEdit={() => navigation.navigate('AddSteps', { date: total.date })}

@@ -8,7 +8,7 @@ import { copy } from './copy.ts';
 import { EntryRow } from './EntryRow.tsx';
 
 interface Props {
-  entry: DatedAmount<Unit> & { id: string; time?: ClockTime | null };
+  entry: DatedAmount<Unit> & { time?: ClockTime | null };
   unit: Unit;
   today: Day;
   onEdit: () => void;
@@ -17,7 +17,7 @@ interface Props {
 
 /** A weight or a measurement in the member's unit, and also as it was typed where that differs. */
 export function AmountRow({ entry, unit, today, ...actions }: Props): ReactNode {
-  const { id, date, time, amount, typedIn = unit } = entry;
+  const { date, time, amount, typedIn = unit } = entry;
   const details = [
     formatDay(date, today),
     time && formatClockTime(time),
@@ -26,7 +26,7 @@ export function AmountRow({ entry, unit, today, ...actions }: Props): ReactNode 
   return (
     <EntryRow
       {...actions}
-      id={id}
+
       label={formatAmount(amount, unit)}
       detail={details.filter(Boolean).join(' · ')}
     />

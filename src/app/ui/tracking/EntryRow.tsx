@@ -41,7 +41,6 @@ function Action({ label, icon, tone, onPress }: ActionProps): ReactNode {
 }
 
 interface Props {
-  id: string;
   label: string;
   detail: string;
   onEdit: () => void;
@@ -52,11 +51,11 @@ interface Props {
  * One logged entry, as wide as its card. A tap edits it. A swipe draws Edit and Delete in over its
  * end, which leaves in view what they would act on.
  */
-export function EntryRow({ id, label, detail, onEdit, onDelete }: Props): ReactNode {
+export function EntryRow({ label, detail, onEdit, onDelete }: Props): ReactNode {
   const { colors } = useTheme();
   const gutter = useGutter();
   const width = ACTION_WIDTH * (onDelete ? 2 : 1);
-  const { gesture, offset, isClosed, close } = useSwipe(id, width);
+  const { gesture, offset, isClosed, close } = useSwipe(width);
 
   const closingFor = (action: () => void) => () => {
     close();

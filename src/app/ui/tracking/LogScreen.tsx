@@ -1,13 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { ScreenFrame, ScreenTitle, useGutter } from '../Screen.tsx';
 import { Loading } from '../states.tsx';
 import { Text } from '../Text.tsx';
 import { useTheme } from '../theme.tsx';
 import { radius, space } from '../tokens.ts';
 
-const SPARE_ROWS_HEIGHT = 400;
+/** The header takes most of the first screenful, and more rows follow as the screen slides in. */
+const FIRST_ROWS = 2;
+const SCREENFULS_KEPT = 5;
 
 interface Props<T> {
   title: string;
@@ -35,22 +36,12 @@ export function LogScreen<T extends { id: string }>({
 }: Props<T>): ReactNode {
   const { colors } = useTheme();
   const gutter = useGutter();
-  const [hasScrolled, setHasScrolled] = useState(false);
   const count = entries?.length ?? 0;
-
-  // The list starts with its entries, so that it lays out once, and then stays through a reload.
-  const [hasLoaded, setHasLoaded] = useState(false);
-  if (entries && !hasLoaded) setHasLoaded(true);
-  if (!hasLoaded)
-    return (
-      <ScreenFrame footer={footer}>
-        <Loading />
-      </ScreenFrame>
-    );
 
   return (
     <ScreenFrame footer={footer}>
-      <FlashList
+      {/* FlashList can throw when its data shrinks while a row is being measured, as on a deletion. */}
+      <FlatList
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -74,11 +65,8 @@ export function LogScreen<T extends { id: string }>({
         }
         ListEmptyComponent={entries ? empty : <Loading />}
         onEndReached={onEndReached}
-        // Opening draws only the rows in view. Spare ones are kept ready once scrolling starts.
-        drawDistance={hasScrolled ? SPARE_ROWS_HEIGHT : 0}
-        onScroll={() => setHasScrolled(true)}
-        // A new entry belongs in view at the top, rather than above what is showing.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={FIRST_ROWS}
+        windowSize={SCREENFULS_KEPT}
         contentContainerStyle={{ ...gutter, paddingBottom: space.xl }}
         tabIndex={0}
       />

@@ -1,5 +1,4 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Animated } from 'react-native';
 import { type PanGesture, usePanGesture } from 'react-native-gesture-handler';
 import { useTheme } from '../theme.tsx';
@@ -17,12 +16,11 @@ interface Swipe {
   close: () => void;
 }
 
-/** Follows a swipe of up to `width` to the left. It resets when a list reuses the row for a new `id`. */
-export function useSwipe(id: string, width: number): Swipe {
+/** Follows a swipe of up to `width` to the left. */
+export function useSwipe(width: number): Swipe {
   const { isMotionReduced } = useTheme();
   const [offset] = useState(() => new Animated.Value(0));
-  const [position, setPosition] = useRecyclingState<'closed' | 'opening' | 'open'>('closed', [id]);
-  useEffect(() => offset.setValue(0), [offset, id]);
+  const [position, setPosition] = useState<'closed' | 'opening' | 'open'>('closed');
 
   const start = position === 'open' ? -width : 0;
 
