@@ -1,12 +1,4 @@
-import {
-  covers,
-  has,
-  inSameClause,
-  isBeside,
-  marksOf,
-  tagsOf,
-  valuesOf,
-} from '#core/language/marks.ts';
+import { covers, has, inSameClause, marksOf, tagsOf, valuesOf } from '#core/language/marks.ts';
 import { isQuestion } from './medical.ts';
 import type { CoachMark, CoachReading, Message } from './message.ts';
 import {

@@ -32,7 +32,7 @@ export const MEDICAL_WORDS = {
     birth control, beta blocker|blockers, this +stuff, pre +workout, anti sickness|nausea|inflammatories`,
 
   /** The usual reason to name the medicine in a request. */
-  injectionDay: `${SHOT} +day|night|yesterday|today|tonight|tomorrow|last|this|was|on|later, after|post|from|since|before .. ${SHOT}
+  injectionDay: `${SHOT} +day|night|yesterday|today|tonight|tomorrow|last|this|on|later, ${SHOT} +was +yesterday|today|last|this|on, after|post|from|since|before .. ${SHOT}
     where i injected, went|moved|gone up .. ${SHOT}, new|higher|next +${SHOT}
     took|had|did|done|take|do|doing|taking +my|the +weekly|first|morning? +${SHOT}|${BRAND} $
     ${BRAND} +day|yesterday|today|tonight|last|this|week|burps|nausea|fatigue|tiredness|butt|face|has|is|makes|journey, on|of|started|starting|thanks|to|after|from|since +the|my? +${BRAND}|meds|jabs|shots
