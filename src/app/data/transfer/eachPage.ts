@@ -22,7 +22,8 @@ export async function eachPage<K extends Kind>(
   const dayOf = (entry: Entry<K>) => definition.dayOf?.(entry) ?? '';
   if (!definition.dayOf) {
     const only = await records.get(kind, ONLY_ID);
-    return visit(only ? [only] : []);
+    visit(only ? [only] : []);
+    return;
   }
 
   const oldest = await records.earliest(kind, { facet });

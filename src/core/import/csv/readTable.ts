@@ -85,12 +85,24 @@ export async function readTable(table: Table, findings: Findings, pace: Pace): P
     }
 
     const moment = readDate(row);
-    if (spillsOver(row, table, layout)) return skip(reasons.extraCells);
-    if (!moment) return skip(reasons.badDate(cellAt(row, layout.date)));
+    if (spillsOver(row, table, layout)) {
+      skip(reasons.extraCells);
+      return;
+    }
+    if (!moment) {
+      skip(reasons.badDate(cellAt(row, layout.date)));
+      return;
+    }
     const { date, clock: dateClock } = moment;
-    if (!date) return skip(reasons.noDate);
+    if (!date) {
+      skip(reasons.noDate);
+      return;
+    }
     if (hasDateLines && row.cells.filter(Boolean).length === 1) return;
-    if (answerIn(cellAt(row, deleted)) === 'yes') return skip(reasons.deleted);
+    if (answerIn(cellAt(row, deleted)) === 'yes') {
+      skip(reasons.deleted);
+      return;
+    }
 
     const type = readType(row);
     if (type && !isSubject(type.role)) {
@@ -101,7 +113,10 @@ export async function readTable(table: Table, findings: Findings, pace: Pace): P
 
     const add = (what: Written['what'], timeCell: string) => {
       const written = timeCell ? readClock(timeCell) : dateClock;
-      if (timeCell && !written) return skip(reasons.badTime(timeCell));
+      if (timeCell && !written) {
+        skip(reasons.badTime(timeCell));
+        return;
+      }
 
       // A date with its own offset is a whole moment, which a local time beside it only repeats.
       const own = typeof dateClock?.offsetMinutes === 'number' ? dateClock : written;

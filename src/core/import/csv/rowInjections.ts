@@ -102,7 +102,7 @@ export function injectionReader(table: Table, layout: Layout): InjectionReader |
     return !columns.shot && !isTickList && text(sign) !== '' && answer(sign) !== 'no';
   }
 
-  function doseOf({ text, answer, site, type }: Part, row: Row): string {
+  function doseOf({ text, site, type }: Part, row: Row): string {
     const amountIn = (field: Field) => {
       const named = [...(columns[field]?.words ?? []), ...layout.units.map((u) => cellAt(row, u))];
       const unit = named.find((word) => DOSE_UNITS.includes(word.toLowerCase()));

@@ -19,6 +19,8 @@ export interface CellSource {
 const DELIMITERS = ['\t', ';', ',', '|'];
 const CHUNK_LENGTH = 32_768;
 const MAX_CHUNKS_IN_A_ROW = 8;
+/** A spreadsheet can save every one of its million empty rows. */
+const MAX_LINES_WITH_EMPTY_ONES = 1_100_000;
 const LINES_SEARCHED = 100;
 
 /** Spreadsheets keep a value as text by writing ="value" or 'value. */
@@ -91,7 +93,8 @@ export function readRows(file: string, pace: Pace): Promise<Row[]> {
 
     chunksInOneRow = data.length === 0 ? chunksInOneRow + 1 : 0;
     if (chunksInOneRow > MAX_CHUNKS_IN_A_ROW) throw new UnusableFile(refusals.endlessRow(line));
-    if (rows.length > MAX_CSV_LINES) throw new UnusableFile(refusals.tooLong);
+    if (rows.length > MAX_CSV_LINES || line > MAX_LINES_WITH_EMPTY_ONES)
+      throw new UnusableFile(refusals.tooLong);
     await pace(meta.cursor / text.length);
   }
 
