@@ -4,7 +4,9 @@ import { guestLimitationsSlot } from '#app/data/session/signIn.ts';
 import { entitlementContract } from '#core/api/purchases.ts';
 import { NO_LIMITS } from '#core/limits/limits.ts';
 import { DAY_MS, instantAt } from '#core/time/day.ts';
+import { purgeGuest } from '#server/account/purgeGuest.ts';
 import { NETWORKS, testPhone } from '#test/support/testPhone.ts';
+import { takeBackup } from './backup.ts';
 import { household, syncInTurn } from './household.ts';
 
 const { server, guestPhone, memberPhone, twoPhones, rowsOf, endSessions } = await household();
@@ -278,6 +280,25 @@ describe('leaving', () => {
         [],
         [70],
       ]);
+    },
+  );
+
+  test.each([
+    ['signed in', (phone) => phone.signIn('moved on')],
+    ['was purged', async (phone) => purgeGuest(server.services, await uidOf(phone))],
+  ])(
+    'a restore does not bring back a guest who %s, and then deleted their data',
+    async (_, retire) => {
+      await memberPhone('moved on');
+      const phone = await guestPhone();
+      await phone.sync();
+      const guestUid = await uidOf(phone);
+      const restore = await takeBackup(server);
+
+      await retire(phone);
+      await phone.deleteData();
+      await restore();
+      expect(await rowsOf(guestUid)).toEqual([]);
     },
   );
 

@@ -48,7 +48,7 @@ export async function completeSignIn(
 
   if (isGuest) {
     await (uid === own.id ? promoteGuest(db, uid) : mergeGuest(services, own, uid));
-    journal(services.log, 'signIn', own.id);
+    journal(services.log, 'retirement', own.id);
   }
   return { ...(await openSession(services, uid)), signedInAs, settings };
 }

@@ -1,7 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
 
-/** The events that must outlive a restore, because each ends an account that a backup may still hold. */
-export const JOURNAL = { deletion: 'account deleted', signIn: 'guest signed in' } as const;
+/**
+ * The events that must outlive a restore, because each ends an account that a backup may still
+ * hold. A guest retires by signing in, or by being purged.
+ */
+export const JOURNAL = { deletion: 'account deleted', retirement: 'guest retired' } as const;
 
 /**
  * Written at any log level, and before the commit: a crash in between then repeats something that

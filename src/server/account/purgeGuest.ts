@@ -1,5 +1,6 @@
 import { releasePurchases } from '#server/entitlements/releasePurchases.ts';
 import type { Services } from '#server/services.ts';
+import { journal } from './journal.ts';
 
 /**
  * Not a deletion that the member asked for, so no phone is wiped: one that returns registers again
@@ -17,5 +18,6 @@ export async function purgeGuest(services: Services, uid: string): Promise<boole
 
   await releasePurchases(services, uid);
   await services.db.deleteFrom('accounts').where('id', '=', uid).execute();
+  journal(services.log, 'retirement', uid);
   return true;
 }

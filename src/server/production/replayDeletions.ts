@@ -13,8 +13,8 @@ function replay(services: Services, line: string): Promise<boolean> | null {
   const deleted = (line.includes(JOURNAL.deletion) ? LOGGED_ID : BARE_ID).exec(line)?.[1];
   if (deleted) return deleteAccount(services, deleted);
 
-  // The phone gave up this guest's secret at sign-in, so nobody could ever delete the restored copy.
-  const guest = line.includes(JOURNAL.signIn) && LOGGED_ID.exec(line)?.[1];
+  // Its phone may have moved to another account, and then nobody could delete the restored copy.
+  const guest = line.includes(JOURNAL.retirement) && LOGGED_ID.exec(line)?.[1];
   return guest
     ? services.db.transaction().execute((db) => purgeGuest({ ...services, db }, guest))
     : null;

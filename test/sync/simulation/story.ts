@@ -1,5 +1,6 @@
 import { ApiError } from '#app/data/api/ApiError.ts';
 import { DAY_MS } from '#core/time/day.ts';
+import { purgeGuest } from '#server/account/purgeGuest.ts';
 import { NETWORKS } from '#test/support/testPhone.ts';
 import type { TestServer } from '#test/support/testServer.ts';
 import { emptyServer, takeBackup } from '../backup.ts';
@@ -73,8 +74,10 @@ export async function startStory(server: TestServer, seed: number) {
     lateArrival: async () => (await lateRequests.shift()?.())?.text(),
     backup: async () => (restore = await takeBackup(server)),
     restore: () => restore(),
-    purgeGuests: () =>
-      server.db.deleteFrom('accounts').where('guest_secret_hash', 'is not', null).execute(),
+    async purge(phone) {
+      const owner = await phone.owner();
+      if (owner) await purgeGuest(server.services, owner.uid);
+    },
   };
   const eventOdds = {
     edit: 36,
@@ -85,7 +88,7 @@ export async function startStory(server: TestServer, seed: number) {
     lateArrival: 3,
     backup: 4,
     restore: 2,
-    purgeGuests: 1,
+    purge: 2,
   };
 
   return {
