@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { DEFAULT_PREFERENCES } from '#core/plan/preferences.ts';
-import { DAY_MS } from '#core/time/day.ts';
+import { addDays, DAY_MS } from '#core/time/day.ts';
 import { testStore } from '#test/support/testStore.ts';
 import { starterReply } from './askCoach.ts';
-import { safetyReplyOf, saveExchange } from './chat.ts';
+import { readReplyInPlaceOfPlan, safetyReplyOf, saveExchange } from './chat.ts';
 import { momentOf } from './moment.ts';
 
 test('the thread keeps its order when the clock is set back', async () => {
@@ -29,4 +29,17 @@ test('each plan names its source and replaces the proposal before it', async () 
     { source: 'chat', status: 'discarded' },
     { source: 'onboarding', status: 'discarded' },
   ]);
+});
+
+test.each([
+  ['the check question', { id: 'a', text: 'odd feeling' }, 'check', true],
+  ["the answer to the app's own request", null, 'talk', true],
+  ['small talk', { id: 'a', text: 'thanks' }, 'talk', false],
+])('whether %s stands in place of a plan, for that day only', async (_, sent, kind, stands) => {
+  const { records, clock } = await testStore();
+  const moment = momentOf(clock);
+  await saveExchange(records, sent, { ...safetyReplyOf('reply'), kind }, moment);
+
+  expect((await readReplyInPlaceOfPlan(records, moment.date)) !== null).toBe(stands);
+  expect(await readReplyInPlaceOfPlan(records, addDays(moment.date, 1))).toBeNull();
 });

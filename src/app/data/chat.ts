@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CoachReply } from '#core/api/coach.ts';
-import type { Value } from '#core/records/kinds.ts';
-import { instantAt } from '#core/time/day.ts';
+import type { Entry, Value } from '#core/records/kinds.ts';
+import { type Day, instantAt } from '#core/time/day.ts';
 import type { Moment } from './moment.ts';
 import { type Proposal, proposePlan } from './plans.ts';
 import { defineSlot } from './store/deviceState.ts';
@@ -81,4 +81,16 @@ export function saveExchange(
     });
     if (kind === 'safety') await inside.put('safetyHold', moment.date, { date: moment.date });
   });
+}
+
+/** Today's last reply, if it stands in place of a plan: a question, or why none could be made. */
+export async function readReplyInPlaceOfPlan(
+  records: Records,
+  today: Day,
+): Promise<Entry<'chatMessage'> | null> {
+  const [last, before] = await records.latest('chatMessage', 2);
+  if (last?.role !== 'coach' || last.date < today || last.planId !== null) return null;
+
+  const answersTheApp = before?.role !== 'user';
+  return answersTheApp || last.kind === 'check' ? last : null;
 }

@@ -1,6 +1,7 @@
 import { useIncomingLinks } from '#app/state/incomingLink.ts';
 import { useTicking } from '#app/state/time.ts';
 import { useAccountUpkeep } from './useAccountUpkeep.ts';
+import { useCoachUpkeep } from './useCoachUpkeep.ts';
 import { useSyncUpkeep } from './useSyncUpkeep.ts';
 import { useTrackerUpkeep } from './useTrackerUpkeep.ts';
 
@@ -10,6 +11,7 @@ export function BackgroundWork(): null {
   useIncomingLinks();
   useSyncUpkeep();
   useAccountUpkeep();
+  useCoachUpkeep();
   useTrackerUpkeep();
   return null;
 }

@@ -23,6 +23,9 @@ export const entitlementAtom = atom((get): Access | undefined => {
   return accessAt(cached ?? assumedTrial(get(profileAtom).createdAt, now), now);
 });
 
+/** A trial while loading. Unlike the whole entitlement, it does not change with every minute. */
+export const accessStatusAtom = atom((get) => get(entitlementAtom)?.status ?? 'trial');
+
 /** True while loading, so that a subscriber never sees the paywall flash by. */
 export const isEntitledAtom = atom((get) => {
   const access = get(entitlementAtom);

@@ -13,6 +13,7 @@ import { awaitsClearance } from '#core/plan/preferences.ts';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
 import { refreshEntitlementAtom } from './access.ts';
 import { apiAtom } from './backend.ts';
+import { memberAtom, wipeCountAtom } from './memberAtom.ts';
 import { servicesAtom, usePorts } from './services.ts';
 import { todayAtom } from './time.ts';
 import { markMessageAtom } from './unsentMessages.ts';
@@ -28,8 +29,8 @@ export interface CoachSetback {
 
 const queueAtom = atom(takeTurns);
 
-export const awaitedQuestionsAtom = atom<Question[]>([]);
-export const coachSetbackAtom = atom<CoachSetback | null>(null);
+export const awaitedQuestionsAtom = memberAtom<Question[]>([]);
+export const coachSetbackAtom = memberAtom<CoachSetback | null>(null);
 
 const settleAtom = atom(
   null,
@@ -48,14 +49,18 @@ export const proposeStarterAtom = atom(null, async (get, set) => {
   await set(settleAtom, null, starterReply(await readProfile(get(servicesAtom).records)));
 });
 
-const askServerAtom = atom(null, async (get, set, question: Question) => {
+const askServerAtom = atom(null, async (get, set, question: Question, wipeCount: number) => {
   const { records } = get(servicesAtom);
-  if (!question && awaitsClearance(await readProfile(records))) return;
+  // Nothing asked before a sign-out or a deletion may be sent or stored after it.
+  const wasWiped = () => get(wipeCountAtom) !== wipeCount;
+  if (wasWiped() || (!question && awaitsClearance(await readProfile(records)))) return;
 
   const outcome = await askCoach(get(apiAtom), records, {
     text: question?.text ?? null,
     today: get(todayAtom),
   });
+  if (wasWiped()) return;
+
   const needsStarter =
     !question && outcome.problem === 'offline' && !(await records.earliest('plan'));
   await (needsStarter ? set(proposeStarterAtom) : set(settleAtom, question, outcome));
@@ -65,13 +70,15 @@ const askServerAtom = atom(null, async (get, set, question: Question) => {
 export const askAtom = atom(null, async (get, set, question: Question) => {
   const safetyReply = question && safetyReplyTo(question.text);
   if (safetyReply) return set(settleAtom, question, { reply: safetyReplyOf(safetyReply) });
-  if (get(awaitedQuestionsAtom).some((other) => other?.id === question?.id)) return;
+  // A double tap on a chip brings the same words twice.
+  if (get(awaitedQuestionsAtom).some((other) => other?.text === question?.text)) return;
 
+  const wipeCount = get(wipeCountAtom);
   set(coachSetbackAtom, null);
   set(awaitedQuestionsAtom, (awaited) => [...awaited, question]);
   try {
     if (question) await set(markMessageAtom, question, 'unsent');
-    await get(queueAtom)(() => set(askServerAtom, question));
+    await get(queueAtom)(() => set(askServerAtom, question, wipeCount));
   } finally {
     set(awaitedQuestionsAtom, (awaited) => awaited.filter((other) => other !== question));
   }

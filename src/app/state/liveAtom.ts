@@ -5,6 +5,7 @@ import type { Topic } from '#app/data/store/database.ts';
 import type { Slot } from '#app/data/store/deviceState.ts';
 import type { Records } from '#app/data/store/records.ts';
 import type { Entry, Kind } from '#core/records/kinds.ts';
+import { wipeCountAtom } from './memberAtom.ts';
 import { servicesAtom } from './services.ts';
 
 const revisionsAtom = atom<Partial<Record<Topic, number>>>({});
@@ -25,12 +26,17 @@ export function liveAtom<T>(
     const revisions = get(revisionsAtom);
     return topics.reduce((sum, topic) => sum + (revisions[topic] ?? 0), revisions.everything ?? 0);
   });
-  const answerAtom = atom((get) => {
+  const answerAtom = atom(async (get) => {
     get(revisionAtom);
-    return read(get(servicesAtom).records, get);
+    return { wipeCount: get(wipeCountAtom), value: await read(get(servicesAtom).records, get) };
   });
   // Holding the last answer during a re-read stops a chart blinking after each save.
-  return unwrap(answerAtom, (previous) => previous);
+  const heldAtom = unwrap(answerAtom, (previous) => previous);
+  return atom((get) => {
+    const held = get(heldAtom);
+    // An answer from before a wipe is the last member's, and the next one must not glimpse it.
+    return held?.wipeCount === get(wipeCountAtom) ? held.value : undefined;
+  });
 }
 
 export function slotAtom<T>(slot: Slot<T>): Atom<T | undefined> {

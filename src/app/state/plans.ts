@@ -2,6 +2,8 @@ import { atom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { type Plan, readPlanOnTable } from '#app/data/plans.ts';
 import { type Constraints, constraintsFor } from '#core/plan/constraints.ts';
+import type { Workout } from '#core/plan/workout.ts';
+import { fitted } from '#core/session/fitted.ts';
 import { liveAtom } from './liveAtom.ts';
 import { profileAtom } from './profile.ts';
 import { todayAtom } from './time.ts';
@@ -18,4 +20,9 @@ export const admittedPlanIdAtom = atom<string | null>(null);
 export function useConstraints({ wishes }: Plan): Constraints {
   const profile = useAtomValue(profileAtom);
   return useMemo(() => constraintsFor(profile, wishes), [profile, wishes]);
+}
+
+/** Holds no move that the limits have ruled out since. Null when they leave too little of it. */
+export function useFittedWorkout(plan: Plan): Workout | null {
+  return fitted(plan.workout, useConstraints(plan));
 }

@@ -2,13 +2,17 @@ import { atom } from 'jotai';
 import { readProfile, readSchedule, saveProfile } from '#app/data/profile.ts';
 import { DEFAULT_PROFILE, type Profile } from '#core/records/kinds/profile.ts';
 import { liveAtom } from './liveAtom.ts';
+import { memberAtom, wipeCountAtom } from './memberAtom.ts';
 import { useRecords } from './services.ts';
 import { useAction } from './useAction.ts';
 
 const storedProfileAtom = liveAtom(['profile'], readProfile);
 
 /** Screens mount only once this is true, so they never see the default profile by mistake. */
-export const isProfileLoadedAtom = atom((get) => get(storedProfileAtom) !== undefined);
+export const isProfileLoadedAtom = atom(
+  // After a wipe the default profile is the right one.
+  (get) => get(storedProfileAtom) !== undefined || get(wipeCountAtom) > 0,
+);
 
 export const profileAtom = atom((get) => get(storedProfileAtom) ?? DEFAULT_PROFILE);
 
@@ -17,7 +21,7 @@ export const isOnboardedAtom = atom((get) => get(profileAtom).createdAt !== null
 export const scheduleAtom = liveAtom(['injectionSchedule'], readSchedule);
 
 /** True when onboarding was finished in this run of the app, which then opens on the coach. */
-export const isNewcomerAtom = atom(false);
+export const isNewcomerAtom = memberAtom(false);
 
 export function useSaveProfile(): (changes: Partial<Profile>) => void {
   const records = useRecords();

@@ -1,6 +1,7 @@
 import { atom, useSetAtom } from 'jotai';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
 import { liveAtom } from './liveAtom.ts';
+import { memberAtom } from './memberAtom.ts';
 import { servicesAtom } from './services.ts';
 import { todayAtom } from './time.ts';
 
@@ -11,7 +12,7 @@ export const safetyHoldAtom = liveAtom(
 );
 
 /** The safety reply that is showing over the current screen. */
-export const safetyNoticeAtom = atom<string | null>(null);
+export const safetyNoticeAtom = memberAtom<string | null>(null);
 
 export const showSafetyNoticeAtom = atom(null, async (get, set, reply: string) => {
   const date = get(todayAtom);

@@ -2,6 +2,7 @@ import { createStore } from 'jotai';
 import { openStore } from '#app/data/store/openStore.ts';
 import type { Ports } from '#app/ports/Ports.ts';
 import { refreshAtom } from './liveAtom.ts';
+import { wipeCountAtom } from './memberAtom.ts';
 import { servicesAtom } from './services.ts';
 
 export type AppState = ReturnType<typeof createStore>;
@@ -11,6 +12,9 @@ export async function startState(ports: Ports): Promise<AppState> {
   const store = await openStore(ports);
   const state = createStore();
   state.set(servicesAtom, { ...store, ports });
-  store.database.subscribe((topics) => state.set(refreshAtom, topics));
+  store.database.subscribe((topics) => {
+    if (topics.has('everything')) state.set(wipeCountAtom, (count) => count + 1);
+    state.set(refreshAtom, topics);
+  });
   return state;
 }

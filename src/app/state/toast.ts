@@ -1,11 +1,12 @@
-import { atom, useSetAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
+import { memberAtom } from './memberAtom.ts';
 
 export interface ToastMessage {
   text: string;
   action?: { label: string; onPress: () => void };
 }
 
-export const toastAtom = atom<ToastMessage | null>(null);
+export const toastAtom = memberAtom<ToastMessage | null>(null);
 
 export function useToast(): (message: ToastMessage) => void {
   return useSetAtom(toastAtom);

@@ -3,6 +3,7 @@ import { ApiError } from '#app/data/api/ApiError.ts';
 import { pendingMailSlot } from '#app/data/pendingMail.ts';
 import { accountActionsAtom } from '#app/state/account.ts';
 import { apiAtom } from '#app/state/backend.ts';
+import { memberAtom } from '#app/state/memberAtom.ts';
 import { servicesAtom } from '#app/state/services.ts';
 import { toastAtom } from '#app/state/toast.ts';
 import type { IdentityProvider } from '#core/access/signIn.ts';
@@ -30,7 +31,7 @@ export type SignInStatus =
 
 const MAX_TRIES = 6;
 
-export const signInStatusAtom = atom<SignInStatus>({ state: 'idle' });
+export const signInStatusAtom = memberAtom<SignInStatus>({ state: 'idle' });
 
 export const workingOnAtom = atom((get) => {
   const status = get(signInStatusAtom);
@@ -38,7 +39,7 @@ export const workingOnAtom = atom((get) => {
 });
 
 /** Outlives its form, so that a slip in the address can be corrected and leaving loses nothing. */
-export const typedEmailAtom = atom('');
+export const typedEmailAtom = memberAtom('');
 
 async function perform(get: Getter, set: Setter, step: SignInStep): Promise<SignInStatus> {
   const { database, ports } = get(servicesAtom);

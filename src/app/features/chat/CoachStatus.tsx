@@ -11,7 +11,9 @@ import {
   coachSetbackAtom,
   proposeStarterAtom,
 } from '#app/state/coach.ts';
+import { useIsOnline } from '#app/state/device.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
+import { planOnTableAtom } from '#app/state/plans.ts';
 import { useAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Row } from '#app/ui/layout.tsx';
@@ -26,26 +28,39 @@ const lastApprovedPlanAtom = liveAtom(['plan'], readLastApprovedPlan);
 function PlanWithoutCoach(): ReactNode {
   const navigation = useAppNavigation();
   const lastPlan = useAtomValue(lastApprovedPlanAtom);
+  const planOnTable = useAtomValue(planOnTableAtom);
   const proposeStarter = useAction(useSetAtom(proposeStarterAtom));
 
   if (lastPlan === undefined) return null;
-  if (lastPlan === null)
-    return <Button label={copy.starterPlan} variant="outlined" onPress={proposeStarter.run} />;
   return (
-    <Button
-      label={copy.lastPlan}
-      variant="outlined"
-      onPress={() => navigation.navigate('PlanReview', { planId: lastPlan.id })}
-    />
+    <>
+      {lastPlan && (
+        <Button
+          label={copy.lastPlan}
+          variant="outlined"
+          onPress={() => navigation.navigate('PlanReview', { planId: lastPlan.id })}
+        />
+      )}
+      {/* It would take the place of a plan that is waiting. */}
+      {planOnTable === null && (
+        <Button label={copy.starterPlan} variant="outlined" onPress={proposeStarter.run} />
+      )}
+    </>
   );
 }
 
-function Setback({ problem, question }: CoachSetback): ReactNode {
+export function Setback({ problem, question }: CoachSetback): ReactNode {
   const retry = useAction(useSetAtom(askAtom));
+  const isOnline = useIsOnline();
+  const isOffline = problem === 'offline';
   return (
-    <Notice {...copy.problems[problem]} icon={problem === 'offline' ? WifiOff : undefined}>
+    <Notice
+      message={isOffline && question ? copy.messagesWait : undefined}
+      {...copy.problems[problem]}
+      icon={isOffline ? WifiOff : undefined}
+    >
       {/* A message that was not sent has its own button. */}
-      {!question && (
+      {!question && isOnline && (
         <Button label={copy.retry} variant="outlined" onPress={() => retry.run(null)} />
       )}
       {problem !== 'locked' && <PlanWithoutCoach />}
@@ -53,7 +68,7 @@ function Setback({ problem, question }: CoachSetback): ReactNode {
   );
 }
 
-function Waiting(): ReactNode {
+export function Waiting(): ReactNode {
   const { colors } = useTheme();
   return (
     <Bubble from="coach">
@@ -75,13 +90,4 @@ export function CoachStatus({ isOnline }: { isOnline: boolean }): ReactNode {
   if (isWaiting) return <Waiting />;
   if (setback) return <Setback {...setback} />;
   return isOnline ? null : <Notice title={copy.problems.offline.title} icon={WifiOff} />;
-}
-
-/** For a screen that asked for today's plan without opening the chat. */
-export function PlanRequestStatus(): ReactNode {
-  const isWaiting = useAtomValue(awaitedQuestionsAtom).includes(null);
-  const setback = useAtomValue(coachSetbackAtom);
-
-  if (isWaiting) return <Waiting />;
-  return setback?.question === null ? <Setback {...setback} /> : null;
 }

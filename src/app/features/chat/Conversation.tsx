@@ -13,7 +13,7 @@ import { copy } from './copy.ts';
 import { MessageView } from './MessageView.tsx';
 import { NextStep } from './NextStep.tsx';
 import { UnsentMessage } from './UnsentMessage.tsx';
-import type { Thread } from './useThread.ts';
+import type { Message, Thread } from './useThread.ts';
 
 interface Props {
   thread: Thread;
@@ -33,6 +33,8 @@ export function Conversation({
   const shown = useRef({ id: '', y: 0 });
 
   const unsent = outgoing.filter(({ id }) => !messages.some((message) => message.id === id));
+  // After a flight west, a message sent an hour ago can carry tomorrow's date.
+  const isFromToday = ({ date }: Message) => date >= today;
   const newest = unsent.at(-1) ?? messages.at(-1);
 
   // Going to the newest message's top, not the thread's end, keeps a long reply's start in view.
@@ -65,7 +67,7 @@ export function Conversation({
             dayName={
               message.date === messages[index - 1]?.date ? null : formatDay(message.date, today)
             }
-            isOpen={message === newest && message.date === today}
+            isOpen={message === newest && isFromToday(message)}
           />
         </View>
       ))}
@@ -78,7 +80,7 @@ export function Conversation({
         </View>
       ))}
       <CoachStatus isOnline={isOnline} />
-      <NextStep hasTalkedToday={unsent.length > 0 || messages.at(-1)?.date === today} />
+      <NextStep hasTalkedToday={unsent.length > 0 || messages.some(isFromToday)} />
       {children}
     </ScrollView>
   );

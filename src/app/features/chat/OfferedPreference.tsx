@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { profileAtom, useSaveProfile } from '#app/state/profile.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Pill } from '#app/ui/Pill.tsx';
+import { acceptOffer } from '#core/coach/acceptOffer.ts';
 import type { Offer } from '#core/coach/conversation.ts';
 import { canonicalJson } from '#core/records/stamped.ts';
 import { copy } from './copy.ts';
@@ -11,8 +12,9 @@ import { copy } from './copy.ts';
 export function OfferedPreference({ offer }: { offer: Offer }): ReactNode {
   const profile = useAtomValue(profileAtom);
   const save = useSaveProfile();
-  const isSaved = canonicalJson({ ...profile, ...offer.change }) === canonicalJson(profile);
+  const change = acceptOffer(offer, profile);
+  const isSaved = canonicalJson({ ...profile, ...change }) === canonicalJson(profile);
 
   if (isSaved) return <Pill text={copy.offerSaved} icon={Check} tone="brand" />;
-  return <Button label={offer.label} variant="outlined" onPress={() => save(offer.change)} />;
+  return <Button label={offer.label} variant="outlined" onPress={() => save(change)} />;
 }

@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { isOnTable, type Plan } from '#app/data/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
+import { useFittedWorkout } from '#app/state/plans.ts';
 import { todayAtom } from '#app/state/time.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
@@ -13,14 +14,16 @@ import { copy } from './copy.ts';
 export function ProposedPlan({ plan }: { plan: Plan }): ReactNode {
   const navigation = useAppNavigation();
   const today = useAtomValue(todayAtom);
+  const workout = useFittedWorkout(plan);
+  const isWaiting = isOnTable(plan, today);
   const review = () => navigation.navigate('PlanReview', { planId: plan.id });
 
-  if (!isOnTable(plan, today)) {
+  if (!isWaiting || !workout) {
     return (
       <RowGroup>
         <LinkRow
           label={copy.pastPlan(plan.workout.totalMinutes)}
-          detail={copy.planStatuses[plan.status]}
+          detail={isWaiting ? copy.unfitPlan : copy.planStatuses[plan.status]}
           onPress={review}
         />
       </RowGroup>

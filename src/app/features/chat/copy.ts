@@ -4,10 +4,7 @@ import type { PlanStatus } from '#core/records/kinds/plan.ts';
 import { formatCount } from '#core/words.ts';
 
 const problems: Record<CoachProblem, { title: string; message?: string }> = {
-  offline: {
-    title: 'Coach needs a connection',
-    message: 'Messages wait until you send them again.',
-  },
+  offline: { title: 'Coach needs a connection' },
   busy: { title: 'Coach is busy, try again' },
   unusable: { title: "That reply didn't come through whole", message: 'Please try again.' },
   locked: {
@@ -39,6 +36,7 @@ export const copy = {
   review: 'Review plan',
   pastPlan: (minutes: number) => `${minutes}-minute plan`,
   planStatuses,
+  unfitPlan: 'No longer fits your limits',
   offerSaved: 'Saved for future plans',
 
   chips: { lighter: 'Lighter', swap: 'Swap a move', extra: 'Extra workout' },
@@ -54,6 +52,9 @@ export const copy = {
   sendAgain: 'Send again',
   remove: 'Remove',
   problems,
+  messagesWait: 'Messages wait until you send them again.',
+  hasQuestion: 'Your coach has one question before any workout today.',
+  openChat: 'Open the chat',
   retry: 'Try again',
   lastPlan: 'Use my last approved plan',
   starterPlan: 'Use the starter plan',

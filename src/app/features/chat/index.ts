@@ -1,3 +1,3 @@
 export { ChatScreen } from './ChatScreen.tsx';
-export { PlanRequestStatus } from './CoachStatus.tsx';
+export { PlanRequestStatus } from './PlanRequestStatus.tsx';
 export { SafetyNotice } from './SafetyNotice.tsx';

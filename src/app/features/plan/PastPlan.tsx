@@ -41,6 +41,7 @@ export function PastPlan({ plan, gate }: { plan: Plan; gate: WorkoutGate }): Rea
 
   const { id: planId, workout, completion, wishes, status } = plan;
   const date = completion?.date ?? plan.date;
+  const wasStarted = status === 'completed' || status === 'abandoned';
   const loadsKg = feedback?.loadsKg ?? {};
   const again = fitted(
     { ...workout, items: withLoads(workout.items, loadsKg) },
@@ -48,7 +49,7 @@ export function PastPlan({ plan, gate }: { plan: Plan; gate: WorkoutGate }): Rea
   );
 
   const repeat = useAction(async (repeated: Workout) => {
-    const reason = copy.past.repeatReason(formatFullDate(date));
+    const reason = copy.past[wasStarted ? 'repeatReason' : 'takeUpReason'](formatFullDate(date));
     const proposal = {
       source: 'chat',
       workout: repeated,
@@ -65,7 +66,7 @@ export function PastPlan({ plan, gate }: { plan: Plan; gate: WorkoutGate }): Rea
       <Button label={copy.resume} onPress={() => gate.pass(() => play(planId))} />
     ) : (
       <Button
-        label={copy.past.repeat}
+        label={wasStarted ? copy.past.repeat : copy.past.takeUp}
         icon={RotateCcw}
         onPress={() => withPro(() => gate.pass(() => repeat.run(again)))}
       />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { Plan } from '#app/data/plans.ts';
 import { readWorkoutDay } from '#app/data/workoutDay.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { isEntitledAtom } from '#app/state/access.ts';
+import { accessStatusAtom } from '#app/state/access.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { todayAtom } from '#app/state/time.ts';
 import { Button } from '#app/ui/Button.tsx';
@@ -38,7 +38,7 @@ function MinutesDone({ plans, caption }: { plans: Plan[]; caption: string }): Re
 export function PlanCard(): ReactNode {
   const navigation = useAppNavigation();
   const { askCoach } = usePlanNavigation();
-  const isEntitled = useAtomValue(isEntitledAtom);
+  const access = useAtomValue(accessStatusAtom);
   const day = useAtomValue(workoutDayAtom);
 
   if (!day) {
@@ -86,10 +86,12 @@ export function PlanCard(): ReactNode {
       </Card>
     );
   }
+
+  const { message, action } = words.withoutPlan[access];
   return (
     <Card isTinted title={copy.title}>
-      <Text color="inkSoft">{isEntitled ? words.invitation : words.locked}</Text>
-      <Button label={isEntitled ? copy.getPlan : words.seePro} onPress={askCoach} />
+      <Text color="inkSoft">{message}</Text>
+      <Button label={action} onPress={askCoach} />
     </Card>
   );
 }

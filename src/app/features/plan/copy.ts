@@ -15,15 +15,34 @@ const statuses: Record<PlanStatus, string> = {
   completed: 'Completed',
 };
 
+const GET_PLAN = "Get today's plan";
+
+const invitation = {
+  message: 'A workout that fits your energy, your time and your body today.',
+  action: GET_PLAN,
+};
+
 export const copy = {
   title: "Today's plan",
   extra: 'Extra workout',
   undo: 'Undo',
   resume: 'Resume workout',
   rate: 'Rate workout',
-  getPlan: "Get today's plan",
+  getPlan: GET_PLAN,
   card: {
-    invitation: 'A workout that fits your energy, your time and your body today.',
+    withoutPlan: {
+      trial: invitation,
+      pro: invitation,
+      ended: {
+        message: 'New plans need Pro. Your logs, charts and past workouts stay free.',
+        action: 'See Pro',
+      },
+      unconfirmed: {
+        message:
+          'New plans wait until we have checked your subscription, which needs a connection.',
+        action: 'Check subscription',
+      },
+    },
     review: 'Review plan',
     pausedTitle: 'Workout paused',
     left: (minutes: number) => `${counted(minutes, 'minute')} left`,
@@ -34,8 +53,6 @@ export const copy = {
     movedToday: (workouts: number) =>
       workouts === 1 ? 'of movement today' : `of movement, in ${workouts} workouts`,
     rateReason: 'Your answer shapes the next plan.',
-    locked: 'New plans need Pro. Your logs, charts and past workouts stay free.',
-    seePro: 'See Pro',
   },
   review: {
     lighter: 'Lighter',
@@ -62,6 +79,8 @@ export const copy = {
     statuses,
     felt: 'How it felt',
     repeat: 'Do this again',
+    takeUp: 'Use this plan today',
+    takeUpReason: (date: string) => `Your plan from ${date}.`,
     repeatReason: (date: string) => `A repeat of your workout from ${date}.`,
   },
 };

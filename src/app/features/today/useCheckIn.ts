@@ -1,15 +1,13 @@
 import { useAtomValue } from 'jotai';
 import { readWorkoutDay } from '#app/data/workoutDay.ts';
 import { isEntitledAtom } from '#app/state/access.ts';
+import { checkInAtom } from '#app/state/checkIn.ts';
 import { useAskForPlan } from '#app/state/coach.ts';
-import { liveAtom } from '#app/state/liveAtom.ts';
 import { useRecords } from '#app/state/services.ts';
 import { todayAtom } from '#app/state/time.ts';
 import type { Value } from '#core/records/kinds.ts';
 
 export type Answers = Omit<Value<'checkIn'>, 'date'>;
-
-const checkInAtom = liveAtom(['checkIn'], (records, get) => records.get('checkIn', get(todayAtom)));
 
 interface CheckIn {
   /** Undefined while loading, and null until today's is answered. */

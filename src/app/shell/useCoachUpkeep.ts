@@ -1,0 +1,21 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import { useEffect } from 'react';
+import { isEntitledAtom } from '#app/state/access.ts';
+import { coachSetbackAtom } from '#app/state/coach.ts';
+import { useIsOnline } from '#app/state/device.ts';
+import { planOnTableAtom } from '#app/state/plans.ts';
+import { todayAtom } from '#app/state/time.ts';
+
+/** Takes down "Coach needs a connection" and its like once they are out of date. */
+export function useCoachUpkeep(): void {
+  const setSetback = useSetAtom(coachSetbackAtom);
+  const today = useAtomValue(todayAtom);
+  const isEntitled = useAtomValue(isEntitledAtom);
+  const planId = useAtomValue(planOnTableAtom)?.id;
+  const isOnline = useIsOnline();
+
+  useEffect(() => setSetback(null), [today, isEntitled, planId, setSetback]);
+  useEffect(() => {
+    if (isOnline) setSetback(null);
+  }, [isOnline, setSetback]);
+}

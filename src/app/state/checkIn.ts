@@ -1,0 +1,7 @@
+import { liveAtom } from './liveAtom.ts';
+import { todayAtom } from './time.ts';
+
+/** Undefined while loading, and null until today's is answered. */
+export const checkInAtom = liveAtom(['checkIn'], (records, get) =>
+  records.get('checkIn', get(todayAtom)),
+);

@@ -1,0 +1,55 @@
+import { afterAll, expect, test, vi } from 'vitest';
+import { ALL_DAYS, testPhone } from '#test/support/testPhone.ts';
+import { testServer } from '#test/support/testServer.ts';
+import { accountActionsAtom } from './account.ts';
+import { askAtom, coachSetbackAtom } from './coach.ts';
+import { liveAtom } from './liveAtom.ts';
+import { servicesAtom } from './services.ts';
+import { startState } from './startState.ts';
+import { toastAtom } from './toast.ts';
+
+const server = await testServer();
+afterAll(() => server.close());
+
+async function runningApp() {
+  const phone = await (await testPhone(server.url)).onboard();
+  await phone.addWeight(104.6);
+  const { sql, secrets, device } = phone;
+  const state = await startState({ ...device, secrets, openSql: async () => sql });
+  const stored = (kind) => state.get(servicesAtom).records.between(kind, ALL_DAYS);
+  return { phone, state, stored, ...state.get(accountActionsAtom) };
+}
+
+test('a double tap on a chip asks once', async () => {
+  const { state, stored } = await runningApp();
+  await Promise.all(['a', 'b'].map((id) => state.set(askAtom, { id, text: 'Extra workout' })));
+
+  expect(await stored('plan')).toHaveLength(1);
+});
+
+test('the next member gets no glimpse of what the last one had on screen', async () => {
+  const { state, deleteData } = await runningApp();
+  const weightsAtom = liveAtom(['weight'], (records) => records.latest('weight', 1));
+  await vi.waitFor(() => expect(state.get(weightsAtom)).toMatchObject([{ kg: 104.6 }]));
+  state.set(toastAtom, { text: 'Weight deleted' });
+
+  await deleteData();
+  expect(state.get(weightsAtom)).toBeUndefined();
+  expect(state.get(toastAtom)).toBeNull();
+});
+
+test('questions on their way when data is deleted leave nothing behind', async () => {
+  const { phone, state, stored, deleteData } = await runningApp();
+  phone.network = async (deliver, { path }) => {
+    const response = await deliver();
+    if (path.includes('/coach/')) await deleteData();
+    return response;
+  };
+  await Promise.all(
+    [null, { id: 'a', text: 'sore knees' }].map((each) => state.set(askAtom, each)),
+  );
+
+  expect(phone.requests.filter((path) => path.includes('/coach/'))).toHaveLength(1);
+  expect([...(await stored('plan')), ...(await stored('chatMessage'))]).toEqual([]);
+  expect(state.get(coachSetbackAtom)).toBeNull();
+});
