@@ -25,6 +25,7 @@ function toExercise({ id, name, ...move }: Move): Exercise {
     id,
     name,
     videoUrl: `/videos/${version}/${id}.mp4`,
+    rightVideoUrl: move.sides === 'each' ? `/videos/${version}/${id}-right.mp4` : null,
     easierId: ladder[rung - 1] ?? null,
     harderId: ladder[rung + 1] ?? null,
     ...MOVE_DEFAULTS,

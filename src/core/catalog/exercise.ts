@@ -63,7 +63,7 @@ export type Level = (typeof LEVELS)[number];
 
 /**
  * `alternating`: one repetition is left, then right.
- * `each`: the set is done on the left, then on the right with the clip mirrored.
+ * `each`: the set is done on the left, then on the right, each with its own clip.
  */
 export type Sides = 'both' | 'alternating' | 'each';
 
@@ -72,6 +72,8 @@ export interface Exercise {
   name: string;
   /** A path on the server: /videos/<version>/<id>.mp4. */
   videoUrl: string;
+  /** The same clip flipped, for the second side. Null unless `sides` is `each`. */
+  rightVideoUrl: string | null;
   /** The clip's length, which is one repetition. */
   durationSec: number;
   level: Level;

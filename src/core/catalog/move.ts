@@ -11,7 +11,7 @@ export const MOVE_DEFAULTS = {
 } as const satisfies Partial<Exercise>;
 
 type Defaulted = keyof typeof MOVE_DEFAULTS;
-type Derived = 'videoUrl' | 'easierId' | 'harderId';
+type Derived = 'videoUrl' | 'rightVideoUrl' | 'easierId' | 'harderId';
 
 /** An exercise as it is written under moves/. */
 export type Move = Omit<Exercise, Defaulted | Derived> & Partial<Pick<Exercise, Defaulted>>;

@@ -1,6 +1,7 @@
 import { findExercise } from '#core/catalog/catalog.ts';
 import type { Exercise } from '#core/catalog/exercise.ts';
 import { isOnFloor } from '#core/catalog/groups.ts';
+import type { Side } from '#core/catalog/sides.ts';
 import type { PlannedMove } from './plannedMoves.ts';
 import { type Phase, PHASES, type PlanItem, type Workout } from './workout.ts';
 
@@ -26,8 +27,8 @@ export interface Segment {
   itemIndex: number;
   item: PlanItem;
   exercise: Exercise;
-  /** Null unless the move is done on each side. The right side mirrors the clip. */
-  side: 'left' | 'right' | null;
+  /** Null unless the move is done on each side. */
+  side: Side | null;
   /** Each takes one loop of the clip. Null for a timed move. */
   reps: number | null;
 }

@@ -7,8 +7,8 @@ export interface Scene {
   segment: Segment;
   /** The next work, which in a pause is the work that the pause leads into. */
   nextWork: Segment | null;
-  /** The next different move, whose clip should be loading. */
-  nextMove: Segment | null;
+  /** The next different move or side, whose clip should be loading. */
+  nextClip: Segment | null;
   startsRound: boolean;
   isPaused: boolean;
   secondsPlayed: number;
@@ -37,11 +37,13 @@ export function sceneOf(playback: Playback): Scene | null {
   const secondsBehind =
     secondsIn(timeline.slice(0, index)) + Math.min(secondsPlayed, segment.seconds);
   const isCounted = segment.kind === 'work' && segment.reps !== null;
+  const hasAnotherClip = ({ exercise, side }: Segment) =>
+    exercise !== segment.exercise || side !== segment.side;
 
   return {
     segment,
     nextWork: ahead.find(({ kind }) => kind === 'work') ?? null,
-    nextMove: ahead.find(({ exercise }) => exercise !== segment.exercise) ?? null,
+    nextClip: ahead.find(hasAnotherClip) ?? null,
     startsRound: segment.round !== timeline[index - 1]?.round,
     isPaused: clockMs === null,
     secondsPlayed,

@@ -10,7 +10,8 @@ import { copy } from '#app/ui/workout/copy.ts';
 import { MoveClip } from '#app/ui/workout/MoveClip.tsx';
 import { MovePoster, THUMBNAIL_SIZE } from '#app/ui/workout/MovePoster.tsx';
 import { MoveSteps } from '#app/ui/workout/MoveSteps.tsx';
-import type { Exercise } from '#core/catalog/exercise.ts';
+import { stepsFor, videoUrlFor } from '#core/catalog/sides.ts';
+import type { Segment } from '#core/plan/timeline.ts';
 import { STOP_SIGNS } from '#core/safety/wording.ts';
 import type { Scene } from '#core/session/scene.ts';
 
@@ -30,7 +31,8 @@ function Panel({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function WrittenSteps({ exercise }: { exercise: Exercise }): ReactNode {
+function WrittenSteps({ segment }: { segment: Segment }): ReactNode {
+  const { exercise, side } = segment;
   const { isStacked } = useTheme();
   const poster = (
     <Row stacks>
@@ -45,7 +47,7 @@ function WrittenSteps({ exercise }: { exercise: Exercise }): ReactNode {
   return (
     <Panel>
       {!isStacked && poster}
-      <MoveSteps steps={exercise.steps} variant="caption" />
+      <MoveSteps steps={stepsFor(exercise, side)} variant="caption" />
       {isStacked && poster}
     </Panel>
   );
@@ -53,18 +55,18 @@ function WrittenSteps({ exercise }: { exercise: Exercise }): ReactNode {
 
 export function Stage({ scene, height }: { scene: Scene; height: number }): ReactNode {
   const ports = usePorts();
-  const { segment, nextMove, isPaused, startedAtMs } = scene;
+  const { segment, nextClip, isPaused, startedAtMs } = scene;
   const isGettingReady = segment.kind === 'getReady';
 
   return (
     <View style={{ height }}>
       {/* The next clip loads out of sight. It keeps its key, so it is ready when its turn comes. */}
-      {[segment, nextMove].map((each) => {
+      {[segment, nextClip].map((each) => {
         if (!each) return null;
         const isShown = each === segment && !isGettingReady;
         return (
           <View
-            key={each.exercise.id}
+            key={videoUrlFor(each.exercise, each.side)}
             aria-hidden={!isShown}
             style={isShown ? styles.shown : styles.waiting}
           >
@@ -72,9 +74,9 @@ export function Stage({ scene, height }: { scene: Scene; height: number }): Reac
               exercise={each.exercise}
               ports={ports}
               isPaused={isPaused || !isShown}
-              isMirrored={each.side === 'right'}
+              side={each.side}
               startedAtMs={isShown && segment.kind === 'work' ? startedAtMs : null}
-              fallback={isShown && <WrittenSteps exercise={each.exercise} />}
+              fallback={isShown && <WrittenSteps segment={each} />}
             />
           </View>
         );

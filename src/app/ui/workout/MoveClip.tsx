@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Ports } from '#app/ports/Ports.ts';
 import type { Exercise } from '#core/catalog/exercise.ts';
+import { type Side, videoUrlFor } from '#core/catalog/sides.ts';
 import { radius, VIDEO_BACKDROP } from '../tokens.ts';
 import { copy } from './copy.ts';
 import { LoopingVideo } from './LoopingVideo.tsx';
@@ -12,7 +13,7 @@ interface Props {
   exercise: Exercise;
   ports: Pick<Ports, 'http' | 'clock'>;
   isPaused: boolean;
-  isMirrored?: boolean;
+  side?: Side | null;
   /** When the first repetition began by the clock, if repetitions are being counted. */
   startedAtMs?: number | null;
   /** Drawn over the poster while the clip is missing or slow. */
@@ -24,22 +25,17 @@ export function MoveClip({
   exercise,
   ports,
   isPaused,
-  isMirrored,
+  side = null,
   startedAtMs = null,
   fallback,
 }: Props): ReactNode {
   const { picture, isVideoMounted, onStatus } = useClipStatus();
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={copy.clip.label(exercise.name)}
-        style={[styles.square, isMirrored && styles.mirrored]}
-      >
+      <View accessible role="img" aria-label={copy.clip.label(exercise.name)} style={styles.square}>
         {isVideoMounted && (
           <LoopingVideo
-            uri={ports.http.baseUrl + exercise.videoUrl}
+            uri={ports.http.baseUrl + videoUrlFor(exercise, side)}
             loopSeconds={exercise.durationSec}
             isPaused={isPaused}
             clock={ports.clock}
@@ -47,7 +43,11 @@ export function MoveClip({
             onStatus={onStatus}
           />
         )}
-        {picture !== 'video' && <MovePoster exerciseId={exercise.id} />}
+        {picture !== 'video' && (
+          <View style={side === 'right' && styles.mirrored}>
+            <MovePoster exerciseId={exercise.id} />
+          </View>
+        )}
       </View>
       {picture === 'steps' && fallback}
     </>
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
     backgroundColor: VIDEO_BACKDROP,
     overflow: 'hidden',
   },
+  // Only for the poster. Android draws video on a SurfaceView, which ignores transforms.
   mirrored: { transform: [{ scaleX: -1 }] },
 });
