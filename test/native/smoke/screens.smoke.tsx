@@ -1,5 +1,6 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { ActivityIndicator } from 'react-native';
 import { proposePlan, approvePlan } from '#app/data/plans.ts';
 import { momentOf } from '#app/data/moment.ts';
 import { openStore } from '#app/data/store/openStore.ts';
@@ -17,31 +18,36 @@ jest.mock(
 );
 
 const TABS = ['Today', 'Coach', 'Progress', 'Settings'];
+const STEP_MS = 100;
 const SAMPLE_DAYS = 14;
 const LAYOUT = { x: 0, y: 0, width: 390, height: 844 };
 /** This one only passes the member on. */
 const LEADS_TO = { StartWorkout: 'PlanReview' };
 
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+
 const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 afterEach(() => complaints.forEach((spy) => spy.mockClear()));
 
-/** Lets reads finish, and gives each view that asks the size that no native side is there to give. */
+/** Gives each view that asks for it the size that the native side would. */
+function layOut(measured) {
+  const asking = screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.onLayout);
+  for (const view of asking.filter((candidate) => !measured.has(candidate))) {
+    measured.add(view);
+    fireEvent(view, 'layout', { nativeEvent: { layout: LAYOUT }, persist: () => undefined });
+  }
+}
+
+/** Runs reads, timers and layout until the tree stops changing. */
 async function settle() {
   const measured = new Set();
-  let before;
-  let after = JSON.stringify(null);
-  while (before !== after) {
-    before = after;
-    await act(() => new Promise(setImmediate));
-    for (const view of screen.UNSAFE_root.findAll(
-      ({ type, props }) => type === 'View' && props.onLayout,
-    )) {
-      if (!measured.has(view))
-        fireEvent(view, 'layout', { nativeEvent: { layout: LAYOUT }, persist: () => undefined });
-      measured.add(view);
-    }
-    after = screen.UNSAFE_root.findAll(() => true).length;
-  }
+  const treeSize = () => screen.UNSAFE_root.findAll(() => true).length;
+  let sizeBefore;
+  do {
+    sizeBefore = treeSize();
+    await act(() => jest.advanceTimersByTimeAsync(STEP_MS));
+    layOut(measured);
+  } while (treeSize() !== sizeBefore);
 }
 
 async function mount(ports) {
@@ -54,6 +60,7 @@ function expectSoundScreen(ports) {
   expect(ports.reported).toEqual([]);
   expect([screen.toJSON()].flat().flatMap(phoneFaults)).toEqual([]);
   expect(screen.getAllByRole('heading')).not.toHaveLength(0);
+  expect(screen.UNSAFE_queryAllByType(ActivityIndicator)).toHaveLength(0);
   expect(complaints.flatMap((spy) => spy.mock.calls)).toEqual([]);
 }
 
