@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import { ApiError } from '#app/data/api/ApiError.ts';
 import { createPro, entitlementSlot } from '#app/data/pro.ts';
-import { type Access, accessAt, assumedTrial, isEntitled } from '#core/access/access.ts';
+import { type Access, accessAt, assumedTrial } from '#core/access/access.ts';
 import type { ProPlan } from '#core/access/products.ts';
 import { apiAtom, deviceAtom } from './backend.ts';
 import { slotAtom } from './liveAtom.ts';
@@ -23,17 +23,21 @@ export const entitlementAtom = atom((get): Access | undefined => {
   return accessAt(cached ?? assumedTrial(get(profileAtom).createdAt, now), now);
 });
 
-/** A trial while loading. Unlike the whole entitlement, it does not change with every minute. */
-export const accessStatusAtom = atom((get) => get(entitlementAtom)?.status ?? 'trial');
-
-/** True while loading, so that a subscriber never sees the paywall flash by. */
-export const isEntitledAtom = atom((get) => {
-  const access = get(entitlementAtom);
-  return access === undefined || isEntitled(access);
-});
-
 /** Checks in a row that did not get through. Above zero, the app keeps trying. */
 export const missedChecksAtom = atom(0);
+
+/**
+ * Why the coach is closed, if it is. It stays open while the cache is read or a first check is on
+ * its way, so a subscriber who is back after a long weekend meets no paywall. The server still
+ * checks each request.
+ */
+export const coachLockAtom = atom((get): 'ended' | 'unconfirmed' | null => {
+  const status = get(entitlementAtom)?.status;
+  if (status === 'unconfirmed') return get(missedChecksAtom) > 0 ? status : null;
+  return status === 'ended' ? status : null;
+});
+
+export const isEntitledAtom = atom((get) => get(coachLockAtom) === null);
 
 /** Never rejects: without an answer the cache stands. */
 export const refreshEntitlementAtom = atom(null, async (get, set): Promise<void> => {

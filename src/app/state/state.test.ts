@@ -1,6 +1,10 @@
 import { afterAll, expect, test, vi } from 'vitest';
-import { ALL_DAYS, testPhone } from '#test/support/testPhone.ts';
+import { entitlementSlot } from '#app/data/pro.ts';
+import { assumedTrial } from '#core/access/access.ts';
+import { DAY_MS } from '#core/time/day.ts';
+import { ALL_DAYS, NETWORKS, testPhone } from '#test/support/testPhone.ts';
 import { testServer } from '#test/support/testServer.ts';
+import { coachLockAtom, entitlementAtom, refreshEntitlementAtom } from './access.ts';
 import { accountActionsAtom } from './account.ts';
 import { askAtom, coachSetbackAtom } from './coach.ts';
 import { liveAtom } from './liveAtom.ts';
@@ -52,4 +56,19 @@ test('questions on their way when data is deleted leave nothing behind', async (
   expect(phone.requests.filter((path) => path.includes('/coach/'))).toHaveLength(1);
   expect([...(await stored('plan')), ...(await stored('chatMessage'))]).toEqual([]);
   expect(state.get(coachSetbackAtom)).toBeNull();
+});
+
+test('a subscriber back after days away keeps the coach unless the check cannot be made', async () => {
+  const { phone, state } = await runningApp();
+  const { entitlement, receivedAtMs } = assumedTrial(null, phone.clock.now() - 10 * DAY_MS);
+  await entitlementSlot.write(phone.database, {
+    entitlement: { ...entitlement, pro: true, plan: 'yearly', willRenew: true },
+    receivedAtMs,
+  });
+  await vi.waitFor(() => expect(state.get(entitlementAtom)?.status).toBe('unconfirmed'));
+  expect(state.get(coachLockAtom)).toBeNull();
+
+  phone.network = NETWORKS.offline;
+  await state.set(refreshEntitlementAtom);
+  expect(state.get(coachLockAtom)).toBe('unconfirmed');
 });

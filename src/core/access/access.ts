@@ -28,10 +28,6 @@ export interface Access extends Entitlement {
   trialDaysLeft: number;
 }
 
-export function isEntitled({ status }: Access): boolean {
-  return status === 'trial' || status === 'pro';
-}
-
 /** Stands for the server's word until it has spoken, so that the trial starts offline too. */
 export function assumedTrial(startedAt: Instant | null, nowMs: number): CachedEntitlement {
   const startMs = startedAt === null ? nowMs : Date.parse(startedAt);

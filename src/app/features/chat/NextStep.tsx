@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
+import { checkInAtom } from '#app/state/checkIn.ts';
 import { awaitedQuestionsAtom, coachSetbackAtom, useAskForPlan } from '#app/state/coach.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { Button } from '#app/ui/Button.tsx';
@@ -12,6 +13,7 @@ import { copy } from './copy.ts';
 /** What stands between the member and a plan: a clinician's go-ahead, or just asking. */
 export function NextStep({ hasTalkedToday }: { hasTalkedToday: boolean }): ReactNode {
   const profile = useAtomValue(profileAtom);
+  const checkIn = useAtomValue(checkInAtom);
   const isWaiting = useAtomValue(awaitedQuestionsAtom).length > 0;
   const setback = useAtomValue(coachSetbackAtom);
   const askForPlan = useAskForPlan();
@@ -19,7 +21,7 @@ export function NextStep({ hasTalkedToday }: { hasTalkedToday: boolean }): React
   if (awaitsClearance(profile)) return <ClearanceStep />;
   if (hasTalkedToday || isWaiting || setback) return null;
   return (
-    <EmptyState icon={MessageCircle} title={copy.emptyTitle} message={copy.empty}>
+    <EmptyState icon={MessageCircle} {...(checkIn ? copy.openingAfterCheckIn : copy.opening)}>
       <Button label={copy.getPlan} onPress={askForPlan} />
     </EmptyState>
   );

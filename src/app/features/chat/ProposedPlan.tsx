@@ -7,6 +7,7 @@ import { todayAtom } from '#app/state/time.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { LinkRow, RowGroup } from '#app/ui/rows.tsx';
+import { STATUS_NAMES } from '#app/ui/workout/statusNames.ts';
 import { WorkoutSummary } from '#app/ui/workout/WorkoutSummary.tsx';
 import { copy } from './copy.ts';
 
@@ -23,7 +24,7 @@ export function ProposedPlan({ plan }: { plan: Plan }): ReactNode {
       <RowGroup>
         <LinkRow
           label={copy.pastPlan(plan.workout.totalMinutes)}
-          detail={isWaiting ? copy.unfitPlan : copy.planStatuses[plan.status]}
+          detail={isWaiting ? copy.unfitPlan : STATUS_NAMES[plan.status]}
           onPress={review}
         />
       </RowGroup>

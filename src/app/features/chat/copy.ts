@@ -1,6 +1,5 @@
 import type { CoachProblem } from '#app/data/askCoach.ts';
 import { MAX_MESSAGE_LENGTH } from '#core/coach/conversation.ts';
-import type { PlanStatus } from '#core/records/kinds/plan.ts';
 import { formatCount } from '#core/words.ts';
 
 const problems: Record<CoachProblem, { title: string; message?: string }> = {
@@ -13,20 +12,17 @@ const problems: Record<CoachProblem, { title: string; message?: string }> = {
   },
 };
 
-const planStatuses: Record<PlanStatus, string> = {
-  proposed: 'Not started',
-  approved: 'Not started',
-  discarded: 'Set aside',
-  in_progress: 'Under way',
-  abandoned: 'Stopped early',
-  completed: 'Completed',
-};
-
 export const copy = {
   title: 'Coach',
-  emptyTitle: 'How are you today?',
-  empty:
-    'Tell me your energy, your time and anything that is sore, and I will fit a workout to it.',
+  opening: {
+    title: 'How are you today?',
+    message:
+      'Tell me your energy, your time and anything that is sore, and I will fit a workout to it.',
+  },
+  openingAfterCheckIn: {
+    title: 'Ready when you are',
+    message: 'I have your check-in. Tell me if anything is sore, or go straight to a plan.',
+  },
   getPlan: "Get today's plan",
   earlier: 'Show earlier messages',
   waiting: 'Coach is working on it',
@@ -35,7 +31,6 @@ export const copy = {
 
   review: 'Review plan',
   pastPlan: (minutes: number) => `${minutes}-minute plan`,
-  planStatuses,
   unfitPlan: 'No longer fits your limits',
   offerSaved: 'Saved for future plans',
 

@@ -18,6 +18,7 @@ import { Screen } from '#app/ui/Screen.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { dotted, RATING_NAMES } from '#app/ui/workout/copy.ts';
 import { DoneMoves } from '#app/ui/workout/DoneMoves.tsx';
+import { STATUS_NAMES } from '#app/ui/workout/statusNames.ts';
 import type { Workout } from '#core/plan/workout.ts';
 import { withLoads } from '#core/session/dumbbells.ts';
 import { fitted } from '#core/session/fitted.ts';
@@ -75,7 +76,7 @@ export function PastPlan({ plan, gate }: { plan: Plan; gate: WorkoutGate }): Rea
   return (
     <Screen
       title={copy.past.title}
-      subtitle={dotted(formatDay(date, today), copy.past.statuses[status])}
+      subtitle={dotted(formatDay(date, today), STATUS_NAMES[status])}
       footer={footer}
     >
       <PlanFacts

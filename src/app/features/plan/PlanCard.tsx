@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { Plan } from '#app/data/plans.ts';
 import { readWorkoutDay } from '#app/data/workoutDay.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { accessStatusAtom } from '#app/state/access.ts';
+import { coachLockAtom } from '#app/state/access.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { todayAtom } from '#app/state/time.ts';
 import { Button } from '#app/ui/Button.tsx';
@@ -38,7 +38,7 @@ function MinutesDone({ plans, caption }: { plans: Plan[]; caption: string }): Re
 export function PlanCard(): ReactNode {
   const navigation = useAppNavigation();
   const { askCoach } = usePlanNavigation();
-  const access = useAtomValue(accessStatusAtom);
+  const lock = useAtomValue(coachLockAtom);
   const day = useAtomValue(workoutDayAtom);
 
   if (!day) {
@@ -87,7 +87,9 @@ export function PlanCard(): ReactNode {
     );
   }
 
-  const { message, action } = words.withoutPlan[access];
+  const { message, action } = lock
+    ? words.locks[lock]
+    : { message: words.invitation, action: copy.getPlan };
   return (
     <Card isTinted title={copy.title}>
       <Text color="inkSoft">{message}</Text>

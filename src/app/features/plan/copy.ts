@@ -1,26 +1,7 @@
 import { describeMinutes } from '#app/ui/workout/copy.ts';
 import { LEVEL_NAMES } from '#core/catalog/names.ts';
 import type { Workout } from '#core/plan/workout.ts';
-import type { PlanStatus } from '#core/records/kinds/plan.ts';
 import { capitalised, counted } from '#core/words.ts';
-
-const NOT_STARTED = 'Not started';
-
-const statuses: Record<PlanStatus, string> = {
-  proposed: NOT_STARTED,
-  approved: NOT_STARTED,
-  discarded: NOT_STARTED,
-  in_progress: 'Paused',
-  abandoned: 'Stopped early',
-  completed: 'Completed',
-};
-
-const GET_PLAN = "Get today's plan";
-
-const invitation = {
-  message: 'A workout that fits your energy, your time and your body today.',
-  action: GET_PLAN,
-};
 
 export const copy = {
   title: "Today's plan",
@@ -28,11 +9,10 @@ export const copy = {
   undo: 'Undo',
   resume: 'Resume workout',
   rate: 'Rate workout',
-  getPlan: GET_PLAN,
+  getPlan: "Get today's plan",
   card: {
-    withoutPlan: {
-      trial: invitation,
-      pro: invitation,
+    invitation: 'A workout that fits your energy, your time and your body today.',
+    locks: {
       ended: {
         message: 'New plans need Pro. Your logs, charts and past workouts stay free.',
         action: 'See Pro',
@@ -76,7 +56,6 @@ export const copy = {
   },
   past: {
     title: 'Workout',
-    statuses,
     felt: 'How it felt',
     repeat: 'Do this again',
     takeUp: 'Use this plan today',
