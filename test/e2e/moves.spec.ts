@@ -22,6 +22,8 @@ test('a move is found by filter and search, watched, hidden and shown again', as
   await search.pressSequentially('wall pushups');
   await phone.tap(/^Wall push-up,/);
   for (const line of [...pushUp.steps, ...pushUp.cues]) await phone.sees(line);
+  // These tests run with reduced motion, under which a clip waits to be started.
+  await phone.tap('Play video');
   await expect
     .poll(() => phone.page.locator('video').evaluate((clip) => clip.currentTime))
     .toBeGreaterThan(0);

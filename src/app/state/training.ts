@@ -1,6 +1,7 @@
 import { atom } from 'jotai';
 import { readTrainingHistory } from '#app/data/trainingHistory.ts';
 import type { TrainingDay } from '#core/training/readiness.ts';
+import { weekPlan } from '#core/training/week.ts';
 import { liveAtom } from './liveAtom.ts';
 import { profileAtom } from './profile.ts';
 import { todayAtom } from './time.ts';
@@ -14,4 +15,9 @@ const historyAtom = liveAtom(['plan', 'feedback', 'checkIn', 'injection'], (reco
 export const trainingDayAtom = atom((get): TrainingDay | undefined => {
   const history = get(historyAtom);
   return history && { today: get(todayAtom), preferences: get(profileAtom), history };
+});
+
+export const weekAtom = atom((get) => {
+  const member = get(trainingDayAtom);
+  return member && weekPlan(member);
 });

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, IconBadge } from './Icon.tsx';
 import { Fill, Row } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { useTheme } from './theme.tsx';
 import { radius, space, type Tone } from './tokens.ts';
+
+/** For parts that take a quieter form on a card. */
+export const IsOnCardContext = createContext(false);
 
 interface Props {
   title?: string;
@@ -24,13 +27,13 @@ export function Card({
   accessory,
   children,
 }: Props): ReactNode {
-  const { colors, isStacked } = useTheme();
+  const { colors, isStacked, gutter } = useTheme();
   const tint = colors[`${tone}Tint`];
   const surface = isTinted
     ? { backgroundColor: tint, borderColor: tint }
     : { backgroundColor: colors.card, borderColor: colors.sunken };
   return (
-    <View style={[styles.card, isStacked && styles.narrow, surface]}>
+    <View style={[styles.card, surface, { paddingHorizontal: gutter }]}>
       {title !== undefined && (
         <Row>
           {icon && !isStacked && <IconBadge glyph={icon} tone={tone} />}
@@ -40,12 +43,11 @@ export function Card({
           {accessory}
         </Row>
       )}
-      {children}
+      <IsOnCardContext value>{children}</IsOnCardContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md, padding: space.lg, borderRadius: radius.card, borderWidth: 1 },
-  narrow: { paddingHorizontal: space.sm },
+  card: { gap: space.md, paddingVertical: space.lg, borderRadius: radius.card, borderWidth: 1 },
 });

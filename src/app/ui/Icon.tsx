@@ -9,6 +9,8 @@ export type Glyph = LucideIcon;
 
 const BADGE_SIZE = 40;
 const GLYPH_SHARE = 0.55;
+/** Beside large text, an icon of the usual size gets lost. */
+const LARGE_TEXT_GROWTH = 1.25;
 
 interface IconProps {
   glyph: Glyph;
@@ -17,10 +19,10 @@ interface IconProps {
 }
 
 export function Icon({ glyph: Drawing, color = 'ink', size = sizes.icon }: IconProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isStacked } = useTheme();
   return (
     <View aria-hidden>
-      <Drawing color={colors[color]} size={size} />
+      <Drawing color={colors[color]} size={isStacked ? size * LARGE_TEXT_GROWTH : size} />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IsOnCardContext } from './Card.tsx';
 import { type Glyph, Icon } from './Icon.tsx';
 import { Fill, Row, Stack } from './layout.tsx';
 import { Text } from './Text.tsx';
@@ -23,10 +24,11 @@ export function Notice({ tone, icon, title, message, children }: Props): ReactNo
   const isDanger = tone === 'danger';
   const backgroundColor = tone ? colors[`${tone}Tint`] : colors.sunken;
   const borderColor = isDanger ? colors.danger : backgroundColor;
+  const borderRadius = use(IsOnCardContext) ? radius.field : radius.card;
   return (
     <View
       role={isDanger ? 'alert' : 'status'}
-      style={[styles.notice, { backgroundColor, borderColor }]}
+      style={[styles.notice, { backgroundColor, borderColor, borderRadius }]}
     >
       <Row align="flex-start" stacks>
         <Icon glyph={icon ?? (isDanger ? TriangleAlert : Info)} color={tone ?? 'inkSoft'} />
@@ -43,5 +45,5 @@ export function Notice({ tone, icon, title, message, children }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: space.sm, padding: space.md, borderRadius: radius.field, borderWidth: 2 },
+  notice: { gap: space.sm, padding: space.md, borderWidth: 2 },
 });

@@ -26,9 +26,8 @@ export const SCREEN_SCROLLING = {
 
 const EXIT_ICONS = { back: ChevronLeft, close: X };
 
-/** Large text takes some of the margin, so that long words still fit on a small phone. */
 export function useGutter(): { paddingHorizontal: number } {
-  return { paddingHorizontal: useTheme().isStacked ? space.sm : space.lg };
+  return { paddingHorizontal: useTheme().gutter };
 }
 
 interface FrameProps {
@@ -132,7 +131,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   topBar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs },
-  title: { gap: space.xxs },
+  title: { gap: space.xxs, paddingBottom: space.xxs },
   topmostTitle: { paddingTop: space.lg },
   content: { flexGrow: 1, gap: space.md, paddingBottom: space.xl },
   footer: { gap: space.xs, paddingVertical: space.sm, borderTopWidth: 1 },

@@ -40,7 +40,14 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           onResponderRelease={onClose}
         />
         <View
-          style={[styles.sheet, { backgroundColor: colors.canvas, paddingBottom: insets.bottom }]}
+          style={[
+            styles.sheet,
+            {
+              backgroundColor: colors.canvas,
+              borderColor: colors.sunken,
+              paddingBottom: insets.bottom,
+            },
+          ]}
         >
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -95,6 +102,8 @@ const styles = StyleSheet.create({
   outside: { flexGrow: 1, minHeight: space.xxxl },
   sheet: {
     flexShrink: 1,
+    // In the dark theme the edge is what sets the sheet apart from the screen behind.
+    borderTopWidth: 2,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
     overflow: 'hidden',

@@ -5,7 +5,8 @@ import { Text } from './Text.tsx';
 import { useFont, useTheme } from './theme.tsx';
 import { size, space } from './tokens.ts';
 
-const MAX_HEIGHT = 160;
+/** Three whole lines at the largest text size. */
+const MAX_HEIGHT = 180;
 
 type InputProps = Pick<
   TextInputProps,

@@ -4,7 +4,7 @@ import { Chip } from './Chip.tsx';
 import { Field, type FieldProps } from './Field.tsx';
 import { Text } from './Text.tsx';
 import { useTheme } from './theme.tsx';
-import { radius, space } from './tokens.ts';
+import { radius, size, space } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
 export interface Option<T> {
@@ -26,15 +26,29 @@ export interface OneOfProps<T> extends FieldProps {
   onChange: (value: NoInfer<T>) => void;
 }
 
-/** One of a few short options, side by side. They wrap when the text is large. */
+/**
+ * One of a few short options, side by side. As a form's question it has a field's edges, so that
+ * it reads as a choice before one is made. With no label it switches a view, and is quieter.
+ */
 export function Segments<T>({ options, value, onChange, ...field }: OneOfProps<T>): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isStacked } = useTheme();
+  // Large text wraps the options, and then only edges keep them apart.
+  const isQuiet = field.isLabelHidden && !isStacked;
+  const track = isQuiet ? styles.quietTrack : styles.edgedTrack;
+  const resting = isQuiet ? colors.sunken : colors.card;
   return (
     <Field {...field}>
       <View
         role="radiogroup"
         aria-label={field.label}
-        style={[styles.track, { backgroundColor: colors.sunken }]}
+        style={[
+          styles.track,
+          track,
+          {
+            backgroundColor: isQuiet ? colors.sunken : colors.outline,
+            borderColor: colors.outline,
+          },
+        ]}
       >
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -45,7 +59,11 @@ export function Segments<T>({ options, value, onChange, ...field }: OneOfProps<T
               label={option.spokenLabel ?? option.label}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && { backgroundColor: colors.brand }]}
+              style={[
+                styles.segment,
+                isQuiet ? styles.quietSegment : styles.edgedSegment,
+                { backgroundColor: isSelected ? colors.brand : resting },
+              ]}
             >
               <Text variant="caption" align="center" color={isSelected ? 'onBrand' : 'ink'}>
                 {option.label}
@@ -108,17 +126,11 @@ export function AnyOf<T>({ options, values, onChange, ...field }: AnyOfProps<T>)
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    padding: space.xxs,
-    borderRadius: radius.field + space.xxs,
-  },
-  segment: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    maxWidth: '100%',
-    paddingHorizontal: space.xxs,
-    borderRadius: radius.field,
-  },
+  track: { flexDirection: 'row', flexWrap: 'wrap' },
+  quietTrack: { padding: space.xxs, borderRadius: radius.field + space.xxs },
+  // The track shows through the gaps, as lines between the options.
+  edgedTrack: { gap: 1, borderRadius: radius.field, borderWidth: 1.5, overflow: 'hidden' },
+  segment: { flexGrow: 1, justifyContent: 'center', maxWidth: '100%' },
+  quietSegment: { paddingHorizontal: space.xxs, borderRadius: radius.field },
+  edgedSegment: { minHeight: size.button, paddingHorizontal: space.sm },
 });

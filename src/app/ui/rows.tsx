@@ -89,7 +89,7 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
 
 /** Rows on one card, with a line between them. */
 export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
-  const { colors, isStacked } = useTheme();
+  const { colors, gutter } = useTheme();
   const surface = { backgroundColor: colors.card, borderColor: colors.sunken };
   return (
     <Stack gap="xs">
@@ -98,7 +98,7 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
           <Text variant="cardTitle">{title}</Text>
         </View>
       )}
-      <View style={[styles.group, isStacked && styles.narrowGroup, surface]}>
+      <View style={[styles.group, surface, { paddingHorizontal: gutter }]}>
         {Children.toArray(children)
           .filter(isValidElement)
           .map((row, index) => (
@@ -122,12 +122,10 @@ const styles = StyleSheet.create({
   },
   groupTitle: { paddingTop: space.xs },
   group: {
-    paddingHorizontal: space.lg,
     paddingVertical: space.xxs,
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  narrowGroup: { paddingHorizontal: space.sm },
   track: { width: size.button, padding: space.xxs, borderRadius: radius.pill },
   trackOn: { alignItems: 'flex-end' },
   thumb: {

@@ -1,9 +1,11 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from './Button.tsx';
+import { IsOnCardContext } from './Card.tsx';
 import { copy } from './copy.ts';
 import { type Glyph, IconBadge } from './Icon.tsx';
+import { Stack } from './layout.tsx';
 import { Text } from './Text.tsx';
 import { useTheme } from './theme.tsx';
 import { size, space, type Tone } from './tokens.ts';
@@ -27,6 +29,18 @@ interface EmptyProps {
 }
 
 export function EmptyState({ icon, tone, title, message, children }: EmptyProps): ReactNode {
+  // A card has its own icon and heading, and several empty ones may follow each other.
+  if (use(IsOnCardContext)) {
+    return (
+      <Stack>
+        <Stack gap="xxs">
+          <Text variant="button">{title}</Text>
+          {message !== undefined && <Text color="inkSoft">{message}</Text>}
+        </Stack>
+        {children}
+      </Stack>
+    );
+  }
   return (
     <View style={styles.centred}>
       <IconBadge glyph={icon} tone={tone} size={size.playerControl} />

@@ -1,9 +1,11 @@
 import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import {
+  NARROW_PHONE_WIDTH,
   type Palette,
   palettes,
   type Scheme,
+  space,
   STACKING_TEXT_SCALE,
   type TextVariant,
   typeScale,
@@ -15,6 +17,8 @@ export interface Theme {
   textScale: number;
   /** True when text is large enough that rows should stack. */
   isStacked: boolean;
+  /** The side margin of screens and cards. It narrows where long words would not fit. */
+  gutter: number;
   isMotionReduced: boolean;
 }
 
@@ -23,6 +27,7 @@ const ThemeContext = createContext<Theme>({
   colors: palettes.light,
   textScale: 1,
   isStacked: false,
+  gutter: space.lg,
   isMotionReduced: false,
 });
 
@@ -44,15 +49,19 @@ interface ThemeProviderProps {
 
 export function ThemeProvider({ scheme, textScale, children }: ThemeProviderProps): ReactNode {
   const isMotionReduced = useIsMotionReduced();
+  const { width } = useWindowDimensions();
+  const isStacked = textScale >= STACKING_TEXT_SCALE;
+  const gutter = isStacked || width < NARROW_PHONE_WIDTH ? space.sm : space.lg;
   const theme = useMemo(
     () => ({
       scheme,
       colors: palettes[scheme],
       textScale,
-      isStacked: textScale >= STACKING_TEXT_SCALE,
+      isStacked,
+      gutter,
       isMotionReduced,
     }),
-    [scheme, textScale, isMotionReduced],
+    [scheme, textScale, isStacked, gutter, isMotionReduced],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

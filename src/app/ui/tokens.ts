@@ -54,7 +54,9 @@ export type Tone = (typeof TONES)[number];
 
 /** The clips' own backdrop, in both themes. */
 export const VIDEO_BACKDROP = '#F4EEE6';
-export const SCRIM = 'rgba(10, 16, 15, 0.6)';
+/** Deep green with a gold sun, in both themes, as on the app's icon. */
+export const EMBLEM = { ground: light.brand, sun: dark.streak };
+export const SCRIM = 'rgba(0, 4, 3, 0.64)';
 
 /** One file per weight, named so that iOS, Android and the browser all find it. */
 const fonts = {
@@ -67,6 +69,8 @@ const fonts = {
 export const MAX_TEXT_SCALE = 2;
 /** From this text size, things that sit side by side are stacked. */
 export const STACKING_TEXT_SCALE = 1.3;
+/** Below this width, margins give way to words. */
+export const NARROW_PHONE_WIDTH = 360;
 
 /** Type that is already large grows less, as it does in both systems, so its words still fit. */
 export const typeScale = {

@@ -6,6 +6,7 @@ import { useAppNavigation } from '#app/navigation/routes.ts';
 import { Button, IconButton } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { EmptyState, Loading } from '#app/ui/states.tsx';
+import { useTheme } from '#app/ui/theme.tsx';
 import { RecentEntries } from '#app/ui/tracking/RecentEntries.tsx';
 import { latestMeasurementsAtom, partAtom } from './atoms.ts';
 import { copy } from './copy.ts';
@@ -15,16 +16,21 @@ import { PartPicker } from './PartPicker.tsx';
 
 export function MeasurementsCard(): ReactNode {
   const navigation = useAppNavigation();
+  const { isStacked } = useTheme();
   const measured = useAtomValue(latestMeasurementsAtom);
   const [part, setPart] = useAtom(partAtom);
   const add = () => navigation.navigate('AddMeasurement', { kind: part });
+  const labels = isStacked ? copy.brief : copy;
+  const addButton = (
+    <Button label={labels.add} spokenLabel={copy.add} icon={Plus} variant="tinted" onPress={add} />
+  );
 
   if (!measured?.length) {
     return (
       <Card title={copy.title} icon={Ruler}>
         {measured ? (
           <EmptyState icon={Ruler} {...copy.empty}>
-            <Button label={copy.add} icon={Plus} variant="tinted" onPress={add} />
+            {addButton}
           </EmptyState>
         ) : (
           <Loading />
@@ -38,7 +44,9 @@ export function MeasurementsCard(): ReactNode {
     <Card
       title={copy.title}
       icon={Ruler}
-      accessory={<IconButton label={copy.add} icon={Plus} variant="tinted" onPress={add} />}
+      accessory={
+        !isStacked && <IconButton label={copy.add} icon={Plus} variant="tinted" onPress={add} />
+      }
     >
       <PartPicker value={part} onChange={setPart} />
       {latest ? (
@@ -49,7 +57,8 @@ export function MeasurementsCard(): ReactNode {
             renderEntry={(entry) => <MeasurementRow entry={entry} />}
           />
           <Button
-            label={copy.all}
+            label={labels.all}
+            spokenLabel={copy.all}
             variant="tinted"
             onPress={() => navigation.navigate('Measurements')}
           />
@@ -57,6 +66,7 @@ export function MeasurementsCard(): ReactNode {
       ) : (
         <EmptyState icon={Ruler} title={copy.emptyPart(part)} message={copy.whereToMeasure[part]} />
       )}
+      {isStacked && addButton}
     </Card>
   );
 }

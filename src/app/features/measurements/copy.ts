@@ -13,6 +13,8 @@ export const copy = {
   add: 'Add measurement',
   edit: 'Edit measurement',
   all: 'All measurements',
+  /** For large text, where the long word does not fit a button on a card. */
+  brief: { add: 'Add', all: 'All' },
   value: 'Measurement',
   part: 'Body part',
   entries: 'Entries',

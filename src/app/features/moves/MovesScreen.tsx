@@ -11,6 +11,7 @@ import { ScreenFrame, ScreenTitle, useGutter } from '#app/ui/Screen.tsx';
 import { EmptyState } from '#app/ui/states.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { TextField } from '#app/ui/TextField.tsx';
+import { useTheme } from '#app/ui/theme.tsx';
 import { describeMove, dotted } from '#app/ui/workout/copy.ts';
 import { MoveRow } from '#app/ui/workout/MoveRow.tsx';
 import { searchMoves } from '#core/catalog/searchMoves.ts';
@@ -24,6 +25,7 @@ import { namesHiding } from './namesHiding.ts';
 const WINDOW_SIZE = 5;
 
 export function MovesScreen({ navigation }: ScreenProps<'Moves'>): ReactNode {
+  const { isStacked } = useTheme();
   const gutter = useGutter();
   const profile = useAtomValue(profileAtom);
   const [query, setQuery] = useState('');
@@ -46,7 +48,7 @@ export function MovesScreen({ navigation }: ScreenProps<'Moves'>): ReactNode {
       <TextField
         label={copy.search}
         isLabelHidden
-        placeholder={copy.searchExample}
+        placeholder={isStacked ? copy.search : copy.searchExample}
         value={query}
         onChange={setQuery}
         inputMode="search"

@@ -1,19 +1,21 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { saveProfile } from '#app/data/profile.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
 import { useAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';
-import { Fill, Row } from '#app/ui/layout.tsx';
+import { Hero } from '#app/ui/Hero.tsx';
 import { Disclaimer } from '#app/ui/profile/Disclaimer.tsx';
 import { Screen } from '#app/ui/Screen.tsx';
 import { ConfirmSheet } from '#app/ui/Sheet.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
-import { MovePoster } from '#app/ui/workout/MovePoster.tsx';
+import { space } from '#app/ui/tokens.ts';
+import { PosterArches } from '#app/ui/workout/PosterArches.tsx';
 import { instantAt } from '#core/time/day.ts';
 import { copy } from './copy.ts';
 
-const PICTURED_MOVES = ['seated-march', 'wall-push-up', 'goblet-squat'];
+const PICTURED_MOVES = ['seated-march', 'standing-side-stretch', 'suitcase-march'];
 
 export function Welcome({ onAccepted }: { onAccepted: () => void }): ReactNode {
   const { clock, http } = usePorts();
@@ -37,14 +39,12 @@ export function Welcome({ onAccepted }: { onAccepted: () => void }): ReactNode {
   );
 
   return (
-    <Screen exit="none" title={copy.headline} subtitle={copy.lead} footer={!isStacked && actions}>
-      <Row gap="xs">
-        {PICTURED_MOVES.map((id) => (
-          <Fill key={id}>
-            <MovePoster exerciseId={id} />
-          </Fill>
-        ))}
-      </Row>
+    <Screen exit="none" footer={!isStacked && actions}>
+      <View style={styles.top}>
+        <Hero title={copy.headline} subtitle={copy.lead}>
+          <PosterArches exerciseIds={PICTURED_MOVES} />
+        </Hero>
+      </View>
       <Disclaimer serverUrl={http.baseUrl} />
       {isStacked && actions}
       {isSigningIn && (
@@ -59,3 +59,7 @@ export function Welcome({ onAccepted }: { onAccepted: () => void }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  top: { paddingTop: space.md, paddingBottom: space.xxs },
+});

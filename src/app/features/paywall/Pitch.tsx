@@ -2,13 +2,14 @@ import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
+import { Hero } from '#app/ui/Hero.tsx';
 import { Icon } from '#app/ui/Icon.tsx';
-import { Fill, Row, Stack } from '#app/ui/layout.tsx';
+import { Row, Stack } from '#app/ui/layout.tsx';
 import { Text } from '#app/ui/Text.tsx';
-import { MovePoster } from '#app/ui/workout/MovePoster.tsx';
+import { PosterArches } from '#app/ui/workout/PosterArches.tsx';
 import { copy } from './copy.ts';
 
-const PICTURED_MOVES = ['seated-dumbbell-shoulder-press', 'standing-march', 'wall-push-up'];
+const PICTURED_MOVES = ['seated-dumbbell-curl', 'standing-march', 'sumo-squat'];
 
 const BENEFITS = [
   { glyph: Sun, text: copy.benefits.plans },
@@ -16,16 +17,13 @@ const BENEFITS = [
   { glyph: MessageCircle, text: copy.benefits.chat },
 ];
 
-export function Pitch(): ReactNode {
+/** `standing` says where the member's trial or subscription stands. */
+export function Pitch({ standing }: { standing: string }): ReactNode {
   return (
     <>
-      <Row gap="xs">
-        {PICTURED_MOVES.map((exerciseId) => (
-          <Fill key={exerciseId}>
-            <MovePoster exerciseId={exerciseId} />
-          </Fill>
-        ))}
-      </Row>
+      <Hero title={copy.title} subtitle={standing}>
+        <PosterArches exerciseIds={PICTURED_MOVES} />
+      </Hero>
       <Stack gap="xs">
         {BENEFITS.map(({ glyph, text }) => (
           <Row key={text}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { zoneAtom } from '#app/state/time.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Notice } from '#app/ui/Notice.tsx';
-import { Screen } from '#app/ui/Screen.tsx';
+import { Screen, ScreenTitle } from '#app/ui/Screen.tsx';
 import { Loading } from '#app/ui/states.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import type { Access } from '#core/access/access.ts';
@@ -40,13 +40,13 @@ export function Plans({
 
   const offer = offers?.find((candidate) => candidate.plan === plan) ?? offers?.[0];
   const setback = store.setback ?? (access.payment === 'pending' ? 'pending' : null);
+  const isOverdue = access.payment === 'overdue';
+  const hasNotice = isOverdue || setback !== null;
 
   return (
     <Screen
       // A new key scrolls to the top, where the notice is.
       key={setback}
-      title={copy.title}
-      subtitle={label}
       exit="close"
       onExit={onClose}
       topBar={
@@ -70,8 +70,9 @@ export function Plans({
         )
       }
     >
-      {access.payment === 'overdue' && <OverdueNotice />}
-      {setback ? <SetbackNotice setback={setback} /> : <Pitch />}
+      {hasNotice ? <ScreenTitle title={copy.title} subtitle={label} /> : <Pitch standing={label} />}
+      {isOverdue && <OverdueNotice />}
+      {setback && <SetbackNotice setback={setback} />}
       {offers === undefined && <Loading />}
       {offers?.length === 0 && (
         <Notice {...copy.noPrices}>

@@ -12,10 +12,8 @@ import { Notice } from '#app/ui/Notice.tsx';
 import { Screen } from '#app/ui/Screen.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
-import { Bullets } from '#app/ui/workout/Bullets.tsx';
-import { copy as workoutCopy } from '#app/ui/workout/copy.ts';
+import { StopSigns } from '#app/ui/workout/StopSigns.tsx';
 import { SwapSheet } from '#app/ui/workout/SwapSheet.tsx';
-import { STOP_SIGNS } from '#core/safety/wording.ts';
 import { copy } from './copy.ts';
 import { PlanFacts } from './PlanFacts.tsx';
 import { PlanMoves } from './PlanMoves.tsx';
@@ -79,8 +77,8 @@ export function ProposalReview({ plan, gate }: { plan: Plan; gate: WorkoutGate }
         <Text color="inkSoft">{proposal.reason}</Text>
       </Stack>
       <PlanMoves workout={workout} onSwap={startSwap} />
-      <Card title={workoutCopy.stopSigns}>
-        <Bullets items={STOP_SIGNS} />
+      <Card>
+        <StopSigns />
       </Card>
       <Button
         label={words.browse}

@@ -1,5 +1,7 @@
 import { useAtomValue } from 'jotai';
-import Check from 'lucide-react-native/icons/check';
+import Feather from 'lucide-react-native/icons/feather';
+import Mountain from 'lucide-react-native/icons/mountain';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { type ReactNode, useMemo } from 'react';
 import { Controller } from 'react-hook-form';
 import { readLastLoads } from '#app/data/feedback.ts';
@@ -9,26 +11,29 @@ import { liveAtom } from '#app/state/liveAtom.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
+import { optionsOf } from '#app/ui/choices.tsx';
 import { FormText } from '#app/ui/FormText.tsx';
-import { IconBadge } from '#app/ui/Icon.tsx';
 import { Stack } from '#app/ui/layout.tsx';
 import { Screen } from '#app/ui/Screen.tsx';
-import { Text } from '#app/ui/Text.tsx';
-import { size } from '#app/ui/tokens.ts';
+import { Tiles } from '#app/ui/Tiles.tsx';
 import { UnsavedGuard } from '#app/ui/UnsavedGuard.tsx';
-import { dotted } from '#app/ui/workout/copy.ts';
+import { dotted, RATING_NAMES } from '#app/ui/workout/copy.ts';
 import { DoneMoves } from '#app/ui/workout/DoneMoves.tsx';
 import { MissingPlan } from '#app/ui/workout/MissingPlan.tsx';
 import type { PlanItem } from '#core/plan/workout.ts';
 import { MAX_NOTE_LENGTH } from '#core/records/defineKind.ts';
+import { RATINGS } from '#core/records/kinds/feedback.ts';
 import type { Completion } from '#core/records/kinds/plan.ts';
 import { dumbbellUnitOf, formatLoad, type LoadsKg, readLoad } from '#core/session/dumbbells.ts';
 import { minutesDone } from '#core/session/workDone.ts';
+import { Achievement } from './Achievement.tsx';
 import { copy } from './copy.ts';
-import { RatingField } from './RatingField.tsx';
 import { useFeedbackForm } from './useFeedbackForm.ts';
 
 const words = copy.feedback;
+
+const RATING_OPTIONS = optionsOf(RATINGS, RATING_NAMES);
+const RATING_ICONS = { easy: Feather, right: ThumbsUp, hard: Mountain };
 
 interface FormProps {
   plan: Plan;
@@ -54,22 +59,17 @@ function FeedbackForm({ plan, completion, lastLoadsKg }: FormProps): ReactNode {
       footer={<Button label={words.save} isBusy={save.isRunning} onPress={save.run} />}
     >
       <Stack gap="xl">
-        <Stack gap="xs" align="center">
-          <IconBadge glyph={Check} size={size.playerControl} />
-          <Text variant="title" align="center">
-            {words.title}
-          </Text>
-          <Text color="inkSoft" align="center">
-            {words.summary(minutesDone(completion))}
-          </Text>
-        </Stack>
+        <Achievement minutes={minutesDone(completion)} />
         <Controller
           control={control}
           name="rating"
           rules={{ required: words.needsRating }}
           render={({ field, fieldState }) => (
-            <RatingField
-              value={field.value}
+            <Tiles
+              label={words.question}
+              options={RATING_OPTIONS}
+              icons={RATING_ICONS}
+              value={field.value ?? null}
               error={fieldState.error?.message}
               onChange={field.onChange}
             />

@@ -19,6 +19,7 @@ import { sceneOf } from '#core/session/scene.ts';
 import { spokenAt } from './captions.ts';
 import { copy } from './copy.ts';
 import { Finishing } from './Finishing.tsx';
+import { fitOf } from './fit.ts';
 import { PlayerBody } from './PlayerBody.tsx';
 import { PlayerControls } from './PlayerControls.tsx';
 import { PlayerHeader } from './PlayerHeader.tsx';
@@ -47,7 +48,8 @@ export function Player({ plan, initial }: { plan: Plan; initial: Playback }): Re
 
   if (!scene) return <Finishing planId={plan.id} playback={playback} />;
 
-  const isCompact = isShort || isStacked;
+  const fit = fitOf({ isShort, isStacked });
+  const isCompact = fit !== 'roomy';
   const carryOn = () => gate.pass(() => apply(resume));
 
   function startSwap() {
@@ -73,7 +75,7 @@ export function Player({ plan, initial }: { plan: Plan; initial: Playback }): Re
           voice={voice}
           onQuit={() => navigation.goBack()}
         />
-        <PlayerBody scene={scene} workout={workout} isCompact={isCompact} />
+        <PlayerBody scene={scene} workout={workout} fit={fit} />
         <View style={[styles.controls, isCompact && styles.compactControls]}>
           <PlayerControls
             scene={scene}

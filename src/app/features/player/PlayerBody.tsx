@@ -1,41 +1,60 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useGutter } from '#app/ui/Screen.tsx';
-import { useFont } from '#app/ui/theme.tsx';
-import { size, space } from '#app/ui/tokens.ts';
+import { useFont, useTheme } from '#app/ui/theme.tsx';
+import { radius, size, space } from '#app/ui/tokens.ts';
+import { StopSigns } from '#app/ui/workout/StopSigns.tsx';
 import type { Workout } from '#core/plan/workout.ts';
 import type { Scene } from '#core/session/scene.ts';
+import { type Fit, READOUT_TYPE } from './fit.ts';
 import { NextUp } from './NextUp.tsx';
-import { Readout, titleVariant } from './Readout.tsx';
+import { Readout } from './Readout.tsx';
 import { Stage } from './Stage.tsx';
 
 /** However large the text, the video keeps this share of the room, and the rest scrolls. */
-const MIN_VIDEO_SHARE = 0.4;
+const MIN_VIDEO_SHARE = 0.25;
+const LARGE_SIGNS_HEIGHT = 330;
 
 /** The room kept under the video, so that it stays one size from move to move. */
-function useReadoutHeight(isCompact: boolean): number {
-  const title = useFont(titleVariant(isCompact)).lineHeight;
-  const hint = useFont('body').lineHeight;
-  const counter = useFont('timer').lineHeight;
+function useReadoutHeight(fit: Fit): number {
+  const type = READOUT_TYPE[fit];
+  const title = useFont(type.title).lineHeight;
+  const hint = useFont(type.hint).lineHeight;
+  const counter = useFont(type.count).lineHeight;
   const essentials = space.xs + 2 * title + counter;
-  return isCompact ? essentials : essentials + hint + space.sm + size.playerControl;
+  const extras = { roomy: hint + space.sm + size.playerControl, compact: 0, tight: hint };
+  return essentials + extras[fit];
+}
+
+/** Stands in the video's place until the first move. It grows, so that no sign is cut off. */
+function SignsPanel({ height }: { height: number }): ReactNode {
+  const { colors } = useTheme();
+  const gutter = useGutter();
+  return (
+    <View style={[styles.signs, gutter, { minHeight: height, backgroundColor: colors.card }]}>
+      <StopSigns isLarge={height >= LARGE_SIGNS_HEIGHT} />
+    </View>
+  );
 }
 
 interface Props {
   scene: Scene;
   workout: Workout;
-  isCompact: boolean;
+  fit: Fit;
 }
 
-export function PlayerBody({ scene, workout, isCompact }: Props): ReactNode {
+export function PlayerBody({ scene, workout, fit }: Props): ReactNode {
+  const isCompact = fit !== 'roomy';
+  const isGettingReady = scene.segment.kind === 'getReady';
+  const { isStacked } = useTheme();
   const gutter = useGutter();
-  const keptHeight = useReadoutHeight(isCompact);
+  const keptHeight = useReadoutHeight(fit);
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const [wordsHeight, setWordsHeight] = useState(0);
 
   const freeHeight = room.height - Math.max(keptHeight, isCompact ? wordsHeight : 0);
   const side = Math.min(
-    room.width - 2 * gutter.paddingHorizontal,
+    Math.max(0, room.width - 2 * gutter.paddingHorizontal),
     Math.max(freeHeight, room.height * MIN_VIDEO_SHARE),
   );
 
@@ -46,13 +65,16 @@ export function PlayerBody({ scene, workout, isCompact }: Props): ReactNode {
       contentContainerStyle={[styles.grows, gutter]}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
-      <Stage scene={scene} height={Math.max(0, side)} />
+      <Stage scene={scene} height={isGettingReady ? 0 : side} />
+      {isGettingReady && !isStacked && <SignsPanel height={side} />}
       <View
         style={!isCompact && styles.grows}
         onLayout={({ nativeEvent }) => setWordsHeight(nativeEvent.layout.height)}
       >
-        <Readout scene={scene} workout={workout} isCompact={isCompact} />
+        <Readout scene={scene} workout={workout} fit={fit} />
       </View>
+      {/* In large text the signs fill the screen, so the countdown goes first. */}
+      {isGettingReady && isStacked && <SignsPanel height={0} />}
       <NextUp work={scene.nextWork} />
     </ScrollView>
   );
@@ -60,5 +82,6 @@ export function PlayerBody({ scene, workout, isCompact }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  signs: { justifyContent: 'center', paddingVertical: space.md, borderRadius: radius.card },
   grows: { flexGrow: 1 },
 });

@@ -11,17 +11,14 @@ import { formatLoad } from '#core/session/dumbbells.ts';
 import type { Scene } from '#core/session/scene.ts';
 import { hintOf, titleOf } from './captions.ts';
 import { copy } from './copy.ts';
-
-export function titleVariant(isCompact: boolean): TextVariant {
-  return isCompact ? 'heading' : 'title';
-}
+import { type Fit, READOUT_TYPE } from './fit.ts';
 
 /** The clip also plays in a rest, so colour tells the two apart from across the room. */
 function colorOf({ kind }: Segment): ColorName {
   return kind === 'work' ? 'ink' : 'brand';
 }
 
-function Counter({ scene }: { scene: Scene }): ReactNode {
+function Counter({ scene, variant }: { scene: Scene; variant: TextVariant }): ReactNode {
   const { weightUnit } = useAtomValue(profileAtom);
   const { segment, rep, secondsLeft } = scene;
   const { kind, reps, side, item } = segment;
@@ -40,7 +37,7 @@ function Counter({ scene }: { scene: Scene }): ReactNode {
         aria-label={isCounted ? copy.rep(rep, reps) : copy.timeLeft(secondsLeft)}
         style={styles.counter}
       >
-        <Text variant="timer" color={colorOf(segment)}>
+        <Text variant={variant} color={colorOf(segment)}>
           {isCounted ? rep : copy.clock(secondsLeft)}
         </Text>
         {isCounted && (
@@ -61,12 +58,14 @@ function Counter({ scene }: { scene: Scene }): ReactNode {
 interface Props {
   scene: Scene;
   workout: Workout;
-  /** The count then comes before the cue, so that it is never the part that needs a scroll. */
-  isCompact: boolean;
+  fit: Fit;
 }
 
-export function Readout({ scene, workout, isCompact }: Props): ReactNode {
+/** Where room is short the count comes before the cue, so that it never needs a scroll. */
+export function Readout({ scene, workout, fit }: Props): ReactNode {
   const { segment, isPaused } = scene;
+  const isCompact = fit !== 'roomy';
+  const type = READOUT_TYPE[fit];
   // On a small screen the card that names the next move may be out of sight.
   const namesNext = isCompact && segment.kind === 'rest';
   const hint = isPaused ? (
@@ -74,7 +73,7 @@ export function Readout({ scene, workout, isCompact }: Props): ReactNode {
       {copy.paused}
     </Text>
   ) : (
-    <Text color="inkSoft" align="center">
+    <Text variant={type.hint} color="inkSoft" align="center">
       {namesNext ? copy.next(segment.exercise.name) : hintOf(scene, workout)}
     </Text>
   );
@@ -82,12 +81,12 @@ export function Readout({ scene, workout, isCompact }: Props): ReactNode {
   return (
     <>
       <View style={styles.title}>
-        <Text variant={titleVariant(isCompact)} color={colorOf(segment)} align="center" isLive>
+        <Text variant={type.title} color={colorOf(segment)} align="center" isLive>
           {titleOf(segment)}
         </Text>
         {!isCompact && hint}
       </View>
-      <Counter scene={scene} />
+      <Counter scene={scene} variant={type.count} />
       {isCompact && hint}
     </>
   );

@@ -5,14 +5,12 @@ import { Fill, Row } from '#app/ui/layout.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
 import { radius, space } from '#app/ui/tokens.ts';
-import { Bullets } from '#app/ui/workout/Bullets.tsx';
 import { copy } from '#app/ui/workout/copy.ts';
 import { MoveClip } from '#app/ui/workout/MoveClip.tsx';
 import { MovePoster, THUMBNAIL_SIZE } from '#app/ui/workout/MovePoster.tsx';
 import { MoveSteps } from '#app/ui/workout/MoveSteps.tsx';
 import { stepsFor, videoUrlFor } from '#core/catalog/sides.ts';
 import type { Segment } from '#core/plan/timeline.ts';
-import { STOP_SIGNS } from '#core/safety/wording.ts';
 import type { Scene } from '#core/session/scene.ts';
 
 function Panel({ children }: { children: ReactNode }): ReactNode {
@@ -81,14 +79,6 @@ export function Stage({ scene, height }: { scene: Scene; height: number }): Reac
           </View>
         );
       })}
-      {isGettingReady && (
-        <Panel>
-          <Text variant="cardTitle" color="brand">
-            {copy.stopSigns}
-          </Text>
-          <Bullets items={STOP_SIGNS} variant="caption" />
-        </Panel>
-      )}
     </View>
   );
 }

@@ -1,16 +1,20 @@
 import { useSetAtom } from 'jotai';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { usePorts } from '#app/state/services.ts';
 import { refreshStepsAtom, useHealthAccess } from '#app/state/steps.ts';
 import { useToast } from '#app/state/toast.ts';
 import { useAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';
-import { Notice } from '#app/ui/Notice.tsx';
+import { Fill, Row } from '#app/ui/layout.tsx';
+import { Text } from '#app/ui/Text.tsx';
+import { useTheme } from '#app/ui/theme.tsx';
+import { space } from '#app/ui/tokens.ts';
 import { copy } from './copy.ts';
 
 /** Shown for as long as no steps arrive from the phone's health store. */
 export function ConnectBanner(): ReactNode {
+  const { colors } = useTheme();
   const { steps } = usePorts();
   const { link, request } = useHealthAccess();
   const refresh = useSetAtom(refreshStepsAtom);
@@ -34,14 +38,25 @@ export function ConnectBanner(): ReactNode {
 
   if (link === undefined || link === 'connected') return null;
   return (
-    <Notice tone="steps" icon={HeartPulse} message={copy.connect.help[link]}>
-      <Button
-        label={copy.connect.action}
-        variant="outlined"
-        tone="steps"
-        isBusy={connect.isRunning}
-        onPress={connect.run}
-      />
-    </Notice>
+    <View role="status" style={[styles.banner, { borderColor: colors.sunken }]}>
+      <Row stacks>
+        <Fill>
+          <Text variant="caption" color="inkSoft">
+            {copy.connect.help[link]}
+          </Text>
+        </Fill>
+        <Button
+          label={copy.connect.action}
+          variant="outlined"
+          tone="steps"
+          isBusy={connect.isRunning}
+          onPress={connect.run}
+        />
+      </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingVertical: space.sm, borderTopWidth: 1, borderBottomWidth: 1 },
+});

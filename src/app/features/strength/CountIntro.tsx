@@ -6,11 +6,9 @@ import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { Notice } from '#app/ui/Notice.tsx';
 import { Screen } from '#app/ui/Screen.tsx';
-import { Bullets } from '#app/ui/workout/Bullets.tsx';
-import { copy as workoutCopy } from '#app/ui/workout/copy.ts';
 import { GateSheet } from '#app/ui/workout/GateSheet.tsx';
 import { MoveSteps } from '#app/ui/workout/MoveSteps.tsx';
-import { STOP_SIGNS } from '#core/safety/wording.ts';
+import { StopSigns } from '#app/ui/workout/StopSigns.tsx';
 import { mayCountAtom } from './atoms.ts';
 import { copy } from './copy.ts';
 import { EarlierCounts } from './EarlierCounts.tsx';
@@ -34,9 +32,9 @@ export function CountIntro({ onStart, onEnter }: Props): ReactNode {
           <Card>
             <MoveSteps steps={copy.stands.steps} />
           </Card>
-          <Notice title={workoutCopy.stopSigns}>
-            <Bullets items={STOP_SIGNS} variant="caption" />
-          </Notice>
+          <Card>
+            <StopSigns />
+          </Card>
           <Button label={copy.stands.enter} variant="plain" onPress={onEnter} />
         </>
       ) : (

@@ -11,8 +11,6 @@ const energies: Record<Energy, string> = {
 
 export const copy = {
   title: 'Today',
-  streak: (days: number) => `${counted(days, 'day')} in a row`,
-  noStreak: 'A walk or a workout can start a new streak.',
   offline: 'Offline. What you log is saved on this phone.',
 
   checkIn: 'How is your energy?',

@@ -2,14 +2,15 @@ import { useAtomValue } from 'jotai';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
+import { streakAtom } from '#app/state/streak.ts';
 import { todayAtom } from '#app/state/time.ts';
+import { weekAtom } from '#app/state/training.ts';
 import { IconButton } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { Loading } from '#app/ui/states.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { Figure } from '#app/ui/tracking/Figure.tsx';
 import type { WeekPlan } from '#core/training/week.ts';
-import { weekAtom } from './atoms.ts';
 import { copy } from './copy.ts';
 import { LowDaysOffer } from './LowDaysOffer.tsx';
 import { WeekSheet } from './WeekSheet.tsx';
@@ -17,6 +18,7 @@ import { WeekStrip } from './WeekStrip.tsx';
 
 function Week({ week }: { week: WeekPlan }): ReactNode {
   const today = useAtomValue(todayAtom);
+  const streak = useAtomValue(streakAtom);
   const thisDay = week.days.find(({ date }) => date === today);
   const nextStrength = week.days.find(
     ({ date, activity }) => date > today && activity === 'strength',
@@ -26,6 +28,7 @@ function Week({ week }: { week: WeekPlan }): ReactNode {
       <Figure value={copy.figure(week)} caption={copy.caption(week)} />
       <WeekStrip days={week.days} today={today} />
       {thisDay && <Text color="inkSoft">{copy.outlook(thisDay, nextStrength)}</Text>}
+      {streak === 0 && <Text color="inkSoft">{copy.noStreak}</Text>}
     </>
   );
 }

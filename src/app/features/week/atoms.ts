@@ -5,12 +5,6 @@ import { slotAtom } from '#app/state/liveAtom.ts';
 import { trainingDayAtom } from '#app/state/training.ts';
 import { weekdaySchema } from '#core/time/day.ts';
 import { lowDaysToOffer } from '#core/training/lowDays.ts';
-import { weekPlan } from '#core/training/week.ts';
-
-export const weekAtom = atom((get) => {
-  const member = get(trainingDayAtom);
-  return member && weekPlan(member);
-});
 
 /** The learned low days that the member has been offered and has answered, either way. */
 export const answeredLowDaysSlot = defineSlot('answeredLowDays', z.array(weekdaySchema), []);

@@ -29,8 +29,7 @@ export const copy = {
       Math.max(workoutsDone, goal) === 1 ? 'workout' : 'workouts',
       minutesDone > 0 && counted(minutesDone, 'minute'),
     ),
-  goalPill: ({ workoutsDone, goal }: WeekPlan) =>
-    workoutsDone >= goal ? 'Weekly goal met' : `${workoutsDone} of ${goal} this week`,
+  noStreak: 'A walk or a workout can start a new streak.',
   dayName: ({ weekday }: WeekDay, isToday: boolean) =>
     `${WEEKDAY_NAMES[weekday]}${isToday ? ', today' : ''}`,
   dayDetail: ({ activity, isDone, isLow, isBusy }: WeekDay) =>

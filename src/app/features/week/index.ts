@@ -1,3 +1,2 @@
 export { WeekCard } from './WeekCard.tsx';
-export { WeeklyGoalPill } from './WeeklyGoalPill.tsx';
 export { WeekSettings } from './WeekSettings.tsx';

@@ -63,7 +63,7 @@ export function ChartFrame({
 
   return (
     <View>
-      <View style={{ minHeight: lineHeight }}>
+      <View style={{ minHeight: Math.max(lineHeight, space.xl) }}>
         {touched ? (
           <Text variant="caption" color={tone} isLive>
             {touched.describe()}

@@ -6,10 +6,14 @@ import { Text } from '../Text.tsx';
 import { useTheme } from '../theme.tsx';
 import { space } from '../tokens.ts';
 
+/** Each guide's strokes, from the back. */
 const LOOKS = {
-  goal: { color: 'inkSoft', strokeWidth: 1.5, strokeDasharray: '4 5' },
-  // A soft band behind the data, since a second thin line would tangle with it.
-  trend: { color: 'brand', strokeWidth: 14, strokeOpacity: 0.24 },
+  goal: [{ color: 'inkSoft', strokeWidth: 1.5, strokeDasharray: '5 4' }],
+  // A band behind the data, since a second thin line would tangle with it. Its edge gives the contrast.
+  trend: [
+    { color: 'outline', strokeWidth: 20 },
+    { color: 'brandTint', strokeWidth: 18 },
+  ],
 } as const;
 
 type Guide = keyof typeof LOOKS;
@@ -17,25 +21,24 @@ type Guide = keyof typeof LOOKS;
 /** A line that helps to read the data and is not part of it. */
 export function GuideLine({ guide, path }: { guide: Guide; path: string }): ReactNode {
   const { colors } = useTheme();
-  const { color, ...stroke } = LOOKS[guide];
-  return (
+  return LOOKS[guide].map(({ color, ...stroke }) => (
     <Path
+      key={color}
       d={path}
       fill="none"
       stroke={colors[color]}
-      strokeLinecap="round"
       strokeLinejoin="round"
       {...stroke}
     />
-  );
+  ));
 }
 
 function Key({ guide, label }: { guide: Guide; label: string }): ReactNode {
   return (
-    <Row gap="xxs">
+    <Row gap="xs">
       <View aria-hidden>
-        <Svg width={space.xxl} height={space.md}>
-          <GuideLine guide={guide} path={`M${space.xs} ${space.xs}H${space.xl}`} />
+        <Svg width={space.xl} height={space.xl}>
+          <GuideLine guide={guide} path={`M0 ${space.sm}h${space.xl}`} />
         </Svg>
       </View>
       <Text variant="small" color="inkSoft">

@@ -3,7 +3,6 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Button } from '../Button.tsx';
-import { Card } from '../Card.tsx';
 import { Icon } from '../Icon.tsx';
 import { Row, Stack } from '../layout.tsx';
 import { Text } from '../Text.tsx';
@@ -17,22 +16,20 @@ const NOTES = [
 export function Disclaimer({ serverUrl }: { serverUrl: string }): ReactNode {
   return (
     <>
-      <Card>
-        {NOTES.map(({ glyph, title, text }) => (
-          <Stack key={title} gap="xxs">
-            <Row gap="xs">
-              <Icon glyph={glyph} color="brand" />
-              <Text variant="button">{title}</Text>
-            </Row>
-            <Text variant="caption" color="inkSoft">
-              {text}
-            </Text>
-          </Stack>
-        ))}
-      </Card>
+      {NOTES.map(({ glyph, title, text }) => (
+        <Stack key={title} gap="xxs">
+          <Row gap="xs">
+            <Icon glyph={glyph} color="brand" />
+            <Text variant="button">{title}</Text>
+          </Row>
+          <Text variant="caption" color="inkSoft">
+            {text}
+          </Text>
+        </Stack>
+      ))}
       <Button
         label={copy.privacy}
-        variant="tinted"
+        variant="plain"
         onPress={() => void Linking.openURL(`${serverUrl}/privacy`)}
       />
     </>

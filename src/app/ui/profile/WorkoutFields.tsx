@@ -1,14 +1,19 @@
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { GEAR } from '#core/catalog/exercise.ts';
 import { EQUIPMENT_NAMES } from '#core/catalog/names.ts';
 import { ACTIVITY_LEVELS, SESSION_LENGTHS } from '#core/plan/preferences.ts';
-import { AnyOf, OneOf, optionsOf, Segments } from '../choices.tsx';
+import { AnyOf, optionsOf, Segments } from '../choices.tsx';
+import { Tiles } from '../Tiles.tsx';
 import { copy } from './copy.ts';
 import { DumbbellsField } from './DumbbellsField.tsx';
 import type { ProfileFieldsProps } from './profileDraft.ts';
 
 const ACTIVITY_OPTIONS = optionsOf(ACTIVITY_LEVELS, copy.activityNames);
+const ACTIVITY_ICONS = { new: Sprout, some: Footprints, regular: Dumbbell };
 const GEAR_OPTIONS = optionsOf(GEAR, EQUIPMENT_NAMES);
 
 export function WorkoutFields({ control }: ProfileFieldsProps): ReactNode {
@@ -28,9 +33,10 @@ export function WorkoutFields({ control }: ProfileFieldsProps): ReactNode {
         value={minutes.value}
         onChange={minutes.onChange}
       />
-      <OneOf
+      <Tiles
         label={copy.activity}
         options={ACTIVITY_OPTIONS}
+        icons={ACTIVITY_ICONS}
         value={activity.value}
         onChange={activity.onChange}
       />

@@ -5,6 +5,7 @@ import type { Segment } from '#core/plan/timeline.ts';
 import type { Phase, Workout } from '#core/plan/workout.ts';
 import type { Rating } from '#core/records/kinds/feedback.ts';
 import { formatLoad } from '#core/session/dumbbells.ts';
+import type { WeekPlan } from '#core/training/week.ts';
 import type { WeightUnit } from '#core/units/units.ts';
 import { capitalised, counted, listed } from '#core/words.ts';
 
@@ -76,6 +77,11 @@ export const copy = {
     none: 'No other move like this one fits your limits and equipment.',
     hide: "Don't show this move again",
     hideDetail: 'Undo this in Settings.',
+  },
+  routine: {
+    streak: (days: number) => (days > 0 ? `${counted(days, 'day')} in a row` : 'Start a streak'),
+    week: ({ workoutsDone, goal }: WeekPlan) =>
+      workoutsDone >= goal ? 'Weekly goal met' : `${workoutsDone} of ${goal} this week`,
   },
   gate: { title: 'Before you start' },
   stopSigns: 'Stop if you notice',
