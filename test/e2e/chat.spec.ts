@@ -1,4 +1,5 @@
 import { CHECK_ANSWERS, SAFETY_REPLY } from '#core/safety/wording.ts';
+import { DAY_MS } from '#core/time/day.ts';
 import { expect, test } from './support/fixtures.ts';
 import { say } from './support/onboarding.ts';
 
@@ -109,4 +110,8 @@ test('a follow-up changes the plan, a lasting wish can be saved, and length is l
   await phone.field('Message').fill('a'.repeat(1001));
   await phone.sees('Shorten it to 1,000');
   await expect(phone.button('Send')).toBeDisabled();
+
+  await phone.field('Message').fill('');
+  await phone.advanceClock(DAY_MS);
+  await expect(phone.button("Get today's plan")).toBeInViewport({ ratio: 1 });
 });

@@ -2,7 +2,7 @@ import { findExercise } from '#core/catalog/catalog.ts';
 import { appLink } from '#core/links.ts';
 import { SAFETY_REPLY } from '#core/safety/wording.ts';
 import { expect, test } from './support/fixtures.ts';
-import { onboard } from './support/onboarding.ts';
+import { onboard, say } from './support/onboarding.ts';
 
 async function movesOfOnlyPlan(phone) {
   await phone.sees('Review plan');
@@ -85,6 +85,9 @@ test('a heart condition holds the first plan until a clinician has cleared it', 
 
   await phone.sees('Check with your clinician first');
   expect(await phone.stored('plan')).toEqual([]);
+  await say(phone, '10 minutes');
+  await phone.sees('your clinician needs to say');
+  await expect(phone.button(/cleared me/)).toHaveCount(1);
   await phone.tap('My clinician has cleared me');
   await phone.sees('Review plan');
 });

@@ -88,6 +88,25 @@ test('a move is swapped and hidden, and a discarded plan can be brought back', a
   ]);
 });
 
+test('a plan that lapses at midnight can be taken up, and a double tap does not approve it', async ({
+  phone,
+  page,
+}) => {
+  await phone.openAsMember({ at: WORKOUT_TIME, changes: [planRecord()], path: '/plans/plan' });
+  const { x, y, width, height } = await phone.button('Approve').boundingBox();
+  await phone.moveClockTo('2027-03-11T00:00:00Z');
+  await phone.tap('Use this plan today');
+  await expect(phone.button('Approve')).toBeVisible();
+
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await phone.tap('Lighter');
+  await expect
+    .poll(() => storedPlan(phone))
+    .toMatchObject({ date: '2027-03-11', status: 'proposed', workout: { difficulty: 1 } });
+});
+
 test('a link cannot skip approval, which waits for clearance and obeys newer limits', async ({
   phone,
 }) => {

@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
+import { coachSetbackAtom } from '#app/state/coach.ts';
 import { useIsOnline } from '#app/state/device.ts';
 import { todayAtom } from '#app/state/time.ts';
 import { unsentMessagesAtom } from '#app/state/unsentMessages.ts';
@@ -29,6 +30,7 @@ export function Conversation({
   const isOnline = useIsOnline();
   const today = useAtomValue(todayAtom);
   const outgoing = useAtomValue(unsentMessagesAtom) ?? [];
+  const setback = useAtomValue(coachSetbackAtom);
   const scroller = useRef<ScrollView>(null);
   const shown = useRef({ id: '', y: 0 });
 
@@ -36,16 +38,26 @@ export function Conversation({
   // After a flight west, a message sent an hour ago can carry tomorrow's date.
   const isFromToday = ({ date }: Message) => date >= today;
   const newest = unsent.at(-1) ?? messages.at(-1);
+  const hasTalkedToday = unsent.length > 0 || messages.some(isFromToday);
+  const isEndNewest = !hasTalkedToday || setback?.question === null;
 
   // Going to the newest message's top, not the thread's end, keeps a long reply's start in view.
   const scrollToNewest = () =>
     scroller.current?.scrollTo({ y: shown.current.y - space.xxxl, animated: false });
 
-  function place(id: string, y: number) {
-    if (id !== newest?.id) return;
+  function show(id: string, y: number) {
     const isNew = id !== shown.current.id;
     shown.current = { id, y };
     if (isNew) scrollToNewest();
+  }
+
+  function place(id: string, y: number) {
+    if (id === newest?.id && !isEndNewest) show(id, y);
+  }
+
+  function placeEnd({ y, height }: LayoutRectangle) {
+    // Earlier messages move it without changing its height, and must not cause a scroll.
+    if (isEndNewest) show(`end ${Math.round(height)}`, y);
   }
 
   return (
@@ -79,8 +91,10 @@ export function Conversation({
           <UnsentMessage message={message} />
         </View>
       ))}
-      <CoachStatus isOnline={isOnline} />
-      <NextStep hasTalkedToday={unsent.length > 0 || messages.some(isFromToday)} />
+      <View style={styles.end} onLayout={({ nativeEvent }) => placeEnd(nativeEvent.layout)}>
+        <CoachStatus isOnline={isOnline} />
+        <NextStep hasTalkedToday={hasTalkedToday} />
+      </View>
       {children}
     </ScrollView>
   );
@@ -88,4 +102,5 @@ export function Conversation({
 
 const styles = StyleSheet.create({
   content: { gap: space.sm, paddingBottom: space.md },
+  end: { gap: space.sm },
 });

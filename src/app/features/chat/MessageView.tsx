@@ -14,7 +14,8 @@ function Responses({ message: { answers, offer } }: { message: Message }): React
   const send = useAskForPlan();
   return (
     <>
-      {offer && <OfferedPreference offer={offer} />}
+      {/* The end of the thread already asks for a clearance. */}
+      {offer && !offer.change.clearedFor && <OfferedPreference offer={offer} />}
       {answers.map((answer) => (
         <Button key={answer} label={answer} variant="outlined" onPress={() => send(answer)} />
       ))}
