@@ -9,6 +9,7 @@
   </head>
   <body>
     <main id="app"></main>
+    <div id="notification"></div>
     <aside id="panel" aria-label="Preview controls"></aside>
     <script type="module" src="./main.tsx"></script>
   </body>

@@ -19,12 +19,8 @@ async function start(): Promise<never> {
   const phone = await previewPhone();
   await plantPendingSeed(phone);
   const App = createApp(phone);
-  screen.render(
-    <>
-      <App />
-      <ReminderBanner phone={phone} />
-    </>,
-  );
+  screen.render(<App />);
+  rootAt('notification').render(<ReminderBanner phone={phone} />);
   rootAt('panel').render(<Panel phone={phone} />);
   Object.assign(window, { phone });
   // Never settling holds the lock until the tab closes.

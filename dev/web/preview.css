@@ -17,9 +17,12 @@
 
 :root {
   color-scheme: light dark;
+  accent-color: light-dark(#0b5f55, #7ad6c2);
   --phone-width: 390px;
   --phone-height: min(844px, 100vh - 48px);
-  --left: calc(50vw - 390px);
+  --panel-width: 350px;
+  --panel-gap: 40px;
+  --left: calc((100vw - var(--phone-width) - var(--panel-gap) - var(--panel-width)) / 2);
   --top: calc((100vh - var(--phone-height)) / 2);
 }
 
@@ -37,6 +40,12 @@ body {
   inset: 0;
   display: flex;
 }
+/* Over the app and its sheets, as on a phone. */
+#notification {
+  position: fixed;
+  inset: 0 0 auto;
+  z-index: 10000;
+}
 #panel {
   display: none;
 }
@@ -44,6 +53,7 @@ body {
 @media (min-width: 840px) {
   /* Sheets open in a new child of the body, which has to lie over the phone too. */
   #app,
+  #notification,
   body > div {
     position: fixed;
     inset: var(--top) auto auto var(--left);
@@ -64,26 +74,45 @@ body {
 
   #panel {
     position: fixed;
-    inset: var(--top) auto auto calc(var(--left) + var(--phone-width) + 40px);
+    inset: var(--top) auto auto calc(var(--left) + var(--phone-width) + var(--panel-gap));
     display: grid;
     align-content: start;
     gap: 12px;
-    width: 350px;
+    width: var(--panel-width);
     height: var(--phone-height);
     overflow-y: auto;
   }
 }
 
+/* With room for two columns, every control is in view. */
+@media (min-width: 1200px) {
+  :root {
+    --panel-width: 700px;
+  }
+  #panel {
+    grid-template-columns: 1fr 1fr;
+  }
+}
+
+#panel header {
+  grid-column: 1 / -1;
+  padding: 4px;
+}
+#panel h1 {
+  font: 22px/30px Inter-Bold;
+}
 #panel section {
   display: flex;
   flex-wrap: wrap;
+  align-content: start;
   align-items: center;
   gap: 8px;
+  min-width: 0;
   padding: 14px 16px;
   border-radius: 16px;
   background: light-dark(#faf6f0, #1d2624);
 }
-#panel :is(h2, p, ul) {
+#panel :is(h1, h2, p, ul) {
   width: 100%;
   margin: 0;
 }

@@ -9,11 +9,15 @@ import { TrackerControls } from './TrackerControls.tsx';
 export function Panel({ phone }: { phone: PreviewPhone }): ReactNode {
   return (
     <>
+      <header>
+        <h1>GLP-1 Workout Coach</h1>
+        <p>The real app and server. These controls stand in for the phone and the stores.</p>
+      </header>
+      <SampleControls />
       <ClockControls clock={phone.clock} />
       <PhoneControls phone={phone} />
       <TrackerControls phone={phone} />
       <AccountControls phone={phone} />
-      <SampleControls />
     </>
   );
 }
