@@ -13,10 +13,10 @@ interface Props {
 
 /** A short fact. It cannot be tapped: that is a `Chip`. */
 export function Pill({ text, icon, tone }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isStacked } = useTheme();
   return (
     <View style={[styles.pill, { backgroundColor: tone ? colors[`${tone}Tint`] : colors.sunken }]}>
-      {icon && <Icon glyph={icon} color={tone ?? 'inkSoft'} size={space.lg} />}
+      {icon && !isStacked && <Icon glyph={icon} color={tone ?? 'inkSoft'} size={space.lg} />}
       <Text variant="caption" color={tone ?? 'inkSoft'}>
         {text}
       </Text>

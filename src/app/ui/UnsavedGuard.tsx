@@ -26,6 +26,7 @@ export function UnsavedGuard({ hasChanges, isSaved = false }: Props): ReactNode 
       message={copy.unsaved.message}
       confirmLabel={copy.unsaved.leave}
       cancelLabel={copy.unsaved.stay}
+      tone="danger"
       onConfirm={() => navigation.dispatch(leaving)}
       onCancel={() => setLeaving(null)}
     />

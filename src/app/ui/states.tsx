@@ -42,7 +42,7 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyProps)
     );
   }
   return (
-    <View style={styles.centred}>
+    <View style={[styles.centred, styles.spacious]}>
       <IconBadge glyph={icon} tone={tone} size={size.playerControl} />
       <Text variant="cardTitle" align="center">
         {title}
@@ -81,5 +81,6 @@ export function ProblemState({ onRetry, onBack }: ProblemProps): ReactNode {
 
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', gap: space.sm, paddingVertical: space.md },
+  spacious: { paddingVertical: space.xxl },
   canvas: { flex: 1, justifyContent: 'center', padding: space.lg },
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { palettes, TONES } from './tokens.ts';
+import { EMBLEM, palettes, TONES } from './tokens.ts';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5]
@@ -8,16 +8,19 @@ function luminance(hex) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
+function contrast(one, other) {
+  const [darker, lighter] = [one, other].map(luminance).sort((a, b) => a - b);
+  return (lighter + 0.05) / (darker + 0.05);
+}
+
+test("a hero's words and sun stand out from its ground", () => {
+  expect(contrast(palettes.dark.ink, EMBLEM.ground)).toBeGreaterThanOrEqual(4.5);
+  expect(contrast(EMBLEM.sun, EMBLEM.ground)).toBeGreaterThanOrEqual(3);
+});
+
 describe.each(Object.entries(palettes))('the %s palette', (_, palette) => {
-  function weakest(color, grounds) {
-    const ratios = grounds.map((ground) => {
-      const [darker, lighter] = [color, ground]
-        .map((name) => luminance(palette[name]))
-        .sort((a, b) => a - b);
-      return (lighter + 0.05) / (darker + 0.05);
-    });
-    return Math.min(...ratios);
-  }
+  const weakest = (color, grounds) =>
+    Math.min(...grounds.map((ground) => contrast(palette[color], palette[ground])));
   const tints = TONES.map((tone) => `${tone}Tint`);
 
   test.each([

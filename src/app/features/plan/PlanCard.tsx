@@ -10,9 +10,11 @@ import { todayAtom } from '#app/state/time.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { Icon } from '#app/ui/Icon.tsx';
-import { Stack } from '#app/ui/layout.tsx';
+import { Fill, Row, Stack } from '#app/ui/layout.tsx';
 import { Loading } from '#app/ui/states.tsx';
 import { Text } from '#app/ui/Text.tsx';
+import { useTheme } from '#app/ui/theme.tsx';
+import { MovePoster } from '#app/ui/workout/MovePoster.tsx';
 import { minutesDoneIn } from '#core/session/workDone.ts';
 import { copy } from './copy.ts';
 import { FittedSummary } from './FittedSummary.tsx';
@@ -20,6 +22,8 @@ import { PausedWorkoutCard } from './PausedWorkoutCard.tsx';
 import { usePlanNavigation } from './usePlanNavigation.ts';
 
 const words = copy.card;
+
+const INVITING_POSTER = { exerciseId: 'seated-march', size: 104 };
 
 const workoutDayAtom = liveAtom(['plan', 'feedback'], (records, get) =>
   readWorkoutDay(records, get(todayAtom)),
@@ -38,6 +42,7 @@ function MinutesDone({ plans, caption }: { plans: Plan[]; caption: string }): Re
 export function PlanCard(): ReactNode {
   const navigation = useAppNavigation();
   const { askCoach } = usePlanNavigation();
+  const { isStacked } = useTheme();
   const lock = useAtomValue(coachLockAtom);
   const day = useAtomValue(workoutDayAtom);
 
@@ -92,7 +97,12 @@ export function PlanCard(): ReactNode {
     : { message: words.invitation, action: copy.getPlan };
   return (
     <Card isTinted title={copy.title}>
-      <Text color="inkSoft">{message}</Text>
+      <Row gap="md">
+        <Fill>
+          <Text color="inkSoft">{message}</Text>
+        </Fill>
+        {!isStacked && <MovePoster {...INVITING_POSTER} />}
+      </Row>
       <Button label={action} onPress={askCoach} />
     </Card>
   );
