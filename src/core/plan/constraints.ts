@@ -35,7 +35,7 @@ const POSITIONS_FOR: Record<NonNullable<Wishes['position']>, readonly Position[]
 };
 
 /** A move is left out when even the lightest dumbbell is this many times a beginner's weight. */
-const TOO_HEAVY_FACTOR = 4;
+const TOO_HEAVY_FACTOR = 3;
 
 /** A wish can only narrow the saved limits. Gear is the exception: asking for it means having it. */
 export function constraintsFor(preferences: Preferences, wishes: Wishes): Constraints {

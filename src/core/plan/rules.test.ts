@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { findExercise } from '#core/catalog/catalog.ts';
+import { CATALOG, findExercise } from '#core/catalog/catalog.ts';
 import { groupOf, STRENGTH_GROUPS } from '#core/catalog/groups.ts';
 import { mainExercises } from '#test/simulation/audit.ts';
 import { member } from '#test/simulation/requests.ts';
@@ -40,9 +40,9 @@ describe('timelineOf', () => {
     const rows = (round: number) => [
       ['work', 40, round, 1, null],
       ['rest', 20, round, 2, 'left'],
-      ['work', 28, round, 2, 'left'],
+      ['work', 32, round, 2, 'left'],
       ['switchSides', 5, round, 2, 'right'],
-      ['work', 28, round, 2, 'right'],
+      ['work', 32, round, 2, 'right'],
     ];
     expect(played).toEqual([
       ['getReady', 20, null, 0, null],
@@ -54,7 +54,7 @@ describe('timelineOf', () => {
       ['rest', 10, null, 3, null],
       ['work', 30, null, 3, null],
     ]);
-    expect(STEADY.totalMinutes).toBe(6);
+    expect(STEADY.totalMinutes).toBe(7);
   });
 
   test('allows time to get down to the floor', () => {
@@ -177,6 +177,16 @@ describe('validateWorkout', () => {
     const items = [...STEADY.items, { exerciseId: 'wall-push-up', phase: 'main' } as const];
     expect(validateWorkout({ ...STEADY, items })?.items.at(-1)?.reps).toBe(8);
   });
+});
+
+test.each([
+  [['seated-march', 'band-curl', 'bodyweight-squat', 'reverse-lunge'], 3],
+  [['wall-push-up', 'wall-row', 'wall-plank'], 3],
+  [['seated-march', 'seated-twist', 'seated-breathing'], 3],
+  [['seated-march', 'wall-row', 'reverse-lunge'], undefined],
+])('with all but %j hidden, the starter plan has three moves or is not made', (shown, count) => {
+  const hiddenMoves = CATALOG.map(({ id }) => id).filter((id) => !shown.includes(id));
+  expect(starterWorkout(member({ hiddenMoves, gear: ['band'] }))?.items.length).toBe(count);
 });
 
 test('the starter plan is ten gentle minutes for the whole body', () => {

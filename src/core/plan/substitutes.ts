@@ -10,6 +10,7 @@ const LIKENESS = {
   group: 8,
   pattern: 4,
   bookend: 4,
+  mainMuscle: 4,
   size: 2,
   load: 2,
   level: 2,
@@ -26,6 +27,7 @@ function likeness({ item, exercise }: PlannedMove, other: Exercise): number {
     LIKENESS.group * Number(groupOf(other) === groupOf(exercise)) +
     LIKENESS.pattern * Number(other.pattern === exercise.pattern) +
     LIKENESS.bookend * Number(other.bookend === item.phase) +
+    LIKENESS.mainMuscle * Number(isStrength(other) && other.muscles[0] === exercise.muscles[0]) +
     LIKENESS.size * Number(other.accessory === exercise.accessory) +
     LIKENESS.load * Number((other.startKg === null) === (exercise.startKg === null)) +
     LIKENESS.position * Number(other.position === exercise.position) +

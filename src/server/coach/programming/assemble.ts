@@ -19,6 +19,7 @@ import { trimToTime } from './trimToTime.ts';
 
 export const RESTS = {
   strength: { least: 15, usual: DEFAULT_REST_SECONDS, most: 60 },
+  demanding: { least: 20, usual: 30, most: 60 },
   flowing: { least: 10, usual: 15, most: 60 },
   gentle: { least: 15, usual: 20, most: 60 },
   unhurried: { least: 30, usual: 45, most: 75 },
@@ -26,7 +27,9 @@ export const RESTS = {
 
 /** Past this a long plan is filled with cardio, balance and mobility. */
 const MAX_STRENGTH_SETS: Record<Level, number> = { 1: 16, 2: 24, 3: 30 };
-const FOCUSED_SET_SHARE = 0.75;
+const MAX_FOCUSED_SETS: Record<Level, number> = { 1: 16, 2: 18, 3: 22 };
+/** A shorter plan has too few sets to need longer rests, and no time for them. */
+const DEMANDING_MINUTES = 20;
 /** The plan lengths, in minutes, from which each further round is added. */
 const EXTRA_ROUND_FROM: Record<Level, readonly number[]> = {
   1: [8, 25, 50],
@@ -45,9 +48,13 @@ export interface Design {
   rest?: RestRange;
 }
 
-function restFor(moves: readonly PlannedMove[], { effort, focus }: Brief): RestRange {
-  if (moves.some(({ exercise }) => isStrength(exercise))) return RESTS.strength;
-  return effort === 'usual' && focus ? RESTS.flowing : RESTS.gentle;
+function restFor(moves: readonly PlannedMove[], brief: Brief): RestRange {
+  const { effort, focus, difficulty, minutes } = brief;
+  if (moves.some(({ exercise }) => isStrength(exercise))) {
+    return difficulty > 1 && minutes >= DEMANDING_MINUTES ? RESTS.demanding : RESTS.strength;
+  }
+  const flows = focus === 'cardio' || focus === 'mobility';
+  return effort === 'usual' && flows ? RESTS.flowing : RESTS.gentle;
 }
 
 /** The brief's minutes, or more when time is not fixed and that buys rounds the circuit wants. */
@@ -63,7 +70,9 @@ function minutesToHold(
   for (let { rounds } = wanted; rounds > MIN_ROUNDS; rounds--) {
     const seconds = overheadSeconds + circuitSeconds({ ...wanted, rounds }, rest.least);
     const minutes = Math.round(seconds / MINUTE_SECONDS);
-    if (minutes <= longest) return Math.max(brief.minutes, minutes);
+    // A second round nearly doubles a plan, but without it a short plan could never grow.
+    const isSecondRound = rounds === MIN_ROUNDS + 1 && !brief.isTimeFixed;
+    if (minutes <= longest || isSecondRound) return Math.max(brief.minutes, minutes);
   }
   return brief.minutes;
 }
@@ -91,7 +100,7 @@ export function assemble(brief: Brief, design: Design = {}): Workout {
   const { moves, rounds } = fitCircuit(line, {
     seconds: minutes * MINUTE_SECONDS - overhead,
     idealRounds: Math.min(maxRounds, Math.max(minRounds, usualRounds)),
-    maxStrengthSets: MAX_STRENGTH_SETS[difficulty] * (focus ? FOCUSED_SET_SHARE : 1),
+    maxStrengthSets: (focus ? MAX_FOCUSED_SETS : MAX_STRENGTH_SETS)[difficulty],
     maxRounds,
     minMoves,
     rest,

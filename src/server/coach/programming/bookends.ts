@@ -4,7 +4,7 @@ import { itemFor, rangeOf } from '#core/plan/amounts.ts';
 import type { PlannedMove } from '#core/plan/plannedMoves.ts';
 import { CHANGEOVER_SECONDS } from '#core/plan/timeline.ts';
 import type { Brief } from './brief.ts';
-import { type Candidate, without } from './candidates.ts';
+import type { Candidate } from './candidates.ts';
 
 type Bookend = 'warmup' | 'cooldown';
 
@@ -37,13 +37,14 @@ function isRightKind(
   return tags.includes(place > 0 && place === count - 1 ? 'breathing' : 'stretch');
 }
 
-/** The best move for one place in the warm-up or cool-down, counted from 0. */
+/** The best move to follow those picked for the warm-up or cool-down. */
 function pickBookend(
   phase: Bookend,
-  place: number,
+  picked: readonly PlannedMove[],
   candidates: readonly Candidate[],
   { focus, minutes }: Brief,
 ): PlannedMove | undefined {
+  const place = picked.length;
   const count = bookendCount(phase, minutes);
   let best: Exercise | undefined;
   let bestScore = -Infinity;
@@ -51,6 +52,7 @@ function pickBookend(
   for (const { exercise, score } of candidates) {
     const staysDown = isOnFloor(exercise);
     if (staysDown && (phase === 'warmup' || place > 0)) continue;
+    if (phase === 'cooldown' && place > 0 && exercise.pattern !== 'mobility') continue;
 
     const total =
       score +
@@ -59,7 +61,8 @@ function pickBookend(
       POINTS.wantedForMain * Number(exercise.pattern === focus) +
       POINTS.inFocus * Number(focus !== undefined && exercise.focus.includes(focus)) +
       POINTS.staysDown * Number(staysDown);
-    if (total > bestScore) [best, bestScore] = [exercise, total];
+    const isBetter = total > bestScore && picked.every((move) => move.exercise !== exercise);
+    if (isBetter) [best, bestScore] = [exercise, total];
   }
   return best && { exercise: best, item: itemFor(best, phase, rangeOf(best).start) };
 }
@@ -75,7 +78,7 @@ export function fillBookend(
   const moves = [...picked];
   const count = Math.min(most, bookendCount(phase, brief.minutes));
   for (let place = moves.length; place < count; place++) {
-    const move = pickBookend(phase, place, without(spare, moves), brief);
+    const move = pickBookend(phase, moves, spare, brief);
     if (move) moves.push(move);
   }
   return moves;

@@ -1,4 +1,4 @@
-import { CATALOG } from '#core/catalog/catalog.ts';
+import { CATALOG, findExercise } from '#core/catalog/catalog.ts';
 import type { Exercise } from '#core/catalog/exercise.ts';
 import { groupOf, isOnFloor, isStrength } from '#core/catalog/groups.ts';
 import { harderRungs } from '#core/catalog/rungs.ts';
@@ -12,12 +12,16 @@ export interface Candidate extends PlannedMove {
   /** How much the member would get from it, whatever they did lately. */
   merit: number;
   score: number;
+  /** Higher on its ladder than the member has climbed. */
+  isAhead: boolean;
 }
 
 const POINTS = {
   outgrown: -6.5,
   notReached: -9,
-  perLevelBelow: -1.5,
+  perRungFurther: -2,
+  /** For a move with no dumbbells that is none, one or two levels below the member's. */
+  levelsBelow: [0, -1.5, -3.5],
   accessory: -3,
   dumbbells: 1.5,
   band: 1,
@@ -52,7 +56,9 @@ function meritOf(exercise: Exercise, { difficulty, prefers }: Brief): number {
     POINTS.onlyBreathing * Number(exercise.tags.includes('breathing')) +
     POINTS.accessory * Number(exercise.accessory) +
     POINTS.band * Number(hasBand) +
-    (isLoaded ? POINTS.dumbbells : POINTS.perLevelBelow * Math.max(0, difficulty - exercise.level))
+    (isLoaded
+      ? POINTS.dumbbells
+      : (POINTS.levelsBelow[Math.max(0, difficulty - exercise.level)] ?? 0))
   );
 }
 
@@ -60,21 +66,23 @@ function meritOf(exercise: Exercise, { difficulty, prefers }: Brief): number {
  * Leans away from last time's moves and toward those of the time before. Two workouts then take
  * turns, which gives variety and still repeats each move often enough to get better at it.
  */
-function rotationOf({ request }: Brief): (exercise: Exercise) => number {
+function rotationOf({ request }: Brief): ReadonlyMap<string, number> {
   const { history, current } = request;
   const strength = history.workouts.filter(({ groups }) => groups.length > 0);
-  const lastTime = [
-    ...(strength.at(-1)?.exerciseIds ?? []),
-    ...(history.workouts.at(-1)?.exerciseIds ?? []),
-  ];
-  const timeBefore = strength.at(-2)?.exerciseIds ?? [];
-  const onTable = current?.workout.items.map(({ exerciseId }) => exerciseId) ?? [];
+  const points = new Map<string, number>();
 
-  return (exercise) => {
-    if (current && onTable.includes(exercise.id)) return POINTS.onTheTable[current.change];
-    if (lastTime.includes(exercise.id)) return POINTS.doneLastTime;
-    return isStrength(exercise) && timeBefore.includes(exercise.id) ? POINTS.doneTimeBefore : 0;
-  };
+  for (const id of strength.at(-2)?.exerciseIds ?? []) {
+    const exercise = findExercise(id);
+    if (exercise && isStrength(exercise)) points.set(id, POINTS.doneTimeBefore);
+  }
+  for (const last of [strength.at(-1), history.workouts.at(-1)]) {
+    for (const id of last?.exerciseIds ?? []) points.set(id, POINTS.doneLastTime);
+  }
+  if (!current) return points;
+
+  for (const { exerciseId } of current.workout.items)
+    points.set(exerciseId, POINTS.onTheTable[current.change]);
+  return points;
 }
 
 /** A strength move may be one level up, for when nothing else trains its group or uses the gear. */
@@ -102,6 +110,8 @@ export function candidatesFor(brief: Brief): Candidate[] {
 
   for (const ladder of LADDERS) {
     const rungs = ladder.filter((rung) => open.has(rung));
+    if (rungs.length === 0) continue;
+
     const usable = rungs.filter((rung) => isStrength(rung) && rung.level <= brief.difficulty);
     const place = usable.length > 0 ? placeOnLadder(usable, records, brief) : undefined;
     let offPlace = place ? POINTS.outgrown : POINTS.notReached;
@@ -111,9 +121,13 @@ export function candidatesFor(brief: Brief): Candidate[] {
       const { item } = isPlace ? place : onItsOwn(exercise);
       const merit = meritOf(exercise, brief) + (isPlace || !isStrength(exercise) ? 0 : offPlace);
       const score =
-        merit + rotation(exercise) + POINTS.variety * variety(dayNumber, candidates.length);
-      candidates.push({ exercise, item, merit, score });
+        merit +
+        (rotation.get(exercise.id) ?? 0) +
+        POINTS.variety * variety(dayNumber, candidates.length);
+      const isAhead = isStrength(exercise) && offPlace <= POINTS.notReached;
+      candidates.push({ exercise, item, merit, score, isAhead });
       if (isPlace) offPlace = POINTS.notReached;
+      if (isAhead) offPlace += POINTS.perRungFurther;
     }
   }
   return candidates.sort((a, b) => b.score - a.score);
@@ -123,5 +137,6 @@ export function without(
   candidates: readonly Candidate[],
   used: readonly PlannedMove[],
 ): Candidate[] {
-  return candidates.filter(({ exercise }) => !used.some((move) => move.exercise === exercise));
+  const exercises = used.map(({ exercise }) => exercise);
+  return candidates.filter(({ exercise }) => !exercises.includes(exercise));
 }

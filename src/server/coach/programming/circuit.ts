@@ -76,9 +76,11 @@ function misfit(circuit: Circuit, { seconds, rest, idealRounds }: CircuitShape):
 /** Takes moves from the front of the line, for the number of rounds that suits the time best. */
 export function fitCircuit(line: readonly PlannedMove[], shape: CircuitShape): Circuit {
   let best = fillRounds(line, MIN_ROUNDS, shape);
+  let leastMisfit = misfit(best, shape);
   for (let rounds = MIN_ROUNDS + 1; rounds <= shape.maxRounds; rounds++) {
     const circuit = fillRounds(line, rounds, shape);
-    if (misfit(circuit, shape) < misfit(best, shape)) best = circuit;
+    const itsMisfit = misfit(circuit, shape);
+    if (itsMisfit < leastMisfit) [best, leastMisfit] = [circuit, itsMisfit];
   }
   return best;
 }

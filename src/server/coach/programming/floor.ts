@@ -1,13 +1,15 @@
 import { findExercise } from '#core/catalog/catalog.ts';
 import type { Exercise, Level } from '#core/catalog/exercise.ts';
 import { groupOf, isOnFloor, STRENGTH_GROUPS, type StrengthGroup } from '#core/catalog/groups.ts';
-import { rangeOf } from '#core/plan/amounts.ts';
 import { MIN_ITEMS } from '#core/plan/workout.ts';
 import type { TrainingHistory } from '#core/training/history.ts';
+import { isMastered } from './mastery.ts';
 import type { PlanRequest } from './request.ts';
 
 /** The floor has too few moves for longer workouts than these. */
-const MAX_MINUTES = { core: 20, wholeBody: 30 };
+const MAX_MINUTES = { mobility: 20, core: 20, wholeBody: 30 };
+/** A shorter workout is not worth the trip down. */
+const MIN_MINUTES_UNASKED = 7;
 const MIN_OUTGROWN_MOVES = 2;
 const UPRIGHT_WORKOUTS_BETWEEN = 2;
 
@@ -25,10 +27,10 @@ function isFloorDayDue(
   floorMoves: readonly Exercise[],
 ): boolean {
   const floorIds = floorMoves.map(({ id }) => id);
-  const outgrown = moves.filter(({ exerciseId, amount }) => {
-    const move = findExercise(exerciseId);
+  const outgrown = moves.filter((record) => {
+    const move = findExercise(record.exerciseId);
     const next = floorMoves.find(({ id }) => id === move?.harderId);
-    return move && next && next.level > move.level && amount > rangeOf(move).top;
+    return move && next && next.level > move.level && isMastered(move, record);
   });
   const lately = workouts
     .filter(({ groups }) => groups.length > 0)
@@ -53,8 +55,18 @@ export function suitsFloor(
   const gearAsked = wishes.equipment ?? [];
   if (!gearAsked.every((gear) => withinReach.some(({ equipment }) => equipment.includes(gear))))
     return false;
-  if (wishes.position === 'floor') return withinReach.length >= MIN_ITEMS;
-  if (!getsDownEasily) return false;
+  if (wishes.position === 'floor' && wishes.focus === 'mobility' && gearAsked.length === 0) {
+    // One stretch is kept for the cool-down.
+    const stretches = pool.filter((move) => isOnFloor(move) && move.pattern === 'mobility');
+    return stretches.length > MIN_ITEMS && minutes <= MAX_MINUTES.mobility;
+  }
+  if (wishes.position === 'floor') {
+    const inFocus = withinReach.filter(
+      ({ focus }) => !wishes.focus || focus.includes(wishes.focus),
+    );
+    return withinReach.length >= MIN_ITEMS && inFocus.length > MIN_ITEMS / 2;
+  }
+  if (!getsDownEasily || difficulty === 1 || minutes < MIN_MINUTES_UNASKED) return false;
 
   const moves = withinReach.filter(({ level }) => level <= difficulty);
   const countIn = (group: StrengthGroup) => moves.filter((move) => groupOf(move) === group).length;

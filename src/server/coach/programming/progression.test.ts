@@ -117,6 +117,11 @@ describe('a move', () => {
       ['goblet-squat', 8, 10],
     ],
     [
+      'climbs at once if it was at the top before the level went up',
+      { exerciseId: 'supported-mini-squat', difficulty: 1, amount: 14 },
+      ['bodyweight-squat', 8, undefined],
+    ],
+    [
       'or takes the next dumbbell',
       { loadKg: 10, amount: 12, repeated: true },
       ['goblet-squat', 8, 12],
@@ -132,6 +137,45 @@ describe('a move', () => {
       ['goblet-squat', 8, 10],
     ],
   ])('%s', (_, record, next) => expect(after(record)).toEqual(next));
+});
+
+test('a light dumbbell gives way to one three times as heavy, once the reps have run out', () => {
+  const exerciseId = 'seated-dumbbell-row';
+  const last = {
+    exerciseId,
+    date: addDays(MONDAY, -3),
+    difficulty: 1,
+    rating: 'easy',
+    repeated: true,
+  } as const;
+  const after = (amount: number, dumbbellsKg: number[]) =>
+    propose({
+      preferences: member({ gear: ['dumbbells'], dumbbellsKg }),
+      history: { ...NO_HISTORY, moves: [{ ...last, amount, loadKg: dumbbellsKg[0] }] },
+    }).workout.items.find((item) => item.exerciseId === exerciseId);
+
+  expect(after(16, [1, 3])).toMatchObject({ reps: 18, loadKg: 1 });
+  expect(after(20, [1, 3])).toMatchObject({ reps: 6, loadKg: 3 });
+  expect(after(20, [3, 9])).toMatchObject({ reps: 20, loadKg: 3 });
+});
+
+test('a newcomer who reaches Strong in six workouts still has to earn its moves', () => {
+  const levelsAfter = (workouts: number) => {
+    const ratings = Array(workouts).fill('easy').join(' ');
+    const { workout } = planAfter(ratings, member({ sessionMinutes: 20 }));
+    const moves = mainExercises(workout).filter(isStrength);
+    return { plan: workout.difficulty, hardestMove: Math.max(...moves.map(({ level }) => level)) };
+  };
+  expect(levelsAfter(6)).toEqual({ plan: 3, hardestMove: 2 });
+  expect(levelsAfter(14)).toEqual({ plan: 3, hardestMove: 3 });
+});
+
+test('a ten-minute plan whose sets have grown long still gains its second round', () => {
+  const { workout } = planAfter(
+    Array(30).fill('easy').join(' '),
+    member({}, { position: 'seated' }),
+  );
+  expect(workout.rounds).toBe(2);
 });
 
 test('outgrowing the chair push-up and plank brings a whole workout on the floor', () => {

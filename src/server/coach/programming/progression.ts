@@ -8,20 +8,33 @@ import type { PlannedMove } from '#core/plan/plannedMoves.ts';
 import { daysBetween } from '#core/time/day.ts';
 import type { MoveRecord } from '#core/training/history.ts';
 import type { Brief } from './brief.ts';
+import { isEarned } from './mastery.ts';
 import { BREAK_DAYS } from './outlook.ts';
 
 export const BIG_STEP = 2;
 const LONG_BREAK_DAYS = 28;
 /** With this many workouts in the last two weeks, a move that was not done has not been lost. */
 const WORKOUTS_WHILE_IN_TRAINING = 3;
+/** From this length, a cardio workout has longer intervals. */
+const LONG_CARDIO_MINUTES = 15;
+/** A first set that is cut by more than this share is hardly worth setting up for. */
+const MOST_CUT = 0.25;
 const REGULAR_LOAD_FACTOR = 2;
-/** A jump to the next dumbbell above `small` asks for one more rep first for each `perStep`. */
-const JUMP = { small: 0.2, perStep: 0.1, most: 1 };
+/**
+ * A jump to the next dumbbell above `small` asks for one more rep first for each `perStep`. The
+ * weight may at most double, unless it goes up by no more than `alwaysKg`.
+ */
+const JUMP = { small: 0.2, perStep: 0.1, alwaysKg: 2.5 };
 
 type Performance = Pick<MoveRecord, 'amount' | 'loadKg'>;
 
 function planned(exercise: Exercise, amount: number, loadKg: number | undefined): PlannedMove {
   return { exercise, item: itemFor(exercise, 'main', amount, loadKg) };
+}
+
+function mostStepsCut(exercise: Exercise): number {
+  const { start, step } = rangeOf(exercise);
+  return Math.floor((start * MOST_CUT) / step);
 }
 
 /** The least that the member lifts for this group, or else what their activity level suggests. */
@@ -36,8 +49,13 @@ function usualLoadFactor(exercise: Exercise, { request }: Brief): number {
 
 /** A first go at a move: more of one below the member's level, less of one above it. */
 export function firstGo(exercise: Exercise, brief: Brief): PlannedMove {
-  const { start } = rangeOf(exercise);
-  const steps = BIG_STEP * (brief.difficulty - exercise.level);
+  const range = rangeOf(exercise);
+  const isLongCardio =
+    brief.focus === 'cardio' &&
+    exercise.pattern === 'cardio' &&
+    brief.minutes >= LONG_CARDIO_MINUTES;
+  const start = isLongCardio ? range.top : range.start;
+  const steps = Math.max(-mostStepsCut(exercise), BIG_STEP * (brief.difficulty - exercise.level));
   if (exercise.startKg === null)
     return planned(exercise, stepAmount(exercise, start, steps), undefined);
 
@@ -71,10 +89,15 @@ export function advance(
   const nextKg = loadKg && heavierLoad(loadKg, brief.constraints.dumbbellsKg);
   const jump = loadKg && nextKg ? nextKg / loadKg - 1 : Infinity;
   const extraSteps = Math.max(0, Math.round((jump - JUMP.small) / JUMP.perStep));
-  if (jump > JUMP.most || amount < stepAmount(exercise, top, extraSteps))
+  const isInReach = loadKg && nextKg && nextKg - loadKg <= Math.max(loadKg, JUMP.alwaysKg);
+  if (!isInReach || amount < stepAmount(exercise, top, extraSteps))
     return planned(exercise, more, loadKg);
 
-  return planned(exercise, stepAmount(exercise, start, -Math.min(BIG_STEP, extraSteps)), nextKg);
+  return planned(
+    exercise,
+    stepAmount(exercise, start, -Math.min(mostStepsCut(exercise), extraSteps)),
+    nextKg,
+  );
 }
 
 function backOff(exercise: Exercise, { amount, loadKg }: Performance, brief: Brief): PlannedMove {
@@ -106,8 +129,12 @@ export function nextAfter(
   const unchanged = planned(exercise, stepAmount(exercise, amount, 0), loadKg);
   if (rating === null || isHeldBack || daysAway > BREAK_DAYS) return unchanged;
 
-  // A move that was too easy, or only stood in for a harder one, need not be worked through.
-  const maySkipAhead = rating === 'easy' || record.difficulty > exercise.level;
+  // A move need not be worked through if it was too easy, only stood in for a harder one, or was
+  // already at its top when the member went up a level.
+  const maySkipAhead =
+    rating === 'easy' ||
+    record.difficulty > exercise.level ||
+    (amount >= top && brief.difficulty > record.difficulty);
   const atLevel = nextRung(exercise, (rung) => rungs.includes(rung) && rung.level > exercise.level);
   if (maySkipAhead && atLevel) return climb(exercise, loadKg, atLevel, brief);
 
@@ -136,9 +163,9 @@ export function placeOnLadder(
   records: ReadonlyMap<string, MoveRecord>,
   brief: Brief,
 ): PlannedMove | undefined {
-  const rungs = usable.filter(
-    (rung, index) => index === 0 || !provedTooHard(rung, records.get(rung.id), brief),
-  );
+  const rungs = usable
+    .filter((rung) => isEarned(rung, records, brief.pool))
+    .filter((rung, index) => index === 0 || !provedTooHard(rung, records.get(rung.id), brief));
   const reached = rungs.findLast(({ id }) => records.has(id));
   const record = reached && records.get(reached.id);
   if (record) return nextAfter(reached, record, rungs, brief);

@@ -11,14 +11,17 @@ import { assemble, type Design, RESTS } from './assemble.ts';
 import type { Brief } from './brief.ts';
 import { advance, BIG_STEP, climb } from './progression.ts';
 
-/** One move from each group comes before any second one, so that a shorter plan stays balanced. */
-function byImportance(moves: readonly PlannedMove[]): PlannedMove[] {
+/** The gear asked for, then one move from each group, so that a shorter plan stays balanced. */
+function byImportance(moves: readonly PlannedMove[], { constraints }: Brief): PlannedMove[] {
+  const withGear = constraints.gearAsked.flatMap(
+    (gear) => moves.find(({ exercise }) => exercise.equipment.includes(gear)) ?? [],
+  );
   const leaders = moves.filter(
     (move) =>
       isStrength(move.exercise) &&
       move === moves.find(({ exercise }) => groupOf(exercise) === groupOf(move.exercise)),
   );
-  return [...new Set([...leaders, ...moves])];
+  return [...new Set([...withGear, ...leaders, ...moves])];
 }
 
 /** Assembles a plan round the given moves, keeping the old plan's warm-up and cool-down. */
@@ -35,7 +38,7 @@ function rebuild(
       groups: moves.some(({ exercise }) => isStrength(exercise)) ? brief.groups : [],
       onFloor: moves.some(({ exercise }) => isOnFloor(exercise)),
     },
-    { ...design, given: byImportance(moves) },
+    { ...design, given: byImportance(moves, brief) },
   );
   return old.eased ? { ...workout, eased: true } : workout;
 }
@@ -71,6 +74,7 @@ export function harder(workout: Workout, brief: Brief): Workout {
   const difficulty = levelAbove(workout.difficulty);
   const raised: Brief = { ...brief, effort: 'usual', difficulty };
   const taken = workout.items.map(({ exerciseId }) => exerciseId);
+  const isInFocus = ({ focus }: Exercise) => !brief.focus || focus.includes(brief.focus);
 
   const moves = mainMoves(workout.items).map(({ item, exercise }) => {
     const isStepUp = (rung: Exercise) =>
@@ -78,10 +82,17 @@ export function harder(workout: Workout, brief: Brief): Workout {
       rung.level <= difficulty &&
       isOnFloor(rung) === isOnFloor(exercise) &&
       keepsAskedGear(exercise, rung, brief.constraints) &&
+      (!isInFocus(exercise) || isInFocus(rung)) &&
       brief.pool.includes(rung) &&
       !taken.includes(rung.id);
 
-    const rung = nextRung(exercise, isStepUp);
+    // One cardio move does the job of another, so a brisker one need not be on the same ladder.
+    const isBrisker = (move: Exercise) =>
+      [exercise, move].every(({ pattern }) => pattern === 'cardio') &&
+      move.position === exercise.position &&
+      isStepUp(move);
+
+    const rung = nextRung(exercise, isStepUp) ?? brief.pool.find(isBrisker);
     if (!rung) {
       const done = { amount: amountOf(item, exercise), loadKg: item.loadKg };
       return advance(exercise, done, BIG_STEP, undefined, raised);
@@ -96,15 +107,12 @@ export function harder(workout: Workout, brief: Brief): Workout {
 
   // Past Strong there is only more work, which takes longer if the member has the time.
   const bookends = workout.items.filter(({ phase }) => phase !== 'main');
+  const rounds = Math.min(MAX_ROUNDS, workout.rounds + 1);
   const { totalMinutes } = timed({
     ...workout,
+    rounds,
     items: [...bookends, ...moves.map(({ item }) => item)],
   });
   const minutes = brief.isTimeFixed ? brief.minutes : Math.min(MAX_MINUTES, totalMinutes);
-  return rebuild(
-    workout,
-    moves,
-    { ...raised, minutes },
-    { minRounds: Math.min(MAX_ROUNDS, workout.rounds + 1) },
-  );
+  return rebuild(workout, moves, { ...raised, minutes }, { minRounds: rounds });
 }

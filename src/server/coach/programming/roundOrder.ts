@@ -4,7 +4,8 @@ import type { PlannedMove } from '#core/plan/plannedMoves.ts';
 
 /** Large moves come first, while the member is fresh, and the core after the moves that rely on it. */
 function sizeRank(exercise: Exercise): number {
-  if (!isStrength(exercise)) return 3;
+  // The gentle moves are grouped, so that the member sits down once for them.
+  if (!isStrength(exercise)) return exercise.position === 'seated' ? 4 : 3;
   return exercise.pattern === 'core' ? 2 : Number(exercise.accessory);
 }
 

@@ -108,6 +108,45 @@ test('asking for the floor puts every main move there', () => {
   );
 });
 
+test('stretching on the floor is done there', () => {
+  const moves = mainExercises(
+    propose({ wishes: { position: 'floor', focus: 'mobility' } }).workout,
+  );
+  expect(moves.filter((move) => !isOnFloor(move) || isStrength(move))).toEqual([]);
+});
+
+test.each(FOCUSES)('a newcomer who asks for %s stays upright, with Gentle moves', (focus) => {
+  for (const minutes of LENGTHS) {
+    const moves = mainExercises(propose({ wishes: { focus, minutes } }).workout);
+    expect(
+      moves.filter((move) => move.level > 1 || isOnFloor(move)),
+      `${minutes}`,
+    ).toEqual([]);
+  }
+});
+
+test.each(['cardio', 'mobility'] as const)(
+  'up to half an hour of %s holds nothing else',
+  (focus) => {
+    for (const minutes of LENGTHS.filter((length) => length <= 30)) {
+      const moves = mainExercises(propose({ wishes: { focus, minutes } }).workout);
+      expect(
+        moves.filter(({ pattern }) => pattern !== focus),
+        `${minutes}`,
+      ).toEqual([]);
+    }
+  },
+);
+
+test('a full-length Steady workout rests 20 seconds or more between sets', () => {
+  const preferences = member({ activityLevel: 'regular', gear: ['dumbbells'] });
+  for (let minutes = 20; minutes <= MAX_MINUTES; minutes++) {
+    expect(
+      propose({ preferences, wishes: { minutes } }).workout.restSeconds,
+    ).toBeGreaterThanOrEqual(20);
+  }
+});
+
 test('there is no plan when every move is hidden', () => {
   const preferences = member({ hiddenMoves: CATALOG.map(({ id }) => id) });
   expect(
