@@ -51,8 +51,10 @@ test('a newcomer gets a plan, changes it, follows it on video and finds it all a
     await phone.openTab('Coach');
     await phone.tap(new RegExp(`^${changed.totalMinutes}-minute plan`));
     await phone.sees('Just right');
-    expect(await phone.stored('plan')).toMatchObject([
-      { source: 'onboarding', status: 'completed', workout: changed },
-    ]);
+    const plans = await phone.stored('plan');
+    expect(plans).toMatchObject([{ source: 'onboarding', status: 'completed', workout: changed }]);
+
+    await phone.open(`/plans/${plans[0].id}/feedback`);
+    await expect(page.getByRole('radio', { name: 'Just right' })).toBeChecked();
   });
 });

@@ -65,16 +65,19 @@ test('acceptance 1: onboarding ends in a first plan, with no sign-in', async ({ 
   expect((await phone.stored('injectionSchedule'))[0].slot.weekday).toBe(5);
 });
 
-test('with no connection the first plan is a starter that keeps to the chips', async ({
+test('with no connection the first plan is a starter that keeps to the chips, and reminders are set', async ({
   phone,
 }) => {
   await phone.open();
   await phone.setAirplaneMode(true);
-  await onboard(phone, { limitations: 'wheelchair' });
+  await onboard(phone, { limitations: 'wheelchair', injectionDay: 'Friday' });
 
   const moves = await movesOfOnlyPlan(phone);
   await phone.sees('starter plan');
   expect(new Set(moves.map(({ position }) => position))).toEqual(new Set(['seated']));
+  await expect
+    .poll(() => phone.page.evaluate(() => window.phone.notifier.access()))
+    .toMatchObject({ permission: 'granted' });
 });
 
 test('a heart condition holds the first plan until a clinician has cleared it', async ({

@@ -32,7 +32,13 @@ export async function askCoach(
   question: { text: string | null; today: Day },
 ): Promise<CoachOutcome> {
   try {
-    return checked(await api.call(coachReplyContract, await readCoachRequest(records, question)));
+    const request = await readCoachRequest(records, question);
+    const reply = await api.call(coachReplyContract, request);
+
+    // A warning sign is answered at once, so it can overtake a plan that is on its way.
+    const wasOvertaken =
+      reply.plan && !request.safetyHold && (await records.get('safetyHold', question.today));
+    return wasOvertaken ? await askCoach(api, records, question) : checked(reply);
   } catch (error) {
     if (error instanceof ApiError) return { problem: problemOf(error) };
     throw error;

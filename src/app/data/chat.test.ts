@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { DEFAULT_PREFERENCES } from '#core/plan/preferences.ts';
+import { CHECK_ANSWERS } from '#core/safety/wording.ts';
 import { addDays, DAY_MS } from '#core/time/day.ts';
 import { testStore } from '#test/support/testStore.ts';
 import { starterReply } from './askCoach.ts';
-import { readReplyInPlaceOfPlan, safetyReplyOf, saveExchange } from './chat.ts';
+import { readNeedsCheck, readReplyInPlaceOfPlan, safetyReplyOf, saveExchange } from './chat.ts';
 import { momentOf } from './moment.ts';
 
 test('the thread keeps its order when the clock is set back', async () => {
@@ -42,4 +43,22 @@ test.each([
 
   expect((await readReplyInPlaceOfPlan(records, moment.date)) !== null).toBe(stands);
   expect(await readReplyInPlaceOfPlan(records, addDays(moment.date, 1))).toBeNull();
+});
+
+test('a check question holds workouts until it is answered, whatever is said in between', async () => {
+  const { records, clock } = await testStore();
+  const moment = momentOf(clock);
+  for (const [text, kind, needsCheck] of [
+    ['odd feeling', 'check', true],
+    ['thanks', 'talk', true],
+    [CHECK_ANSWERS.clear, 'talk', false],
+  ]) {
+    await saveExchange(
+      records,
+      { id: crypto.randomUUID(), text },
+      { ...safetyReplyOf('reply'), kind },
+      moment,
+    );
+    expect(await readNeedsCheck(records, moment.date)).toBe(needsCheck);
+  }
 });

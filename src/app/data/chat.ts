@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import type { CoachReply } from '#core/api/coach.ts';
+import { type CoachReply, MAX_THREAD_LENGTH } from '#core/api/coach.ts';
 import type { Entry, Value } from '#core/records/kinds.ts';
+import { CHECK_ANSWERS } from '#core/safety/wording.ts';
 import { type Day, instantAt } from '#core/time/day.ts';
 import type { Moment } from './moment.ts';
 import { type Proposal, proposePlan } from './plans.ts';
@@ -93,4 +94,16 @@ export async function readReplyInPlaceOfPlan(
 
   const answersTheApp = before?.role !== 'user';
   return answersTheApp || last.kind === 'check' ? last : null;
+}
+
+/** After a safety reply that day, and while the coach's own check question is unanswered. */
+export async function readNeedsCheck(records: Records, today: Day): Promise<boolean> {
+  const [hold, newestFirst] = await Promise.all([
+    records.get('safetyHold', today),
+    records.latest('chatMessage', MAX_THREAD_LENGTH),
+  ]);
+  const lastWord = newestFirst.find(
+    ({ kind, text }) => kind === 'check' || kind === 'plan' || text === CHECK_ANSWERS.clear,
+  );
+  return hold !== null || (lastWord?.kind === 'check' && lastWord.date >= today);
 }

@@ -72,6 +72,17 @@ test('a workout counts on the day it ends, and nothing rewrites it afterwards', 
   expect(await records.get('plan', id)).toEqual(completed);
 });
 
+test('a workout done before a flight west is still done today', async () => {
+  const { records } = await testStore();
+  const id = await start(records, TUESDAY);
+  await completePlan(records, id, playedFor(3600), on(TUESDAY));
+
+  expect(await readWorkoutDay(records, MONDAY)).toMatchObject({
+    unrated: { id },
+    doneToday: [{ id }],
+  });
+});
+
 test('a rating is asked for until the end of the next day, or until it is given', async () => {
   const { records } = await testStore();
   const id = await start(records, MONDAY);

@@ -1,4 +1,4 @@
-import { type Day, lastDays } from '#core/time/day.ts';
+import { addDays, type Day, lastDays } from '#core/time/day.ts';
 import { type Plan, readCompletedPlans, readPlanInProgress, readPlanOnTable } from './plans.ts';
 import type { Records } from './store/records.ts';
 
@@ -16,7 +16,8 @@ export interface WorkoutDay {
 }
 
 export async function readWorkoutDay(records: Records, today: Day): Promise<WorkoutDay> {
-  const recentDays = lastDays(DAYS_TO_FOLLOW_UP, today);
+  // After a flight west, a workout done an hour ago can carry tomorrow's date.
+  const recentDays = { ...lastDays(DAYS_TO_FOLLOW_UP, today), to: addDays(today, 1) };
   const [inProgress, onTable, recent] = await Promise.all([
     readPlanInProgress(records),
     readPlanOnTable(records, today),
@@ -30,6 +31,6 @@ export async function readWorkoutDay(records: Records, today: Day): Promise<Work
     // A workout left over from another day does not stand in the way of today's plan.
     next: paused?.date === today ? paused : (onTable ?? paused),
     unrated: isUnrated ? last : null,
-    doneToday: recent.filter(({ completion }) => completion?.date === today),
+    doneToday: recent.filter(({ completion }) => completion && completion.date >= today),
   };
 }

@@ -5,12 +5,18 @@ import {
   type CoachProblem,
   starterReply,
 } from '#app/data/askCoach.ts';
-import { type OutgoingMessage, safetyReplyOf, saveExchange } from '#app/data/chat.ts';
+import {
+  type OutgoingMessage,
+  readNeedsCheck,
+  safetyReplyOf,
+  saveExchange,
+} from '#app/data/chat.ts';
 import { momentOf } from '#app/data/moment.ts';
 import { readProfile } from '#app/data/profile.ts';
 import { takeTurns } from '#app/data/store/takeTurns.ts';
 import { awaitsClearance } from '#core/plan/preferences.ts';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
+import { CHECK_ANSWERS, SAFETY_REPLY_WITH_CRISIS_LINE } from '#core/safety/wording.ts';
 import { refreshEntitlementAtom } from './access.ts';
 import { apiAtom } from './backend.ts';
 import { memberAtom, wipeCountAtom } from './memberAtom.ts';
@@ -62,13 +68,20 @@ const askServerAtom = atom(null, async (get, set, question: Question, wipeCount:
   if (wasWiped()) return;
 
   const needsStarter =
-    !question && outcome.problem === 'offline' && !(await records.earliest('plan'));
+    !question &&
+    outcome.problem === 'offline' &&
+    !(await records.earliest('plan')) &&
+    !(await readNeedsCheck(records, get(todayAtom)));
   await (needsStarter ? set(proposeStarterAtom) : set(settleAtom, question, outcome));
 });
 
+function urgentReplyTo(text: string): string | null {
+  return text === CHECK_ANSWERS.warning ? SAFETY_REPLY_WITH_CRISIS_LINE : safetyReplyTo(text);
+}
+
 /** A warning sign is answered on the phone, at once. Other questions go to the server in turn. */
 export const askAtom = atom(null, async (get, set, question: Question) => {
-  const safetyReply = question && safetyReplyTo(question.text);
+  const safetyReply = question && urgentReplyTo(question.text);
   if (safetyReply) return set(settleAtom, question, { reply: safetyReplyOf(safetyReply) });
   // A double tap on a chip brings the same words twice.
   if (get(awaitedQuestionsAtom).some((other) => other?.text === question?.text)) return;

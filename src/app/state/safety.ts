@@ -1,14 +1,14 @@
 import { atom, useSetAtom } from 'jotai';
+import { readNeedsCheck } from '#app/data/chat.ts';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
 import { liveAtom } from './liveAtom.ts';
 import { memberAtom } from './memberAtom.ts';
 import { servicesAtom } from './services.ts';
 import { todayAtom } from './time.ts';
 
-/** True for the rest of a day with a safety reply: every way to a workout then asks first. */
-export const safetyHoldAtom = liveAtom(
-  ['safetyHold'],
-  async (records, get) => (await records.get('safetyHold', get(todayAtom))) !== null,
+/** While this is true, every way to a workout first asks about warning signs. */
+export const safetyHoldAtom = liveAtom(['safetyHold', 'chatMessage'], (records, get) =>
+  readNeedsCheck(records, get(todayAtom)),
 );
 
 /** The safety reply that is showing over the current screen. */

@@ -1,6 +1,7 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { entitlementSlot } from '#app/data/pro.ts';
 import { assumedTrial } from '#core/access/access.ts';
+import { CHECK_ANSWERS } from '#core/safety/wording.ts';
 import { DAY_MS } from '#core/time/day.ts';
 import { ALL_DAYS, NETWORKS, testPhone } from '#test/support/testPhone.ts';
 import { testServer } from '#test/support/testServer.ts';
@@ -8,6 +9,7 @@ import { coachLockAtom, entitlementAtom, refreshEntitlementAtom } from './access
 import { accountActionsAtom } from './account.ts';
 import { askAtom, coachSetbackAtom } from './coach.ts';
 import { liveAtom } from './liveAtom.ts';
+import { safetyHoldAtom } from './safety.ts';
 import { servicesAtom } from './services.ts';
 import { startState } from './startState.ts';
 import { toastAtom } from './toast.ts';
@@ -29,6 +31,36 @@ test('a double tap on a chip asks once', async () => {
   await Promise.all(['a', 'b'].map((id) => state.set(askAtom, { id, text: 'Extra workout' })));
 
   expect(await stored('plan')).toHaveLength(1);
+});
+
+test('an open check question holds workouts, and a yes is answered with no connection', async () => {
+  const { phone, state, stored } = await runningApp();
+  await state.set(askAtom, { id: 'a', text: 'zorblax quindle' });
+  await vi.waitFor(() => expect(state.get(safetyHoldAtom)).toBe(true));
+
+  phone.network = NETWORKS.offline;
+  await state.set(askAtom, { id: 'b', text: CHECK_ANSWERS.warning });
+  expect((await stored('chatMessage')).map(({ kind }) => kind)).toEqual([
+    null,
+    'check',
+    null,
+    'safety',
+  ]);
+});
+
+test('a plan that a warning sign overtakes is not offered', async () => {
+  const { phone, state, stored } = await runningApp();
+  phone.network = async (deliver, { path }) => {
+    if (path.includes('/coach/')) {
+      phone.network = NETWORKS.working;
+      await state.set(askAtom, { id: 'b', text: 'chest pain' });
+    }
+    return deliver();
+  };
+  await state.set(askAtom, { id: 'a', text: '20 minutes' });
+
+  expect(await stored('plan')).toEqual([]);
+  expect((await stored('chatMessage')).at(-1).kind).toBe('check');
 });
 
 test('the next member gets no glimpse of what the last one had on screen', async () => {

@@ -1,7 +1,7 @@
 import type { Phone } from './Phone.ts';
 
 /** Goes through onboarding from its first screen, leaving every other answer as it is offered. */
-export async function onboard(phone: Phone, { limitations = '' } = {}) {
+export async function onboard(phone: Phone, { limitations = '', injectionDay = null } = {}) {
   await phone.tap('I understand and agree');
   await phone.sees('Your goals');
   await phone.tap('Continue');
@@ -9,6 +9,7 @@ export async function onboard(phone: Phone, { limitations = '' } = {}) {
   await phone.tap('Continue');
   await phone.field('Limitations (optional)').fill(limitations);
   await phone.tap('Continue');
+  if (injectionDay) await phone.choose(injectionDay);
   await phone.tap('See my first plan');
 }
 

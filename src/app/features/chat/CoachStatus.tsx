@@ -1,4 +1,4 @@
-import { useAtomValue, useSetAtom } from 'jotai';
+import { atom, useAtomValue, useSetAtom } from 'jotai';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -14,21 +14,32 @@ import {
 import { useIsOnline } from '#app/state/device.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { planOnTableAtom } from '#app/state/plans.ts';
+import { profileAtom } from '#app/state/profile.ts';
+import { safetyHoldAtom } from '#app/state/safety.ts';
 import { useAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Row } from '#app/ui/layout.tsx';
 import { Notice } from '#app/ui/Notice.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
+import { awaitsClearance } from '#core/plan/preferences.ts';
 import { Bubble } from './Bubble.tsx';
 import { copy } from './copy.ts';
 
 const lastApprovedPlanAtom = liveAtom(['plan'], readLastApprovedPlan);
 
+/** The starter neither takes the place of a waiting plan nor gets round a question of safety. */
+const offersStarterAtom = atom(
+  (get) =>
+    get(planOnTableAtom) === null &&
+    get(safetyHoldAtom) === false &&
+    !awaitsClearance(get(profileAtom)),
+);
+
 function PlanWithoutCoach(): ReactNode {
   const navigation = useAppNavigation();
   const lastPlan = useAtomValue(lastApprovedPlanAtom);
-  const planOnTable = useAtomValue(planOnTableAtom);
+  const offersStarter = useAtomValue(offersStarterAtom);
   const proposeStarter = useAction(useSetAtom(proposeStarterAtom));
 
   if (lastPlan === undefined) return null;
@@ -41,8 +52,7 @@ function PlanWithoutCoach(): ReactNode {
           onPress={() => navigation.navigate('PlanReview', { planId: lastPlan.id })}
         />
       )}
-      {/* It would take the place of a plan that is waiting. */}
-      {planOnTable === null && (
+      {offersStarter && (
         <Button label={copy.starterPlan} variant="outlined" onPress={proposeStarter.run} />
       )}
     </>

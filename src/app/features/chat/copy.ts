@@ -48,7 +48,7 @@ export const copy = {
   remove: 'Remove',
   problems,
   messagesWait: 'Messages wait until you send them again.',
-  hasQuestion: 'Your coach has one question before any workout today.',
+  hasQuestion: 'Your coach has one question before any new plan.',
   openChat: 'Open the chat',
   retry: 'Try again',
   lastPlan: 'Use my last approved plan',

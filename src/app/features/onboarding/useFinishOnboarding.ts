@@ -3,6 +3,7 @@ import { momentOf } from '#app/data/moment.ts';
 import { saveProfile, saveSchedule } from '#app/data/profile.ts';
 import { useAskForPlan } from '#app/state/coach.ts';
 import { isNewcomerAtom } from '#app/state/profile.ts';
+import { useNotificationAccess } from '#app/state/reminders.ts';
 import { useNoteScreening } from '#app/state/safety.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
 import { type ProfileDraft, profileOf } from '#app/ui/profile/profileDraft.ts';
@@ -11,10 +12,11 @@ import { readAmount } from '#core/units/readAmount.ts';
 
 /** Creates the guest's profile, which starts the trial, and asks for the first plan. */
 export function useFinishOnboarding(): (draft: ProfileDraft) => Promise<void> {
-  const { clock } = usePorts();
+  const { clock, crashes } = usePorts();
   const records = useRecords();
   const setIsNewcomer = useSetAtom(isNewcomerAtom);
   const screenNote = useNoteScreening();
+  const notifications = useNotificationAccess();
   const askForPlan = useAskForPlan();
 
   return async (draft) => {
@@ -38,5 +40,9 @@ export function useFinishOnboarding(): (draft: ProfileDraft) => Promise<void> {
     });
     await screenNote(draft.limitations);
     askForPlan();
+
+    // Whoever chose a day expects its reminder, and may not have scrolled to the button.
+    if (slot && notifications.access?.permission === 'unasked')
+      await notifications.request().catch((error: unknown) => crashes.report(error));
   };
 }

@@ -22,6 +22,7 @@ import { DoneMoves } from '#app/ui/workout/DoneMoves.tsx';
 import { MissingPlan } from '#app/ui/workout/MissingPlan.tsx';
 import type { PlanItem } from '#core/plan/workout.ts';
 import { MAX_NOTE_LENGTH } from '#core/records/defineKind.ts';
+import type { Value } from '#core/records/kinds.ts';
 import { RATINGS } from '#core/records/kinds/feedback.ts';
 import type { Completion } from '#core/records/kinds/plan.ts';
 import { dumbbellUnitOf, formatLoad, type LoadsKg, readLoad } from '#core/session/dumbbells.ts';
@@ -39,12 +40,18 @@ interface FormProps {
   plan: Plan;
   completion: Completion;
   lastLoadsKg: LoadsKg;
+  /** Saving again must not wipe out what was said before, here or on another phone. */
+  earlier: Value<'feedback'> | null;
 }
 
-function FeedbackForm({ plan, completion, lastLoadsKg }: FormProps): ReactNode {
+function FeedbackForm({ plan, completion, lastLoadsKg, earlier }: FormProps): ReactNode {
   const navigation = useAppNavigation();
   const { weightUnit } = useAtomValue(profileAtom);
-  const { control, dumbbellMoves, hasChanges, isSaved, save } = useFeedbackForm(plan, lastLoadsKg);
+  const { control, dumbbellMoves, hasChanges, isSaved, save } = useFeedbackForm(
+    plan,
+    lastLoadsKg,
+    earlier,
+  );
 
   function loadHint({ exerciseId, loadKg }: PlanItem): string | undefined {
     const lastKg = lastLoadsKg[exerciseId];
@@ -119,6 +126,7 @@ export function FeedbackScreen({ route }: ScreenProps<'Feedback'>): ReactNode {
       liveAtom(['plan'], async (records) => ({
         plan: await records.get('plan', planId),
         lastLoadsKg: await readLastLoads(records),
+        earlier: await records.get('feedback', planId),
       })),
     [planId],
   );
@@ -131,6 +139,7 @@ export function FeedbackScreen({ route }: ScreenProps<'Feedback'>): ReactNode {
       plan={subject.plan}
       completion={subject.plan.completion}
       lastLoadsKg={subject.lastLoadsKg}
+      earlier={subject.earlier}
     />
   );
 }

@@ -9,6 +9,7 @@ import { usePorts, useRecords } from '#app/state/services.ts';
 import { useToast } from '#app/state/toast.ts';
 import { type Action, useAction } from '#app/state/useAction.ts';
 import { mainMoves, type PlannedMove } from '#core/plan/plannedMoves.ts';
+import type { Value } from '#core/records/kinds.ts';
 import type { Rating } from '#core/records/kinds/feedback.ts';
 import { dumbbellUnitOf, likelyLoad, type LoadsKg, readLoad } from '#core/session/dumbbells.ts';
 import { amountIn } from '#core/units/formatAmount.ts';
@@ -42,6 +43,7 @@ function loadsKgOf({ loads }: FeedbackDraft, weightUnit: WeightUnit): LoadsKg {
 export function useFeedbackForm(
   { id, workout, completion }: Plan,
   lastLoadsKg: LoadsKg,
+  earlier: Value<'feedback'> | null,
 ): FeedbackForm {
   const records = useRecords();
   const { clock } = usePorts();
@@ -54,14 +56,18 @@ export function useFeedbackForm(
     exercise.equipment.includes('dumbbells'),
   );
   const loads = dumbbellMoves.map(({ item }): [string, string] => {
-    const kg = likelyLoad(item, lastLoadsKg, workout);
+    const kg = earlier?.loadsKg[item.exerciseId] ?? likelyLoad(item, lastLoadsKg, workout);
     return [
       item.exerciseId,
       kg === undefined ? '' : String(amountIn(kg, dumbbellUnitOf(weightUnit))),
     ];
   });
   const { control, handleSubmit, formState } = useForm<FeedbackDraft>({
-    defaultValues: { rating: undefined, note: '', loads: Object.fromEntries(loads) },
+    defaultValues: {
+      rating: earlier?.rating,
+      note: earlier?.note ?? '',
+      loads: Object.fromEntries(loads),
+    },
   });
 
   async function store(draft: FeedbackDraft) {

@@ -21,7 +21,7 @@ function Week({ week }: { week: WeekPlan }): ReactNode {
   const streak = useAtomValue(streakAtom);
   const thisDay = week.days.find(({ date }) => date === today);
   const nextStrength = week.days.find(
-    ({ date, activity }) => date > today && activity === 'strength',
+    ({ date, activity, isDone }) => date > today && activity === 'strength' && !isDone,
   );
   return (
     <>
