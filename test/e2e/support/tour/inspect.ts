@@ -5,7 +5,7 @@ import type { Phone } from '../Phone.ts';
 import { layoutFaults } from './layoutFaults.ts';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-const SMALL_PHONE = { width: 320, height: 568 };
+export const SMALL_PHONE = { width: 320, height: 568 };
 const USUAL_PHONE = { width: 390, height: 844 };
 /** Taller than any screen but the long lists, whose rows are all alike. */
 const MAX_UNROLLED_HEIGHT = 4000;
@@ -37,7 +37,7 @@ export async function unroll(page: Page) {
   await page.setViewportSize({ width, height: Math.min(height + hidden, MAX_UNROLLED_HEIGHT) });
 }
 
-async function violations(page: Page): Promise<string[]> {
+export async function violations(page: Page): Promise<string[]> {
   // Left alone, the builder sends the whole of axe to the page again for each run.
   const isLoaded = await page.evaluate(() => 'axe' in window);
   const results = await new AxeBuilder({ page, axeSource: isLoaded ? 'undefined' : undefined })
