@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { type ReactNode, useEffect, useState } from 'react';
+import { distinct } from '#core/lists.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '#core/time/day.ts';
 import type { MovableClock } from '#dev/stand-ins/movableClock.ts';
 
@@ -49,7 +50,7 @@ export function ClockControls({ clock }: { clock: MovableClock }): ReactNode {
       <label>
         Zone
         <select value={zone} onChange={({ target }) => clock.travelTo(target.value)}>
-          {[...new Set([zone, ...ZONES])].map((name) => (
+          {distinct([zone, ...ZONES]).map((name) => (
             <option key={name}>{name}</option>
           ))}
         </select>

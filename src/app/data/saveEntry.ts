@@ -1,14 +1,6 @@
 import type { Entry, Kind, Value } from '#core/records/kinds.ts';
-import { canonicalJson } from '#core/records/stamped.ts';
+import { changedFields } from '#core/sameValue.ts';
 import type { Records } from './store/records.ts';
-
-function editedFields<V extends object>(opened: V, value: V): Partial<V> {
-  const edited: Partial<V> = {};
-  for (const name in value) {
-    if (canonicalJson(value[name]) !== canonicalJson(opened[name])) edited[name] = value[name];
-  }
-  return edited;
-}
 
 /**
  * Saves a form that was opened on an entry, or on none. Another phone may have got there first:
@@ -20,11 +12,11 @@ export function saveEntry<K extends Kind>(
   opened: Entry<K> | null,
   value: Value<K>,
 ): Promise<void> {
-  return records.transaction(async (transaction) => {
-    if (opened && (await transaction.get(kind, opened.id))) {
-      await transaction.put(kind, opened.id, editedFields<Value<K>>(opened, value));
+  return records.transaction(async (inside) => {
+    if (opened && (await inside.get(kind, opened.id))) {
+      await inside.put(kind, opened.id, changedFields<Value<K>>(opened, value));
     } else {
-      await transaction.add(kind, value);
+      await inside.add(kind, value);
     }
   });
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { stepGoalSchema } from '#core/records/kinds/stepDay.ts';
 import { goalOn, withGoal } from '#core/steps/goalHistory.ts';
 import { type StepTotal, stepTotals } from '#core/steps/stepTotals.ts';
-import { type Day, type DayRange, daySchema, lastDays } from '#core/time/day.ts';
+import { type Day, type DayRange, daySchema, oneDay } from '#core/time/day.ts';
 import { readProfile } from './profile.ts';
 import { defineSlot } from './store/deviceState.ts';
 import type { Store } from './store/openStore.ts';
@@ -28,10 +28,10 @@ export async function applyStepGoal({ records, database }: Store, today: Day): P
   const updated = withGoal(history, today, stepGoal);
   if (updated !== history) await goalHistorySlot.write(database, updated);
 
-  await records.transaction(async (transaction) => {
-    const readings = await transaction.between('stepDay', lastDays(1, today));
+  await records.transaction(async (inside) => {
+    const readings = await inside.between('stepDay', oneDay(today));
     for (const { id, goal } of readings) {
-      if (goal !== stepGoal) await transaction.put('stepDay', id, { goal: stepGoal });
+      if (goal !== stepGoal) await inside.put('stepDay', id, { goal: stepGoal });
     }
   });
 }
@@ -60,9 +60,9 @@ export async function readStepGoals(
 
 /** The day's measured count, if it has one, stands again. */
 export function clearManualSteps(records: Records, date: Day): Promise<void> {
-  return records.transaction(async (transaction) => {
-    for (const { id, source } of await transaction.between('stepDay', lastDays(1, date))) {
-      if (source === 'manual') await transaction.remove('stepDay', id);
+  return records.transaction(async (inside) => {
+    for (const { id, source } of await inside.between('stepDay', oneDay(date))) {
+      if (source === 'manual') await inside.remove('stepDay', id);
     }
   });
 }
@@ -72,9 +72,9 @@ export async function saveManualSteps(
   { date, steps }: Pick<StepTotal, 'date' | 'steps'>,
   today: Day,
 ): Promise<void> {
-  const goalOf = await readStepGoals(store, lastDays(1, date), today);
-  await store.records.transaction(async (records) => {
-    await clearManualSteps(records, date);
-    await records.add('stepDay', { date, steps, source: 'manual', goal: goalOf(date) });
+  const goalOf = await readStepGoals(store, oneDay(date), today);
+  await store.records.transaction(async (inside) => {
+    await clearManualSteps(inside, date);
+    await inside.add('stepDay', { date, steps, source: 'manual', goal: goalOf(date) });
   });
 }

@@ -1,9 +1,9 @@
-import { type Day, lastDays } from '#core/time/day.ts';
+import { type Day, oneDay } from '#core/time/day.ts';
 import type { Moment } from './moment.ts';
 import type { Records } from './store/records.ts';
 
 export async function readGlassCount(records: Records, day: Day): Promise<number> {
-  return (await records.between('waterGlass', lastDays(1, day))).length;
+  return (await records.between('waterGlass', oneDay(day))).length;
 }
 
 export async function addGlass(records: Records, moment: Moment): Promise<void> {
@@ -12,8 +12,8 @@ export async function addGlass(records: Records, moment: Moment): Promise<void> 
 
 /** Takes the day's newest glass, so two phones that undo the same glass remove only that one. */
 export function removeGlass(records: Records, day: Day): Promise<void> {
-  return records.transaction(async (transaction) => {
-    const newest = (await transaction.between('waterGlass', lastDays(1, day))).at(-1);
-    if (newest) await transaction.remove('waterGlass', newest.id);
+  return records.transaction(async (inside) => {
+    const newest = (await inside.between('waterGlass', oneDay(day))).at(-1);
+    if (newest) await inside.remove('waterGlass', newest.id);
   });
 }

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import type { Topic } from '#app/data/store/database.ts';
 import type { Slot } from '#app/data/store/deviceState.ts';
 import type { Records } from '#app/data/store/records.ts';
+import { sumOf } from '#core/lists.ts';
 import type { Entry, Kind } from '#core/records/kinds.ts';
 import { wipeCountAtom } from './memberAtom.ts';
 import { servicesAtom } from './services.ts';
@@ -24,7 +25,7 @@ export function liveAtom<T>(
 ): Atom<T | undefined> {
   const revisionAtom = atom((get) => {
     const revisions = get(revisionsAtom);
-    return topics.reduce((sum, topic) => sum + (revisions[topic] ?? 0), revisions.everything ?? 0);
+    return sumOf<Topic>([...topics, 'everything'], (topic) => revisions[topic] ?? 0);
   });
   const answerAtom = atom(async (get) => {
     get(revisionAtom);

@@ -3,6 +3,7 @@ import { clipped } from '#core/import/clipped.ts';
 import type { Incoming } from '#core/import/incoming.ts';
 import { eachInSlices, type Pace, partOf } from '#core/import/pace.ts';
 import { reasons, refusals, type Skipped, UnusableFile } from '#core/import/problems.ts';
+import { distinct, sumOf } from '#core/lists.ts';
 import { MAX_ID_LENGTH, recordIdSchema } from '#core/records/defineKind.ts';
 import { definitionOf, isKind, type Kind } from '#core/records/kinds.ts';
 import { listed } from '#core/words.ts';
@@ -44,13 +45,13 @@ function recordOf(kind: Kind, written: unknown): Incoming | string[] {
 
   const { schema, defaults } = definitionOf(kind);
   const { data, error } = schema.safeParse({ ...defaults, ...entry });
-  if (error) return [...new Set(error.issues.map(({ path }) => String(path[0])))];
+  if (error) return distinct(error.issues.map(({ path }) => String(path[0])));
   return { kind, id: entry.id, value: data } as Incoming;
 }
 
 export async function readExport(text: string, pace: Pace): Promise<Backup> {
   const lists = listsIn(text);
-  const total = lists.reduce((sum, [, entries]) => sum + entries.length, 0);
+  const total = sumOf(lists, ([, entries]) => entries.length);
   const backup: Backup = { records: [], skipped: [] };
   let done = 0;
 

@@ -1,9 +1,9 @@
 import { NO_LIMITS } from '#core/limits/limits.ts';
 import type { Profile } from '#core/records/kinds/profile.ts';
-import { canonicalJson } from '#core/records/stamped.ts';
+import { isSameValue } from '#core/sameValue.ts';
 
 export function hasLimitations({ limitations, limits }: Profile): boolean {
-  return limitations !== '' || canonicalJson(limits) !== canonicalJson(NO_LIMITS);
+  return limitations !== '' || !isSameValue(limits, NO_LIMITS);
 }
 
 /**

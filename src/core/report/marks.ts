@@ -1,4 +1,5 @@
 import { linePath, type Point } from '#core/charts/paths.ts';
+import { sumOf } from '#core/lists.ts';
 
 /** A4, in points. Positions are measured from the top left, and text stands on its `y`. */
 export const PAGE = { width: 595, height: 842 };
@@ -85,7 +86,7 @@ export function table(
     widths.map((width, index) => ({
       ...(line === 0 ? STYLES.caption : STYLES.body),
       text: cells[index] ?? '',
-      x: widths.slice(0, index).reduce((sum, before) => sum + before, LEFT),
+      x: LEFT + sumOf(widths.slice(0, index), (before) => before),
       y: top + HEADING_HEIGHT + line * ROW_HEIGHT,
       maxWidth: width - CELL_GAP,
     })),

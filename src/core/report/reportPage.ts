@@ -1,4 +1,4 @@
-import { formatFullDate } from '#core/time/format.ts';
+import { formatDayRange } from '#core/time/format.ts';
 import { activitySection, injectionSection, strengthSection } from './logSections.ts';
 import { LEFT, type Mark, PAGE, RIGHT, STYLES } from './marks.ts';
 import type { Report } from './report.ts';
@@ -21,8 +21,7 @@ function bottomOf(marks: readonly Mark[]): number {
 }
 
 export function reportPage(report: Report): Mark[] {
-  const { from, to } = report.days;
-  const period = [...new Set([from, to])].map(formatFullDate).join(' to ');
+  const period = formatDayRange(report.days);
   const marks: Mark[] = [
     { ...STYLES.title, text: REPORT_TITLE, x: LEFT, y: TITLE_Y },
     { ...STYLES.body, text: period, x: RIGHT, y: TITLE_Y, align: 'right' },

@@ -9,7 +9,7 @@ import {
   formatChange,
 } from '#core/units/formatAmount.ts';
 import { LENGTH_UNIT_OF, UNITS } from '#core/units/units.ts';
-import { formatCount } from '#core/words.ts';
+import { formatCount, plural } from '#core/words.ts';
 import { figures, heading, LEFT, type Mark, nothingLogged, RIGHT, rule, STYLES } from './marks.ts';
 import type { Report } from './report.ts';
 
@@ -75,7 +75,7 @@ export function weightSection(report: Report, top: number): Mark[] {
       [formatAmount(first.kg, profile.weightUnit), `First, ${formatFullDate(first.date)}`],
       [formatAmount(latest.kg, profile.weightUnit), `Latest, ${formatFullDate(latest.date)}`],
       [formatChange(latest.kg - first.kg, profile.weightUnit), 'From first to latest'],
-      [formatCount(weights.length), weights.length === 1 ? 'Reading' : 'Readings'],
+      [formatCount(weights.length), plural(weights.length, 'Reading')],
     ]),
     ...chart(report, top),
     { ...tape, y: top + PLOT.bottom + 34 },

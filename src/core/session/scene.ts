@@ -1,3 +1,4 @@
+import { sumOf } from '#core/lists.ts';
 import { type Segment, timelineOf } from '#core/plan/timeline.ts';
 import { SECOND_MS } from '#core/time/day.ts';
 import { lengthMsOf, type Playback } from './playback.ts';
@@ -23,7 +24,7 @@ export interface Scene {
 }
 
 function secondsIn(segments: Segment[]): number {
-  return segments.reduce((sum, { seconds }) => sum + seconds, 0);
+  return sumOf(segments, ({ seconds }) => seconds);
 }
 
 /** Null once the workout is finished. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { groupBy, sumOf } from '#core/lists.ts';
 import { MINUTE_SECONDS, type Segment } from '#core/plan/timeline.ts';
 import { planItemSchema } from '#core/plan/workout.ts';
 import type { Completion } from '#core/records/kinds/plan.ts';
@@ -35,13 +36,8 @@ export function logPlayed(log: WorkLog, segment: Segment, elapsedMs: number): Wo
   return { ...log, [key]: { item, round, playedMs, share } };
 }
 
-function groupBy(stretches: Stretch[], keyOf: (stretch: Stretch) => unknown): Stretch[][] {
-  const keys = new Set(stretches.map(keyOf));
-  return [...keys].map((key) => stretches.filter((stretch) => keyOf(stretch) === key));
-}
-
 function isDone(set: Stretch[]): boolean {
-  return set.reduce((sum, { share }) => sum + (share ?? 0), 0) >= SHARE_THAT_COUNTS;
+  return sumOf(set, ({ share }) => share ?? 0) >= SHARE_THAT_COUNTS;
 }
 
 /** Every second of work counts. A pause counts only when it led into a set that was done. */
@@ -49,10 +45,8 @@ export function workDone(log: WorkLog): WorkDone {
   const moves: WorkDone['moves'] = [];
   const counted: Stretch[] = [];
 
-  for (const move of groupBy(
-    Object.values(log),
-    ({ item }) => `${item.phase}/${item.exerciseId}`,
-  )) {
+  const byMove = groupBy(Object.values(log), ({ item }) => `${item.phase}/${item.exerciseId}`);
+  for (const move of byMove) {
     const sets = groupBy(move, ({ round }) => round).filter(isDone);
     const inDoneSets = sets.flat();
     counted.push(
@@ -61,7 +55,7 @@ export function workDone(log: WorkLog): WorkDone {
     if (inDoneSets[0]) moves.push({ ...inDoneSets[0].item, sets: sets.length });
   }
 
-  const doneMs = counted.reduce((sum, { playedMs }) => sum + playedMs, 0);
+  const doneMs = sumOf(counted, ({ playedMs }) => playedMs);
   return { secondsDone: Math.round(doneMs / SECOND_MS), moves };
 }
 
@@ -71,5 +65,5 @@ export function minutesDone({ secondsDone }: Pick<Completion, 'secondsDone'>): n
 
 /** Adds whole minutes, so that a total agrees with the list of workouts beside it. */
 export function minutesDoneIn(plans: readonly { completion: Completion | null }[]): number {
-  return plans.reduce((sum, { completion }) => sum + (completion ? minutesDone(completion) : 0), 0);
+  return sumOf(plans, ({ completion }) => (completion ? minutesDone(completion) : 0));
 }

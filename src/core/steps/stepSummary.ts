@@ -1,3 +1,4 @@
+import { sumOf } from '#core/lists.ts';
 import type { Day } from '#core/time/day.ts';
 import { isGoalMet, type StepTotal } from './stepTotals.ts';
 
@@ -13,6 +14,6 @@ export interface StepSummary {
 export function stepSummary(totals: readonly StepTotal[], today: Day): StepSummary {
   const finished = totals.filter(({ date }) => date !== today);
   const counted = finished.length > 0 ? finished : totals;
-  const sum = counted.reduce((total, { steps }) => total + steps, 0);
+  const sum = sumOf(counted, ({ steps }) => steps);
   return { average: Math.round(sum / counted.length), daysMet: totals.filter(isGoalMet).length };
 }

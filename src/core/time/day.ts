@@ -59,6 +59,10 @@ export function weekdayOf(day: Day): Weekday {
   return (new Date(day).getUTCDay() || 7) as Weekday;
 }
 
+export function oneDay(day: Day): DayRange {
+  return { from: day, to: day };
+}
+
 /** The `count` days that end with `today`. */
 export function lastDays(count: number, today: Day): DayRange {
   return { from: addDays(today, 1 - count), to: today };

@@ -1,5 +1,13 @@
 import { DateTime } from 'luxon';
-import { type ClockTime, type Day, daysBetween, type Weekday, weekdayOf } from './day.ts';
+import { distinct } from '#core/lists.ts';
+import {
+  type ClockTime,
+  type Day,
+  type DayRange,
+  daysBetween,
+  type Weekday,
+  weekdayOf,
+} from './day.ts';
 
 // The app is in English, and names each month so that no date can be read two ways.
 const ENGLISH = { zone: 'utc', locale: 'en-US' };
@@ -32,6 +40,11 @@ export function formatShortDate(day: Day): string {
 /** "7 Jan 2027" */
 export function formatFullDate(day: Day): string {
   return format(day, 'd LLL yyyy');
+}
+
+/** "7 Jan 2027 to 9 Mar 2027", or one date for a single day. */
+export function formatDayRange({ from, to }: DayRange): string {
+  return distinct([from, to]).map(formatFullDate).join(' to ');
 }
 
 /** "Thursday 7 January" */

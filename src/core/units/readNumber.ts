@@ -1,3 +1,5 @@
+import { distinct } from '#core/lists.ts';
+
 export interface Range {
   min: number;
   max: number;
@@ -33,7 +35,7 @@ export function meaningsOf(text: string): number[] {
   const meanings = SPELLINGS.filter(({ pattern }) => pattern.test(typed)).map(({ grouping }) =>
     Number(typed.replace(grouping, '').replace(',', '.')),
   );
-  return [...new Set(meanings)];
+  return distinct(meanings);
 }
 
 export function isWithin(value: number, { min, max }: Range): boolean {

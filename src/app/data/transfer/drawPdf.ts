@@ -9,6 +9,7 @@ import {
   setLineJoin,
   StandardFonts,
 } from '@cantoo/pdf-lib';
+import { sumOf } from '#core/lists.ts';
 import { type Ink, type Mark, PAGE, type PathMark, type TextMark } from '#core/report/marks.ts';
 import { printable } from '#core/report/printable.ts';
 
@@ -24,7 +25,7 @@ const ALIGNMENTS = { left: 0, center: 0.5, right: 1 };
 
 /** Pages are drawn without kerning, which the library's own measure of a whole text includes. */
 function widthOf(text: string, font: PDFFont, size: number): number {
-  return Array.from(text).reduce((sum, letter) => sum + font.widthOfTextAtSize(letter, size), 0);
+  return sumOf(Array.from(text), (letter) => font.widthOfTextAtSize(letter, size));
 }
 
 function drawText(page: PDFPage, mark: TextMark, font: PDFFont): void {

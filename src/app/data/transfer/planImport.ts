@@ -2,10 +2,11 @@ import { hasFixedId, withPlanIds } from '#core/import/identity.ts';
 import type { Incoming } from '#core/import/incoming.ts';
 import { matchByContent } from '#core/import/match.ts';
 import { inSlices, type Pace, partOf } from '#core/import/pace.ts';
+import { sumOf, union } from '#core/lists.ts';
 import { definitionOf, type Kind, KINDS } from '#core/records/kinds.ts';
 import { PLAN_STATUSES } from '#core/records/kinds/plan.ts';
 import { keyText } from '#core/records/stamped.ts';
-import type { DayRange } from '#core/time/day.ts';
+import { type DayRange, oneDay } from '#core/time/day.ts';
 import type { Change } from '../store/applyChanges.ts';
 import type { Database } from '../store/database.ts';
 import { readRows } from '../store/recordRows.ts';
@@ -32,7 +33,7 @@ export interface ImportPlan {
 }
 
 /** Plans come first, because other records name them. */
-const ENTRY_KINDS = [...new Set<Kind>(['plan', ...KINDS])].filter(
+const ENTRY_KINDS = union<Kind>(['plan'], KINDS).filter(
   (kind) => definitionOf(kind).dayOf !== undefined,
 );
 
@@ -45,7 +46,7 @@ function isFurtherOn(record: Incoming, stored: Incoming): boolean {
 function including(addition: Addition | null, record: Incoming, id: string): Addition {
   const { kind, value } = record;
   const day = definitionOf(kind).dayOf?.(value) ?? '';
-  const grown = addition ?? { kind, changes: [], days: { from: day, to: day }, newest: record };
+  const grown = addition ?? { kind, changes: [], days: oneDay(day), newest: record };
 
   grown.changes.push({ kind, id, values: value } as Change);
   if (day < grown.days.from) grown.days.from = day;
@@ -116,5 +117,5 @@ export async function planImport(
 }
 
 export function countAdded(additions: readonly Addition[]): number {
-  return additions.reduce((sum, { changes }) => sum + changes.length, 0);
+  return sumOf(additions, ({ changes }) => changes.length);
 }

@@ -2,7 +2,7 @@ import type { Incoming } from '#core/import/incoming.ts';
 import { hasLimitations, restorableProfile } from '#core/import/settings.ts';
 import { ONLY_ID } from '#core/records/defineKind.ts';
 import { definitionOf } from '#core/records/kinds.ts';
-import { canonicalJson } from '#core/records/stamped.ts';
+import { isSameValue } from '#core/sameValue.ts';
 import { readProfile } from '../profile.ts';
 import type { Change } from '../store/applyChanges.ts';
 import type { Records } from '../store/records.ts';
@@ -31,7 +31,7 @@ export async function planSettings(
 
     const values = kind === 'profile' ? restorableProfile(value, profile) : value;
     const stored = await records.get(kind, ONLY_ID);
-    const isSame = canonicalJson({ ...stored, ...values }) === canonicalJson(stored);
+    const isSame = isSameValue({ ...stored, ...values }, stored);
     if (!isSame) changes.push({ kind, id: ONLY_ID, values } as Change);
   }
   return { changes, isFromAnotherStart, keepsLimitations: hasLimitations(profile) };

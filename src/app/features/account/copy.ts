@@ -1,7 +1,7 @@
 import type { SyncStatus } from '#app/data/sync/createSync.ts';
 import { CODE_DIGITS, CODE_MINUTES } from '#core/access/signIn.ts';
 import type { SignedInAs } from '#core/api/account.ts';
-import { counted } from '#core/words.ts';
+import { counted, plural } from '#core/words.ts';
 
 const METHODS: Record<SignedInAs['method'], string> = {
   email: 'email',
@@ -95,7 +95,7 @@ export const accountCopy = {
   signOutMessage:
     'Your history stays in your account, and is removed from this phone until you sign in again.',
   unsent: (count: number) =>
-    `This phone has ${counted(count, 'change')} that your account doesn't. Signing out now loses ${count === 1 ? 'it' : 'them'}. Sync or export your data first.`,
+    `This phone has ${counted(count, 'change')} that your account doesn't. Signing out now loses ${plural(count, 'it', 'them')}. Sync or export your data first.`,
   signOutConfirm: 'Sign out of this phone',
   signOutAnyway: 'Sign out anyway',
   signOutProblem: "You weren't signed out. Please try again.",

@@ -4,12 +4,12 @@ import type { Plan } from '#app/data/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { useEntry } from '#app/state/liveAtom.ts';
 import { todayAtom } from '#app/state/time.ts';
-import { describeMinutes, dotted, RATING_NAMES } from '#app/ui/workout/copy.ts';
+import { describeMinutes, RATING_NAMES } from '#app/ui/workout/copy.ts';
 import { MoveRow } from '#app/ui/workout/MoveRow.tsx';
 import { mainMoves } from '#core/plan/plannedMoves.ts';
 import { minutesDoneIn } from '#core/session/workDone.ts';
 import { formatDay } from '#core/time/format.ts';
-import { capitalised } from '#core/words.ts';
+import { capitalised, dotted } from '#core/words.ts';
 
 export function WorkoutRow({ plan }: { plan: Plan }): ReactNode {
   const navigation = useAppNavigation();

@@ -13,6 +13,7 @@ import { EmptyState } from '#app/ui/states.tsx';
 import { EntryRow } from '#app/ui/tracking/EntryRow.tsx';
 import { LogScreen } from '#app/ui/tracking/LogScreen.tsx';
 import type { Entry } from '#core/records/kinds.ts';
+import { dotted } from '#core/words.ts';
 import { copy } from './copy.ts';
 import { describePlace, describeTime } from './describe.ts';
 import { LastInjectionCard } from './LastInjectionCard.tsx';
@@ -23,7 +24,7 @@ function InjectionRow({ entry }: { entry: Entry<'injection'> }): ReactNode {
   const navigation = useAppNavigation();
   const today = useAtomValue(todayAtom);
   const remove = useEntryRemoval('injection', copy.deleted);
-  const facts = [describePlace(entry), entry.dose].filter(Boolean).join(' · ');
+  const facts = dotted(describePlace(entry), entry.dose);
   return (
     <EntryRow
       label={describeTime(entry.taken, today)}

@@ -11,16 +11,8 @@ import { Stack } from '#app/ui/layout.tsx';
 import { draftOf, type ProfileFieldsProps, profileOf } from '#app/ui/profile/profileDraft.ts';
 import { Screen } from '#app/ui/Screen.tsx';
 import { UnsavedGuard } from '#app/ui/UnsavedGuard.tsx';
-import type { Profile } from '#core/records/kinds/profile.ts';
-import { canonicalJson } from '#core/records/stamped.ts';
+import { changedFields } from '#core/sameValue.ts';
 import { copy } from './copy.ts';
-
-/** Saving only these keeps a form from undoing what another phone changed while it was open. */
-function changedFrom(opened: Profile, edited: Partial<Profile>): Partial<Profile> {
-  const isChanged = ([name, value]: [string, unknown]) =>
-    canonicalJson(value) !== canonicalJson(opened[name as keyof Profile]);
-  return Object.fromEntries(Object.entries(edited).filter(isChanged));
-}
 
 interface Props {
   title: string;
@@ -36,7 +28,7 @@ export function ProfileForm({ title, subtitle, Fields }: Props): ReactNode {
 
   const save = useAction(
     handleSubmit(async (draft) => {
-      const changes = changedFrom(opened, profileOf(draft));
+      const changes = changedFields(opened, profileOf(draft));
       await saveProfile(records, changes);
       await screenNote(changes.limitations ?? null);
     }),

@@ -2,12 +2,12 @@ import { CAUTION_NAMES, EQUIPMENT_NAMES, JOINT_NAMES } from '#core/catalog/names
 import { copy as profileCopy } from '#app/ui/profile/copy.ts';
 import type { Limits } from '#core/limits/limits.ts';
 import type { Profile } from '#core/records/kinds/profile.ts';
-import { capitalised, counted } from '#core/words.ts';
+import { capitalised, counted, dotted } from '#core/words.ts';
 
 const glasses = (count: number) => counted(count, 'glass', 'glasses');
 
 function summary(parts: (string | null | false)[]): string {
-  return parts.filter(Boolean).join(' · ') || 'None';
+  return dotted(...parts) || 'None';
 }
 
 export const copy = {

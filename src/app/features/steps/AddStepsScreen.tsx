@@ -17,7 +17,7 @@ import { LoadingForm } from '#app/ui/tracking/LoadingForm.tsx';
 import { UnsavedGuard } from '#app/ui/UnsavedGuard.tsx';
 import { STEPS } from '#core/records/kinds/stepDay.ts';
 import type { StepTotal } from '#core/steps/stepTotals.ts';
-import type { Day } from '#core/time/day.ts';
+import { type Day, oneDay } from '#core/time/day.ts';
 import { formatFullDate } from '#core/time/format.ts';
 import { readCount } from '#core/units/readNumber.ts';
 import { copy } from './copy.ts';
@@ -83,7 +83,7 @@ function StepsForm({ total }: { total?: StepTotal }): ReactNode {
 /** Read once, so that a new reading does not change the form under the member's hands. */
 function openedTotalsAtom(date: Day | undefined) {
   return liveAtom([], async (records) =>
-    date === undefined ? [] : readStepTotals(records, { from: date, to: date }),
+    date === undefined ? [] : readStepTotals(records, oneDay(date)),
   );
 }
 

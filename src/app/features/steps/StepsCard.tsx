@@ -16,13 +16,13 @@ import { Fill, Row } from '#app/ui/layout.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { space } from '#app/ui/tokens.ts';
 import { isGoalMet } from '#core/steps/stepTotals.ts';
-import { lastDays } from '#core/time/day.ts';
+import { oneDay } from '#core/time/day.ts';
 import { formatCount } from '#core/words.ts';
 import { ConnectBanner } from './ConnectBanner.tsx';
 import { copy } from './copy.ts';
 
 const todaysTotalsAtom = liveAtom(['stepDay'], (records, get) =>
-  readStepTotals(records, lastDays(1, get(todayAtom))),
+  readStepTotals(records, oneDay(get(todayAtom))),
 );
 
 function TodaysSteps(): ReactNode {

@@ -15,6 +15,7 @@ import { stepSummary } from '#core/steps/stepSummary.ts';
 import { isGoalMet } from '#core/steps/stepTotals.ts';
 import { lastDays } from '#core/time/day.ts';
 import { formatDay } from '#core/time/format.ts';
+import { dotted } from '#core/words.ts';
 import { copy } from './copy.ts';
 
 const spanAtom = atom<DaySpan>(7);
@@ -49,7 +50,7 @@ function Chart(): ReactNode {
         days={days}
         goal={{ value: stepGoal, label: copy.goal(stepGoal) }}
         summary={copy.spokenChart(summary, sentence)}
-        describe={({ date, value }) => `${copy.steps(value)} · ${formatDay(date, days.to)}`}
+        describe={({ date, value }) => dotted(copy.steps(value), formatDay(date, days.to))}
       />
     </Stack>
   );

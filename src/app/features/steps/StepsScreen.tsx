@@ -11,6 +11,7 @@ import { EntryRow } from '#app/ui/tracking/EntryRow.tsx';
 import { LogScreen } from '#app/ui/tracking/LogScreen.tsx';
 import { isGoalMet, type StepTotal, stepTotals } from '#core/steps/stepTotals.ts';
 import { formatDay } from '#core/time/format.ts';
+import { dotted } from '#core/words.ts';
 import { ConnectBanner } from './ConnectBanner.tsx';
 import { copy } from './copy.ts';
 import { StepsOverview } from './StepsOverview.tsx';
@@ -21,15 +22,15 @@ function DayRow({ total }: { total: StepTotal }): ReactNode {
   const today = useAtomValue(todayAtom);
   const remove = useManualRemoval();
   const isManual = total.source === 'manual';
-  const details = [
+  const detail = dotted(
     formatDay(total.date, today),
     isGoalMet(total) && copy.goalMet,
     isManual && copy.byHand,
-  ];
+  );
   return (
     <EntryRow
       label={copy.steps(total.steps)}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={detail}
       onEdit={() => navigation.navigate('AddSteps', { date: total.date })}
       onDelete={isManual ? () => remove(total) : undefined}
     />

@@ -2,7 +2,7 @@ import { CHAIR_STANDS } from '#core/records/kinds/chairStand.ts';
 import type { Day } from '#core/time/day.ts';
 import { formatFullDate, formatShortDate } from '#core/time/format.ts';
 import { CHAIR_STAND_SECONDS } from '#core/training/chairStand.ts';
-import { counted } from '#core/words.ts';
+import { counted, plural } from '#core/words.ts';
 
 const stands = (count: number) => counted(count, 'stand');
 
@@ -28,8 +28,7 @@ export const copy = {
   stands: {
     title: 'Chair stand count',
     count: stands,
-    caption: (count: number) =>
-      `${count === 1 ? 'stand' : 'stands'} in ${CHAIR_STAND_SECONDS} seconds`,
+    caption: (count: number) => `${plural(count, 'stand')} in ${CHAIR_STAND_SECONDS} seconds`,
     first: (day: Day) => `Your starting point, from ${formatFullDate(day)}.`,
     change(difference: number, since: Day) {
       const direction = difference > 0 ? 'Up' : 'Down';

@@ -15,7 +15,7 @@ import { InfoRow, RowGroup } from '#app/ui/rows.tsx';
 import type { Tone } from '#app/ui/tokens.ts';
 import type { Kind } from '#core/records/kinds.ts';
 import type { Profile } from '#core/records/kinds/profile.ts';
-import { formatFullDate } from '#core/time/format.ts';
+import { formatDayRange } from '#core/time/format.ts';
 import { formatAmount } from '#core/units/formatAmount.ts';
 import { LENGTH_UNIT_OF } from '#core/units/units.ts';
 import { counted } from '#core/words.ts';
@@ -33,7 +33,7 @@ const LOOKS: Partial<Record<Kind, { icon: Glyph; tone?: Tone }>> = {
 
 /** The dates and one amount, by which the member can see that the file was read rightly. */
 function describe({ days, newest }: Addition, { units, weightUnit }: Profile): string {
-  const lines = [[...new Set([days.from, days.to])].map(formatFullDate).join(' to ')];
+  const lines = [formatDayRange(days)];
   if (newest.kind === 'weight') {
     lines.push(copy.import.latest(formatAmount(newest.value.kg, weightUnit)));
   } else if (newest.kind === 'measurement') {

@@ -1,6 +1,6 @@
 import { MAX_FILE_MEGABYTES } from '#core/import/problems.ts';
 import type { Kind } from '#core/records/kinds.ts';
-import { counted, formatCount } from '#core/words.ts';
+import { counted, formatCount, plural } from '#core/words.ts';
 
 const entries = (count: number) => counted(count, 'entry', 'entries');
 
@@ -59,7 +59,7 @@ export const copy = {
     others: (count: number) => counted(count, 'other entry', 'other entries'),
     latest: (amount: string) => `Latest: ${amount}`,
     alreadyHere: (count: number) =>
-      `${entries(count)} in this file ${count === 1 ? 'is' : 'are'} already here.`,
+      `${entries(count)} in this file ${plural(count, 'is', 'are')} already here.`,
     nothingNew: 'No new entries',
     settings: {
       label: 'Restore profile and settings',

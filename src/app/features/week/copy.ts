@@ -1,9 +1,8 @@
-import { dotted } from '#app/ui/workout/copy.ts';
 import type { Preferences } from '#core/plan/preferences.ts';
 import type { Weekday } from '#core/time/day.ts';
 import { shortWeekday, WEEKDAY_NAMES } from '#core/time/format.ts';
 import type { Activity, WeekDay, WeekPlan } from '#core/training/week.ts';
-import { counted, listed } from '#core/words.ts';
+import { counted, dotted, listed, plural } from '#core/words.ts';
 
 const ACTIVITIES: Record<Activity, string> = {
   strength: 'Strength',
@@ -26,7 +25,7 @@ export const copy = {
     workoutsDone > goal ? `${workoutsDone}` : `${workoutsDone} of ${goal}`,
   caption: ({ workoutsDone, goal, minutesDone }: WeekPlan) =>
     dotted(
-      Math.max(workoutsDone, goal) === 1 ? 'workout' : 'workouts',
+      plural(Math.max(workoutsDone, goal), 'workout'),
       minutesDone > 0 && counted(minutesDone, 'minute'),
     ),
   noStreak: 'A walk or a workout can start a new streak.',

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { distinct } from '#core/lists.ts';
 import { MAX_DUMBBELLS } from '#core/plan/preferences.ts';
 import { dumbbellUnitOf, formatLoad, readLoad } from '#core/session/dumbbells.ts';
 import { UNITS, type WeightUnit } from '#core/units/units.ts';
@@ -11,7 +12,7 @@ import { copy } from './copy.ts';
 const COMMON_WEIGHTS = { kg: [1, 2, 3, 4, 5, 6, 8, 10, 12], lb: [2, 3, 5, 8, 10, 12, 15, 20, 25] };
 
 function distinctRising(weights: readonly number[]): number[] {
-  return [...new Set(weights)].sort((a, b) => a - b);
+  return distinct(weights).sort((a, b) => a - b);
 }
 
 interface Props {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { CAUTIONS, JOINTS } from '#core/catalog/exercise.ts';
 import { CAUTION_NAMES, JOINT_NAMES } from '#core/catalog/names.ts';
 import { CLEARANCE_REASONS, type Limits } from '#core/limits/limits.ts';
+import { union } from '#core/lists.ts';
 import { capitalised } from '#core/words.ts';
 import { AnyOf, optionsOf } from '../choices.tsx';
 import { copy } from './copy.ts';
@@ -22,7 +23,7 @@ interface Props {
 }
 
 export function LimitChips({ limits, namedMoves, onChange }: Props): ReactNode {
-  const moves = [...new Set([...namedMoves, ...limits.without])];
+  const moves = union(namedMoves, limits.without);
   const pace = limits.lowImpact ? ('lowImpact' as const) : null;
   return (
     <>

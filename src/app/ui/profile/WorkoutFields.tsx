@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { GEAR } from '#core/catalog/exercise.ts';
 import { EQUIPMENT_NAMES } from '#core/catalog/names.ts';
+import { distinct } from '#core/lists.ts';
 import { ACTIVITY_LEVELS, SESSION_LENGTHS } from '#core/plan/preferences.ts';
 import { AnyOf, optionsOf, Segments } from '../choices.tsx';
 import { Tiles } from '../Tiles.tsx';
@@ -23,7 +24,7 @@ export function WorkoutFields({ control }: ProfileFieldsProps): ReactNode {
   const { field: gear } = useController({ control, name: 'gear' });
   const { field: dumbbells } = useController({ control, name: 'dumbbellsKg' });
   // The coach can save a length that is not one of the usual three.
-  const lengths = [...new Set([...SESSION_LENGTHS, minutes.value])].sort((a, b) => a - b);
+  const lengths = distinct([...SESSION_LENGTHS, minutes.value]).sort((a, b) => a - b);
 
   return (
     <>

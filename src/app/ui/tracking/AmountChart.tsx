@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { DayValue } from '#core/charts/axes.ts';
 import type { Series } from '#core/charts/span.ts';
 import { smoothedTrend } from '#core/charts/trend.ts';
+import { distinct } from '#core/lists.ts';
 import { type Day, daysBetween } from '#core/time/day.ts';
 import { formatDay, formatFullDate } from '#core/time/format.ts';
 import {
@@ -11,6 +12,7 @@ import {
   formatChange,
 } from '#core/units/formatAmount.ts';
 import type { Unit } from '#core/units/units.ts';
+import { dotted } from '#core/words.ts';
 import { LineChart } from '../charts/LineChart.tsx';
 import { Stack } from '../layout.tsx';
 import { Text } from '../Text.tsx';
@@ -43,7 +45,7 @@ export function AmountChart({ name, series, unit, minSpan, goal, today }: Props)
     first === last
       ? copy.oneEntry
       : copy.change(change, lengthInDays(series, first.date, last.date));
-  const ends = [...new Set([first, last])].map(({ date, value }) =>
+  const ends = distinct([first, last]).map(({ date, value }) =>
     copy.amountOn(formatAmount(value, unit), formatFullDate(date)),
   );
   const points = series.points.map(({ date, value }) => ({
@@ -59,7 +61,7 @@ export function AmountChart({ name, series, unit, minSpan, goal, today }: Props)
         points={points}
         days={series.days}
         summary={copy.spokenChart(name, ends, sentence)}
-        describe={({ date, stored }) => `${formatAmount(stored, unit)} · ${formatDay(date, today)}`}
+        describe={({ date, stored }) => dotted(formatAmount(stored, unit), formatDay(date, today))}
         formatAxis={(amount) => formatAxisAmount(amount, unit)}
         minSpan={amountIn(minSpan, unit)}
         trend={{ points: smoothedTrend(points), label: copy.trend }}

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { plannedMoves } from '#core/plan/plannedMoves.ts';
 import type { Completion } from '#core/records/kinds/plan.ts';
 import type { WeightUnit } from '#core/units/units.ts';
+import { dotted } from '#core/words.ts';
 import { InfoRow, RowGroup } from '../rows.tsx';
-import { copy, describeSet, dotted, PHASE_NAMES } from './copy.ts';
+import { copy, describeSet, PHASE_NAMES } from './copy.ts';
 import { MoveRow } from './MoveRow.tsx';
 
 interface Props {

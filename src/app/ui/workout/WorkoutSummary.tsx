@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LEVEL_NAMES } from '#core/catalog/names.ts';
 import type { Workout } from '#core/plan/workout.ts';
-import { counted } from '#core/words.ts';
+import { counted, dotted } from '#core/words.ts';
 import { Row, Stack } from '../layout.tsx';
 import { Text } from '../Text.tsx';
-import { dotted } from './copy.ts';
 import { MovePoster } from './MovePoster.tsx';
 
 const STRIP_LENGTH = 4;

@@ -7,7 +7,7 @@ import type { Rating } from '#core/records/kinds/feedback.ts';
 import { formatLoad } from '#core/session/dumbbells.ts';
 import type { WeekPlan } from '#core/training/week.ts';
 import type { WeightUnit } from '#core/units/units.ts';
-import { capitalised, counted, listed } from '#core/words.ts';
+import { capitalised, counted, dotted, listed } from '#core/words.ts';
 
 export const PHASE_NAMES: Record<Phase, string> = {
   warmup: 'Warm-up',
@@ -20,11 +20,6 @@ export const RATING_NAMES: Record<Rating, string> = {
   right: 'Just right',
   hard: 'Too hard',
 };
-
-/** "Seated · Gentle", without the facts that are missing. */
-export function dotted(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
 
 /** "8 reps", "30 seconds each side" */
 export function describeAmount({ item, exercise }: PlannedMove): string {

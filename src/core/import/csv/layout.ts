@@ -1,3 +1,4 @@
+import { distinct } from '#core/lists.ts';
 import { type FileUnit, type Measured, unitIn } from './amounts.ts';
 import { headingOf, isAboutInjections, isBodyPart, isSubject, type Role } from './headings.ts';
 import { clockIn, momentIn } from './moments.ts';
@@ -76,7 +77,7 @@ function weightColumnsOf(table: Table, date: Column, value: Column | undefined):
     const before = plainest.find((column) => column.index === index - 1);
     return before && unitIn(before.words, 'weight') === 'st' && words.length === 1;
   });
-  if (named.length > 0) return [...new Set(pounds ? [...plainest, pounds] : plainest)];
+  if (named.length > 0) return distinct(pounds ? [...plainest, pounds] : plainest);
   if (!value || columnsFor(table, 'type').length > 0) return [];
 
   // A bare "Value" is a weight where the title or a unit says so.

@@ -1,3 +1,4 @@
+import { distinct } from '#core/lists.ts';
 import type { Day } from '#core/time/day.ts';
 import { formatFullDate } from '#core/time/format.ts';
 import type { Pace } from '../pace.ts';
@@ -76,7 +77,7 @@ function unitQuestion(all: readonly WrittenAmount[], measured: Measured): Questi
 }
 
 function nameQuestion(topic: Topic, text: string, names: readonly (string | null)[]): Question {
-  const options = [...new Set(names)].flatMap((name) => (name ? { value: name, label: name } : []));
+  const options = distinct(names).flatMap((name) => (name ? { value: name, label: name } : []));
   return { topic, text, options: options.slice(0, MAX_PEOPLE), chosen: null };
 }
 

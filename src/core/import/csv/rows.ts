@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { sumOf } from '#core/lists.ts';
 import type { Pace } from '../pace.ts';
 import { MAX_CSV_COLUMNS, MAX_CSV_LINES, refusals, UnusableFile } from '../problems.ts';
 import { headingOf } from './headings.ts';
@@ -54,7 +55,7 @@ function delimiterOf(text: string): string {
 }
 
 function linesIn(cells: readonly string[]): number {
-  return cells.reduce((sum, cell) => sum + (cell.match(/\n/g)?.length ?? 0), 1);
+  return 1 + sumOf(cells, (cell) => cell.match(/\n/g)?.length ?? 0);
 }
 
 export function cellAt({ cells }: Row, column: CellSource | undefined): string {
