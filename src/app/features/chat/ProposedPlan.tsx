@@ -32,7 +32,7 @@ export function ProposedPlan({ plan }: { plan: Plan }): ReactNode {
   }
   return (
     <Card>
-      <WorkoutSummary workout={plan.workout} />
+      <WorkoutSummary workout={workout} />
       <Button label={copy.review} onPress={review} />
     </Card>
   );
