@@ -1,9 +1,7 @@
-import { openAsync } from '@op-engineering/op-sqlite';
 import { AppRegistry } from 'react-native';
 import { createApp } from '#app/createApp.tsx';
-import { localAccountPorts } from '#dev/stand-ins/localAccountPorts.ts';
+import { accountStandIns } from '#dev/stand-ins/accountStandIns.ts';
 import { devicePorts } from '#native/devicePorts.ts';
-import { opSqlite } from '#native/opSqlite.ts';
 import { NativeDevice } from '#native/specs/NativeDevice.ts';
 import app from '../../app.json';
 
@@ -11,11 +9,6 @@ import app from '../../app.json';
 const DEV_SERVER = 'http://127.0.0.1:3000';
 
 const device = devicePorts({ ...NativeDevice.getSettings(), serverUrl: DEV_SERVER });
-const account = localAccountPorts({
-  http: device.http,
-  // A file of its own, because a store's records outlive "Delete data".
-  openSql: async () => opSqlite(await openAsync({ name: 'test-store.sqlite' })),
-});
-const App = createApp({ ...device, ...account });
+const App = createApp({ ...device, ...accountStandIns(device.http) });
 
 AppRegistry.registerComponent(app.name, () => App);

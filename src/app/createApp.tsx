@@ -5,15 +5,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Ports } from './ports/Ports.ts';
 import { Shell } from './shell/Shell.tsx';
-import { type AppState, startState } from './state/startState.ts';
+import { type AtomStore, startState } from './state/startState.ts';
 import { PickerContext } from './ui/DateTimeField.tsx';
-import { Canvas, Loading, ProblemState } from './ui/states.tsx';
+import { LoadingCanvas, ProblemState } from './ui/states.tsx';
 import { ThemeProvider } from './ui/theme.tsx';
 
 /** The whole app, on whatever device the ports stand for. */
 export function createApp(ports: Ports): ComponentType {
   // Android can mount the app again in a runtime that lives on, so the start is kept outside it.
-  let started: Promise<AppState> | undefined;
+  let started: Promise<AtomStore> | undefined;
 
   return function App() {
     const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -38,13 +38,7 @@ export function createApp(ports: Ports): ComponentType {
                   <ProblemState onRetry={resetErrorBoundary} />
                 )}
               >
-                <Suspense
-                  fallback={
-                    <Canvas>
-                      <Loading />
-                    </Canvas>
-                  }
-                >
+                <Suspense fallback={<LoadingCanvas />}>
                   <Shell starting={starting} />
                 </Suspense>
               </ErrorBoundary>

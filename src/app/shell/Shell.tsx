@@ -4,18 +4,13 @@ import { LimitationsQuestion } from '#app/features/account/index.ts';
 import { SafetyNotice } from '#app/features/chat/index.ts';
 import { RootNavigator } from '#app/navigation/RootNavigator.tsx';
 import { isProfileLoadedAtom } from '#app/state/profile.ts';
-import type { AppState } from '#app/state/startState.ts';
-import { Canvas, Loading } from '#app/ui/states.tsx';
+import type { AtomStore } from '#app/state/startState.ts';
+import { LoadingCanvas } from '#app/ui/states.tsx';
 import { BackgroundWork } from './BackgroundWork.tsx';
 import { Toasts } from './Toasts.tsx';
 
 function LoadedApp(): ReactNode {
-  if (!useAtomValue(isProfileLoadedAtom))
-    return (
-      <Canvas>
-        <Loading />
-      </Canvas>
-    );
+  if (!useAtomValue(isProfileLoadedAtom)) return <LoadingCanvas />;
   return (
     <Toasts>
       <RootNavigator />
@@ -26,7 +21,7 @@ function LoadedApp(): ReactNode {
   );
 }
 
-export function Shell({ starting }: { starting: Promise<AppState> }): ReactNode {
+export function Shell({ starting }: { starting: Promise<AtomStore> }): ReactNode {
   return (
     <Provider store={use(starting)}>
       <LoadedApp />

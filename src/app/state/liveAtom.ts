@@ -1,11 +1,9 @@
-import { type Atom, atom, type Getter, useAtomValue } from 'jotai';
+import { type Atom, atom, type Getter } from 'jotai';
 import { unwrap } from 'jotai/utils';
-import { useMemo } from 'react';
 import type { Topic } from '#app/data/store/database.ts';
 import type { Slot } from '#app/data/store/deviceState.ts';
 import type { Records } from '#app/data/store/records.ts';
 import { sumOf } from '#core/lists.ts';
-import type { Entry, Kind } from '#core/records/kinds.ts';
 import { wipeCountAtom } from './memberAtom.ts';
 import { servicesAtom } from './services.ts';
 
@@ -42,14 +40,4 @@ export function liveAtom<T>(
 
 export function slotAtom<T>(slot: Slot<T>): Atom<T | undefined> {
   return liveAtom([slot.topic], (_records, get) => slot.read(get(servicesAtom).database));
-}
-
-/** Undefined while loading, and null when there is no such record. */
-export function useEntry<K extends Kind>(kind: K, id: string | null): Entry<K> | null | undefined {
-  const entryAtom = useMemo(
-    (): Atom<Entry<K> | null | undefined> =>
-      id === null ? atom(null) : liveAtom([kind], (records) => records.get(kind, id)),
-    [kind, id],
-  );
-  return useAtomValue(entryAtom);
 }

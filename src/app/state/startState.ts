@@ -5,10 +5,10 @@ import { refreshAtom } from './liveAtom.ts';
 import { wipeCountAtom } from './memberAtom.ts';
 import { servicesAtom } from './services.ts';
 
-export type AppState = ReturnType<typeof createStore>;
+export type AtomStore = ReturnType<typeof createStore>;
 
 /** Opens the database and gives atoms that follow it. */
-export async function startState(ports: Ports): Promise<AppState> {
+export async function startState(ports: Ports): Promise<AtomStore> {
   const store = await openStore(ports);
   const state = createStore();
   state.set(servicesAtom, { ...store, ports });

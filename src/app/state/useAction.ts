@@ -27,20 +27,20 @@ export function useAction<Args extends unknown[]>(
   // Two taps can land before React renders the first one's state.
   const isBusy = useRef(false);
 
-  function run(...args: Args) {
+  async function attempt(args: Args) {
     if (isBusy.current && !allowsRepeats) return;
     isBusy.current = true;
     setIsRunning(true);
-    work(...args)
-      .catch((error: unknown) => {
-        crashes.report(error);
-        toast({ text: problem });
-      })
-      .finally(() => {
-        isBusy.current = false;
-        setIsRunning(false);
-      });
+    try {
+      await work(...args);
+    } catch (error) {
+      crashes.report(error);
+      toast({ text: problem });
+    } finally {
+      isBusy.current = false;
+      setIsRunning(false);
+    }
   }
 
-  return { run, isRunning };
+  return { run: (...args) => void attempt(args), isRunning };
 }

@@ -58,9 +58,17 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyProps)
 }
 
 /** A whole screen's ground, for what shows outside any navigator. */
-export function Canvas({ children }: { children: ReactNode }): ReactNode {
+function Canvas({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   return <View style={[styles.canvas, { backgroundColor: colors.canvas }]}>{children}</View>;
+}
+
+export function LoadingCanvas(): ReactNode {
+  return (
+    <Canvas>
+      <Loading />
+    </Canvas>
+  );
 }
 
 interface ProblemProps {

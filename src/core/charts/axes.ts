@@ -10,6 +10,10 @@ export interface DayValue {
 export type Extent = [start: number, end: number];
 export type Gridlines = [low: number, middle: number, high: number];
 
+/** An axis spans at least this much, so that daily wobble looks small. */
+export const MIN_AXIS_KG = 4;
+export const MIN_AXIS_CM = 6;
+
 /** Steps this fine leave little of the plot empty once both ends are rounded outwards. */
 const ROUNDING_STEPS = 6;
 

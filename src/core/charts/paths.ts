@@ -13,6 +13,9 @@ export function linePath(points: readonly Point[]): string {
   return points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${at(x, y)}`).join('');
 }
 
+/** More dots than a month's would run together, so a longer line has none. */
+export const MAX_DOTS = 31;
+
 export function dotsPath(points: readonly Point[], radius: number): string {
   const halfCircle = (across: number) => `a${radius} ${radius} 0 1 0 ${across} 0`;
   const circle = `${halfCircle(2 * radius)}${halfCircle(-2 * radius)}z`;

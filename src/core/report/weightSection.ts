@@ -1,6 +1,13 @@
-import { dayScale, gridlinesAround, spreadDays, valueScale } from '#core/charts/axes.ts';
-import { dotsPath, linePath } from '#core/charts/paths.ts';
+import {
+  dayScale,
+  gridlinesAround,
+  MIN_AXIS_KG,
+  spreadDays,
+  valueScale,
+} from '#core/charts/axes.ts';
+import { dotsPath, linePath, MAX_DOTS } from '#core/charts/paths.ts';
 import { MEASUREMENT_KINDS } from '#core/records/kinds/measurement.ts';
+import type { Day, DayRange } from '#core/time/day.ts';
 import { formatFullDate } from '#core/time/format.ts';
 import {
   amountIn,
@@ -10,21 +17,35 @@ import {
 } from '#core/units/formatAmount.ts';
 import { LENGTH_UNIT_OF, UNITS } from '#core/units/units.ts';
 import { formatCount, plural } from '#core/words.ts';
-import { figures, heading, LEFT, type Mark, nothingLogged, RIGHT, rule, STYLES } from './marks.ts';
+import {
+  figures,
+  heading,
+  LEFT,
+  type Mark,
+  nothingLogged,
+  RIGHT,
+  rule,
+  STYLES,
+  type TextMark,
+} from './marks.ts';
 import type { Report } from './report.ts';
 
 const TITLE = 'Weight';
-/** As in the app, so that daily wobble looks small on paper too. */
-const MIN_AXIS_SPAN_KG = 4;
-const MAX_DOTS = 31;
 const DATE_LABELS = 5;
 
 /** From the section's heading. */
 const PLOT = { top: 62, bottom: 210, left: LEFT + 52, inset: 4 };
 
+/** The dates at the ends lean inwards, to stay on the page. */
+function alignmentOf(day: Day, { from, to }: DayRange): TextMark['align'] {
+  if (from === to) return 'center';
+  if (day === from) return 'left';
+  return day === to ? 'right' : 'center';
+}
+
 function chart({ weightPoints, days, profile: { weightUnit } }: Report, top: number): Mark[] {
   const values = weightPoints.map(({ value }) => amountIn(value, weightUnit));
-  const gridlines = gridlinesAround(values, amountIn(MIN_AXIS_SPAN_KG, weightUnit));
+  const gridlines = gridlinesAround(values, amountIn(MIN_AXIS_KG, weightUnit));
   const xOf = dayScale(days, [PLOT.left + PLOT.inset, RIGHT - PLOT.inset]);
   const yOf = valueScale(gridlines, [top + PLOT.bottom, top + PLOT.top]);
   const points = weightPoints.map(({ date, value }) => ({
@@ -38,10 +59,8 @@ function chart({ weightPoints, days, profile: { weightUnit } }: Report, top: num
   });
 
   for (const day of spreadDays(days, DATE_LABELS)) {
-    const isBetweenEnds = (day === days.from) === (day === days.to);
-    const end = day === days.from ? 'left' : 'right';
     const place = { x: xOf(day), y: top + PLOT.bottom + 14 };
-    const align = isBetweenEnds ? 'center' : end;
+    const align = alignmentOf(day, days);
     marks.push({ ...STYLES.caption, ...place, text: formatFullDate(day), align });
   }
 

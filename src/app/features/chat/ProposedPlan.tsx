@@ -7,7 +7,7 @@ import { todayAtom } from '#app/state/time.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { LinkRow, RowGroup } from '#app/ui/rows.tsx';
-import { STATUS_NAMES } from '#app/ui/workout/statusNames.ts';
+import { STATUS_NAMES } from '#app/ui/workout/copy.ts';
 import { WorkoutSummary } from '#app/ui/workout/WorkoutSummary.tsx';
 import { copy } from './copy.ts';
 

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { usePagedEntries } from '#app/state/usePagedEntries.ts';
 import { Divider } from '#app/ui/layout.tsx';
 import { ScreenFrame, ScreenTitle, useGutter } from '#app/ui/Screen.tsx';
@@ -13,7 +13,7 @@ export function WorkoutsScreen(): ReactNode {
   const { entries, loadMore } = usePagedEntries('plan', { facet: 'completed' });
   return (
     <ScreenFrame>
-      <FlashList
+      <FlatList
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <WorkoutRow plan={item} />}

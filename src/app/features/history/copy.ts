@@ -1,4 +1,4 @@
-import { describeMinutes } from '#app/ui/workout/copy.ts';
+import { describeMinutes } from '#app/ui/workout/describe.ts';
 import { counted } from '#core/words.ts';
 
 export const copy = {

@@ -7,6 +7,7 @@ import { Loading } from '#app/ui/states.tsx';
 import { AmountChart } from '#app/ui/tracking/AmountChart.tsx';
 import { Figure } from '#app/ui/tracking/Figure.tsx';
 import { SpanPicker } from '#app/ui/tracking/SpanPicker.tsx';
+import { MIN_AXIS_CM } from '#core/charts/axes.ts';
 import { CHART_SPANS } from '#core/charts/span.ts';
 import type { Entry } from '#core/records/kinds.ts';
 import { formatDay } from '#core/time/format.ts';
@@ -15,8 +16,6 @@ import { LENGTH_UNIT_OF } from '#core/units/units.ts';
 import { capitalised } from '#core/words.ts';
 import { seriesAtom, spanAtom } from './atoms.ts';
 import { copy } from './copy.ts';
-
-const MIN_AXIS_CM = 6;
 
 function Period(): ReactNode {
   const [span, setSpan] = useAtom(spanAtom);

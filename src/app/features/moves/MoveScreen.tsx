@@ -7,7 +7,7 @@ import { Screen } from '#app/ui/Screen.tsx';
 import { EmptyState } from '#app/ui/states.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { Bullets } from '#app/ui/workout/Bullets.tsx';
-import { describeEquipment, describeMove } from '#app/ui/workout/copy.ts';
+import { describeEquipment, describeMove } from '#app/ui/workout/describe.ts';
 import { MoveRow } from '#app/ui/workout/MoveRow.tsx';
 import { MoveSteps } from '#app/ui/workout/MoveSteps.tsx';
 import { findExercise } from '#core/catalog/catalog.ts';

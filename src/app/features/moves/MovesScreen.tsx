@@ -12,7 +12,7 @@ import { EmptyState } from '#app/ui/states.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { TextField } from '#app/ui/TextField.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
-import { describeMove } from '#app/ui/workout/copy.ts';
+import { describeMove } from '#app/ui/workout/describe.ts';
 import { MoveRow } from '#app/ui/workout/MoveRow.tsx';
 import { searchMoves } from '#core/catalog/searchMoves.ts';
 import { constraintsFor } from '#core/plan/constraints.ts';
@@ -71,7 +71,6 @@ export function MovesScreen({ navigation }: ScreenProps<'Moves'>): ReactNode {
 
   return (
     <ScreenFrame>
-      {/* FlashList throws when a row is measured just after typing has filtered it out. */}
       <FlatList
         data={moves}
         keyExtractor={({ id }) => id}

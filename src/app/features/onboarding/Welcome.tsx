@@ -4,6 +4,7 @@ import { saveProfile } from '#app/data/profile.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
 import { useAction } from '#app/state/useAction.ts';
+import { useOpenPage } from '#app/state/useOpenPage.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Hero } from '#app/ui/Hero.tsx';
 import { Disclaimer } from '#app/ui/profile/Disclaimer.tsx';
@@ -18,7 +19,8 @@ import { copy } from './copy.ts';
 const PICTURED_MOVES = ['seated-march', 'standing-side-stretch', 'suitcase-march'];
 
 export function Welcome({ onAccepted }: { onAccepted: () => void }): ReactNode {
-  const { clock, http } = usePorts();
+  const { clock } = usePorts();
+  const openPrivacy = useOpenPage('/privacy');
   const { isStacked } = useTheme();
   const records = useRecords();
   const navigation = useAppNavigation();
@@ -45,7 +47,7 @@ export function Welcome({ onAccepted }: { onAccepted: () => void }): ReactNode {
           <PosterArches exerciseIds={PICTURED_MOVES} />
         </Hero>
       </View>
-      <Disclaimer serverUrl={http.baseUrl} />
+      <Disclaimer onOpenPrivacy={openPrivacy} />
       {isStacked && actions}
       {isSigningIn && (
         <ConfirmSheet

@@ -109,5 +109,4 @@ export const copy = {
   manageIn: (store: StoreName) => `Change or cancel in ${STORES[store]}`,
   managedElsewhere: (store: StoreName) =>
     `${capitalised(STORES[store])} bills it, so change or cancel it there`,
-  pageProblem: "That page couldn't be opened. Please try again.",
 };

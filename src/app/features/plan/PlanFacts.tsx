@@ -6,7 +6,7 @@ import { Card } from '#app/ui/Card.tsx';
 import { type Glyph, Icon } from '#app/ui/Icon.tsx';
 import { Row, Stack } from '#app/ui/layout.tsx';
 import { Text } from '#app/ui/Text.tsx';
-import { describeEquipment } from '#app/ui/workout/copy.ts';
+import { describeEquipment } from '#app/ui/workout/describe.ts';
 import { LEVEL_NAMES } from '#core/catalog/names.ts';
 import type { Workout } from '#core/plan/workout.ts';
 import { equipmentFor } from '#core/session/equipment.ts';

@@ -8,7 +8,7 @@ import { servicesAtom } from '#app/state/services.ts';
 import { Fill, Row, Stack } from '#app/ui/layout.tsx';
 import { Loading } from '#app/ui/states.tsx';
 import { Text } from '#app/ui/Text.tsx';
-import { describePart } from '#app/ui/workout/copy.ts';
+import { describePart } from '#app/ui/workout/describe.ts';
 import { MovePoster, THUMBNAIL_SIZE } from '#app/ui/workout/MovePoster.tsx';
 import { sceneOf } from '#core/session/scene.ts';
 import { copy } from './copy.ts';

@@ -5,7 +5,7 @@ import type { ScreenProps } from '#app/navigation/routes.ts';
 import { entitlementAtom, isEntitledAtom } from '#app/state/access.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { todayAtom } from '#app/state/time.ts';
-import { Canvas, Loading } from '#app/ui/states.tsx';
+import { LoadingCanvas } from '#app/ui/states.tsx';
 import { copy } from './copy.ts';
 import { usePlanNavigation } from './usePlanNavigation.ts';
 
@@ -34,9 +34,5 @@ export function StartWorkoutScreen({ navigation }: ScreenProps<'StartWorkout'>):
     if (isKnown) moveOn();
   }, [isKnown]);
 
-  return (
-    <Canvas>
-      <Loading />
-    </Canvas>
-  );
+  return <LoadingCanvas />;
 }

@@ -1,4 +1,4 @@
-import { describeMinutes } from '#app/ui/workout/copy.ts';
+import { describeMinutes } from '#app/ui/workout/describe.ts';
 import { LEVEL_NAMES } from '#core/catalog/names.ts';
 import type { Workout } from '#core/plan/workout.ts';
 import { capitalised, counted } from '#core/words.ts';

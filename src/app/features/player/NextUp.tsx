@@ -8,7 +8,7 @@ import { Fill } from '#app/ui/layout.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
 import { radius, size, space } from '#app/ui/tokens.ts';
-import { describeSet } from '#app/ui/workout/copy.ts';
+import { describeSet } from '#app/ui/workout/describe.ts';
 import { MovePoster } from '#app/ui/workout/MovePoster.tsx';
 import type { Segment } from '#core/plan/timeline.ts';
 import { copy } from './copy.ts';

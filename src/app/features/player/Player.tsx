@@ -9,7 +9,7 @@ import { useWorkoutGate } from '#app/state/workoutGate.ts';
 import { ScreenFrame } from '#app/ui/Screen.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
 import { space } from '#app/ui/tokens.ts';
-import { describePart } from '#app/ui/workout/copy.ts';
+import { describePart } from '#app/ui/workout/describe.ts';
 import { GateSheet } from '#app/ui/workout/GateSheet.tsx';
 import { SwapSheet } from '#app/ui/workout/SwapSheet.tsx';
 import type { Workout } from '#core/plan/workout.ts';

@@ -3,7 +3,7 @@ import { type ReactNode, useCallback } from 'react';
 import { StatusBar } from 'react-native';
 import type { ScreenProps } from '#app/navigation/routes.ts';
 import { usePorts } from '#app/state/services.ts';
-import { Canvas, Loading } from '#app/ui/states.tsx';
+import { LoadingCanvas } from '#app/ui/states.tsx';
 import { AlwaysDark } from '#app/ui/theme.tsx';
 import { Player } from './Player.tsx';
 import { useOpening } from './useOpening.ts';
@@ -17,13 +17,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
   return (
     <AlwaysDark>
       {isFocused && <StatusBar barStyle="light-content" />}
-      {opening ? (
-        <Player key={opening.plan.id} {...opening} />
-      ) : (
-        <Canvas>
-          <Loading />
-        </Canvas>
-      )}
+      {opening ? <Player key={opening.plan.id} {...opening} /> : <LoadingCanvas />}
     </AlwaysDark>
   );
 }

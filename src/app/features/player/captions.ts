@@ -1,4 +1,4 @@
-import { describeAmount, describeEquipment, describePart } from '#app/ui/workout/copy.ts';
+import { describeAmount, describeEquipment, describePart } from '#app/ui/workout/describe.ts';
 import type { Segment } from '#core/plan/timeline.ts';
 import type { Workout } from '#core/plan/workout.ts';
 import { equipmentFor } from '#core/session/equipment.ts';

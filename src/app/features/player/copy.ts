@@ -1,4 +1,4 @@
-import { describeMinutes } from '#app/ui/workout/copy.ts';
+import { describeMinutes } from '#app/ui/workout/describe.ts';
 import { MINUTE_SECONDS } from '#core/plan/timeline.ts';
 import { counted } from '#core/words.ts';
 

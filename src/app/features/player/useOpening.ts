@@ -6,7 +6,7 @@ import { readPlayback } from '#app/data/playback.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { admittedPlanIdAtom } from '#app/state/plans.ts';
 import { servicesAtom } from '#app/state/services.ts';
-import type { AppState } from '#app/state/startState.ts';
+import type { AtomStore } from '#app/state/startState.ts';
 import { toastAtom } from '#app/state/toast.ts';
 import { type Playback, resume } from '#core/session/playback.ts';
 
@@ -15,7 +15,7 @@ interface Opening {
   initial: Playback;
 }
 
-async function open(state: AppState, planId: string): Promise<Opening | null> {
+async function open(state: AtomStore, planId: string): Promise<Opening | null> {
   const services = state.get(servicesAtom);
   const isAdmitted = state.get(admittedPlanIdAtom) === planId;
   state.set(admittedPlanIdAtom, null);

@@ -1,4 +1,4 @@
-import { describeSet } from '#app/ui/workout/copy.ts';
+import { describeSet } from '#app/ui/workout/describe.ts';
 import type { Exercise } from '#core/catalog/exercise.ts';
 import { itemFor } from '#core/plan/amounts.ts';
 import type { Effort } from '#core/training/strengthTrends.ts';

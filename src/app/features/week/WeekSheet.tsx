@@ -8,17 +8,12 @@ import { Button } from '#app/ui/Button.tsx';
 import { AnyOf } from '#app/ui/choices.tsx';
 import { Sheet } from '#app/ui/Sheet.tsx';
 import { Stepper, wholeNumbers } from '#app/ui/Stepper.tsx';
+import { WEEKDAY_OPTIONS } from '#app/ui/weekdayOptions.ts';
 import type { Preferences } from '#core/plan/preferences.ts';
 import { WEEKDAYS } from '#core/time/day.ts';
-import { shortWeekday, WEEKDAY_NAMES } from '#core/time/format.ts';
 import { copy } from './copy.ts';
 
 const GOALS = wholeNumbers({ min: 1, max: WEEKDAYS.length });
-const DAYS = WEEKDAYS.map((value) => ({
-  value,
-  label: shortWeekday(value),
-  spokenLabel: WEEKDAY_NAMES[value],
-}));
 
 /** Each change is saved as it is made. */
 export function WeekSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -53,14 +48,14 @@ export function WeekSheet({ onClose }: { onClose: () => void }): ReactNode {
       <AnyOf
         label={copy.settings.lowDays}
         hint={copy.settings.lowDaysHint(injectionDay)}
-        options={DAYS}
+        options={WEEKDAY_OPTIONS}
         values={week.lowDays}
         onChange={(lowDays) => save.run({ lowDays })}
       />
       <AnyOf
         label={copy.settings.busyDays}
         hint={copy.settings.busyDaysHint}
-        options={DAYS}
+        options={WEEKDAY_OPTIONS}
         values={week.busyDays}
         onChange={(busyDays) => save.run({ busyDays })}
       />

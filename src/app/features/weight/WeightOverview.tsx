@@ -7,14 +7,13 @@ import { Loading } from '#app/ui/states.tsx';
 import { AmountChart } from '#app/ui/tracking/AmountChart.tsx';
 import { Figure } from '#app/ui/tracking/Figure.tsx';
 import { SpanPicker } from '#app/ui/tracking/SpanPicker.tsx';
+import { MIN_AXIS_KG } from '#core/charts/axes.ts';
 import { CHART_SPANS } from '#core/charts/span.ts';
 import type { Entry } from '#core/records/kinds.ts';
 import { formatDay } from '#core/time/format.ts';
 import { formatAmount } from '#core/units/formatAmount.ts';
 import { seriesAtom, spanAtom } from './atoms.ts';
 import { copy } from './copy.ts';
-
-const MIN_AXIS_KG = 4;
 
 // The chart and its picker watch their own atoms, so a new span draws the chart once.
 function Chart(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { dayScale, type DayValue, gridlinesAround, valueScale } from '#core/charts/axes.ts';
-import { dotsPath, linePath } from '#core/charts/paths.ts';
+import { dotsPath, linePath, MAX_DOTS } from '#core/charts/paths.ts';
 import { useTheme } from '../theme.tsx';
 import { space } from '../tokens.ts';
 import { ChartFrame } from './ChartFrame.tsx';
@@ -12,7 +12,6 @@ import { usePlot } from './plot.ts';
 
 const LINE_WIDTH = 3;
 const DOT_RADIUS = 4;
-const MAX_DOTS = 31;
 
 interface Props<P extends DayValue> extends ChartProps<P> {
   /** The axis spans at least this much, so that a small wobble looks small. */

@@ -1,7 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { Button } from '../Button.tsx';
 import { Icon } from '../Icon.tsx';
 import { Row, Stack } from '../layout.tsx';
@@ -13,7 +12,7 @@ const NOTES = [
   { glyph: Lock, title: copy.storageTitle, text: copy.storage },
 ];
 
-export function Disclaimer({ serverUrl }: { serverUrl: string }): ReactNode {
+export function Disclaimer({ onOpenPrivacy }: { onOpenPrivacy: () => void }): ReactNode {
   return (
     <>
       {NOTES.map(({ glyph, title, text }) => (
@@ -27,11 +26,7 @@ export function Disclaimer({ serverUrl }: { serverUrl: string }): ReactNode {
           </Text>
         </Stack>
       ))}
-      <Button
-        label={copy.privacy}
-        variant="plain"
-        onPress={() => void Linking.openURL(`${serverUrl}/privacy`)}
-      />
+      <Button label={copy.privacy} variant="plain" onPress={onOpenPrivacy} />
     </>
   );
 }

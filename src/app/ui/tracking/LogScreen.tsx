@@ -40,7 +40,6 @@ export function LogScreen<T extends { id: string }>({
 
   return (
     <ScreenFrame footer={footer}>
-      {/* FlashList can throw when its data shrinks while a row is being measured, as on a deletion. */}
       <FlatList
         data={entries}
         keyExtractor={({ id }) => id}

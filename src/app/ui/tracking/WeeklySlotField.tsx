@@ -1,20 +1,18 @@
 import type { ReactNode } from 'react';
 import type { WeeklySlot } from '#core/records/kinds/injectionSchedule.ts';
-import { type Weekday, WEEKDAYS } from '#core/time/day.ts';
-import { shortWeekday, WEEKDAY_NAMES } from '#core/time/format.ts';
+import type { Weekday } from '#core/time/day.ts';
 import { OneOf, type Option } from '../choices.tsx';
 import { DateTimeField } from '../DateTimeField.tsx';
 import { Stack } from '../layout.tsx';
+import { WEEKDAY_OPTIONS } from '../weekdayOptions.ts';
 import { copy } from './copy.ts';
 
 const FIRST_TIME = '09:00';
 
-const DAYS: Option<Weekday | 'none'>[] = WEEKDAYS.map((weekday) => ({
-  value: weekday,
-  label: shortWeekday(weekday),
-  spokenLabel: WEEKDAY_NAMES[weekday],
-}));
-const DAYS_OR_NONE: typeof DAYS = [...DAYS, { value: 'none', label: copy.noWeekday }];
+const DAYS_OR_NONE: Option<Weekday | 'none'>[] = [
+  ...WEEKDAY_OPTIONS,
+  { value: 'none', label: copy.noWeekday },
+];
 
 interface Props {
   value: WeeklySlot | null;
@@ -30,7 +28,7 @@ export function WeeklySlotField({ value, onChange, isOptional, error }: Props): 
     <Stack>
       <OneOf
         label={copy.weekday}
-        options={isOptional ? DAYS_OR_NONE : DAYS}
+        options={isOptional ? DAYS_OR_NONE : WEEKDAY_OPTIONS}
         value={value?.weekday ?? 'none'}
         error={error}
         onChange={(weekday) =>

@@ -4,7 +4,8 @@ import type { Completion } from '#core/records/kinds/plan.ts';
 import type { WeightUnit } from '#core/units/units.ts';
 import { dotted } from '#core/words.ts';
 import { InfoRow, RowGroup } from '../rows.tsx';
-import { copy, describeSet, PHASE_NAMES } from './copy.ts';
+import { copy, PHASE_NAMES } from './copy.ts';
+import { describeSet } from './describe.ts';
 import { MoveRow } from './MoveRow.tsx';
 
 interface Props {

@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     backgroundColor: VIDEO_BACKDROP,
     overflow: 'hidden',
   },
-  // Only for the poster. Android draws video on a SurfaceView, which ignores transforms.
+  // Only for the poster: the right side has a clip of its own.
   mirrored: { transform: [{ scaleX: -1 }] },
 });

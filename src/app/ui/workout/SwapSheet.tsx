@@ -11,7 +11,8 @@ import { Text } from '../Text.tsx';
 import { useTheme } from '../theme.tsx';
 import { radius, space } from '../tokens.ts';
 import { Touchable } from '../Touchable.tsx';
-import { copy, describeMove } from './copy.ts';
+import { copy } from './copy.ts';
+import { describeMove } from './describe.ts';
 import { MovePoster } from './MovePoster.tsx';
 
 interface Props {
