@@ -2,7 +2,7 @@ import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { appointmentPdf } from '#app/data/transfer/appointmentPdf.ts';
 import { readReport } from '#app/data/transfer/readReport.ts';
-import { unpaced } from '#core/import/pace.ts';
+import { unpaced } from '#core/pace.ts';
 import { printable } from '#core/report/printable.ts';
 import { reportPage } from '#core/report/reportPage.ts';
 import { addSampleHistory } from '#dev/scenarios/sampleHistory.ts';

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { unpaced } from '#core/import/pace.ts';
 import { MAX_FILE_BYTES } from '#core/import/problems.ts';
 import { readFile } from '#core/import/readFile.ts';
+import { unpaced } from '#core/pace.ts';
 import { addDays } from '#core/time/day.ts';
 import { entriesIn, readCsv } from './support.ts';
 

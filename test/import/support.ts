@@ -3,8 +3,8 @@ import { momentOf } from '#app/data/moment.ts';
 import { exportData } from '#app/data/transfer/exportData.ts';
 import { commitImport, previewImport } from '#app/data/transfer/importFile.ts';
 import { settle } from '#core/import/csv/settle.ts';
-import { unpaced } from '#core/import/pace.ts';
 import { readFile } from '#core/import/readFile.ts';
+import { unpaced } from '#core/pace.ts';
 import { randomIds } from '#native/randomIds.ts';
 import { testClock, testStore } from '#test/support/testStore.ts';
 

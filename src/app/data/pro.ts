@@ -14,7 +14,7 @@ import type { Device } from './session/device.ts';
 import { type Owner, ownerSlot } from './session/owner.ts';
 import { sessionFor } from './session/sessions.ts';
 import { defineSlot } from './store/deviceState.ts';
-import { takeTurns } from './store/takeTurns.ts';
+import { takeTurns } from './takeTurns.ts';
 
 /** It only opens screens: the server checks each request to the coach by its own clock. */
 export const entitlementSlot = defineSlot('entitlement', cachedEntitlementSchema.nullable(), null);

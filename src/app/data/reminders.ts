@@ -8,7 +8,7 @@ import {
 import { dayAt } from '#core/time/day.ts';
 import { readSchedule } from './profile.ts';
 import type { Records } from './store/records.ts';
-import { takeTurns } from './store/takeTurns.ts';
+import { takeTurns } from './takeTurns.ts';
 
 export interface ReminderKeeper {
   /** Makes the phone's pending reminders the planned ones. Calls run one at a time. */

@@ -6,7 +6,7 @@ import { LockedCoach } from '#app/features/paywall/index.ts';
 import { ProgressScreen } from '#app/features/progress/index.ts';
 import { SettingsScreen } from '#app/features/settings/index.ts';
 import { TodayScreen } from '#app/features/today/index.ts';
-import { isEntitledAtom } from '#app/state/access.ts';
+import { isEntitledAtom } from '#app/state/account/access.ts';
 import { isNewcomerAtom } from '#app/state/profile.ts';
 import type { TabRoutes } from './routes.ts';
 import { screenLayout } from './ScreenBoundary.tsx';

@@ -1,8 +1,8 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { useSignInUpkeep } from '#app/features/account/index.ts';
-import { missedChecksAtom, refreshEntitlementAtom } from '#app/state/access.ts';
-import { accountAtom } from '#app/state/account.ts';
+import { missedChecksAtom, refreshEntitlementAtom } from '#app/state/account/access.ts';
+import { accountAtom } from '#app/state/account/account.ts';
 import { usePorts } from '#app/state/services.ts';
 import { useRetry } from '#app/state/useRetry.ts';
 import { HOUR_MS } from '#core/time/day.ts';

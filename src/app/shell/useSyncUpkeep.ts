@@ -1,9 +1,9 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { keepInSync } from '#app/data/sync/keepInSync.ts';
-import { accountAtom } from '#app/state/account.ts';
+import { accountAtom } from '#app/state/account/account.ts';
+import { syncAtom, syncStatusAtom } from '#app/state/account/sync.ts';
 import { servicesAtom } from '#app/state/services.ts';
-import { syncAtom, syncStatusAtom } from '#app/state/sync.ts';
 
 export function useSyncUpkeep(): void {
   const { database, ports } = useAtomValue(servicesAtom);

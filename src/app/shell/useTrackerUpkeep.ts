@@ -1,10 +1,10 @@
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import type { Topic } from '#app/data/store/database.ts';
-import { reconcileRemindersAtom } from '#app/state/reminders.ts';
 import { servicesAtom } from '#app/state/services.ts';
-import { refreshStepsAtom } from '#app/state/steps.ts';
 import { nowAtom, todayAtom, zoneAtom } from '#app/state/time.ts';
+import { reconcileRemindersAtom } from '#app/state/tracking/reminders.ts';
+import { refreshStepsAtom } from '#app/state/tracking/steps.ts';
 import { MINUTE_MS } from '#core/time/day.ts';
 
 /** Every zone's midnight is a multiple of this, so a new day is read at once. */

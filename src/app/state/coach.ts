@@ -13,12 +13,12 @@ import {
 } from '#app/data/chat.ts';
 import { momentOf } from '#app/data/moment.ts';
 import { readProfile } from '#app/data/profile.ts';
-import { takeTurns } from '#app/data/store/takeTurns.ts';
+import { takeTurns } from '#app/data/takeTurns.ts';
 import { awaitsClearance } from '#core/plan/preferences.ts';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
 import { CHECK_ANSWERS, SAFETY_REPLY_WITH_CRISIS_LINE } from '#core/safety/wording.ts';
-import { refreshEntitlementAtom } from './access.ts';
-import { apiAtom } from './backend.ts';
+import { refreshEntitlementAtom } from './account/access.ts';
+import { apiAtom } from './account/backend.ts';
 import { memberAtom, wipeCountAtom } from './memberAtom.ts';
 import { servicesAtom, usePorts } from './services.ts';
 import { todayAtom } from './time.ts';

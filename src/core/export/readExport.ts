@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { clipped } from '#core/import/clipped.ts';
 import type { Incoming } from '#core/import/incoming.ts';
-import { eachInSlices, type Pace, partOf } from '#core/import/pace.ts';
 import { reasons, refusals, type Skipped, UnusableFile } from '#core/import/problems.ts';
 import { distinct, sumOf } from '#core/lists.ts';
+import { eachInSlices, type Pace, partOf } from '#core/pace.ts';
 import { MAX_ID_LENGTH, recordIdSchema } from '#core/records/defineKind.ts';
 import { definitionOf, isKind, type Kind } from '#core/records/kinds.ts';
 import { listed } from '#core/words.ts';

@@ -1,7 +1,7 @@
+import { eachInSlices, type Pace } from '#core/pace.ts';
 import type { Kind, Value } from '#core/records/kinds.ts';
 import { instantAt } from '#core/time/day.ts';
 import type { History } from './csv/settle.ts';
-import { eachInSlices, type Pace } from './pace.ts';
 
 /** A record that a file offers. Only an export gives it an id. */
 export type Incoming = { [K in Kind]: { kind: K; id: string | null; value: Value<K> } }[Kind];

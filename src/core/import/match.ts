@@ -1,7 +1,7 @@
+import { eachInSlices, type Pace, partOf } from '#core/pace.ts';
 import { canonicalJson } from '#core/records/stamped.ts';
 import { type Identity, identityOf } from './identity.ts';
 import type { Incoming } from './incoming.ts';
-import { eachInSlices, type Pace, partOf } from './pace.ts';
 
 interface Candidate extends Identity {
   record: Incoming;

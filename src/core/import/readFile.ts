@@ -1,6 +1,6 @@
 import { type Backup, readExport } from '#core/export/readExport.ts';
+import type { Pace } from '#core/pace.ts';
 import { type Sheet, readSheet } from './csv/readSheet.ts';
-import type { Pace } from './pace.ts';
 import { MAX_FILE_BYTES, refusals, UnusableFile } from './problems.ts';
 
 export type FileContent = { format: 'export'; backup: Backup } | { format: 'csv'; sheet: Sheet };

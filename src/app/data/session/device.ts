@@ -1,5 +1,5 @@
 import type { Store } from '#app/data/store/openStore.ts';
-import { type InTurn, takeTurns } from '#app/data/store/takeTurns.ts';
+import { type InTurn, takeTurns } from '#app/data/takeTurns.ts';
 import type { Ports } from '#app/ports/Ports.ts';
 import { createKeyring, type Keyring } from './keyring.ts';
 

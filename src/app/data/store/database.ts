@@ -1,7 +1,7 @@
+import { takeTurns } from '#app/data/takeTurns.ts';
 import type { Sql, SqlValue } from '#app/ports/Sql.ts';
 import type { Unsubscribe } from '#app/ports/Watched.ts';
 import type { Kind } from '#core/records/kinds.ts';
-import { takeTurns } from './takeTurns.ts';
 
 /** What a committed transaction changed. `everything` follows a wipe. */
 export type Topic = Kind | 'outbox' | 'everything' | `device:${string}`;

@@ -3,7 +3,7 @@ import { readProfile } from '#app/data/profile.ts';
 import type { Device } from '#app/data/session/device.ts';
 import { finishFarewells } from '#app/data/session/leave.ts';
 import { ownerSlot } from '#app/data/session/owner.ts';
-import { takeTurns } from '#app/data/store/takeTurns.ts';
+import { takeTurns } from '#app/data/takeTurns.ts';
 import type { Watched } from '#app/ports/Watched.ts';
 import { forgetRefusals } from './outbox.ts';
 import { fullPace, syncAll } from './syncAll.ts';

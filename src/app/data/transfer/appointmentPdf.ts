@@ -1,9 +1,9 @@
+import type { Records } from '#app/data/store/records.ts';
 import type { OutgoingFile } from '#app/ports/Files.ts';
 import type { ChartSpan } from '#core/charts/span.ts';
-import { type Pace, partOf } from '#core/import/pace.ts';
+import { type Pace, partOf } from '#core/pace.ts';
 import { REPORT_TITLE, reportPage } from '#core/report/reportPage.ts';
 import type { Day } from '#core/time/day.ts';
-import type { Records } from '../store/records.ts';
 import { readReport } from './readReport.ts';
 
 export async function appointmentPdf(

@@ -1,9 +1,9 @@
-import { type Pace, SLICE_SIZE } from '#core/import/pace.ts';
+import type { Cursor, Filter, Page } from '#app/data/store/recordReader.ts';
+import type { Records } from '#app/data/store/records.ts';
+import { type Pace, SLICE_SIZE } from '#core/pace.ts';
 import { ONLY_ID } from '#core/records/defineKind.ts';
 import { definitionOf, type Entry, type Kind } from '#core/records/kinds.ts';
 import { type Day, daysBetween } from '#core/time/day.ts';
-import type { Cursor, Filter, Page } from '../store/recordReader.ts';
-import type { Records } from '../store/records.ts';
 
 interface Scope<K extends Kind> extends Filter {
   kind: K;

@@ -1,9 +1,9 @@
+import type { Moment } from '#app/data/moment.ts';
+import type { Records } from '#app/data/store/records.ts';
 import type { OutgoingFile } from '#app/ports/Files.ts';
 import { EXPORT_FORMAT, exportText } from '#core/export/format.ts';
-import { type Pace, partOf } from '#core/import/pace.ts';
+import { type Pace, partOf } from '#core/pace.ts';
 import { type Kind, KINDS } from '#core/records/kinds.ts';
-import type { Moment } from '../moment.ts';
-import type { Records } from '../store/records.ts';
 import { eachPage } from './eachPage.ts';
 
 /** Read in one transaction, so that a sync cannot leave a message in it without its plan. */

@@ -1,13 +1,13 @@
+import type { Database } from '#app/data/store/database.ts';
+import { createRecords } from '#app/data/store/records.ts';
 import type { Ports } from '#app/ports/Ports.ts';
 import type { Answers, Question } from '#core/import/csv/questions.ts';
 import { settle } from '#core/import/csv/settle.ts';
 import { type Incoming, recordsOf } from '#core/import/incoming.ts';
-import { inSlices, type Pace, partOf } from '#core/import/pace.ts';
 import type { Skipped } from '#core/import/problems.ts';
 import type { FileContent } from '#core/import/readFile.ts';
+import { inSlices, type Pace, partOf } from '#core/pace.ts';
 import { dayAt } from '#core/time/day.ts';
-import type { Database } from '../store/database.ts';
-import { createRecords } from '../store/records.ts';
 import { countAdded, type Destination, type ImportPlan, planImport } from './planImport.ts';
 import { planSettings, type SettingsPlan } from './planSettings.ts';
 

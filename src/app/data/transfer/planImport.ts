@@ -1,16 +1,16 @@
+import type { Change } from '#app/data/store/applyChanges.ts';
+import type { Database } from '#app/data/store/database.ts';
+import { readRows } from '#app/data/store/recordRows.ts';
+import type { Records } from '#app/data/store/records.ts';
 import { hasFixedId, withPlanIds } from '#core/import/identity.ts';
 import type { Incoming } from '#core/import/incoming.ts';
 import { matchByContent } from '#core/import/match.ts';
-import { inSlices, type Pace, partOf } from '#core/import/pace.ts';
 import { sumOf, union } from '#core/lists.ts';
+import { inSlices, type Pace, partOf } from '#core/pace.ts';
 import { definitionOf, type Kind, KINDS } from '#core/records/kinds.ts';
 import { PLAN_STATUSES } from '#core/records/kinds/plan.ts';
 import { keyText } from '#core/records/stamped.ts';
 import { type DayRange, oneDay } from '#core/time/day.ts';
-import type { Change } from '../store/applyChanges.ts';
-import type { Database } from '../store/database.ts';
-import { readRows } from '../store/recordRows.ts';
-import type { Records } from '../store/records.ts';
 import { readHistory } from './eachPage.ts';
 
 export interface Destination {

@@ -1,11 +1,11 @@
+import { readProfile } from '#app/data/profile.ts';
+import type { Change } from '#app/data/store/applyChanges.ts';
+import type { Records } from '#app/data/store/records.ts';
 import type { Incoming } from '#core/import/incoming.ts';
 import { hasLimitations, restorableProfile } from '#core/import/settings.ts';
 import { ONLY_ID } from '#core/records/defineKind.ts';
 import { definitionOf } from '#core/records/kinds.ts';
 import { isSameValue } from '#core/sameValue.ts';
-import { readProfile } from '../profile.ts';
-import type { Change } from '../store/applyChanges.ts';
-import type { Records } from '../store/records.ts';
 
 export interface SettingsPlan {
   /** Empty when the file has no settings, or the same ones as this phone. */

@@ -1,13 +1,13 @@
+import { readAmountSeries } from '#app/data/amountSeries.ts';
+import { readProfile } from '#app/data/profile.ts';
+import type { Records } from '#app/data/store/records.ts';
 import type { ChartSpan } from '#core/charts/span.ts';
-import { type Pace, partOf } from '#core/import/pace.ts';
+import { type Pace, partOf } from '#core/pace.ts';
 import type { Kind } from '#core/records/kinds.ts';
 import type { Report } from '#core/report/report.ts';
 import { stepTotals } from '#core/steps/stepTotals.ts';
 import { type Day, lastDays } from '#core/time/day.ts';
 import { sessionsOf } from '#core/training/sessions.ts';
-import { readAmountSeries } from '../amountSeries.ts';
-import { readProfile } from '../profile.ts';
-import type { Records } from '../store/records.ts';
 import { readHistory } from './eachPage.ts';
 
 const KINDS_READ = 7;

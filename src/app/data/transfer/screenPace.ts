@@ -1,5 +1,5 @@
 import type { Clock } from '#app/ports/Clock.ts';
-import type { Pace } from '#core/import/pace.ts';
+import type { Pace } from '#core/pace.ts';
 
 /** Short enough that a tap still feels instant, and long enough that waiting adds little. */
 const WORK_BETWEEN_FRAMES_MS = 20;

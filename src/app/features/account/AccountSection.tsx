@@ -5,7 +5,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { type ReactNode, useState } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { accountAtom } from '#app/state/account.ts';
+import { accountAtom } from '#app/state/account/account.ts';
 import { InfoRow, LinkRow, RowGroup } from '#app/ui/rows.tsx';
 import type { SignedInAs } from '#core/api/account.ts';
 import { accountCopy as copy, signInCopy } from './copy.ts';

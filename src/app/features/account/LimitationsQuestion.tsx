@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import type { Limitations } from '#app/data/session/signIn.ts';
-import { guestLimitationsAtom, useAccountActions } from '#app/state/account.ts';
+import { guestLimitationsAtom, useAccountActions } from '#app/state/account/account.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { useAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';

@@ -3,7 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { saveProfile } from '#app/data/profile.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { useAccountActions } from '#app/state/account.ts';
+import { useAccountActions } from '#app/state/account/account.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { useRecords } from '#app/state/services.ts';
 import { useAction } from '#app/state/useAction.ts';

@@ -1,7 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
-import { useAccountActions } from '#app/state/account.ts';
-import { syncNowAtom, syncStateAtom } from '#app/state/sync.ts';
+import { useAccountActions } from '#app/state/account/account.ts';
+import { syncNowAtom, syncStateAtom } from '#app/state/account/sync.ts';
 import { useAction } from '#app/state/useAction.ts';
 import { ConfirmSheet } from '#app/ui/Sheet.tsx';
 import { accountCopy as copy } from './copy.ts';

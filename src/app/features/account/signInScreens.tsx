@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '#app/navigation/routes.ts';
-import { entitlementAtom } from '#app/state/access.ts';
+import { entitlementAtom } from '#app/state/account/access.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Notice } from '#app/ui/Notice.tsx';
 import { signInCopy as copy } from './copy.ts';

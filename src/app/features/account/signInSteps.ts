@@ -1,8 +1,8 @@
 import { atom, type Getter, type Setter } from 'jotai';
 import { ApiError } from '#app/data/api/ApiError.ts';
 import { pendingMailSlot } from '#app/data/pendingMail.ts';
-import { accountActionsAtom } from '#app/state/account.ts';
-import { apiAtom } from '#app/state/backend.ts';
+import { accountActionsAtom } from '#app/state/account/account.ts';
+import { apiAtom } from '#app/state/account/backend.ts';
 import { memberAtom } from '#app/state/memberAtom.ts';
 import { servicesAtom } from '#app/state/services.ts';
 import { toastAtom } from '#app/state/toast.ts';

@@ -13,10 +13,10 @@ import {
 } from '#app/state/coach.ts';
 import { useIsOnline } from '#app/state/device.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
-import { planOnTableAtom } from '#app/state/plans.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { safetyHoldAtom } from '#app/state/safety.ts';
 import { useAction } from '#app/state/useAction.ts';
+import { planOnTableAtom } from '#app/state/workout/plans.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Row } from '#app/ui/layout.tsx';
 import { Notice } from '#app/ui/Notice.tsx';

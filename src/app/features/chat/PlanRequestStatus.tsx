@@ -3,7 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { readReplyInPlaceOfPlan } from '#app/data/chat.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { isEntitledAtom } from '#app/state/access.ts';
+import { isEntitledAtom } from '#app/state/account/access.ts';
 import { checkInAtom } from '#app/state/checkIn.ts';
 import { awaitedQuestionsAtom, coachSetbackAtom } from '#app/state/coach.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { useAskForPlan } from '#app/state/coach.ts';
 import { useIsOnline } from '#app/state/device.ts';
-import { planOnTableAtom } from '#app/state/plans.ts';
+import { planOnTableAtom } from '#app/state/workout/plans.ts';
 import { Chip } from '#app/ui/Chip.tsx';
 import { Row } from '#app/ui/layout.tsx';
 import { copy } from './copy.ts';

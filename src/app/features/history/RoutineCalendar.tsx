@@ -16,9 +16,9 @@ import { Text } from '#app/ui/Text.tsx';
 import { minutesDoneIn } from '#core/session/workDone.ts';
 import { addDays, type Day, WEEKDAYS } from '#core/time/day.ts';
 import { formatMonth, WEEKDAY_NAMES } from '#core/time/format.ts';
+import { monthOf, weeksOf } from '#core/time/month.ts';
 import { CalendarDay, Disc, type Mark } from './CalendarDay.tsx';
 import { copy } from './copy.ts';
-import { monthOf, weeksOf } from './month.ts';
 
 const words = copy.routine;
 const MARKS: Mark[] = ['workout', 'steps'];

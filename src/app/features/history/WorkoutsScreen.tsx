@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { usePagedEntries } from '#app/state/usePagedEntries.ts';
+import { usePagedEntries } from '#app/state/entries/usePagedEntries.ts';
 import { Divider } from '#app/ui/layout.tsx';
 import { ScreenFrame, ScreenTitle, useGutter } from '#app/ui/Screen.tsx';
 import { Loading } from '#app/ui/states.tsx';

@@ -1,8 +1,8 @@
 import { atom } from 'jotai';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { scheduleAtom } from '#app/state/profile.ts';
-import { reminderObstacleAtom } from '#app/state/reminders.ts';
 import { todayAtom, zoneAtom } from '#app/state/time.ts';
+import { reminderObstacleAtom } from '#app/state/tracking/reminders.ts';
 import { injectionStatus } from '#core/injections/status.ts';
 import { weekdayOf } from '#core/time/day.ts';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { momentOf } from '#app/data/moment.ts';
+import { type EntryEditor, useEntryEditor } from '#app/state/entries/useEntryEditor.ts';
 import { useNoteScreening } from '#app/state/safety.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
 import { useAction } from '#app/state/useAction.ts';
-import { type EntryEditor, useEntryEditor } from '#app/state/useEntryEditor.ts';
 import { daysAround, type Injection, possibleDuplicate } from '#core/injections/nearby.ts';
 import { type ChosenTime, problemWithTaken, takenFrom } from '#core/injections/taken.ts';
 import { copy } from './copy.ts';

@@ -1,11 +1,11 @@
 import { useStore } from 'jotai';
 import { useState } from 'react';
 import { saveSchedule } from '#app/data/profile.ts';
-import { reminderObstacleAtom, useNotificationAccess } from '#app/state/reminders.ts';
+import { useRemoval } from '#app/state/entries/useRemoval.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
 import { useToast } from '#app/state/toast.ts';
+import { reminderObstacleAtom, useNotificationAccess } from '#app/state/tracking/reminders.ts';
 import { useAction } from '#app/state/useAction.ts';
-import { useRemoval } from '#app/state/useRemoval.ts';
 import type { WeeklySlot } from '#core/records/kinds/injectionSchedule.ts';
 import { copy } from './copy.ts';
 import type { Switches } from './ReminderSwitches.tsx';

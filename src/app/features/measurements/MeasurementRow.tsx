@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
+import { useEntryRemoval } from '#app/state/entries/useRemoval.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { todayAtom } from '#app/state/time.ts';
-import { useEntryRemoval } from '#app/state/useRemoval.ts';
 import { AmountRow } from '#app/ui/tracking/AmountRow.tsx';
 import type { Entry } from '#core/records/kinds.ts';
 import { LENGTH_UNIT_OF } from '#core/units/units.ts';

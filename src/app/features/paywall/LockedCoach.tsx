@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { isSignedInAtom } from '#app/state/account.ts';
+import { isSignedInAtom } from '#app/state/account/account.ts';
 import { useToast } from '#app/state/toast.ts';
 import { Icon } from '#app/ui/Icon.tsx';
 import { Row } from '#app/ui/layout.tsx';

@@ -1,6 +1,6 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
-import { useManageSubscription } from '#app/state/useManageSubscription.ts';
+import { useManageSubscription } from '#app/state/account/useManageSubscription.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Notice } from '#app/ui/Notice.tsx';
 import { copy } from './copy.ts';

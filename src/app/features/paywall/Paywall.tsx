@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
-import { entitlementAtom } from '#app/state/access.ts';
-import { accountAtom } from '#app/state/account.ts';
+import { entitlementAtom } from '#app/state/account/access.ts';
+import { accountAtom } from '#app/state/account/account.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Screen } from '#app/ui/Screen.tsx';
 import { EmptyState } from '#app/ui/states.tsx';

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '#app/navigation/routes.ts';
-import { isSignedInAtom } from '#app/state/account.ts';
+import { isSignedInAtom } from '#app/state/account/account.ts';
 import { useToast } from '#app/state/toast.ts';
 import { copy } from './copy.ts';
 import { Paywall } from './Paywall.tsx';

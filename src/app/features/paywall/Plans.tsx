@@ -11,9 +11,9 @@ import type { Access } from '#core/access/access.ts';
 import type { ProPlan } from '#core/access/products.ts';
 import { copy } from './copy.ts';
 import { describeAccess } from './describeAccess.ts';
+import { OfferCards } from './OfferCards.tsx';
 import { OverdueNotice } from './OverdueNotice.tsx';
 import { Pitch } from './Pitch.tsx';
-import { PlanCards } from './PlanCards.tsx';
 import { SetbackNotice } from './SetbackNotice.tsx';
 import { Terms } from './Terms.tsx';
 import { useOffers } from './useOffers.ts';
@@ -79,7 +79,7 @@ export function Plans({
           <Button label={copy.tryAgain} variant="outlined" onPress={retry} />
         </Notice>
       )}
-      {offers && offer && <PlanCards offers={offers} chosen={offer.plan} onChoose={setPlan} />}
+      {offers && offer && <OfferCards offers={offers} chosen={offer.plan} onChoose={setPlan} />}
       {offer && <Text>{copy.terms(offer)}</Text>}
       {children}
       <Terms />

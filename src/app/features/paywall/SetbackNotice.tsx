@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { isSignedInAtom } from '#app/state/account.ts';
+import { isSignedInAtom } from '#app/state/account/account.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Notice } from '#app/ui/Notice.tsx';
 import { copy, type Setback } from './copy.ts';

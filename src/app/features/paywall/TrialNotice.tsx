@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { entitlementAtom } from '#app/state/access.ts';
+import { entitlementAtom } from '#app/state/account/access.ts';
 import { LinkRow, RowGroup } from '#app/ui/rows.tsx';
 import { copy } from './copy.ts';
 import { OverdueNotice } from './OverdueNotice.tsx';

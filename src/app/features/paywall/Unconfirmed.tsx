@@ -2,7 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { missedChecksAtom, refreshEntitlementAtom } from '#app/state/access.ts';
+import { missedChecksAtom, refreshEntitlementAtom } from '#app/state/account/access.ts';
 import { useAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { EmptyState, Loading } from '#app/ui/states.tsx';

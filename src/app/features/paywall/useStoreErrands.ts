@@ -1,6 +1,6 @@
 import { useSetAtom } from 'jotai';
 import { useState } from 'react';
-import { purchaseAtom, restoreAtom } from '#app/state/access.ts';
+import { purchaseAtom, restoreAtom } from '#app/state/account/access.ts';
 import { usePorts } from '#app/state/services.ts';
 import { useAction } from '#app/state/useAction.ts';
 import type { ProPlan } from '#core/access/products.ts';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Plan } from '#app/data/plans.ts';
-import { useFittedWorkout } from '#app/state/plans.ts';
+import { useFittedWorkout } from '#app/state/workout/plans.ts';
 import { Text } from '#app/ui/Text.tsx';
 import { WorkoutSummary } from '#app/ui/workout/WorkoutSummary.tsx';
 import { copy } from './copy.ts';

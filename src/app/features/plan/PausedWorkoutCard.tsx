@@ -4,7 +4,7 @@ import { abandonPlan, type Plan } from '#app/data/plans.ts';
 import { useRecords } from '#app/state/services.ts';
 import { useToast } from '#app/state/toast.ts';
 import { useAction } from '#app/state/useAction.ts';
-import { useWorkoutGate } from '#app/state/workoutGate.ts';
+import { useWorkoutGate } from '#app/state/workout/useWorkoutGate.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { Stack } from '#app/ui/layout.tsx';

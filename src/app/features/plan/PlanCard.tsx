@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { Plan } from '#app/data/plans.ts';
 import { readWorkoutDay } from '#app/data/workoutDay.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { coachLockAtom } from '#app/state/access.ts';
+import { coachLockAtom } from '#app/state/account/access.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { todayAtom } from '#app/state/time.ts';
 import { Button } from '#app/ui/Button.tsx';

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { readWorkoutDay } from '#app/data/workoutDay.ts';
 import type { ScreenProps } from '#app/navigation/routes.ts';
-import { entitlementAtom, isEntitledAtom } from '#app/state/access.ts';
+import { entitlementAtom, isEntitledAtom } from '#app/state/account/access.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { todayAtom } from '#app/state/time.ts';
 import { LoadingCanvas } from '#app/ui/states.tsx';

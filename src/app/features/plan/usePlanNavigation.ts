@@ -1,9 +1,9 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useCallback } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { isEntitledAtom } from '#app/state/access.ts';
+import { isEntitledAtom } from '#app/state/account/access.ts';
 import { useAskForPlan } from '#app/state/coach.ts';
-import { admittedPlanIdAtom } from '#app/state/plans.ts';
+import { admittedPlanIdAtom } from '#app/state/workout/plans.ts';
 
 interface PlanNavigation {
   /** Plan edits and new plans need the trial or Pro. Without it, this opens the paywall. */

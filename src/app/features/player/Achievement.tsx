@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { streakAtom } from '#app/state/streak.ts';
-import { weekAtom } from '#app/state/training.ts';
+import { streakAtom } from '#app/state/tracking/streak.ts';
+import { weekAtom } from '#app/state/workout/training.ts';
 import { Hero } from '#app/ui/Hero.tsx';
 import { Row, Stack } from '#app/ui/layout.tsx';
 import { RoutinePills } from '#app/ui/workout/RoutinePills.tsx';

@@ -2,10 +2,11 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Plan } from '#app/data/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { useSetHidden } from '#app/state/hiddenMoves.ts';
-import { useConstraints } from '#app/state/plans.ts';
 import { usePorts } from '#app/state/services.ts';
-import { useWorkoutGate } from '#app/state/workoutGate.ts';
+import { useConstraints } from '#app/state/workout/plans.ts';
+import { useSetHidden } from '#app/state/workout/useSetHidden.ts';
+import { useVoice } from '#app/state/workout/useVoice.ts';
+import { useWorkoutGate } from '#app/state/workout/useWorkoutGate.ts';
 import { ScreenFrame } from '#app/ui/Screen.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
 import { space } from '#app/ui/tokens.ts';
@@ -25,7 +26,6 @@ import { PlayerControls } from './PlayerControls.tsx';
 import { PlayerHeader } from './PlayerHeader.tsx';
 import { QuitGuard } from './QuitGuard.tsx';
 import { usePlayback } from './usePlayback.ts';
-import { useVoice } from '#app/state/useVoice.ts';
 
 const COMPACT_BELOW_HEIGHT = 700;
 

@@ -3,6 +3,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Voice } from '#app/state/workout/useVoice.ts';
 import { IconButton } from '#app/ui/Button.tsx';
 import { Fill, Row } from '#app/ui/layout.tsx';
 import { ProgressBar } from '#app/ui/ProgressBar.tsx';
@@ -11,7 +12,6 @@ import { Text } from '#app/ui/Text.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
 import { space } from '#app/ui/tokens.ts';
 import { copy } from './copy.ts';
-import type { Voice } from '#app/state/useVoice.ts';
 
 interface Props {
   part: string;

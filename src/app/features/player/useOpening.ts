@@ -4,10 +4,10 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { type Plan, startPlan } from '#app/data/plans.ts';
 import { readPlayback } from '#app/data/playback.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { admittedPlanIdAtom } from '#app/state/plans.ts';
 import { servicesAtom } from '#app/state/services.ts';
 import type { AtomStore } from '#app/state/startState.ts';
 import { toastAtom } from '#app/state/toast.ts';
+import { admittedPlanIdAtom } from '#app/state/workout/plans.ts';
 import { type Playback, resume } from '#core/session/playback.ts';
 
 interface Opening {

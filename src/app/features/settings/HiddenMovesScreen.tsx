@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
-import { useSetHidden } from '#app/state/hiddenMoves.ts';
 import { profileAtom } from '#app/state/profile.ts';
+import { useSetHidden } from '#app/state/workout/useSetHidden.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { Screen } from '#app/ui/Screen.tsx';

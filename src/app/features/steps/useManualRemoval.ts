@@ -1,6 +1,6 @@
 import { clearManualSteps } from '#app/data/steps.ts';
+import { useRemoval } from '#app/state/entries/useRemoval.ts';
 import { useRecords } from '#app/state/services.ts';
-import { useRemoval } from '#app/state/useRemoval.ts';
 import type { StepTotal } from '#core/steps/stepTotals.ts';
 import { copy } from './copy.ts';
 

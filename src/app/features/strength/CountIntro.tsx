@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useWorkoutGate } from '#app/state/workoutGate.ts';
+import { useWorkoutGate } from '#app/state/workout/useWorkoutGate.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { Notice } from '#app/ui/Notice.tsx';

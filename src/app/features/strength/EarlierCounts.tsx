@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useEntryRemoval } from '#app/state/entries/useRemoval.ts';
 import { todayAtom } from '#app/state/time.ts';
-import { useEntryRemoval } from '#app/state/useRemoval.ts';
 import { IconButton } from '#app/ui/Button.tsx';
 import { InfoRow, RowGroup } from '#app/ui/rows.tsx';
 import { formatDay } from '#core/time/format.ts';

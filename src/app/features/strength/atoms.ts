@@ -4,7 +4,7 @@ import { readSessions } from '#app/data/trainingHistory.ts';
 import { liveAtom, slotAtom } from '#app/state/liveAtom.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { safetyHoldAtom } from '#app/state/safety.ts';
-import { trainingDayAtom } from '#app/state/training.ts';
+import { trainingDayAtom } from '#app/state/workout/training.ts';
 import { daySchema } from '#core/time/day.ts';
 import { isChairStandDue, mayCountChairStands } from '#core/training/chairStand.ts';
 import { strengthTrends } from '#core/training/strengthTrends.ts';

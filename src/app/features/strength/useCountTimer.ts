@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { usePorts } from '#app/state/services.ts';
 import { useToast } from '#app/state/toast.ts';
-import { useVoice } from '#app/state/useVoice.ts';
+import { useVoice } from '#app/state/workout/useVoice.ts';
 import { SECOND_MS } from '#core/time/day.ts';
 import { CHAIR_STAND_SECONDS } from '#core/training/chairStand.ts';
 import { copy } from './copy.ts';

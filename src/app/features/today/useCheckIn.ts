@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { readWorkoutDay } from '#app/data/workoutDay.ts';
-import { isEntitledAtom } from '#app/state/access.ts';
+import { isEntitledAtom } from '#app/state/account/access.ts';
 import { checkInAtom } from '#app/state/checkIn.ts';
 import { useAskForPlan } from '#app/state/coach.ts';
 import { useRecords } from '#app/state/services.ts';

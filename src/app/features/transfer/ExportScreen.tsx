@@ -15,7 +15,7 @@ import { Notice } from '#app/ui/Notice.tsx';
 import { Screen } from '#app/ui/Screen.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { SpanPicker } from '#app/ui/tracking/SpanPicker.tsx';
-import type { Pace } from '#core/import/pace.ts';
+import type { Pace } from '#core/pace.ts';
 import { copy } from './copy.ts';
 import { ProgressFooter } from './ProgressFooter.tsx';
 import { useLongWork } from './useLongWork.ts';

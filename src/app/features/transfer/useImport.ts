@@ -4,9 +4,9 @@ import { commitImport, type Preview, previewImport } from '#app/data/transfer/im
 import { servicesAtom } from '#app/state/services.ts';
 import { type Action, useAction } from '#app/state/useAction.ts';
 import type { Answers } from '#core/import/csv/questions.ts';
-import { type Pace, partOf } from '#core/import/pace.ts';
 import { UnusableFile } from '#core/import/problems.ts';
 import { type FileContent, readFile } from '#core/import/readFile.ts';
+import { type Pace, partOf } from '#core/pace.ts';
 import { copy } from './copy.ts';
 import { type LongWork, useLongWork } from './useLongWork.ts';
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { screenPace, Stopped } from '#app/data/transfer/screenPace.ts';
 import { usePorts } from '#app/state/services.ts';
-import type { Pace } from '#core/import/pace.ts';
+import type { Pace } from '#core/pace.ts';
 
 const UNNOTICED_MS = 150;
 

@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 import { z } from 'zod';
 import { defineSlot } from '#app/data/store/deviceState.ts';
 import { slotAtom } from '#app/state/liveAtom.ts';
-import { trainingDayAtom } from '#app/state/training.ts';
+import { trainingDayAtom } from '#app/state/workout/training.ts';
 import { weekdaySchema } from '#core/time/day.ts';
 import { lowDaysToOffer } from '#core/training/lowDays.ts';
 

@@ -2,7 +2,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '#app/navigation/routes.ts';
-import { usePagedEntries } from '#app/state/usePagedEntries.ts';
+import { usePagedEntries } from '#app/state/entries/usePagedEntries.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { EmptyState } from '#app/ui/states.tsx';

@@ -2,7 +2,7 @@ import { memo, type ReactNode, useEffect, useMemo, useRef, useState } from 'reac
 import { StyleSheet } from 'react-native';
 import { type OnProgressData, Video, type VideoRef, ViewType } from 'react-native-video';
 import type { Clock } from '#app/ports/Clock.ts';
-import { clipSecondsAt, hasDrifted } from '#core/session/pace.ts';
+import { clipSecondsAt, hasDrifted } from '#core/session/clipTime.ts';
 import { SECOND_MS } from '#core/time/day.ts';
 
 /** Room for the whole library several times over. iOS has a fixed cache of the same size. */

@@ -1,5 +1,5 @@
+import { eachInSlices, type Pace } from '#core/pace.ts';
 import type { Day } from '#core/time/day.ts';
-import { eachInSlices, type Pace } from '../pace.ts';
 import { DATE_ORDERS, type DateOrder, type WrittenDate } from './moments.ts';
 
 const MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];

@@ -1,7 +1,7 @@
 import { distinct } from '#core/lists.ts';
+import type { Pace } from '#core/pace.ts';
 import type { Day } from '#core/time/day.ts';
 import { formatFullDate } from '#core/time/format.ts';
-import type { Pace } from '../pace.ts';
 import { type Amount, type FileUnit, type Measured, storedAmount } from './amounts.ts';
 import { dayIn, weighDateOrders } from './dateOrder.ts';
 import type { DateOrder } from './moments.ts';

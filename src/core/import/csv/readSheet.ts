@@ -1,4 +1,4 @@
-import { type Pace, partOf } from '../pace.ts';
+import { type Pace, partOf } from '#core/pace.ts';
 import { reasons, refusals, UnusableFile } from '../problems.ts';
 import { type Findings, readTable } from './readTable.ts';
 import { refineColumns } from './refineColumns.ts';

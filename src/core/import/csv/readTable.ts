@@ -1,4 +1,4 @@
-import { eachInSlices, type Pace } from '../pace.ts';
+import { eachInSlices, type Pace } from '#core/pace.ts';
 import { reasons } from '../problems.ts';
 import { type Heading, headingOf, isSubject } from './headings.ts';
 import { type Layout, layoutOf, TYPES_SAMPLED } from './layout.ts';

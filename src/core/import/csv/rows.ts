@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { sumOf } from '#core/lists.ts';
-import type { Pace } from '../pace.ts';
+import type { Pace } from '#core/pace.ts';
 import { MAX_CSV_COLUMNS, MAX_CSV_LINES, refusals, UnusableFile } from '../problems.ts';
 import { headingOf } from './headings.ts';
 

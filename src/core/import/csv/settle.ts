@@ -1,4 +1,5 @@
 import { UNKNOWN_TIME } from '#core/injections/taken.ts';
+import { eachInSlices, type Pace, partOf } from '#core/pace.ts';
 import { MAX_NOTE_LENGTH } from '#core/records/defineKind.ts';
 import type { Value } from '#core/records/kinds.ts';
 import { MAX_DOSE_LENGTH } from '#core/records/kinds/injection.ts';
@@ -12,7 +13,6 @@ import {
 } from '#core/time/day.ts';
 import { problemWithLoggedDay } from '#core/time/loggedDay.ts';
 import { clipped } from '../clipped.ts';
-import { eachInSlices, type Pace, partOf } from '../pace.ts';
 import { reasons, refusals, type Skipped, UnusableFile } from '../problems.ts';
 import { storedAmount } from './amounts.ts';
 import { dayIn } from './dateOrder.ts';

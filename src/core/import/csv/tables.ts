@@ -1,4 +1,4 @@
-import { eachInSlices, type Pace } from '../pace.ts';
+import { eachInSlices, type Pace } from '#core/pace.ts';
 import { type Heading, headingOf, isSubject, type Role } from './headings.ts';
 import { momentIn } from './moments.ts';
 import { cellAt, type CellSource, type Row } from './rows.ts';

@@ -1,12 +1,12 @@
 import { atom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { type Plan, readPlanOnTable } from '#app/data/plans.ts';
+import { liveAtom } from '#app/state/liveAtom.ts';
+import { profileAtom } from '#app/state/profile.ts';
+import { todayAtom } from '#app/state/time.ts';
 import { type Constraints, constraintsFor } from '#core/plan/constraints.ts';
 import type { Workout } from '#core/plan/workout.ts';
 import { fitted } from '#core/session/fitted.ts';
-import { liveAtom } from './liveAtom.ts';
-import { profileAtom } from './profile.ts';
-import { todayAtom } from './time.ts';
 
 /** Today's plan that waits to be started, or null. */
 export const planOnTableAtom = liveAtom(['plan'], (records, get) =>

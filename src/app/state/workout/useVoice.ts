@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import { isVoiceMutedSlot } from '#app/data/playback.ts';
-import { slotAtom } from './liveAtom.ts';
-import { servicesAtom } from './services.ts';
-import { useAction } from './useAction.ts';
+import { slotAtom } from '#app/state/liveAtom.ts';
+import { servicesAtom } from '#app/state/services.ts';
+import { useAction } from '#app/state/useAction.ts';
 
 const isMutedAtom = slotAtom(isVoiceMutedSlot);
 

@@ -1,7 +1,7 @@
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { createReminderKeeper } from '#app/data/reminders.ts';
 import type { NotifierAccess } from '#app/ports/Notifier.ts';
-import { servicesAtom } from './services.ts';
+import { servicesAtom } from '#app/state/services.ts';
 
 const keeperAtom = atom((get) => {
   const { records, ports } = get(servicesAtom);

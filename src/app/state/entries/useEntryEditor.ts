@@ -1,10 +1,10 @@
 import { type Atom, atom, useAtomValue } from 'jotai';
 import { useMemo, useState } from 'react';
 import { saveEntry } from '#app/data/saveEntry.ts';
+import { liveAtom } from '#app/state/liveAtom.ts';
+import { useRecords } from '#app/state/services.ts';
+import { useToast } from '#app/state/toast.ts';
 import type { Entry, Kind, Value } from '#core/records/kinds.ts';
-import { liveAtom } from './liveAtom.ts';
-import { useRecords } from './services.ts';
-import { useToast } from './toast.ts';
 import { useEntryRemoval } from './useRemoval.ts';
 
 export interface EntryEditor<K extends Kind> {

@@ -2,12 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useCallback, useState } from 'react';
 import { saveProfile } from '#app/data/profile.ts';
+import { profileAtom } from '#app/state/profile.ts';
+import { safetyHoldAtom } from '#app/state/safety.ts';
+import { useRecords } from '#app/state/services.ts';
+import { useAction } from '#app/state/useAction.ts';
 import type { ClearanceReason } from '#core/limits/limits.ts';
 import { awaitsClearance } from '#core/plan/preferences.ts';
-import { profileAtom } from './profile.ts';
-import { safetyHoldAtom } from './safety.ts';
-import { useRecords } from './services.ts';
-import { useAction } from './useAction.ts';
 
 type Enter = () => void;
 

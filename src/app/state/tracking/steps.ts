@@ -6,10 +6,10 @@ import {
   refreshHealthSteps,
 } from '#app/data/healthSteps.ts';
 import { applyStepGoal } from '#app/data/steps.ts';
-import { takeTurns } from '#app/data/store/takeTurns.ts';
-import { slotAtom } from './liveAtom.ts';
-import { servicesAtom } from './services.ts';
-import { todayAtom } from './time.ts';
+import { takeTurns } from '#app/data/takeTurns.ts';
+import { slotAtom } from '#app/state/liveAtom.ts';
+import { servicesAtom } from '#app/state/services.ts';
+import { todayAtom } from '#app/state/time.ts';
 
 const queueAtom = atom(takeTurns);
 const healthLinkAtom = slotAtom(healthLinkSlot);

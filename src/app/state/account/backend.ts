@@ -1,7 +1,7 @@
 import { atom, useAtomValue } from 'jotai';
 import { type Api, createApi } from '#app/data/api/createApi.ts';
 import { createDevice } from '#app/data/session/device.ts';
-import { servicesAtom } from './services.ts';
+import { servicesAtom } from '#app/state/services.ts';
 
 export const deviceAtom = atom((get) => {
   const { ports, ...store } = get(servicesAtom);

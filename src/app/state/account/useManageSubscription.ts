@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
+import { usePorts } from '#app/state/services.ts';
+import { useAction } from '#app/state/useAction.ts';
 import { entitlementAtom } from './access.ts';
-import { usePorts } from './services.ts';
-import { useAction } from './useAction.ts';
 
 const NOT_OPENED = "The store couldn't be opened. Please try again.";
 

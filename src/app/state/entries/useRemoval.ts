@@ -1,7 +1,7 @@
+import { useRecords } from '#app/state/services.ts';
+import { useToast } from '#app/state/toast.ts';
+import { useAction } from '#app/state/useAction.ts';
 import type { Entry, Kind } from '#core/records/kinds.ts';
-import { useRecords } from './services.ts';
-import { useToast } from './toast.ts';
-import { useAction } from './useAction.ts';
 
 const UNDO = 'Undo';
 const NOT_REMOVED = "That wasn't removed. Please try again.";

@@ -9,9 +9,9 @@ import {
   type SignInContract,
   type SignInOutcome,
 } from '#app/data/session/signIn.ts';
+import { slotAtom } from '#app/state/liveAtom.ts';
 import type { BodyOf } from '#core/api/contract.ts';
 import { deviceAtom } from './backend.ts';
-import { slotAtom } from './liveAtom.ts';
 
 /** Undefined while first loading, and null until the phone has registered. */
 export const accountAtom = slotAtom(ownerSlot);

@@ -1,6 +1,6 @@
 import { readProfile, saveProfile } from '#app/data/profile.ts';
-import { useRecords } from './services.ts';
-import { useAction } from './useAction.ts';
+import { useRecords } from '#app/state/services.ts';
+import { useAction } from '#app/state/useAction.ts';
 
 /** Keeps a move, or every move with a tag, out of plans, or lets it back in. */
 export function useSetHidden(): (name: string, isHidden: boolean) => void {

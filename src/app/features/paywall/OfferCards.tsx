@@ -24,7 +24,7 @@ interface CardProps {
   onPress: () => void;
 }
 
-function PlanCard({ offer, note, isChosen, isHalf, onPress }: CardProps): ReactNode {
+function OfferCard({ offer, note, isChosen, isHalf, onPress }: CardProps): ReactNode {
   const { colors } = useTheme();
   const name = copy.planNames[offer.plan];
   const surface = isChosen
@@ -63,7 +63,7 @@ interface Props {
   onChoose: (plan: ProPlan) => void;
 }
 
-export function PlanCards({ offers, chosen, onChoose }: Props): ReactNode {
+export function OfferCards({ offers, chosen, onChoose }: Props): ReactNode {
   const { isStacked } = useTheme();
   const isSideBySide =
     !isStacked && offers.every(({ price }) => price.length <= SHORT_PRICE_LENGTH);
@@ -76,7 +76,7 @@ export function PlanCards({ offers, chosen, onChoose }: Props): ReactNode {
       style={[styles.cards, isSideBySide && styles.sideBySide]}
     >
       {offers.map((offer) => (
-        <PlanCard
+        <OfferCard
           key={offer.plan}
           offer={offer}
           note={offer.plan === 'yearly' && saving !== null ? copy.saving(saving) : undefined}

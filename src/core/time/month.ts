@@ -1,4 +1,4 @@
-import { addDays, type Day, type DayRange, daysIn, weekdayOf, weekOf } from '#core/time/day.ts';
+import { addDays, type Day, type DayRange, daysIn, weekdayOf, weekOf } from './day.ts';
 
 const LONGEST_MONTH_DAYS = 31;
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { clipSecondsAt, hasDrifted } from './pace.ts';
+import { clipSecondsAt, hasDrifted } from './clipTime.ts';
 
 test('ten seconds into a set, a four-second clip is halfway through its third loop', () => {
   expect(clipSecondsAt(10_000, 4)).toBe(2);

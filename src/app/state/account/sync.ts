@@ -3,9 +3,9 @@ import { clockErrorSlot } from '#app/data/store/clockError.ts';
 import { createSync, type SyncStatus } from '#app/data/sync/createSync.ts';
 import { countOutbox, type OutboxCounts } from '#app/data/sync/outbox.ts';
 import { positionSlot } from '#app/data/sync/position.ts';
+import { liveAtom } from '#app/state/liveAtom.ts';
 import { type Instant, MINUTE_MS } from '#core/time/day.ts';
 import { deviceAtom } from './backend.ts';
-import { liveAtom } from './liveAtom.ts';
 
 const WRONG_CLOCK_MS = 30 * MINUTE_MS;
 

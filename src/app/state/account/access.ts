@@ -1,13 +1,13 @@
 import { atom } from 'jotai';
 import { ApiError } from '#app/data/api/ApiError.ts';
 import { createPro, entitlementSlot } from '#app/data/pro.ts';
+import { slotAtom } from '#app/state/liveAtom.ts';
+import { profileAtom } from '#app/state/profile.ts';
+import { servicesAtom } from '#app/state/services.ts';
+import { nowAtom } from '#app/state/time.ts';
 import { type Access, accessAt, assumedTrial } from '#core/access/access.ts';
 import type { ProPlan } from '#core/access/products.ts';
 import { apiAtom, deviceAtom } from './backend.ts';
-import { slotAtom } from './liveAtom.ts';
-import { profileAtom } from './profile.ts';
-import { servicesAtom } from './services.ts';
-import { nowAtom } from './time.ts';
 
 const cacheAtom = slotAtom(entitlementSlot);
 

@@ -1,8 +1,8 @@
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import { useMemo } from 'react';
 import type { Filter } from '#app/data/store/recordReader.ts';
+import { liveAtom } from '#app/state/liveAtom.ts';
 import type { Entry, Kind } from '#core/records/kinds.ts';
-import { liveAtom } from './liveAtom.ts';
 
 const FIRST_PAGE_SIZE = 20;
 

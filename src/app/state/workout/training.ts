@@ -1,10 +1,10 @@
 import { atom } from 'jotai';
 import { readTrainingHistory } from '#app/data/trainingHistory.ts';
+import { liveAtom } from '#app/state/liveAtom.ts';
+import { profileAtom } from '#app/state/profile.ts';
+import { todayAtom } from '#app/state/time.ts';
 import type { TrainingDay } from '#core/training/readiness.ts';
 import { weekPlan } from '#core/training/week.ts';
-import { liveAtom } from './liveAtom.ts';
-import { profileAtom } from './profile.ts';
-import { todayAtom } from './time.ts';
 
 // Steps arrive all day and no screen takes them from here, so they do not cause a new read.
 const historyAtom = liveAtom(['plan', 'feedback', 'checkIn', 'injection'], (records, get) =>
