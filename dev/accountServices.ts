@@ -67,7 +67,7 @@ function adaptersFor(
   };
 }
 
-export function startAccountServices(clock: Clock): Promise<AccountServices> {
+export function createAccountServices(clock: Clock): AccountServices {
   let db: Db | undefined;
   function database(): Db {
     if (!db) throw new Error('The server has not been made yet');
@@ -76,12 +76,12 @@ export function startAccountServices(clock: Clock): Promise<AccountServices> {
 
   const now = () => clock.now();
   const standIns = vendorStandIns(now, postgresShelf(database));
-  return Promise.resolve({
+  return {
     ...standIns,
     vendors: adaptersFor(standIns, now),
     addRoutes({ app, services }) {
       db = services.db;
       vendorRoutes(app, standIns);
     },
-  });
+  };
 }

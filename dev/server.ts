@@ -5,7 +5,7 @@ import type { LogStream } from '#server/http/logging.ts';
 import type { Clock } from '#server/ports/Clock.ts';
 import type { Ports } from '#server/services.ts';
 import { type Environment, readSettings, settingsSchema } from '#server/settings.ts';
-import { type AccountServices, startAccountServices } from './accountServices.ts';
+import { type AccountServices, createAccountServices } from './accountServices.ts';
 import { DEV_SETTINGS } from './serverSettings.ts';
 
 /** Runs at the pace of real time, some way ahead of it or behind. */
@@ -64,7 +64,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     ...options.settings,
   });
   const clock = shiftedClock();
-  const accountServices = await startAccountServices(clock);
+  const accountServices = createAccountServices(clock);
 
   const server = await createServer(
     settings,

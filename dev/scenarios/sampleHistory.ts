@@ -4,6 +4,7 @@ import { readProfile, readSchedule, saveProfile, saveSchedule } from '#app/data/
 import type { Records } from '#app/data/store/records.ts';
 import { readTrainingHistory } from '#app/data/trainingHistory.ts';
 import type { Clock } from '#app/ports/Clock.ts';
+import { isOnboarded } from '#core/records/kinds/profile.ts';
 import { addDays, daysBetween, daysIn, lastDays } from '#core/time/day.ts';
 import { NO_HISTORY } from '#core/training/history.ts';
 import { planWorkout } from '#server/coach/programming/planWorkout.ts';
@@ -21,7 +22,7 @@ export async function addSampleHistory(
   const { date: today, createdAt } = momentOf(clock);
   const zone = clock.zone();
   const profile = await readProfile(records);
-  if (profile.createdAt === null) {
+  if (!isOnboarded(profile)) {
     await saveProfile(records, { createdAt, disclaimerAcceptedAt: createdAt, waterGoalGlasses: 8 });
   }
   if (!(await readSchedule(records)).slot)

@@ -2,6 +2,7 @@ import type { Offer } from '#app/ports/Entitlements.ts';
 import type { Http } from '#app/ports/Http.ts';
 import type { Sql, SqlValue } from '#app/ports/Sql.ts';
 import { buyerTag } from '#core/access/buyerTag.ts';
+import { createListeners } from '#core/listeners.ts';
 import type { Storefront, StorePurchase } from '#native/account/Storefront.ts';
 import { askDevServer } from './askDevServer.ts';
 import { once } from './once.ts';
@@ -37,7 +38,7 @@ export interface LocalStoreParts {
 
 /** A store that charges nothing. The dev server's stand-in for Google Play vouches for its receipts. */
 export function localStorefront({ http, openSql }: LocalStoreParts): LocalStorefront {
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   let checkout: TestCheckout = 'paid';
 
   const open = once(async () => {
@@ -78,10 +79,7 @@ export function localStorefront({ http, openSql }: LocalStoreParts): LocalStoref
     held,
     unfinished: () => purchasesWhere(`entitlement = 'pro' AND NOT is_finished`),
     reload: () => Promise.resolve('reloaded'),
-    subscribe(onPurchase) {
-      listeners.add(onPurchase);
-      return () => listeners.delete(onPurchase);
-    },
+    subscribe: listeners.subscribe,
     manage() {
       console.info("A phone opens the store's own page here. The test store has none.");
       return Promise.resolve();
@@ -95,7 +93,7 @@ export function localStorefront({ http, openSql }: LocalStoreParts): LocalStoref
         await askDevServer(http, 'store/events', { token, event });
       if (event === 'expire' || event === 'refund')
         await run('UPDATE test_purchases SET entitlement = NULL');
-      for (const onPurchase of listeners) onPurchase();
+      listeners.notify();
     },
   };
 }

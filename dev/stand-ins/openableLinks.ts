@@ -1,19 +1,15 @@
 import type { Links } from '#app/ports/Links.ts';
+import { createListeners } from '#core/listeners.ts';
 
 export interface OpenableLinks extends Links {
   open(url: string): void;
 }
 
 export function openableLinks(startedBy: string | null): OpenableLinks {
-  const listeners = new Set<(url: string) => void>();
+  const listeners = createListeners<[url: string]>();
   return {
     initial: () => Promise.resolve(startedBy),
-    subscribe(onLink) {
-      listeners.add(onLink);
-      return () => listeners.delete(onLink);
-    },
-    open(url) {
-      for (const onLink of listeners) onLink(url);
-    },
+    subscribe: listeners.subscribe,
+    open: listeners.notify,
   };
 }

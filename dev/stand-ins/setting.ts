@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import type { Watched } from '#app/ports/Watched.ts';
+import { createListeners } from '#core/listeners.ts';
 
 export interface Setting<T> extends Watched<T> {
   set: (value: T) => void;
@@ -8,7 +9,7 @@ export interface Setting<T> extends Watched<T> {
 /** One piece of the pretend phone's state. It outlives a reload, as it would outlive the app. */
 export function setting<T>(name: string, initial: T): Setting<T> {
   const key = `preview.${name}`;
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   const saved = localStorage.getItem(key);
   let value = saved === null ? initial : (JSON.parse(saved) as T);
 
@@ -17,12 +18,9 @@ export function setting<T>(name: string, initial: T): Setting<T> {
     set(next) {
       value = next;
       localStorage.setItem(key, JSON.stringify(next));
-      for (const onChange of [...listeners]) onChange();
+      listeners.notify();
     },
-    subscribe(onChange) {
-      listeners.add(onChange);
-      return () => listeners.delete(onChange);
-    },
+    subscribe: listeners.subscribe,
   };
 }
 

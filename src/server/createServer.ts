@@ -27,7 +27,7 @@ import { signInRoutes } from './signIn/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
 import { videoRoutes } from './videos/routes.ts';
 
-export const MAX_BODY_BYTES = 256 * 1024;
+const MAX_BODY_BYTES = 256 * 1024;
 
 const API_ROUTES = [
   authRoutes,

@@ -29,7 +29,7 @@ export const TRUSTING_SIGN_IN = {
   },
 };
 
-export function trustedProofFor(name: string) {
+function trustedProofFor(name: string) {
   return { provider: 'google', idToken: `${name}.${randomUUID()}.`, authorizationCode: null };
 }
 
@@ -58,8 +58,6 @@ export const NETWORKS = {
       .then((response) => response.text())
       .then(dropped),
 };
-
-export type TestPhone = Awaited<ReturnType<typeof testPhone>>;
 
 /** The app's real store, client and sync, with no screens. */
 export async function testPhone(

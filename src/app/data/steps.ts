@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isOnboarded } from '#core/records/kinds/profile.ts';
 import { stepGoalSchema } from '#core/records/kinds/stepDay.ts';
 import { goalOn, withGoal } from '#core/steps/goalHistory.ts';
 import { type StepTotal, stepTotals } from '#core/steps/stepTotals.ts';
@@ -21,8 +22,9 @@ export async function readStepTotals(records: Records, days: DayRange): Promise<
 
 /** Makes the profile's goal the one for today, and leaves every earlier day as it was. */
 export async function applyStepGoal({ records, database }: Store, today: Day): Promise<void> {
-  const { stepGoal, createdAt } = await readProfile(records);
-  if (createdAt === null) return;
+  const profile = await readProfile(records);
+  if (!isOnboarded(profile)) return;
+  const { stepGoal } = profile;
 
   const history = await goalHistorySlot.read(database);
   const updated = withGoal(history, today, stepGoal);

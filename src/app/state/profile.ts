@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 import { readProfile, readSchedule, saveProfile } from '#app/data/profile.ts';
-import { DEFAULT_PROFILE, type Profile } from '#core/records/kinds/profile.ts';
+import { DEFAULT_PROFILE, isOnboarded, type Profile } from '#core/records/kinds/profile.ts';
 import { liveAtom } from './liveAtom.ts';
 import { memberAtom, wipeCountAtom } from './memberAtom.ts';
 import { useRecords } from './services.ts';
@@ -16,7 +16,7 @@ export const isProfileLoadedAtom = atom(
 
 export const profileAtom = atom((get) => get(storedProfileAtom) ?? DEFAULT_PROFILE);
 
-export const isOnboardedAtom = atom((get) => get(profileAtom).createdAt !== null);
+export const isOnboardedAtom = atom((get) => isOnboarded(get(profileAtom)));
 
 export const scheduleAtom = liveAtom(['injectionSchedule'], readSchedule);
 

@@ -14,7 +14,7 @@ export const safetyHoldAtom = liveAtom(['safetyHold', 'chatMessage'], (records, 
 /** The safety reply that is showing over the current screen. */
 export const safetyNoticeAtom = memberAtom<string | null>(null);
 
-export const showSafetyNoticeAtom = atom(null, async (get, set, reply: string) => {
+const showSafetyNoticeAtom = atom(null, async (get, set, reply: string) => {
   const date = get(todayAtom);
   set(safetyNoticeAtom, reply);
   await get(servicesAtom).records.put('safetyHold', date, { date });

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { MINUTE_MS, SECOND_MS } from '#core/time/day.ts';
+import { backoffMs } from '#app/data/backoff.ts';
+import { SECOND_MS } from '#core/time/day.ts';
 import { usePorts } from './services.ts';
 
 const FIRST_WAIT_MS = 4 * SECOND_MS;
-const LONGEST_WAIT_MS = 5 * MINUTE_MS;
 
 /** After a miss, tries again when the phone reconnects, or after a wait that doubles with each one. */
 export function useRetry(misses: number, tryAgain: () => void): void {
@@ -16,10 +16,7 @@ export function useRetry(misses: number, tryAgain: () => void): void {
       if (isOnline.get()) retry();
     }
 
-    const timer = setTimeout(
-      retryIfOnline,
-      Math.min(FIRST_WAIT_MS * 2 ** (misses - 1), LONGEST_WAIT_MS),
-    );
+    const timer = setTimeout(retryIfOnline, backoffMs(misses, FIRST_WAIT_MS));
     const unsubscribe = isOnline.subscribe(retryIfOnline);
     return () => {
       clearTimeout(timer);

@@ -8,7 +8,7 @@ import {
   TRIAL_MS,
 } from './entitlement.ts';
 
-export const CACHE_MS = 72 * HOUR_MS;
+const CACHE_MS = 72 * HOUR_MS;
 /** Phones correct their own clocks by a little, which is no reason to distrust the cache. */
 const CLOCK_CORRECTION_MS = 5 * MINUTE_MS;
 

@@ -5,7 +5,7 @@ export type IdentityProvider = (typeof IDENTITY_PROVIDERS)[number];
 
 export const CODE_DIGITS = 8;
 export const CODE_MINUTES = 10;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 /** Apple's web sign-in, which Android uses, ends with a form sent to this path of our server. */
 export const APPLE_RETURN_PATH = '/apple-return';

@@ -9,7 +9,7 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const SIGN_IN_METHODS = ['email', 'apple', 'google'] as const;
+const SIGN_IN_METHODS = ['email', 'apple', 'google'] as const;
 
 export const signedInAsSchema = z.object({
   method: z.enum(SIGN_IN_METHODS),

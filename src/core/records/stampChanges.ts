@@ -1,5 +1,6 @@
+import { isSameValue } from '#core/sameValue.ts';
 import { definitionOf, type Kind } from './kinds.ts';
-import { canonicalJson, type StampedFields } from './stamped.ts';
+import type { StampedFields } from './stamped.ts';
 
 /**
  * Stamps only the fields that really change, and gives null when none does. A new stamp is above
@@ -17,7 +18,7 @@ export function stampChanges(
   for (const [name, value] of Object.entries(changes) as [string, unknown][]) {
     const [oldValue, oldStamp] = fields[name] ?? [undefined, -1];
     if (value === undefined) continue;
-    if (oldValue !== undefined && canonicalJson(oldValue) === canonicalJson(value)) continue;
+    if (oldValue !== undefined && isSameValue(oldValue, value)) continue;
 
     const stamp = ranks?.[name]?.indexOf(value) ?? Math.max(Math.round(nowMs), oldStamp + 1);
     if (stamp > oldStamp) stamped[name] = [value, stamp];

@@ -1,5 +1,5 @@
 /** Stands for a run of characters that the page's font lacks. */
-export const UNPRINTABLE = '[?]';
+const UNPRINTABLE = '[?]';
 
 /** Each would change the meaning of a dose if it were lost. */
 const LOOKALIKES: Partial<Record<string, string>> = {

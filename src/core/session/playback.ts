@@ -4,7 +4,7 @@ import { PHASES, type Workout, workoutSchema } from '#core/plan/workout.ts';
 import { SECOND_MS } from '#core/time/day.ts';
 import { logPlayed, workLogSchema } from './workDone.ts';
 
-export const MORE_REST_SECONDS = 15;
+const MORE_REST_SECONDS = 15;
 const MAX_EXTRA_REST_MS = 300 * SECOND_MS;
 /** Back restarts a move that has run for longer than this, as a music player does. */
 const RESTART_AFTER_MS = 3 * SECOND_MS;

@@ -11,7 +11,7 @@ export const KG_PER_LB = 0.45359237;
 export const LB_PER_STONE = 14;
 export const CM_PER_INCH = 2.54;
 
-export const WEIGHT_KG = { min: 30, max: 350 } as const;
+const WEIGHT_KG = { min: 30, max: 350 } as const;
 export const MEASUREMENT_CM = { min: 20, max: 250 } as const;
 export const HEIGHT_CM = { min: 90, max: 250 } as const;
 

@@ -8,7 +8,7 @@ import { authenticate, type Caller } from '#server/auth/authenticate.ts';
 import type { Services } from '#server/services.ts';
 import { Refusal } from './Refusal.ts';
 
-export const MAX_BODY_DEPTH = 32;
+const MAX_BODY_DEPTH = 32;
 
 export interface Call<C extends Contract> {
   body: z.output<C['body']>;

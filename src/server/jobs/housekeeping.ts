@@ -4,7 +4,7 @@ import { purgeGuest } from '#server/account/purgeGuest.ts';
 import type { Job } from './runJobs.ts';
 
 const GUESTS_PER_PURGE = 200;
-export const MARK_LIFE_MS = 30 * DAY_MS;
+const MARK_LIFE_MS = 30 * DAY_MS;
 
 /** A session lasts for a year after its last use, so a guest with none left has been idle that long. */
 const purgeIdleGuests: Job = {

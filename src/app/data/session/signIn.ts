@@ -9,7 +9,8 @@ import type { SignInResult, signInResultSchema } from '#core/api/account.ts';
 import type { BodyOf, Contract } from '#core/api/contract.ts';
 import { ONLY_ID } from '#core/records/defineKind.ts';
 import { profile } from '#core/records/kinds/profile.ts';
-import { canonicalJson, keyText, type StampedRecord } from '#core/records/stamped.ts';
+import { keyText, type StampedRecord } from '#core/records/stamped.ts';
+import { isSameValue } from '#core/sameValue.ts';
 import { isBlank, mergeGuestRecord } from '#core/sync/merge.ts';
 import type { Device } from './device.ts';
 import { SIGNED_OUT } from './keyring.ts';
@@ -30,13 +31,13 @@ export const guestLimitationsSlot = defineSlot(
   null,
 );
 
-async function readLimitations(transaction: Transaction): Promise<Limitations | null> {
+async function readStoredLimitations(transaction: Transaction): Promise<Limitations | null> {
   const stored = await createRecordReader(transaction).get('profile', ONLY_ID);
   return stored && { limitations: stored.limitations, limits: stored.limits };
 }
 
 async function joinAccount(transaction: Transaction, settings: StampedRecord[]): Promise<void> {
-  const guestsLimitations = await readLimitations(transaction);
+  const guestsLimitations = await readStoredLimitations(transaction);
 
   const guestsSettings = await readRows(transaction, settings);
   const merged = settings.map((accounts) => {
@@ -46,8 +47,7 @@ async function joinAccount(transaction: Transaction, settings: StampedRecord[]):
   await writeRows(transaction, merged);
   await startSyncAfresh(transaction);
 
-  const wereReplaced =
-    canonicalJson(guestsLimitations) !== canonicalJson(await readLimitations(transaction));
+  const wereReplaced = !isSameValue(guestsLimitations, await readStoredLimitations(transaction));
   if (wereReplaced && !isBlank(guestsLimitations))
     await guestLimitationsSlot.write(transaction, guestsLimitations);
 }
@@ -55,7 +55,7 @@ async function joinAccount(transaction: Transaction, settings: StampedRecord[]):
 /** The same address under a new uid is the same member, on a server restored from before they joined. */
 function isSomeoneElse(owner: Owner | null, { uid, signedInAs }: SignInResult): boolean {
   if (!owner?.signedInAs || owner.uid === uid) return false;
-  return signedInAs.email === null || canonicalJson(signedInAs) !== canonicalJson(owner.signedInAs);
+  return signedInAs.email === null || !isSameValue(signedInAs, owner.signedInAs);
 }
 
 async function adopt({ database, keyring }: Device, result: SignInResult): Promise<SignInOutcome> {

@@ -1,6 +1,7 @@
 import { takeTurns } from '#app/data/takeTurns.ts';
 import type { Sql, SqlValue } from '#app/ports/Sql.ts';
 import type { Unsubscribe } from '#app/ports/Watched.ts';
+import { createListeners } from '#core/listeners.ts';
 import type { Kind } from '#core/records/kinds.ts';
 
 /** What a committed transaction changed. `everything` follows a wipe. */
@@ -23,7 +24,7 @@ export interface WatchedDatabase extends Database {
 
 /** Queues transactions on the one connection, and keeps readers from seeing half of one. */
 export function createDatabase(sql: Sql): WatchedDatabase {
-  const subscribers = new Set<(topics: ReadonlySet<Topic>) => void>();
+  const listeners = createListeners<[topics: ReadonlySet<Topic>]>();
   const inTurn = takeTurns();
 
   async function run<T>(work: (transaction: Transaction) => Promise<T>): Promise<T> {
@@ -45,22 +46,20 @@ export function createDatabase(sql: Sql): WatchedDatabase {
       throw error;
     }
 
-    if (topics.size > 0) for (const onCommit of subscribers) onCommit(topics);
+    if (topics.size > 0) listeners.notify(topics);
     return result;
   }
 
   return {
     async query<Row>(statement: string, parameters?: SqlValue[]) {
       // A read only waits its turn to be sent, so that a screen's reads reach SQLite together.
-      const [rows] = await inTurn(() =>
-        Promise.resolve([sql.execute<Row>(statement, parameters)] as const),
+      // Its answer is wrapped, since the turn would otherwise last until that had come.
+      const { answer } = await inTurn(() =>
+        Promise.resolve({ answer: sql.execute<Row>(statement, parameters) }),
       );
-      return rows;
+      return answer;
     },
     transaction: (work) => inTurn(() => run(work)),
-    subscribe(onCommit) {
-      subscribers.add(onCommit);
-      return () => subscribers.delete(onCommit);
-    },
+    subscribe: listeners.subscribe,
   };
 }

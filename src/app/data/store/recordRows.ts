@@ -10,7 +10,7 @@ import type { Database, Transaction } from './database.ts';
 
 // Each function sends its whole batch as one JSON parameter: one crossing to SQLite, however many rows.
 
-const REPLACING_BATCH = 500;
+const ROWS_PLACED_AT_ONCE = 500;
 
 export interface RecordRow extends RecordKey {
   fields: string;
@@ -61,17 +61,18 @@ export async function writeRows(
 
 /** A release may be able to read what an older one could only store, so each start tries again. */
 export async function placeAgain(database: Database): Promise<void> {
-  for (let after = ['', '']; ;) {
+  let after: RecordKey = { kind: '', id: '' };
+  for (;;) {
     const rows = await database.query<RecordRow>(
       `SELECT kind, id, fields, deleted FROM records INDEXED BY records_unplaced
        WHERE NOT is_placed AND (kind, id) > (?, ?) AND +kind IN (SELECT value FROM json_each(?))
        ORDER BY kind, id LIMIT ?`,
-      [...after, JSON.stringify(KINDS), REPLACING_BATCH],
+      [after.kind, after.id, JSON.stringify(KINDS), ROWS_PLACED_AT_ONCE],
     );
     const last = rows.at(-1);
     if (!last) return;
     await database.transaction((transaction) => writeRows(transaction, rows.map(recordOf)));
-    after = [last.kind, last.id];
+    after = last;
   }
 }
 

@@ -5,8 +5,10 @@ import { finishFarewells } from '#app/data/session/leave.ts';
 import { ownerSlot } from '#app/data/session/owner.ts';
 import { takeTurns } from '#app/data/takeTurns.ts';
 import type { Watched } from '#app/ports/Watched.ts';
+import { createListeners } from '#core/listeners.ts';
+import { isOnboarded } from '#core/records/kinds/profile.ts';
 import { forgetRefusals } from './outbox.ts';
-import { fullPace, syncAll } from './syncAll.ts';
+import { fullBatches, syncAll } from './syncAll.ts';
 
 /** `retrying`: the server is busy, or something else went wrong that another try may get past. */
 export type SyncOutcome = 'idle' | 'offline' | 'retrying' | 'signInNeeded' | 'upgradeNeeded';
@@ -22,7 +24,7 @@ export interface Sync {
 async function isReady({ database, records }: Device): Promise<boolean> {
   const owner = await ownerSlot.read(database);
   if (owner?.signedInAs || owner?.isTrialReported) return true;
-  return (await readProfile(records)).createdAt !== null;
+  return isOnboarded(await readProfile(records));
 }
 
 function outcomeOf(error: ApiError): SyncOutcome {
@@ -33,24 +35,24 @@ function outcomeOf(error: ApiError): SyncOutcome {
 }
 
 export function createSync(device: Device): Sync {
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   const inTurn = takeTurns();
   let status: SyncStatus = 'idle';
-  let pace = fullPace();
+  let batching = fullBatches();
   let nextRun: Promise<SyncOutcome> | null = null;
   let nextRetriesRefused = false;
 
   function setStatus(changed: SyncStatus): void {
     status = changed;
-    for (const onChange of listeners) onChange();
+    listeners.notify();
   }
 
   async function attempt(retriesRefused: boolean): Promise<SyncOutcome> {
     try {
       const hasLeft = await finishFarewells(device);
       if (retriesRefused) await forgetRefusals(device.database);
-      if (await isReady(device)) await syncAll(device, pace);
-      pace = fullPace();
+      if (await isReady(device)) await syncAll(device, batching);
+      batching = fullBatches();
       return hasLeft ? 'idle' : 'retrying';
     } catch (error) {
       if (error instanceof ApiError) return outcomeOf(error);
@@ -73,10 +75,7 @@ export function createSync(device: Device): Sync {
   return {
     status: {
       get: () => status,
-      subscribe(onChange) {
-        listeners.add(onChange);
-        return () => listeners.delete(onChange);
-      },
+      subscribe: listeners.subscribe,
     },
     run({ retriesRefused = false } = {}) {
       nextRetriesRefused ||= retriesRefused;

@@ -1,7 +1,8 @@
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { LONGEST_WAIT_MS } from '#app/data/backoff.ts';
 import { weightOf } from '#test/support/testPhone.ts';
 import { testStore } from '#test/support/testStore.ts';
-import { keepInSync, LONGEST_WAIT_MS, QUIET_MS } from './keepInSync.ts';
+import { keepInSync, QUIET_MS } from './keepInSync.ts';
 
 afterEach(() => void vi.useRealTimers());
 const wait = (ms: number) => vi.advanceTimersByTimeAsync(ms);

@@ -1,15 +1,14 @@
+import { backoffMs, LONGEST_WAIT_MS } from '#app/data/backoff.ts';
 import { ownerSlot } from '#app/data/session/owner.ts';
 import type { WatchedDatabase } from '#app/data/store/database.ts';
 import type { Ports } from '#app/ports/Ports.ts';
 import type { Unsubscribe } from '#app/ports/Watched.ts';
-import { MINUTE_MS, SECOND_MS } from '#core/time/day.ts';
+import { SECOND_MS } from '#core/time/day.ts';
 import type { Sync } from './createSync.ts';
 
 /** Long enough for a run of taps to end, so that syncing never competes with one. */
 export const QUIET_MS = 1.5 * SECOND_MS;
-export const FIRST_RETRY_MS = 2 * SECOND_MS;
-/** Also how often an open app looks for another phone's changes. */
-export const LONGEST_WAIT_MS = 5 * MINUTE_MS;
+const FIRST_RETRY_MS = 2 * SECOND_MS;
 
 /** Syncs at the start, after writes, on foreground and on reconnect, and backs off after a failure. */
 export function keepInSync(
@@ -28,9 +27,10 @@ export function keepInSync(
 
   /** The clock's last digits spread phones out, so that they do not all return at once after an outage. */
   function nextWait(): number {
+    // With nothing amiss, an open app still looks for another phone's changes.
     if (failures === 0) return LONGEST_WAIT_MS;
     const jitter = 1 + (clock.now() % SECOND_MS) / SECOND_MS / 2;
-    return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_WAIT_MS) * jitter;
+    return backoffMs(failures, FIRST_RETRY_MS) * jitter;
   }
 
   function runNow(options?: Parameters<Sync['run']>[0]): void {

@@ -11,13 +11,13 @@ import { startSyncAfresh } from './position.ts';
 const MAX_RESTARTS = 3;
 
 /** What a sync that went wrong leaves for the next one to know. */
-export interface Pace {
+export interface Batching {
   batchSize: number;
   /** The server has answered a batch with a 500. */
   hasFailed: boolean;
 }
 
-export function fullPace(): Pace {
+export function fullBatches(): Batching {
   return { batchSize: MAX_BATCH_RECORDS, hasFailed: false };
 }
 
@@ -29,15 +29,16 @@ async function isAtFault(
   device: Device,
   uid: string,
   error: ApiError,
-  pace: Pace,
+  batching: Batching,
 ): Promise<boolean> {
   // A proxy's 413 carries no code.
-  if (error.status === REFUSALS.too_large[0] || isRefusal(error, 'invalid_request', 'too_deep'))
-    return true;
+  const [tooLargeStatus] = REFUSALS.too_large;
+  if (error.status === tooLargeStatus) return true;
+  if (isRefusal(error, 'invalid_request', 'too_deep')) return true;
   if (error.code !== 'server_error') return false;
 
-  const isRepeated = pace.hasFailed;
-  pace.hasFailed = true;
+  const isRepeated = batching.hasFailed;
+  batching.hasFailed = true;
   if (isRepeated) await exchange(device, uid, []);
   return isRepeated;
 }
@@ -48,41 +49,44 @@ async function narrowDown(
   uid: string,
   batch: Unsent[],
   error: ApiError,
-  pace: Pace,
+  batching: Batching,
 ): Promise<void> {
   const [first] = batch;
   if (!first || error.reason === 'offline') throw error;
 
   // On a slow connection, too, half a batch may get through where a whole one timed out.
-  pace.batchSize = Math.ceil(batch.length / 2);
-  if (!(await isAtFault(device, uid, error, pace))) throw error;
+  batching.batchSize = Math.ceil(batch.length / 2);
+  if (!(await isAtFault(device, uid, error, batching))) throw error;
   if (batch.length > 1) return;
 
   await device.database.transaction((transaction) =>
     markRefused(transaction, first, error.code ?? 'too_large'),
   );
-  pace.hasFailed = false;
+  batching.hasFailed = false;
 }
 
 /** Exchanges batches until the phone and the server agree. */
-export async function syncAll(device: Device, pace: Pace): Promise<void> {
+export async function syncAll(device: Device, batching: Batching): Promise<void> {
   let restarts = 0;
 
   for (;;) {
     // The uid is read before the records, so the server refuses any that a sign-in has overtaken.
     const { uid } = await device.inTurn(() => sessionFor(device, 'member'));
-    const batch = await readUnsent(device.database, pace.batchSize);
+    const batch = await readUnsent(device.database, batching.batchSize);
 
     try {
       if (await exchange(device, uid, batch)) return;
-      pace.batchSize = Math.min(pace.batchSize * 2, MAX_BATCH_RECORDS);
+      batching.batchSize = Math.min(batching.batchSize * 2, MAX_BATCH_RECORDS);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
 
-      if (!isRefusal(error, 'history_changed', 'wrong_account'))
-        await narrowDown(device, uid, batch, error, pace);
-      else if (++restarts > MAX_RESTARTS) throw error;
-      else if (error.code === 'history_changed') await device.database.transaction(startSyncAfresh);
+      if (isRefusal(error, 'history_changed', 'wrong_account')) {
+        restarts += 1;
+        if (restarts > MAX_RESTARTS) throw error;
+        if (error.code === 'history_changed') await device.database.transaction(startSyncAfresh);
+      } else {
+        await narrowDown(device, uid, batch, error, batching);
+      }
     }
   }
 }

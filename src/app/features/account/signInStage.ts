@@ -5,6 +5,7 @@ import { readProfile } from '#app/data/profile.ts';
 import { ownerSlot } from '#app/data/session/owner.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { type Services, servicesAtom } from '#app/state/services.ts';
+import { isOnboarded } from '#core/records/kinds/profile.ts';
 import { HOUR_MS } from '#core/time/day.ts';
 
 /** Longer than the code lasts, so that a late reader is told that it expired and can ask again. */
@@ -21,7 +22,7 @@ export async function readSignInStage({
 }: Services): Promise<SignInStage> {
   const owner = await ownerSlot.read(database);
   if (owner?.signedInAs && !owner.hasLapsed) {
-    return { name: (await readProfile(records)).createdAt === null ? 'noHistory' : 'signedIn' };
+    return { name: isOnboarded(await readProfile(records)) ? 'signedIn' : 'noHistory' };
   }
 
   const mail = await pendingMailSlot.read(database);

@@ -16,8 +16,6 @@ import { deviceAtom } from './backend.ts';
 /** Undefined while first loading, and null until the phone has registered. */
 export const accountAtom = slotAtom(ownerSlot);
 
-export const uidAtom = atom((get) => get(accountAtom)?.uid ?? null);
-
 export const isSignedInAtom = atom((get) => Boolean(get(accountAtom)?.signedInAs));
 
 /** Set after a sign-in that replaced this phone's limitations with different ones of the account's. */

@@ -1,5 +1,5 @@
-import { atom, useAtomValue } from 'jotai';
-import { type Api, createApi } from '#app/data/api/createApi.ts';
+import { atom } from 'jotai';
+import { createApi } from '#app/data/api/createApi.ts';
 import { createDevice } from '#app/data/session/device.ts';
 import { servicesAtom } from '#app/state/services.ts';
 
@@ -9,7 +9,3 @@ export const deviceAtom = atom((get) => {
 });
 
 export const apiAtom = atom((get) => createApi(get(deviceAtom)));
-
-export function useApi(): Api {
-  return useAtomValue(apiAtom);
-}

@@ -5,7 +5,7 @@ import { MAX_ITEMS, MAX_ROUNDS, planItemSchema, workoutSchema } from '#core/plan
 import { daySchema, instantSchema } from '#core/time/day.ts';
 import { defineKind } from '../defineKind.ts';
 
-export const PLAN_SOURCES = ['onboarding', 'chat', 'extra'] as const;
+const PLAN_SOURCES = ['onboarding', 'chat', 'extra'] as const;
 
 /** In rank order: a plan only moves forward, so repeating one makes a new plan. */
 export const PLAN_STATUSES = [

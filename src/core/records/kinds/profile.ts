@@ -36,4 +36,8 @@ export const DEFAULT_PROFILE: Profile = {
   createdAt: null,
 };
 
+export function isOnboarded({ createdAt }: Profile): boolean {
+  return createdAt !== null;
+}
+
 export const profile = defineKind({ schema, defaults: DEFAULT_PROFILE });
