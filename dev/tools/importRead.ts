@@ -14,7 +14,7 @@ import { WEIGHT_UNITS } from '#core/units/units.ts';
 import { listed } from '#core/words.ts';
 
 const USAGE = `Usage: npm run -s import:read -- FILE --zone ZONE [--unit kg|lb|st]
-  [--order dmy|mdy|ymd] [--person NAME] [--column NAME] [--today YYYY-MM-DD]`;
+  [--order dmy|mdy|ymd] [--person NAME] [--column NAME] [--clock local|utc] [--today YYYY-MM-DD]`;
 
 const optionsSchema = z.object({
   zone: z.string().refine((zone) => IANAZone.isValidZone(zone)),
@@ -22,6 +22,7 @@ const optionsSchema = z.object({
   order: z.enum(DATE_ORDERS).optional(),
   person: z.string().optional(),
   column: z.string().optional(),
+  clock: z.enum(['local', 'utc']).optional(),
   today: daySchema.optional(),
 });
 
@@ -31,6 +32,7 @@ const FLAGS: Record<Topic, string> = {
   dateOrder: '--order',
   person: '--person',
   weightColumn: '--column',
+  clock: '--clock',
 };
 
 function readArguments(): { path: string; setting: Setting } {
@@ -43,10 +45,17 @@ function readArguments(): { path: string; setting: Setting } {
   const [file] = positionals;
   if (!options || file === undefined) throw new Error(USAGE);
 
-  const { zone, unit, order, person, column, today = dayAt(Date.now(), zone) } = options;
+  const { zone, unit, order, person, column, clock, today = dayAt(Date.now(), zone) } = options;
   // Measurements are not printed, so their unit never holds up the answer.
   const lengthUnit = unit === undefined || unit === 'kg' ? 'cm' : 'in';
-  const answers = { weightUnit: unit, lengthUnit, dateOrder: order, person, weightColumn: column };
+  const answers = {
+    weightUnit: unit,
+    lengthUnit,
+    dateOrder: order,
+    person,
+    weightColumn: column,
+    clock,
+  };
   return { path: resolve(process.env.INIT_CWD ?? '', file), setting: { zone, today, answers } };
 }
 

@@ -191,7 +191,7 @@ lines",95
     'Line 7: “2026-02-30” is not a date with a day, a month and a year.',
     'Line 8: “2026-07-02” is in the future.',
     'Line 9: It has no date.',
-    'Line 10: It has more cells than there are columns. A value with a comma needs quotes.',
+    'Line 10: Its cells do not line up with the columns. A value with a comma needs quotes.',
     'Line 11: “-95” is not a weight.',
     'Line 12: It has no weight, measurement or injection.',
   ]);
@@ -207,7 +207,7 @@ test('a long file loses no row and no line number between slices', async () => {
 
 test.each([
   [' \n', 'This file is empty.'],
-  ['@,95\n@,96', 'No row of column names'],
+  ['@,9500\n@,9600', 'No row of column names'],
   ['Date,Weight (kg)\n', 'no weights, measurements or injections under them'],
   ['Date,Exercise,Weight (kg),Reps\n@,Squat,60,8', 'Date, Weight (kg)'],
   ['Date,kg,Note\n@,95,"oops\n@,94,\n', 'quotation mark on line 2'],

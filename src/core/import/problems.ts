@@ -46,7 +46,7 @@ export const refusals = {
 export const reasons = {
   noDate: 'It has no date.',
   noValue: 'It has no weight, measurement or injection.',
-  extraCells: 'It has more cells than there are columns. A value with a comma needs quotes.',
+  extraCells: 'Its cells do not line up with the columns. A value with a comma needs quotes.',
   future: (text: string) => `${quoted(text)} is in the future.`,
   badDate: (text: string) => `${quoted(text)} is not a date with a day, a month and a year.`,
   badTime: (text: string) => `${quoted(text)} is not a time of day.`,

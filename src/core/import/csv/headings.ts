@@ -13,6 +13,7 @@ import {
   NOT_THE_ENTRYS_TIME,
   PARTS_OF_THE_DAY,
   PLAIN_ROLES,
+  PRESENT,
   UNIT_WORDS,
   WEIGHT,
   WHEN,
@@ -89,12 +90,13 @@ function asPlainRole(telling: string[]): Meaning | undefined {
   return role && (doubt === 0 || role === 'note') ? { role, doubt } : undefined;
 }
 
-/** "kg", "Recorded" or "Measurement", with nothing more. */
+/** "kg", "Morning (kg)", "Recorded" or "Measurement", with nothing more. */
 function asHint(words: string[], telling: string[]): Meaning | undefined {
-  if (telling.length > 0) return undefined;
-  if (unitIn(words, 'weight') || hasAny(words, HINTS_AT_WEIGHT)) {
+  const isWeight = unitIn(words, 'weight') ?? hasAny(words, HINTS_AT_WEIGHT);
+  if (isWeight && without(telling, PARTS_OF_THE_DAY, PRESENT).length === 0) {
     return { role: 'weight', doubt: HINTED };
   }
+  if (telling.length > 0) return undefined;
   return words.length > 0 ? { role: 'value', doubt: HINTED } : undefined;
 }
 

@@ -35,6 +35,7 @@ const DAY_ZERO = /\b(1899|1900|1904|1970)\b/;
 
 const NUMBER = /^\d+([.,]\d+)?$/;
 const GROUPED_NUMBER = /^\d{1,3}([,. ]\d{3}){3,}$/;
+const GROUPED_SERIAL = /^(\d\d)[,.\s](?=\d{3}([.,]\d+)?$)/;
 const COMPACT = /^((?:19|20)\d\d)([01]\d)([0-3]\d)(?:[t _]?(\d\d)(\d\d)(?:\d\d)?(z|[+-]\d+)?)?$/;
 const HALF_DAY = String.raw`\s*([ap])\.?\s?m\b\.?`;
 const OFFSET = String.raw`\s*(z\b|utc|gmt)?\s*(?:([+-])(\d\d?):?(\d\d)?(?![\d/.-]))?`;
@@ -137,8 +138,9 @@ function withPlainClock(text: string): string {
 export function momentIn(cell: string): WrittenMoment | null {
   if (cell.length > MAX_MOMENT_LENGTH) return null;
   if (GROUPED_NUMBER.test(cell)) return countedMoment(Number(cell.replace(/\D/g, '')), cell);
-  if (NUMBER.test(cell) && !COMPACT.test(cell) && !cell.startsWith('00')) {
-    const counted = countedMoment(Number(cell.replace(',', '.')), cell);
+  const number = cell.replace(GROUPED_SERIAL, '$1');
+  if (NUMBER.test(number) && !COMPACT.test(cell) && !cell.startsWith('00')) {
+    const counted = countedMoment(Number(number.replace(',', '.')), cell);
     if (counted) return counted;
   }
 

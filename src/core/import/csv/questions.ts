@@ -8,7 +8,7 @@ import type { DateOrder } from './moments.ts';
 import type { Written } from './readTable.ts';
 import { measuredBy, type WrittenAmount } from './rowAmounts.ts';
 
-export type Topic = 'person' | 'weightColumn' | 'weightUnit' | 'lengthUnit' | 'dateOrder';
+export type Topic = 'person' | 'weightColumn' | 'weightUnit' | 'lengthUnit' | 'dateOrder' | 'clock';
 export type Answers = Partial<Record<Topic, string>>;
 
 export interface Question<T extends string = string> {
@@ -26,6 +26,8 @@ export interface Choices {
   units: Record<Measured, FileUnit>;
   /** To be tried in turn on each date. */
   dateOrders: DateOrder[];
+  /** Of the times that may be either local or UTC. */
+  areTimesUtc: boolean;
 }
 
 /** More names than this are not a household. */
@@ -81,6 +83,18 @@ function nameQuestion(topic: Topic, text: string, names: readonly (string | null
   return { topic, text, options: options.slice(0, MAX_PEOPLE), chosen: null };
 }
 
+function clockQuestion(time: string): Question {
+  return {
+    topic: 'clock',
+    text: `The file has an offset beside times such as ${time}. Which clock are they from?`,
+    options: [
+      { value: 'local', label: `Local time: it was ${time} where you were` },
+      { value: 'utc', label: 'Universal time (UTC)' },
+    ],
+    chosen: null,
+  };
+}
+
 /** Asks only where the file can be read in more than one way. */
 export async function choose(
   entries: readonly Written[],
@@ -128,5 +142,9 @@ export async function choose(
     });
 
   const dateOrders = order ? [order, ...possible] : possible;
-  return { questions, person, weightColumn, units, dateOrders };
+  const openClock = entries.find(
+    ({ zone, clock }) => zone.mayBeUtc && clock?.offsetMinutes === null,
+  )?.clock;
+  const areTimesUtc = openClock ? ask(clockQuestion(openClock.time)) === 'utc' : false;
+  return { questions, person, weightColumn, units, dateOrders, areTimesUtc };
 }

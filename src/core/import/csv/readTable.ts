@@ -1,5 +1,6 @@
 import { eachInSlices, type Pace } from '#core/pace.ts';
 import { reasons } from '../problems.ts';
+import { unitIn } from './amounts.ts';
 import { type Heading, headingOf, isSubject } from './headings.ts';
 import { type Layout, layoutOf, TYPES_SAMPLED } from './layout.ts';
 import { clockIn, type WrittenDate, type WrittenTime } from './moments.ts';
@@ -7,7 +8,8 @@ import { amountReader, type WrittenAmount } from './rowAmounts.ts';
 import { injectionReader, partAt, type WrittenInjection } from './rowInjections.ts';
 import { dateReader, timeColumns } from './rowMoments.ts';
 import { cellAt, type Row } from './rows.ts';
-import { columnsFor, sampleOf, type Table } from './tables.ts';
+import { type WrittenZone, zoneReader } from './rowZones.ts';
+import { columnsFor, holdsOnly, sampleOf, type Table } from './tables.ts';
 import { NOT_A_READING } from './vocabulary.ts';
 import { hasAny, isBlank, remembering } from './words.ts';
 import { answerIn } from './yesOrNo.ts';
@@ -17,6 +19,7 @@ export interface Written {
   line: number;
   date: WrittenDate;
   clock: WrittenTime | null;
+  zone: WrittenZone;
   person: string;
   what: WrittenAmount | WrittenInjection;
 }
@@ -53,13 +56,24 @@ function typeReader(table: Table, layout: Layout): (row: Row) => Heading | undef
 }
 
 /** An unquoted comma moves every later cell along, and makes 95 out of "95,4". */
-function spillsOver({ cells }: Row, { columns }: Table, { weights }: Layout): boolean {
-  if (cells.length <= columns.length) return false;
-  const isWeightSplit = weights.some(({ index }) =>
-    /^\d+,\d\d?$/.test(cells.slice(index, index + 2).join()),
-  );
-  const hasExtras = cells.slice(columns.length).some((cell) => !isBlank(cell));
-  return isWeightSplit || (hasExtras && columns.at(-1)?.role !== 'note');
+function spillDetector(table: Table, { weights }: Layout): (row: Row) => boolean {
+  const { columns } = table;
+  // The decimals can land in a column that is otherwise empty, and then the row is no longer.
+  const besideRoom = weights.filter((column) => {
+    const next = columns[column.index + 1];
+    const hasRoom = next?.role === 'note' || next?.text === '';
+    const isWhole = holdsOnly(table, column, (cell) => !/[.,]/.test(cell));
+    return hasRoom && isWhole && unitIn(column.words, 'weight') !== 'lb';
+  });
+
+  return ({ cells }) => {
+    const suspects = cells.length > columns.length ? weights : besideRoom;
+    const isWeightSplit = suspects.some(({ index }) =>
+      /^\d+,\d\d?$/.test(cells.slice(index, index + 2).join()),
+    );
+    const hasExtras = cells.slice(columns.length).some((cell) => !isBlank(cell));
+    return isWeightSplit || (hasExtras && columns.at(-1)?.role !== 'note');
+  };
 }
 
 /** Adds a table's entries to `findings`. Gives false for a table about something else. */
@@ -74,7 +88,8 @@ export async function readTable(table: Table, findings: Findings, pace: Pace): P
   const readClock = remembering(clockIn);
   const { readDate, hasDateLines } = dateReader(table, layout);
   const times = timeColumns(table, layout);
-  const isUtc = [layout.date, ...layout.times].some(({ text }) => /(utc|gmt)\W*$/i.test(text));
+  const readZone = zoneReader(table, layout);
+  const spillsOver = spillDetector(table, layout);
   const [deleted] = columnsFor(table, 'deleted');
   const otherTypes = new Set<string>();
 
@@ -85,7 +100,7 @@ export async function readTable(table: Table, findings: Findings, pace: Pace): P
     }
 
     const moment = readDate(row);
-    if (spillsOver(row, table, layout)) {
+    if (spillsOver(row)) {
       skip(reasons.extraCells);
       return;
     }
@@ -119,9 +134,9 @@ export async function readTable(table: Table, findings: Findings, pace: Pace): P
       }
 
       // A date with its own offset is a whole moment, which a local time beside it only repeats.
-      const own = typeof dateClock?.offsetMinutes === 'number' ? dateClock : written;
-      const clock = own && isUtc ? { ...own, offsetMinutes: own.offsetMinutes ?? 0 } : own;
-      findings.entries.push({ line, date, clock, person: cellAt(row, layout.person), what });
+      const clock = typeof dateClock?.offsetMinutes === 'number' ? dateClock : written;
+      const person = cellAt(row, layout.person);
+      findings.entries.push({ line, date, clock, zone: readZone(row), person, what });
     };
 
     const amounts = readAmounts(row, type);

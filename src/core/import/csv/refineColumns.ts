@@ -1,19 +1,14 @@
 // What a heading cannot say by itself, its cells and the headings beside it often can.
+import { withColumnGroups } from './columnGroups.ts';
 import { isAboutInjections, isSubject } from './headings.ts';
 import { momentIn } from './moments.ts';
 import { cellAt } from './rows.ts';
-import { type Column, columnsFor, sampleOf, type Table } from './tables.ts';
+import { type Column, columnsFor, holdsOnly, sampleOf, type Table } from './tables.ts';
 import { AROUND_A_PART, DATE_PARTS, INJECTION, nameFor, UNIT_WORDS, WEIGHT } from './vocabulary.ts';
 import { hasAny } from './words.ts';
 import { answerIn } from './yesOrNo.ts';
 
-const ROWS_CONSULTED = 1000;
 const HALF_DAY = /^[ap]\.?m\.?$/i;
-
-function holdsOnly(table: Table, column: Column, test: (cell: string) => unknown): boolean {
-  const sample = sampleOf({ ...table, rows: table.rows.slice(0, ROWS_CONSULTED) }, column);
-  return sample.length > 0 && sample.every(test);
-}
 
 /** A lone letter is not enough: a column of "M" is more likely a sex than metres. */
 function isUnitName(cell: string): boolean {
@@ -87,5 +82,5 @@ export function refineColumns(table: Table): Table[] {
   const columns = table.columns.map((column) =>
     withOtherParts(table, withRoleInContext(table, column)),
   );
-  return splitByDates({ ...table, columns });
+  return splitByDates(withColumnGroups({ ...table, columns }));
 }

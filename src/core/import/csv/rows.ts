@@ -28,6 +28,8 @@ const LINES_SEARCHED = 100;
 const KEPT_AS_TEXT = /^=?"([^"]*)"$|^'(?=\d)([^']*)'?$/;
 const INVISIBLE = /[\0\u200b\u200e\u200f]/g;
 const FULL_WIDTH = /[\uff01-\uff5e]+/g;
+const MONTH_AND_DAY = /^(jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)[a-z.]* \d\d?[a-z]{0,2}$/i;
+const SPACED_YEAR = /^ (19|20)\d\d( |$)/;
 
 function tidied(cell: string): string {
   return cell
@@ -49,9 +51,30 @@ function delimiterOf(text: string): string {
       if (cells.length < 2) return 0;
       return roles.has('when') ? 2 * roles.size : roles.size;
     });
-    return Math.max(...rolesByLine);
+    // Less than one, so that it decides only where there is no header.
+    const share = lines.filter((line) => line.includes(delimiter)).length / (lines.length + 1);
+    return Math.max(...rolesByLine) + share;
   });
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+/** A spreadsheet that expected another separator holds a line in one cell, and saves it so. */
+function unwrapped(cells: string[], delimiter: string): string[] {
+  const [line] = cells;
+  if (cells.length > 1 || !line) return cells;
+  const isProse = line.split(delimiter).every((part, index) => index === 0 || part.startsWith(' '));
+  if (isProse || line.includes('\n')) return cells;
+  return Papa.parse<string[]>(line, { delimiter }).data[0] ?? cells;
+}
+
+/** Without quotes, "Jan 5, 2026" falls into two cells. */
+function withWholeDates(cells: string[]): string[] {
+  const year = cells.findIndex(
+    (cell, index) => SPACED_YEAR.test(cell) && MONTH_AND_DAY.test(cells[index - 1] ?? ''),
+  );
+  if (year === -1) return cells;
+  const date = cells.slice(year - 1, year + 1).join();
+  return [...cells.slice(0, year - 1), date, ...cells.slice(year + 1)];
 }
 
 function linesIn(cells: readonly string[]): number {
@@ -79,7 +102,8 @@ export function readRows(file: string, pace: Pace): Promise<Row[]> {
 
   async function take({ data, errors, meta }: Papa.ParseResult<string[]>): Promise<void> {
     const misquoted = new Set(errors.map(({ row }) => row));
-    data.forEach((written, index) => {
+    data.forEach((parsed, index) => {
+      const written = withWholeDates(unwrapped(parsed, delimiter));
       const lineCount = linesIn(written);
       // A stray quote swallows the rows below it, which must not go missing unnoticed.
       if (misquoted.has(index) && lineCount > 1) throw new UnusableFile(refusals.openQuote(line));

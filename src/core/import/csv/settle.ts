@@ -21,6 +21,8 @@ import type { Sheet } from './readSheet.ts';
 import type { Written } from './readTable.ts';
 import { measuredBy, type WrittenAmount } from './rowAmounts.ts';
 import type { InjectionDetails } from './rowInjections.ts';
+import { UTC } from './rowZones.ts';
+import { remembering } from './words.ts';
 import { type ZoneClock, zoneClock } from './zoneClock.ts';
 
 export interface History {
@@ -49,12 +51,23 @@ interface LocalMoment {
 
 const LAST_DAY = '9998-12-31';
 
-function localMoment({ date, clock }: Written, choices: Choices, zone: ZoneClock) {
-  const order = choices.dateOrders.find((candidate) => dayIn(date, candidate));
-  const day = order && dayIn(date, order);
-  if (!day || problemWithLoggedDay(day, LAST_DAY)) return null;
-  if (!clock || clock.offsetMinutes === null) return { date: day, time: clock?.time ?? null };
-  return zone.wallClockAt(Date.parse(`${day}T${clock.time}:00Z`) - clock.offsetMinutes * MINUTE_MS);
+/** Gives the reader of when an entry was, on the member's own clock. */
+function momentReader(choices: Choices, own: ZoneClock): (entry: Written) => LocalMoment | null {
+  const clockOf = remembering(zoneClock);
+
+  return ({ date, clock, zone }) => {
+    const order = choices.dateOrders.find((candidate) => dayIn(date, candidate));
+    const day = order && dayIn(date, order);
+    if (!day || problemWithLoggedDay(day, LAST_DAY)) return null;
+    if (!clock) return { date: day, time: null };
+
+    const { time, offsetMinutes } = clock;
+    if (offsetMinutes !== null) {
+      return own.wallClockAt(Date.parse(`${day}T${time}:00Z`) - offsetMinutes * MINUTE_MS);
+    }
+    const name = zone.mayBeUtc && choices.areTimesUtc ? UTC : zone.name;
+    return name ? own.wallClockAt(clockOf(name).epochAt(day, time)) : { date: day, time };
+  };
 }
 
 /** Gives the reason if the amount cannot be added. */
@@ -108,12 +121,13 @@ export async function settle(sheet: Sheet, setting: Setting, pace: Pace): Promis
   }
 
   const zone = zoneClock(setting.zone);
+  const localMoment = momentReader(choices, zone);
   const history: History = { weights: [], measurements: [], injections: [] };
 
   const doseDays = new Set<Day>();
   await eachInSlices(sheet.entries, partOf(pace, 0.3, 0.4), (entry) => {
     const isImplied = entry.what.subject === 'injection' && entry.what.isImplied;
-    const moment = isImplied && localMoment(entry, choices, zone);
+    const moment = isImplied && localMoment(entry);
     if (moment) doseDays.add(moment.date);
   });
   const isDoseRepeated = hasThreeInOneWeek([...doseDays].sort());
@@ -121,7 +135,7 @@ export async function settle(sheet: Sheet, setting: Setting, pace: Pace): Promis
   function add(entry: Written): string | undefined {
     const { what, date, person } = entry;
     if (person && person !== choices.person) return reasons.otherPerson(person);
-    const moment = localMoment(entry, choices, zone);
+    const moment = localMoment(entry);
     if (!moment) return reasons.badDate(date.text);
     if (moment.date > today) return reasons.future(date.text);
 
@@ -138,7 +152,7 @@ export async function settle(sheet: Sheet, setting: Setting, pace: Pace): Promis
   });
   const skipped = lines
     .sort((a, b) => a.line - b.line)
-    .map(({ line, reason }) => ({ place: `Line ${line}`, reason }));
+    .map(({ line, reason }) => ({ place: `${sheet.counted} ${line}`, reason }));
 
   if (history.weights.length + history.measurements.length + history.injections.length === 0) {
     throw new UnusableFile(skipped[0] ? refusals.nothingUsable(skipped[0]) : refusals.noEntries);

@@ -18,6 +18,7 @@ export interface Table {
 
 const VALUE = /^[\d\s.,:/+TZ-]*\d[\d\s.,:/+TZ-]*$/;
 const CELLS_SAMPLED = 50;
+const ROWS_CONSULTED = 1000;
 const MAX_VALUE_LENGTH = 40;
 const MAX_PREAMBLE_LINES = 100;
 
@@ -37,17 +38,24 @@ export function sampleOf({ rows }: Table, column: Column, size = CELLS_SAMPLED):
   return [...sample].filter((cell) => !isBlank(cell));
 }
 
-function holdsDate(cell: string): boolean {
+export function holdsOnly(table: Table, column: Column, test: (cell: string) => unknown): boolean {
+  const sample = sampleOf({ ...table, rows: table.rows.slice(0, ROWS_CONSULTED) }, column);
+  return sample.length > 0 && sample.every(test);
+}
+
+export function holdsDate(cell: string): boolean {
   return /\d\D+\d+\D+\d|\d{4}/.test(cell) && Boolean(momentIn(cell)?.date);
 }
 
-function holdsValues({ cells }: Row): boolean {
-  return cells.some(
-    (cell) => cell.length <= MAX_VALUE_LENGTH && (VALUE.test(cell) || holdsDate(cell)),
-  );
+export function isValue(cell: string): boolean {
+  return cell.length <= MAX_VALUE_LENGTH && (VALUE.test(cell) || holdsDate(cell));
 }
 
-function isHeader(headings: Heading[]): boolean {
+function holdsValues({ cells }: Row): boolean {
+  return cells.some(isValue);
+}
+
+export function isHeader(headings: Heading[]): boolean {
   const moments = headings.filter(({ role }) => role === 'when');
   if (moments.length === 0 || headings.filter(({ text }) => text).length < 2) return false;
   return moments.some(({ doubt }) => doubt === 0) || headings.some(({ role }) => isSubject(role));

@@ -122,6 +122,9 @@ export const FILLERS = wordsFrom(`
 
 export const PARTS_OF_THE_DAY = wordsFrom('morning evening night am pm');
 
+/** With a unit of weight, as in "Current (kg)", these name the weight. */
+export const PRESENT = wordsFrom('current now new this week weekly');
+
 export const UNIT_WORDS = {
   st: wordsFrom('st stone stones'),
   kg: wordsFrom('kg kgs kilo kilos kilogram kilograms kilogramm kilogrammes кг 公斤'),
@@ -136,7 +139,7 @@ export const UNIT_WORDS = {
 export const SITES = {
   abdomen: wordsFrom(`
     abdomen abdominal abd stomach belly tummy navel buik bauch ventre vientre barriga estómago
-    abdome addome pancia mage`),
+    abdome addome pancia mage luq llq ruq rlq`),
   thigh: new Set([...BODY_PARTS.thigh, ...wordsFrom('leg been bein jambe pierna perna gamba')]),
   arm: new Set([...BODY_PARTS.arm, ...wordsFrom('tricep triceps linkerarm rechterarm')]),
 };
@@ -144,10 +147,10 @@ export const SITES = {
 export const SIDES = {
   left: wordsFrom(`
     left l lt links linker linke linkerarm gauche izquierdo izquierda esquerdo esquerda sinistro
-    sinistra vänster`),
+    sinistra vänster luq llq`),
   right: wordsFrom(`
     right r rt rechts rechter rechte rechterarm droit droite derecho derecha direito direita destro
-    destra höger`),
+    destra höger ruq rlq`),
   middle: wordsFrom('mid middle centre center central midden mitte milieu centro'),
 };
 
