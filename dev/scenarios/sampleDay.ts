@@ -3,6 +3,7 @@ import { INJECTION_SITES } from '#core/records/kinds/injection.ts';
 import { type ClockTime, type Day, instantAt, weekdayOf } from '#core/time/day.ts';
 import { epochAt } from '#core/time/epochAt.ts';
 import type { Proposal } from '#server/coach/programming/request.ts';
+import { movesDoneIn } from './movesDoneIn.ts';
 
 export const SAMPLE_SLOT = { weekday: 5, time: '19:00' } as const;
 const WORKOUT_WEEKDAYS = [1, 3, 5];
@@ -85,10 +86,7 @@ export function workoutLogs(day: SampleDay, id: string, { workout, reason }: Pro
   const { date } = day;
   const createdAt = instantOf(day, '17:00');
   const completedAt = instantOf(day, '17:30');
-  const moves = workout.items.map((item) => ({
-    ...item,
-    sets: item.phase === 'main' ? workout.rounds : 1,
-  }));
+  const moves = movesDoneIn(workout);
   const completion = { completedAt, date, secondsDone: workout.totalMinutes * 60, moves };
   const message = { date, understood: null, answers: [], offer: null };
   return [

@@ -5,6 +5,7 @@ import { CHECK_ANSWERS } from '#core/safety/wording.ts';
 import { type Day, instantAt } from '#core/time/day.ts';
 import type { Moment } from './moment.ts';
 import { type Proposal, proposePlan } from './plans.ts';
+import { placeSafetyHold } from './safetyHold.ts';
 import { defineSlot } from './store/deviceState.ts';
 import type { Records } from './store/records.ts';
 
@@ -80,7 +81,7 @@ export function saveExchange(
       answers,
       offer,
     });
-    if (kind === 'safety') await inside.put('safetyHold', moment.date, { date: moment.date });
+    if (kind === 'safety') await placeSafetyHold(inside, moment.date);
   });
 }
 

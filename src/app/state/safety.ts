@@ -1,5 +1,6 @@
 import { atom, useSetAtom } from 'jotai';
 import { readNeedsCheck } from '#app/data/chat.ts';
+import { placeSafetyHold } from '#app/data/safetyHold.ts';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
 import { liveAtom } from './liveAtom.ts';
 import { memberAtom } from './memberAtom.ts';
@@ -15,9 +16,8 @@ export const safetyHoldAtom = liveAtom(['safetyHold', 'chatMessage'], (records, 
 export const safetyNoticeAtom = memberAtom<string | null>(null);
 
 const showSafetyNoticeAtom = atom(null, async (get, set, reply: string) => {
-  const date = get(todayAtom);
   set(safetyNoticeAtom, reply);
-  await get(servicesAtom).records.put('safetyHold', date, { date });
+  await placeSafetyHold(get(servicesAtom).records, get(todayAtom));
 });
 
 /** Reads a note that was just saved, and shows the safety notice if it holds a warning sign. */

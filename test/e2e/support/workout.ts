@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { totalSeconds } from '#core/plan/timeline.ts';
 import { SECOND_MS } from '#core/time/day.ts';
+import { movesDoneIn } from '#dev/scenarios/movesDoneIn.ts';
 import { SAMPLE_WORKOUT } from '#test/support/sampleWorkout.ts';
 import type { Phone } from './Phone.ts';
 
@@ -28,10 +29,7 @@ export function planRecord({ id = 'plan', date = WORKOUT_DAY, ...values } = {}) 
 export function completedRecords(date: string, { workout = SAMPLE_WORKOUT, ...feedback } = {}) {
   const id = `done-${date}`;
   const completedAt = `${date}T08:30:00.000Z`;
-  const moves = workout.items.map((item) => ({
-    ...item,
-    sets: item.phase === 'main' ? workout.rounds : 1,
-  }));
+  const moves = movesDoneIn(workout);
   const completion = { date, completedAt, secondsDone: Math.round(totalSeconds(workout)), moves };
   return [
     planRecord({ id, date, workout, status: 'completed', completion }),

@@ -12,15 +12,11 @@ import { SAMPLE_WORKOUT } from '#test/support/sampleWorkout.ts';
 import { offlinePorts } from './offlinePorts.ts';
 import { phoneFaults } from './phoneFaults.ts';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-
 const TABS = ['Today', 'Coach', 'Progress', 'Settings'];
 const STEP_MS = 100;
 const SAMPLE_DAYS = 14;
 const LAYOUT = { x: 0, y: 0, width: 390, height: 844 };
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 /** This one only passes the member on. */
 const LEADS_TO = { StartWorkout: 'PlanReview' };
 
@@ -29,12 +25,20 @@ jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 afterEach(() => complaints.forEach((spy) => spy.mockClear()));
 
-/** Gives each view that asks for it the size that the native side would. */
+function asksForMeasures({ type, props }) {
+  return type === 'View' ? props.onLayout : type === 'RNCSafeAreaProvider';
+}
+
+/** Gives each view that asks for it the size, or the safe area, that the native side would. */
 function layOut(measured) {
-  const asking = screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.onLayout);
+  const asking = screen.UNSAFE_root.findAll(asksForMeasures);
   for (const view of asking.filter((candidate) => !measured.has(candidate))) {
     measured.add(view);
-    fireEvent(view, 'layout', { nativeEvent: { layout: LAYOUT }, persist: () => undefined });
+    if (view.type === 'View') {
+      fireEvent(view, 'layout', { nativeEvent: { layout: LAYOUT }, persist: () => undefined });
+    } else {
+      fireEvent(view, 'insetsChange', { nativeEvent: { frame: LAYOUT, insets: INSETS } });
+    }
   }
 }
 
@@ -46,7 +50,7 @@ async function settle() {
   do {
     sizeBefore = treeSize();
     await act(() => jest.advanceTimersByTimeAsync(STEP_MS));
-    layOut(measured);
+    await act(async () => layOut(measured));
   } while (treeSize() !== sizeBefore);
 }
 
