@@ -182,3 +182,27 @@ test.each(['apple', 'google'])(
     ]);
   },
 );
+
+describe.each(['apple', 'google'] as const)('a checkout with %s is not ended by', (name) => {
+  test('an earlier failure to reach the store', async () => {
+    const store = await realStore(name);
+    const app = await install(store);
+    store.phone.isStoreAvailable = false;
+    await app.check();
+
+    store.phone.isStoreAvailable = true;
+    expect(await app.purchase('monthly')).toBe('active');
+  });
+
+  test('earlier news of a subscription that has ended', async () => {
+    const { storefront, befall } = await realStore(name);
+    const uid = crypto.randomUUID();
+    storefront.subscribe(() => undefined);
+    const ended = await storefront.buy('monthly', uid);
+    await befall('expire');
+
+    const bought = await storefront.buy('yearly', uid);
+    expect(bought).toHaveProperty('id');
+    expect(bought.id).not.toBe(ended.id);
+  });
+});

@@ -1,5 +1,6 @@
 import type * as Iap from 'react-native-iap';
 import type { Offer } from '#app/ports/Entitlements.ts';
+import type { Unsubscribe } from '#app/ports/Watched.ts';
 import { buyerTag } from '#core/access/buyerTag.ts';
 import {
   APP_ID,
@@ -99,19 +100,27 @@ export function iapStorefront(iap: IapApi, store: StoreName): Storefront {
     });
   }
 
+  function listen(
+    onPurchase: (purchase: Iap.Purchase) => void,
+    onError: (error: unknown) => void,
+  ): Unsubscribe {
+    const listeners = [
+      // StoreKit answers a repeated purchase with the old transaction, which the library would drop.
+      iap.purchaseUpdatedListener(onPurchase, { dedupeTransactionIOS: false }),
+      iap.purchaseErrorListener(onError),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }
+
   /** The outcome comes as an event, not as the answer to the request. */
   function checkOut(request: Iap.RequestPurchaseProps): Promise<Checkout> {
-    const listeners: Iap.EventSubscription[] = [];
+    let stopListening: Unsubscribe;
     return new Promise<Checkout>((resolve) => {
       const onError = (error: unknown) => resolve(endings.get(codeOf(error)) ?? 'refused');
       const onPurchase = (purchase: Iap.Purchase) => ours(purchase).forEach(resolve);
-      listeners.push(
-        // StoreKit answers a repeated purchase with the old transaction, which the library would drop.
-        iap.purchaseUpdatedListener(onPurchase, { dedupeTransactionIOS: false }),
-        iap.purchaseErrorListener(onError),
-      );
+      stopListening = listen(onPurchase, onError);
       iap.requestPurchase(request).catch(onError);
-    }).finally(() => listeners.forEach((listener) => listener.remove()));
+    }).finally(() => stopListening());
   }
 
   const available = () => connected(() => iap.getAvailablePurchases());
@@ -141,10 +150,9 @@ export function iapStorefront(iap: IapApi, store: StoreName): Storefront {
         throw error;
       }
     },
-    subscribe(onPurchase) {
-      const listener = iap.purchaseUpdatedListener(() => onPurchase());
-      return () => listener.remove();
-    },
+    // The library keeps each event that nobody hears, and a later checkout would take it for its
+    // own outcome. So this hears all that a checkout does, errors too.
+    subscribe: (onPurchase) => listen(onPurchase, () => undefined),
     manage(plan) {
       const page = { packageNameAndroid: APP_ID, skuAndroid: plan && PRODUCT_IDS[plan] };
       return connected(() => iap.deepLinkToSubscriptions(page));

@@ -29,21 +29,40 @@ function productOf(id: string, isApple: boolean) {
   return { id, platform: 'android', type: 'subs', ...free, subscriptionOffers };
 }
 
+/** An event that nobody hears is kept for the next listener. */
 function events() {
   const listeners = new Set<(event: unknown) => void>();
+  const unheard: unknown[] = [];
   return {
-    emit: (event) => [...listeners].forEach((listener) => listener(event)),
+    emit(event) {
+      if (listeners.size === 0) unheard.push(event);
+      for (const listener of [...listeners]) listener(event);
+    },
     listen(listener) {
       listeners.add(listener);
+      for (const event of unheard.splice(0)) listener(event);
       return { remove: () => listeners.delete(listener) };
     },
+  };
+}
+
+/** On iOS, listeners that want repeated transactions have a queue of their own. */
+function purchaseEvents(isApple: boolean) {
+  const [once, repeated] = [events(), events()];
+  return {
+    emit(purchase) {
+      once.emit(purchase);
+      repeated.emit(purchase);
+    },
+    listen: (listener, options) =>
+      (isApple && options?.dedupeTransactionIOS === false ? repeated : once).listen(listener),
   };
 }
 
 /** react-native-iap as its source describes it, selling from a store's stand-in. */
 export function fakeIap(store: 'apple' | 'google', sales) {
   const isApple = store === 'apple';
-  const [updates, errors] = [events(), events()];
+  const [updates, errors] = [purchaseEvents(isApple), events()];
   const ids: string[] = [];
   const finished = new Set<string>();
   const phone = { checkout: 'paid', isStoreAvailable: true, isConnected: false, openedPages: [] };
@@ -83,7 +102,11 @@ export function fakeIap(store: 'apple' | 'google', sales) {
 
   const library = {
     ErrorCode,
-    initConnection: async () => (phone.isConnected = phone.isStoreAvailable),
+    async initConnection() {
+      phone.isConnected = phone.isStoreAvailable;
+      if (!phone.isConnected) errors.emit({ code: 'init-connection' });
+      return phone.isConnected;
+    },
     purchaseUpdatedListener: updates.listen,
     purchaseErrorListener: errors.listen,
     fetchProducts: onceConnected(({ skus }) =>
