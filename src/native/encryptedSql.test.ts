@@ -26,6 +26,20 @@ test('every start opens the same file, outside backups, with the same raw key', 
   expect(opened[1]).toEqual(opened[0]);
 });
 
+test("a key's file keeps its name from release to release", async () => {
+  const { opened, parts } = phone();
+  await parts.secrets.set('databaseKey', '00'.repeat(32));
+  await encryptedSql(parts)();
+  expect(opened[0].name).toBe('coach-66687aadf862bd77.sqlite');
+});
+
+test('a phone that has lost the key leaves the old file alone, and starts another', async () => {
+  const { opened, parts } = phone();
+  await encryptedSql(parts)();
+  await encryptedSql({ ...parts, secrets: memorySecrets() })();
+  expect(opened[1].name).not.toBe(opened[0].name);
+});
+
 test('two callers share one connection', async () => {
   const { opened, parts } = phone();
   const openSql = encryptedSql(parts);

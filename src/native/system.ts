@@ -3,11 +3,12 @@ import haptics from 'react-native-haptic-feedback';
 import type { Clock } from '#app/ports/Clock.ts';
 import type { Haptics } from '#app/ports/Haptics.ts';
 import type { Watched } from '#app/ports/Watched.ts';
+import { engineZone } from './engineZone.ts';
 import { NativeDevice } from './specs/NativeDevice.ts';
 
 export const systemClock: Clock = {
   now: () => Date.now(),
-  zone: () => NativeDevice.getTimeZone(),
+  zone: engineZone(() => NativeDevice.getTimeZone()),
   subscribe(onJump) {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') onJump();
