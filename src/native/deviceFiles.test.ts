@@ -3,6 +3,7 @@ import { mkdir, mkdtemp, readFile, rm, stat, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { refusals } from '#core/import/problems.ts';
 import { deviceFiles } from './deviceFiles.ts';
 
 const REPORT = {
@@ -13,7 +14,7 @@ const REPORT = {
 };
 
 /** The libraries' calls, over a real folder. */
-async function phone({ pick, isShared = true } = {}) {
+async function phone({ pick, readError, isShared = true } = {}) {
   const CacheDir = await mkdtemp(join(tmpdir(), 'coach-files-'));
   onTestFinished(() => rm(CacheDir, { recursive: true }));
 
@@ -23,7 +24,7 @@ async function phone({ pick, isShared = true } = {}) {
     stat,
     writeFile,
     exists: async (path) => existsSync(path),
-    readFile: (path) => readFile(path, 'utf8'),
+    readFile: (path) => (readError ? Promise.reject(readError) : readFile(path, 'utf8')),
     unlink: (path) => rm(path, { recursive: true }),
   };
   const parts = {
@@ -60,6 +61,15 @@ test('closing the sheet or the picker is no error', async () => {
   const files = startApp();
   expect(await files.share(REPORT)).toBe('cancelled');
   expect(await files.pick()).toBeNull();
+});
+
+test('a workbook or an old encoding, which iOS will not read, is refused with the cause', async () => {
+  const { startApp } = await phone({
+    pick: async () => [{ uri: 'file:///inbox/weights.xlsx', name: 'weights.xlsx', size: 9000 }],
+    readError: Object.assign(new Error('Failed to read'), { domain: 'NSCocoaErrorDomain' }),
+  });
+  const file = await startApp().pick();
+  await expect(file.text()).rejects.toThrow(refusals.notText);
 });
 
 test('a picked file whose provider gives no size is measured', async () => {

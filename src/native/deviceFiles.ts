@@ -3,12 +3,20 @@ import type * as FileAccess from 'react-native-file-access';
 import type Share from 'react-native-share';
 import type { Crashes } from '#app/ports/Crashes.ts';
 import type { Files } from '#app/ports/Files.ts';
+import { refusals, UnusableFile } from '#core/import/problems.ts';
 
 interface Parts {
   picker: Pick<typeof Picker, 'pick' | 'isErrorWithCode' | 'errorCodes'>;
   fileAccess: Pick<typeof FileAccess, 'Dirs' | 'FileSystem'>;
   share: Pick<typeof Share, 'open'>;
   crashes: Crashes;
+}
+
+/** iOS reads its own copy of the file, and refuses bytes that are not text. Android replaces them. */
+function explainReadError(error: unknown): never {
+  const isRefusedByIos =
+    error instanceof Error && 'domain' in error && error.domain === 'NSCocoaErrorDomain';
+  throw isRefusedByIos ? new UnusableFile(refusals.notText) : error;
 }
 
 export function deviceFiles({ picker, fileAccess, share, crashes }: Parts): Files {
@@ -30,7 +38,7 @@ export function deviceFiles({ picker, fileAccess, share, crashes }: Parts): File
         return {
           name: name ?? '',
           sizeBytes: size ?? (await FileSystem.stat(uri)).size,
-          text: () => FileSystem.readFile(uri),
+          text: () => FileSystem.readFile(uri).catch(explainReadError),
         };
       } catch (error) {
         const isCancelled =
