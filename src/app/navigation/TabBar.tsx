@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from '#app/ui/Icon.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
@@ -19,6 +19,9 @@ const ICONS: Record<keyof TabRoutes, Glyph> = {
   Settings,
 };
 
+/** iOS has no trait for a tab, and VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const surface = { backgroundColor: colors.card, borderColor: colors.sunken };
@@ -30,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             label={name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, use, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { IsOnCardContext } from './Card.tsx';
 import { type Glyph, Icon } from './Icon.tsx';
 import { Fill, Row, Stack } from './layout.tsx';
@@ -15,16 +15,32 @@ interface Props {
   icon?: Glyph;
   title?: string;
   message?: string;
+  /** Screen readers speak it as it appears. By default, only a `danger` notice is spoken. */
+  isAnnounced?: boolean;
   /** What to do about it. */
   children?: ReactNode;
 }
 
-export function Notice({ tone, icon, title, message, children }: Props): ReactNode {
+export function Notice({
+  tone,
+  icon,
+  title,
+  message,
+  isAnnounced = tone === 'danger',
+  children,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const isDanger = tone === 'danger';
   const backgroundColor = tone ? colors[`${tone}Tint`] : colors.sunken;
   const borderColor = isDanger ? colors.danger : backgroundColor;
   const borderRadius = use(IsOnCardContext) ? radius.field : radius.card;
+
+  // The roles below speak only in a browser.
+  const spoken = isAnnounced ? [title, message].filter(Boolean).join('. ') : '';
+  useEffect(() => {
+    if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken]);
+
   return (
     <View
       role={isDanger ? 'alert' : 'status'}

@@ -36,7 +36,8 @@ export function Text({
     <NativeText
       allowFontScaling={false}
       role={HEADINGS.includes(variant) ? 'heading' : undefined}
-      aria-live={isLive ? 'polite' : undefined}
+      // On a phone, only a View understands aria-live.
+      accessibilityLiveRegion={isLive ? 'polite' : undefined}
       style={[
         styles.text,
         COUNTERS.includes(variant) && styles.counter,

@@ -9,6 +9,8 @@ export function phoneFaults({ type, props, children }): string[] {
   if (LEAF_ROLES.includes(props.role) && !props.accessible) {
     faults.push(`The ${props.role} "${props['aria-label']}" is not accessible`);
   }
+  // Only a View turns it into accessibilityLiveRegion.
+  if (type === 'Text' && props['aria-live']) faults.push('A Text has aria-live');
   // The native renderer throws on a fraction.
   if (props['aria-valuenow'] !== undefined && !Number.isInteger(props['aria-valuenow'])) {
     faults.push(`The value of "${props['aria-label']}" is not a whole number`);

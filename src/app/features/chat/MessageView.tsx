@@ -40,7 +40,12 @@ export function MessageView({ message, dayName, isOpen }: Props): ReactNode {
         </Text>
       )}
       {message.kind === 'safety' ? (
-        <Notice tone="danger" title={copy.safetyTitle} message={message.text} />
+        <Notice
+          tone="danger"
+          title={copy.safetyTitle}
+          message={message.text}
+          isAnnounced={isOpen}
+        />
       ) : (
         <Bubble from={message.role}>
           <Text isLive={isOpen}>{message.text}</Text>

@@ -1,7 +1,6 @@
 import { useAtomValue } from 'jotai';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { isSignedInAtom } from '#app/state/account/account.ts';
 import { Button } from '#app/ui/Button.tsx';
@@ -15,10 +14,9 @@ export function SetbackNotice({ setback }: { setback: Setback }): ReactNode {
   const isWaiting = setback === 'pending' || setback === 'unconfirmed';
   const needsAccount = setback === 'ownedElsewhere' || setback === 'nothing';
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-
   return (
     <Notice
+      isAnnounced
       tone={isWaiting ? 'brand' : 'streak'}
       icon={isWaiting ? Clock : undefined}
       title={title}
