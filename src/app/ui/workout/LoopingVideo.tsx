@@ -1,6 +1,6 @@
 import { memo, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { type OnProgressData, Video, type VideoRef, ViewType } from 'react-native-video';
+import { type OnProgressData, Video, type VideoRef } from 'react-native-video';
 import type { Clock } from '#app/ports/Clock.ts';
 import { clipSecondsAt, hasDrifted } from '#core/session/clipTime.ts';
 import { SECOND_MS } from '#core/time/day.ts';
@@ -60,7 +60,6 @@ export const LoopingVideo = memo(function LoopingVideo({
       source={source}
       style={StyleSheet.absoluteFill}
       resizeMode="contain"
-      viewType={ViewType.TEXTURE}
       repeat
       paused={isPaused || !isLoaded}
       muted
