@@ -6,18 +6,19 @@ import type { Clip } from './animation/move.ts';
 import { START } from './animation/timing.ts';
 import { CLIP_IDS, clipFor, MOVES } from './clips.ts';
 import {
-  clipFile,
   isRendered,
   POSTER_INDEX_FILE,
   posterFile,
   readManifest,
+  strayVideoFiles,
+  videoFilesOf,
 } from './output/assets.ts';
 import { fingerprint } from './output/fingerprint.ts';
 
 const MEGABYTE = 1_000_000;
+const CLIPS = CLIP_IDS.map(clipFor);
 
-const idsWhere = (isWrong: (clip: Clip) => boolean) =>
-  CLIP_IDS.filter((id) => isWrong(clipFor(id)));
+const idsWhere = (isWrong: (clip: Clip) => boolean) => CLIPS.filter(isWrong).map(({ id }) => id);
 
 const totalBytes = (files: string[]) => files.reduce((sum, file) => sum + statSync(file).size, 0);
 
@@ -55,13 +56,22 @@ test('a move that is mirrored halfway starts from a pose that is the same on bot
 });
 
 test('no clip or poster is missing or stale (npm run videos renders them)', () => {
-  expect(idsWhere((clip) => !isRendered(clip.id, fingerprint(clip)))).toEqual([]);
+  expect(idsWhere((clip) => !isRendered(clip, fingerprint(clip)))).toEqual([]);
+});
+
+test('a move that becomes one-sided is stale until it has a flipped clip', () => {
+  const clip = { ...clipFor('bodyweight-squat'), isOneSided: true };
+  expect(isRendered(clip, fingerprint(clip))).toBe(false);
+});
+
+test('no video is left over from a move or a side that has gone', () => {
+  expect(strayVideoFiles(CLIPS)).toEqual([]);
 });
 
 test('every clip lasts exactly one repetition', () => {
-  expect(idsWhere(({ id, seconds }) => secondsOf(readFileSync(clipFile(id))) !== seconds)).toEqual(
-    [],
-  );
+  const hasWrongLength = (clip: Clip) =>
+    videoFilesOf(clip).some((file) => secondsOf(readFileSync(file)) !== clip.seconds);
+  expect(idsWhere(hasWrongLength)).toEqual([]);
 });
 
 test('the app bundles every poster', () => {
@@ -70,6 +80,6 @@ test('the app bundles every poster', () => {
 });
 
 test('the clips stay under 25 MB and the posters under 2.5 MB', () => {
-  expect(totalBytes(CLIP_IDS.map(clipFile))).toBeLessThan(25 * MEGABYTE);
+  expect(totalBytes(CLIPS.flatMap(videoFilesOf))).toBeLessThan(25 * MEGABYTE);
   expect(totalBytes(CLIP_IDS.map(posterFile))).toBeLessThan(2.5 * MEGABYTE);
 });

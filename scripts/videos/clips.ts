@@ -32,5 +32,5 @@ export function clipFor(id: string): Clip {
   const move = MOVES[id];
   if (!exercise) throw new Error(`"${id}" is not in the exercise catalog`);
   if (!move) throw new Error(`"${id}" has no animation in scripts/videos/moves/`);
-  return { ...move, id, seconds: exercise.durationSec };
+  return { ...move, id, seconds: exercise.durationSec, isOneSided: exercise.sides === 'each' };
 }

@@ -22,7 +22,7 @@ function keepSound(clips: Clip[]): Clip[] {
 }
 
 function renderStale(clips: Clip[]): void {
-  const stale = clips.filter((clip) => !isRendered(clip.id, fingerprint(clip)));
+  const stale = clips.filter((clip) => !isRendered(clip, fingerprint(clip)));
   console.log(`Clips to render: ${stale.length}`);
   if (stale.length === 0) return;
 
@@ -52,5 +52,5 @@ if (options.stills) {
   writeContactSheet(buildFigure(), CLIP_IDS.map(clipFor));
 } else if (!options.check) {
   renderStale(sound);
-  removeClipsExcept(CLIP_IDS);
+  removeClipsExcept(CLIP_IDS.map(clipFor));
 }

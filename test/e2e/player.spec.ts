@@ -118,6 +118,23 @@ test('the clip really plays, the next one is ready, and leaving the app pauses',
   await expect.poll(() => isKeptAwake(phone)).toBe(false);
 });
 
+test('the second side of a move plays its own clip, loaded during the first', async ({ phone }) => {
+  const rightClip = clipOf(phone, { id: `${CALF_RAISE.id}-right` });
+  await startPlaying(phone);
+  await phone.tap('Pause');
+  await skip(phone, 7);
+  await expect
+    .poll(() => rightClip.evaluate((clip) => clip.readyState >= clip.HAVE_CURRENT_DATA))
+    .toBe(true);
+  await rightClip.evaluate((clip) => (clip.wasPreloaded = true));
+
+  await skip(phone, 2);
+  await phone.tap('Resume');
+  await expect(rightClip).toHaveJSProperty('paused', false);
+  await expect(rightClip).toHaveJSProperty('wasPreloaded', true);
+  await expect(clipOf(phone, CALF_RAISE)).toHaveCount(0);
+});
+
 test('with videos unreachable or slow, the steps show and the timer runs on', async ({ phone }) => {
   await phone.page.route(`**/${MARCH.id}.mp4`, (route) => route.abort());
   await phone.page.route(`**/${STAND.id}.mp4`, () => undefined);

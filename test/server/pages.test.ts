@@ -3,6 +3,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { findExercise } from '#core/catalog/catalog.ts';
 import { type TestServer, testServer } from '#test/support/testServer.ts';
 
 const FINGERPRINT = Array(32).fill('ab').join(':');
@@ -12,6 +13,7 @@ let videos: string;
 beforeAll(async () => {
   videos = await mkdtemp(join(tmpdir(), 'videos-'));
   await writeFile(join(videos, 'march-01.mp4'), '0123456789');
+  await writeFile(join(videos, 'clamshell-right.mp4'), 'flipped');
   await writeFile(join(videos, 'manifest.json'), '{}');
   const settings = {
     VIDEOS_FOLDER: videos,
@@ -27,7 +29,7 @@ afterAll(async () => {
 
 const get = (path: string, headers = {}) => fetch(server.url + path, { headers });
 
-test.each(['/privacy', '/terms', '/delete-account', '/sign-in'])(
+test.each(['/privacy', '/terms', '/delete-account', '/delete-account/confirm', '/sign-in'])(
   '%s is a page that allows only its own style',
   async (path) => {
     const response = await get(path);
@@ -84,6 +86,11 @@ test('a video is served in ranges, to be cached for good', async () => {
     'content-range': 'bytes 2-5/10',
     'cache-control': 'public, max-age=31536000, immutable',
   });
+});
+
+test('the second side of a one-sided move is served at its address in the catalog', async () => {
+  const response = await get(findExercise('clamshell').rightVideoUrl);
+  expect([response.status, await response.text()]).toEqual([200, 'flipped']);
 });
 
 test('a range past the end of a video is refused as such', async () => {

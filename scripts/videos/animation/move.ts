@@ -50,4 +50,6 @@ export type Moves = Readonly<Record<string, Move>>;
 export interface Clip extends Move {
   id: string;
   seconds: number;
+  /** It shows her left side, and a flipped copy shows her right. */
+  isOneSided: boolean;
 }

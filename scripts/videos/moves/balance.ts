@@ -11,9 +11,9 @@ function toeTap(x: number, z: number, stride: number): Change {
   return { left: { foot: { at: [x, 0, z], heelLift: 24, stride } } };
 }
 
-const TAP_AHEAD = toeTap(0.08, 0.2, 1);
-const TAP_ASIDE: Change = { ...toeTap(0.28, -0.04, 0), expect: { knee: [0, 45] } };
-const TAP_BEHIND = toeTap(0.1, -0.3, 1);
+const TAP_AHEAD = toeTap(0.06, 0.3, 1);
+const TAP_ASIDE: Change = { ...toeTap(0.38, -0.06, 0), expect: { knee: [0, 45] } };
+const TAP_BEHIND = toeTap(0.08, -0.42, 1);
 
 export const BALANCE: Moves = {
   'seated-side-reach': {
@@ -36,7 +36,7 @@ export const BALANCE: Moves = {
     stance: BEHIND_CHAIR,
     start: { at: [0, 0.866, 0.02], both: { foot: WIDE } },
     keys: alternate(linger({ at: [0.12, 0.84, 0], expect: { knee: [5, 45] } })),
-    camera: { yaw: 8, pitch: 10 },
+    camera: { yaw: 36, pitch: 14 },
   },
   'heel-to-toe-stand': {
     stance: BESIDE_CHAIR,
@@ -61,7 +61,7 @@ export const BALANCE: Moves = {
   },
   'clock-tap': {
     stance: BESIDE_CHAIR,
-    start: { at: [-0.09, 0.85, 0], lean: 6, nod: -4, left: ON_HIP },
+    start: { at: [-0.09, 0.83, -0.02], lean: 12, nod: -8, left: ON_HIP },
     keys: timed(
       [0.02, START],
       [0.22, TAP_AHEAD],
@@ -72,7 +72,7 @@ export const BALANCE: Moves = {
       [0.77, TAP_BEHIND],
       [0.97, START],
     ),
-    camera: { yaw: 42, pitch: 14 },
+    camera: { yaw: 48, pitch: 18 },
   },
   'one-leg-stand': {
     stance: BESIDE_CHAIR,

@@ -1,11 +1,9 @@
 import type { Change, HalfChange, Moves } from '../animation/move.ts';
-import { alternate, andBack, flow, inTurn, repetition, START, timed } from '../animation/timing.ts';
+import { alternate, andBack, flow, inTurn, START, timed } from '../animation/timing.ts';
 import { ON_HIP } from '../poses/hands.ts';
 import {
   HIP_WIDTH,
   KNEE_UP,
-  liftLeft,
-  liftRight,
   SEATED_HEEL_FORWARD,
   SEATED_STEP_OUT,
   SEATED_TOGETHER,
@@ -14,11 +12,13 @@ import {
 } from '../poses/legs.ts';
 import { BESIDE_CHAIR, PERCHED, SEATED, STANDING } from '../poses/stances.ts';
 
+const KNEES_SOFT: Change = { at: [0, 0.865, 0.01], lean: 3 };
+
 const READY_TO_SWING: HalfChange = { arm: { forward: 6, out: 17, elbow: 85 }, grip: 0.95 };
 const SWUNG_FORWARD: HalfChange = { arm: { forward: 34, out: 13 } };
 const SWUNG_BACK: HalfChange = { arm: { forward: -24, elbow: 98 } };
 
-const HEEL_DIG: HalfChange = { foot: { at: [0.09, 0, 0.3], toeLift: 33, stride: 1 } };
+const HEEL_DIG: HalfChange = { foot: { at: [0.07, 0, 0.3], toeLift: 33, stride: 1 } };
 
 const GUARD: HalfChange = {
   carry: { at: [0.11, 1.36, 0.24], palm: [-1, 0, -0.3], elbowTo: [0.4, -1, 0] },
@@ -27,7 +27,7 @@ const GUARD: HalfChange = {
 const PUNCH: Change = {
   twist: -12,
   headTurn: 10,
-  left: { carry: { at: [0.2, 1.28, 0.555], palm: [-0.3, -1, 0], elbowTo: [1, -0.8, 0] } },
+  left: { carry: { at: [0.2, 1.28, 0.548], palm: [-0.3, -1, 0], elbowTo: [1, -0.8, 0] } },
   expect: { elbow: [10, 40] },
 };
 
@@ -70,28 +70,35 @@ export const CARDIO: Moves = {
   'seated-arm-swing': {
     stance: SEATED,
     start: { both: READY_TO_SWING },
-    keys: alternate(flow({ left: SWUNG_FORWARD, right: SWUNG_BACK, expect: { elbow: [75, 100] } })),
-    camera: { yaw: 52 },
+    keys: alternate(
+      flow({
+        left: { arm: { forward: 48, out: 13 } },
+        right: SWUNG_BACK,
+        expect: { elbow: [75, 100] },
+      }),
+    ),
+    camera: { yaw: 62 },
   },
   'seated-punch': {
     stance: SEATED,
     start: { both: GUARD },
-    keys: alternate(repetition(PUNCH)),
+    keys: alternate(flow(PUNCH)),
     camera: { yaw: 50 },
   },
   'seated-jack': {
     stance: PERCHED,
-    start: { both: { ...swept(20), foot: SEATED_TOGETHER } },
+    start: { both: { ...swept(27), foot: SEATED_TOGETHER } },
     keys: alternate(
-      flow({ both: swept(135), left: { foot: SEATED_STEP_OUT }, expect: { shoulder: [120, 150] } }),
+      flow({ both: swept(125), left: { foot: SEATED_STEP_OUT }, expect: { shoulder: [120, 150] } }),
     ),
     camera: { yaw: 16 },
   },
   'standing-march': {
     stance: STANDING,
-    start: { both: { ...READY_TO_SWING, foot: HIP_WIDTH } },
+    start: { ...KNEES_SOFT, both: { ...READY_TO_SWING, foot: TOGETHER } },
     keys: alternate(
-      liftLeft({
+      flow({
+        at: [-0.055, 0.872, 0],
         left: { ...KNEE_UP, ...SWUNG_BACK },
         right: SWUNG_FORWARD,
         expect: { hip: [60, 90] },
@@ -101,16 +108,16 @@ export const CARDIO: Moves = {
   },
   'standing-heel-dig': {
     stance: BESIDE_CHAIR,
-    start: { left: ON_HIP },
+    start: { ...KNEES_SOFT, both: { foot: TOGETHER }, left: ON_HIP },
     keys: inTurn(
-      liftLeft({ at: [-0.08, 0.85, -0.035], lean: 5, left: HEEL_DIG, expect: { knee: [0, 35] } }),
-      liftRight({ at: [0.08, 0.85, -0.035], lean: 5, right: HEEL_DIG }),
+      flow({ at: [-0.06, 0.85, -0.035], lean: 5, left: HEEL_DIG, expect: { knee: [0, 35] } }),
+      flow({ at: [0.06, 0.85, -0.035], lean: 5, right: HEEL_DIG }),
     ),
     camera: { yaw: 70 },
   },
   'side-step-touch': {
     stance: STANDING,
-    start: { at: [0, 0.865, 0.01], lean: 3, both: { foot: TOGETHER } },
+    start: { ...KNEES_SOFT, both: { foot: TOGETHER } },
     keys: alternate(
       flow({
         at: [-0.07, 0.83, 0],
@@ -122,19 +129,47 @@ export const CARDIO: Moves = {
     ),
     camera: { yaw: 14 },
   },
+  'back-tap-and-reach': {
+    stance: STANDING,
+    start: { ...KNEES_SOFT, both: { arm: { elbow: 40 }, foot: TOGETHER } },
+    keys: alternate(
+      flow({
+        at: [-0.045, 0.84, -0.02],
+        lean: 12,
+        nod: -8,
+        both: { arm: { forward: 72, out: 10, elbow: 16 } },
+        left: { foot: { at: [0.08, 0, -0.42], heelLift: 38, stride: 1 } },
+        expect: { shoulder: [55, 88] },
+      }),
+    ),
+    camera: { yaw: 66 },
+  },
+  'sway-and-swing': {
+    stance: STANDING,
+    start: { at: [0, 0.835, 0], lean: 4, both: { arm: { forward: 30, elbow: 30 }, foot: WIDE } },
+    keys: alternate(
+      flow({
+        at: [0.11, 0.85, 0.01],
+        left: { arm: { forward: 24, out: 62 } },
+        right: { arm: { forward: 56, out: -26, turn: -60, elbow: 45 }, foot: { heelLift: 20 } },
+        expect: { shoulder: [45, 85] },
+      }),
+    ),
+    camera: { yaw: 12 },
+  },
   'standing-punch': {
     stance: STANDING,
     start: { at: [0, 0.85, 0], lean: 4, both: { ...GUARD, foot: WIDE } },
-    keys: alternate(repetition({ ...PUNCH, twist: -26, headTurn: 18 })),
+    keys: alternate(flow({ ...PUNCH, twist: -26, headTurn: 18 })),
     camera: { yaw: 42 },
   },
   'step-jack': {
     stance: STANDING,
-    start: { at: [0, 0.872, 0.02], both: { ...swept(18), foot: TOGETHER } },
+    start: { at: [0, 0.872, 0.02], both: { ...swept(27), foot: TOGETHER } },
     keys: alternate(
       flow({
         at: [-0.07, 0.825, 0.01],
-        both: swept(140),
+        both: swept(128),
         left: { foot: { at: [0.31, 0, 0], heelLift: 14, stride: 1 } },
         expect: { shoulder: [125, 155] },
       }),

@@ -1,8 +1,22 @@
 import type { Change, HalfChange, Moves } from '../animation/move.ts';
 import { alternate, flow, inTurn, repetition } from '../animation/timing.ts';
-import { LEFT_DUMBBELL } from '../poses/gear.ts';
-import { CROSSED_ON_CHEST, flatOnMat, flatOnWall, ON_HIP, WEIGHT_AT_SIDE } from '../poses/hands.ts';
-import { HIP_WIDTH, KNEE_UP, liftLeft, liftRight, SEATED_HEEL_FORWARD } from '../poses/legs.ts';
+import { GOBLET_DUMBBELL, LEFT_DUMBBELL } from '../poses/gear.ts';
+import {
+  CROSSED_ON_CHEST,
+  flatOnMat,
+  flatOnWall,
+  GOBLET,
+  ON_HIP,
+  WEIGHT_AT_SIDE,
+} from '../poses/hands.ts';
+import {
+  HIP_WIDTH,
+  KNEE_OVER_HIP,
+  KNEE_UP,
+  liftLeft,
+  liftRight,
+  SEATED_HEEL_FORWARD,
+} from '../poses/legs.ts';
 import {
   ALL_FOURS,
   INCLINED_ON_CHAIR,
@@ -29,6 +43,8 @@ const BESIDE_EAR: HalfChange = {
   },
   grip: 0.25,
 };
+
+const HOLDING_SUITCASE: Change = { both: { foot: HIP_WIDTH }, left: WEIGHT_AT_SIDE, right: ON_HIP };
 
 export const CORE: Moves = {
   'seated-opposite-reach': {
@@ -61,6 +77,16 @@ export const CORE: Moves = {
     start: CROSSED_ON_CHEST,
     keys: repetition({ lean: -20, nod: 8, expect: { hip: [50, 70] } }),
     camera: { yaw: 72 },
+  },
+  'seated-dumbbell-reach': {
+    stance: PERCHED,
+    equipment: GOBLET_DUMBBELL,
+    start: { both: GOBLET },
+    keys: repetition({
+      both: { carry: { at: [0.05, 1.2, 0.52], fingers: [-0.1, 0.1, 0.5] } },
+      expect: { elbow: [10, 50], shoulder: [40, 85] },
+    }),
+    camera: { yaw: 62 },
   },
   'seated-cross-crunch': {
     stance: PERCHED,
@@ -102,15 +128,22 @@ export const CORE: Moves = {
     ),
     camera: { yaw: -52 },
   },
+  'suitcase-hold': {
+    stance: STANDING,
+    equipment: LEFT_DUMBBELL,
+    start: HOLDING_SUITCASE,
+    keys: flow({ curl: -2, both: { squeeze: 3 }, expect: { elbow: [0, 15] } }),
+    camera: { yaw: 24 },
+  },
   'suitcase-march': {
     stance: STANDING,
     equipment: LEFT_DUMBBELL,
-    start: { both: { foot: HIP_WIDTH }, left: WEIGHT_AT_SIDE, right: ON_HIP },
+    start: HOLDING_SUITCASE,
     keys: inTurn(
       liftLeft({ left: KNEE_UP, expect: { hip: [60, 90] } }),
       liftRight({ right: KNEE_UP }),
     ),
-    camera: { yaw: 52 },
+    camera: { yaw: 30 },
   },
   'wall-plank': {
     stance: {
@@ -154,7 +187,7 @@ export const CORE: Moves = {
       right: { shrug: 3 },
       expect: { hip: [-8, 10], elbow: [75, 105] },
     }),
-    camera: { yaw: -18, pitch: 16 },
+    camera: { yaw: -36, pitch: 14 },
   },
   'forearm-plank': {
     stance: {
@@ -171,11 +204,26 @@ export const CORE: Moves = {
     keys: repetition(LEG_REACHED_BACK),
     camera: { yaw: 74, pitch: 12 },
   },
+  'lying-heel-slide': {
+    stance: SUPINE,
+    keys: alternate(
+      repetition({
+        left: { foot: { at: [0.125, 0.001, 0.88], toeLift: 64 } },
+        expect: { knee: [10, 45] },
+      }),
+    ),
+    camera: { yaw: 76, pitch: 16 },
+  },
+  'lying-march': {
+    stance: SUPINE,
+    keys: alternate(repetition({ left: { leg: KNEE_OVER_HIP }, expect: { hip: [80, 95] } })),
+    camera: { yaw: 76, pitch: 16 },
+  },
   'dead-bug': {
     stance: SUPINE,
     start: {
       both: {
-        leg: { forward: 86, turn: 0, knee: 90, point: 10 },
+        leg: KNEE_OVER_HIP,
         arm: { forward: 88, out: 4, elbow: 6 },
         grip: 0.1,
       },

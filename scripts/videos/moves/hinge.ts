@@ -1,4 +1,4 @@
-import type { Change, HalfChange, Moves } from '../animation/move.ts';
+import type { Change, HalfChange, Key, Moves } from '../animation/move.ts';
 import { alternate, andBack, repetition, START, timed } from '../animation/timing.ts';
 import { BAND_ROUND_THIGHS, BAND_UNDER_FEET, TWO_DUMBBELLS } from '../poses/gear.ts';
 import { CROSSED_ON_CHEST, ON_HIP, WEIGHT_AT_SIDE } from '../poses/hands.ts';
@@ -32,6 +32,10 @@ const BRIDGED: Change = {
   nod: 24,
   expect: { hip: [-8, 12], knee: [80, 110] },
 };
+
+function bridge(atTheTop: Change = {}): Key[] {
+  return andBack(timed([0.05, START], [0.4, { ...BRIDGED, ...atTheTop }]));
+}
 
 export const HINGE: Moves = {
   'seated-heel-drag': {
@@ -153,8 +157,17 @@ export const HINGE: Moves = {
   },
   'glute-bridge': {
     stance: SUPINE,
-    keys: andBack(timed([0.05, START], [0.4, BRIDGED])),
+    keys: bridge(),
     camera: { yaw: 76, pitch: 16 },
+  },
+  'dumbbell-bridge': {
+    stance: SUPINE,
+    equipment: TWO_DUMBBELLS,
+    start: {
+      both: { rest: { at: [0.13, 1.01, 0.175], palm: [0, 0, -1], elbowTo: [1, 0, -0.3] }, grip: 1 },
+    },
+    keys: bridge({ both: { rest: { at: [0.13, 0.96, 0.165] } } }),
+    camera: { yaw: 70, pitch: 20 },
   },
   'single-leg-bridge': {
     stance: SUPINE,

@@ -1,8 +1,8 @@
 import type { Moves } from '../animation/move.ts';
 import { alternate, circle, flow, inTurn, repetition } from '../animation/timing.ts';
 import { CROSSED_ON_CHEST, flatOnWall, ON_HIP } from '../poses/hands.ts';
-import { SEATED_HEEL_FORWARD, WIDE } from '../poses/legs.ts';
-import { BESIDE_CHAIR, PERCHED, SEATED, STANDING, SUPINE } from '../poses/stances.ts';
+import { KNEE_OVER_HIP, SEATED_HEEL_FORWARD, WIDE } from '../poses/legs.ts';
+import { ALL_FOURS, BESIDE_CHAIR, PERCHED, SEATED, STANDING, SUPINE } from '../poses/stances.ts';
 
 export const MOBILITY: Moves = {
   'seated-shoulder-roll': {
@@ -120,6 +120,15 @@ export const MOBILITY: Moves = {
     })),
     camera: { yaw: 26 },
   },
+  'standing-arm-circle': {
+    stance: STANDING,
+    start: { both: { grip: 0.1 } },
+    keys: circle((cos, sin) => ({
+      both: { arm: { forward: 16 + 18 * cos, out: 62 + 16 * sin } },
+      expect: { shoulder: [30, 90] },
+    })),
+    camera: { yaw: 34 },
+  },
   'standing-arm-sweep': {
     stance: STANDING,
     keys: flow({
@@ -167,6 +176,29 @@ export const MOBILITY: Moves = {
     },
     keys: flow({ at: [0, 0.835, 0.025], lean: 0, expect: { hip: [-20, -8] } }),
     camera: { yaw: 72 },
+  },
+  'all-fours-cat-cow': {
+    stance: ALL_FOURS,
+    keys: inTurn(
+      flow({ lean: 93, curl: -22, nod: -12 }),
+      flow({ lean: 58.5, curl: 37, nod: 22, expect: { neck: [10, 35] } }),
+    ),
+    camera: { yaw: 82, pitch: 10 },
+  },
+  'lying-overhead-reach': {
+    stance: SUPINE,
+    start: { both: { arm: { forward: 25, out: 10, elbow: 8 }, grip: 0.1 } },
+    keys: flow({ both: { arm: { forward: 166, out: 12 } }, expect: { shoulder: [155, 175] } }),
+    camera: { yaw: 76, pitch: 18 },
+  },
+  'lying-hamstring-stretch': {
+    stance: SUPINE,
+    start: { left: { leg: KNEE_OVER_HIP } },
+    keys: repetition({
+      left: { leg: { forward: 80, knee: 15, point: -5 } },
+      expect: { knee: [5, 25] },
+    }),
+    camera: { yaw: 76, pitch: 14 },
   },
   'lying-knee-hug': {
     stance: SUPINE,

@@ -8,8 +8,16 @@ import {
   TWO_DUMBBELLS,
 } from '../poses/gear.ts';
 import { ELBOW_BACK, WEIGHT_BESIDE_SEAT } from '../poses/hands.ts';
-import { HINGED, SEATED_HEEL_FORWARD, SEATED_TOGETHER } from '../poses/legs.ts';
-import { BEHIND_CHAIR, PERCHED, PRONE, SEATED, STANDING, straightBody } from '../poses/stances.ts';
+import { HINGED, SEATED_HEEL_FORWARD, SEATED_TOGETHER, WIDE } from '../poses/legs.ts';
+import {
+  BEHIND_CHAIR,
+  PERCHED,
+  PRONE,
+  SEATED,
+  STANDING,
+  straightBody,
+  SUPINE,
+} from '../poses/stances.ts';
 
 /** Straight down from a trunk that is tipped forward. */
 const HANGING: HalfChange = { arm: { forward: 50, out: 8, elbow: 6 }, squeeze: -4, grip: 1 };
@@ -18,14 +26,24 @@ const ROWED: HalfChange = { arm: { forward: -24, out: 19, turn: 6, elbow: 88 }, 
 
 const BOTH_ROWED: Change = { both: ROWED, expect: { elbow: [80, 110] } };
 
+const REACHING_FORWARD: HalfChange = { carry: { at: [0.18, 1.17, 0.545] }, grip: 1 };
+
+const EMPTY_HANDED_ROW = repetition({
+  both: { carry: { at: [0.235, 1.11, 0.12] }, squeeze: 12 },
+  expect: { elbow: [100, 130] },
+});
+
 export const PULL: Moves = {
   'seated-elbow-row': {
     stance: PERCHED,
-    start: { both: { carry: { at: [0.18, 1.17, 0.545] }, grip: 1 } },
-    keys: repetition({
-      both: { carry: { at: [0.235, 1.11, 0.12] }, squeeze: 12 },
-      expect: { elbow: [100, 130] },
-    }),
+    start: { both: REACHING_FORWARD },
+    keys: EMPTY_HANDED_ROW,
+    camera: { yaw: 64 },
+  },
+  'standing-elbow-row': {
+    stance: STANDING,
+    start: { at: [0, 0.865, 0.01], lean: 4, both: { ...REACHING_FORWARD, foot: WIDE } },
+    keys: EMPTY_HANDED_ROW,
     camera: { yaw: 64 },
   },
   'wall-row': {
@@ -41,7 +59,7 @@ export const PULL: Moves = {
       both: { arm: { forward: -38, out: 25, elbow: 115 }, squeeze: 12 },
       expect: { hip: [-8, 10] },
     }),
-    camera: { yaw: 68 },
+    camera: { yaw: 84 },
   },
   'seated-band-row': {
     stance: PERCHED,
@@ -156,6 +174,16 @@ export const PULL: Moves = {
       expect: { elbow: [100, 125], neck: [-5, 10] },
     }),
     camera: { yaw: 58, pitch: 26 },
+  },
+  'dumbbell-pullover': {
+    stance: SUPINE,
+    equipment: TWO_DUMBBELLS,
+    start: { both: { arm: { forward: 88, out: 2, elbow: 14 }, grip: 1 } },
+    keys: repetition({
+      both: { arm: { forward: 152, out: 6 } },
+      expect: { shoulder: [140, 165], elbow: [8, 25] },
+    }),
+    camera: { yaw: 76, pitch: 16 },
   },
   'band-curl': {
     stance: STANDING,

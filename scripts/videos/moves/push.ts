@@ -57,7 +57,7 @@ export const PUSH: Moves = {
       both: { carry: { at: [0.2, 1.3, 0.56] } },
       expect: { elbow: [5, 35], wrist: [0, 10] },
     }),
-    camera: { yaw: 66, pitch: 5 },
+    camera: { yaw: 100, pitch: 10 },
   },
   'dumbbell-floor-press': {
     stance: SUPINE,

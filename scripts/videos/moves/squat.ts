@@ -122,7 +122,7 @@ export const SQUAT: Moves = {
       both: { shrug: 2.5 },
       expect: { knee: [40, 60], ankle: [-8, 8] },
     }),
-    camera: { yaw: 62 },
+    camera: { yaw: 80 },
   },
   'band-squat': {
     stance: { ...STANDING, pose: { both: FIST_AT_SHOULDER } },

@@ -2,10 +2,16 @@ import { animate, framePhases } from '../animation/animate.ts';
 import type { Clip } from '../animation/move.ts';
 import type { Figure } from '../figure/buildFigure.ts';
 import { createCanvas, frameBytes } from '../render/canvas.ts';
-import { CLIP_FORMAT, CLIP_PIXELS, encode, POSTER_FORMAT } from '../render/ffmpeg.ts';
+import {
+  CLIP_FORMAT,
+  CLIP_PIXELS,
+  encode,
+  FLIPPED_CLIP_FORMAT,
+  POSTER_FORMAT,
+} from '../render/ffmpeg.ts';
 import { stage } from '../render/stage.ts';
 import { solve } from '../rig/solve.ts';
-import { clipFile, posterFile, recordClip } from './assets.ts';
+import { clipFile, posterFile, recordClip, rightClipFile } from './assets.ts';
 import { fingerprint, skeletonDigest } from './fingerprint.ts';
 import { posterPhase } from './posterPhase.ts';
 
@@ -30,6 +36,7 @@ export function renderClip(figure: Figure, clip: Clip): void {
   }
 
   encode(film, CLIP_PIXELS, CLIP_FORMAT, clipFile(clip.id));
+  if (clip.isOneSided) encode(film, CLIP_PIXELS, FLIPPED_CLIP_FORMAT, rightClipFile(clip.id));
   encode(draw(solve(poseAt(posterPhase(clip)))), CLIP_PIXELS, POSTER_FORMAT, posterFile(clip.id));
   recordClip(clip.id, fingerprint(clip));
 }

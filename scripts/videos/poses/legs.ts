@@ -1,7 +1,7 @@
 // Leg positions and footwork that several moves share.
 import type { Change, HalfChange, Key } from '../animation/move.ts';
 import { andBack, spread, START, timed } from '../animation/timing.ts';
-import type { Foot } from '../rig/pose.ts';
+import type { Foot, Leg } from '../rig/pose.ts';
 
 export const HIP_WIDTH: Partial<Foot> = { at: [0.095, 0, 0], toeOut: 4 };
 export const TOGETHER: Partial<Foot> = { at: [0.055, 0, 0], toeOut: 4 };
@@ -20,6 +20,9 @@ export const SEATED_STEP_OUT: Partial<Foot> = {
 export const SEATED_HEEL_FORWARD: Partial<Foot> = { at: [0.135, 0.001, 0.46], toeLift: 32 };
 
 export const KNEE_UP: HalfChange = { foot: { at: [0.06, 0.24, 0.22], heelLift: 22 } };
+
+/** When she lies on her back. */
+export const KNEE_OVER_HIP: Partial<Leg> = { forward: 86, turn: 0, knee: 90, point: 10 };
 
 export const ON_RIGHT_FOOT: Change = { at: [-0.08, 0.876, 0.02] };
 export const ON_LEFT_FOOT: Change = { at: [0.08, 0.876, 0.02] };

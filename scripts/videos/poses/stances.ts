@@ -75,10 +75,10 @@ export const ALL_FOURS: Stance = {
   furniture: [{ kind: 'mat' }],
   pose: {
     at: [0, 0.452, 0],
-    lean: 81.5,
+    lean: 79,
     nod: -6,
     both: {
-      ...flatOnMat(0.19, 0.53, [0.3, 0, -1]),
+      ...flatOnMat(0.18, 0.51, [0.3, 0, -1]),
       foot: { at: [0.11, 0, -0.57], toeOut: 0, kneeOut: 0, heelLift: 82 },
     },
   },

@@ -18,6 +18,8 @@ export const CLIP_FORMAT = {
   movflags: '+faststart',
 };
 
+export const FLIPPED_CLIP_FORMAT = { ...CLIP_FORMAT, vf: `hflip,${CLIP_FORMAT.vf}` };
+
 export const POSTER_FORMAT = { vf: 'scale=480:480:flags=lanczos+accurate_rnd', 'q:v': '4' };
 
 /**

@@ -8,6 +8,7 @@ import { GROUP_OF_PATTERN, groupOf, STRENGTH_GROUPS } from './groups.ts';
 import { LADDERS } from './ladders.ts';
 import { harderRungs } from './rungs.ts';
 import { searchMoves } from './searchMoves.ts';
+import { stepsFor, videoUrlFor } from './sides.ts';
 
 type Rule = (move: Exercise) => boolean;
 
@@ -51,7 +52,56 @@ test('every move has a clip, at the version in its address', () => {
   expect(idsWhere((move) => !hasClip(move))).toEqual([]);
 });
 
+test('the right side of a one-sided move has a clip and steps of its own', () => {
+  const hasRightClip: Rule = (move) =>
+    videoUrlFor(move, 'right') === move.videoUrl.replace('.mp4', '-right.mp4') &&
+    existsSync(`assets/videos/${move.id}-right.mp4`);
+  expect(idsWhere(hasRightClip)).toEqual(idsWhere(({ sides }) => sides === 'each'));
+  expect(stepsFor(findExercise('standing-side-stretch'), 'right')).toContain(
+    'Reach your right arm up and lean gently to the left.',
+  );
+});
+
 test.each<[string, Rule, Rule]>([
+  [
+    'lasts a whole number of seconds',
+    () => true,
+    ({ durationSec }) => Number.isInteger(durationSec),
+  ],
+  [
+    'for cardio keeps up a rhythm',
+    ({ pattern }) => pattern === 'cardio',
+    ({ durationSec }) => durationSec <= 3,
+  ],
+  [
+    'whose steps use a chair, wall, band or dumbbell lists it',
+    () => true,
+    ({ steps, equipment }) =>
+      ['chair', 'wall', 'band', 'dumbbell'].every(
+        (item) =>
+          !new RegExp(`\\b${item}\\b(?! height)`).test(steps.join()) ||
+          equipment.join().includes(item),
+      ),
+  ],
+  [
+    'that twists while standing is left out for knees and hips',
+    (move) => move.position === 'standing' && tagged('twist')(move),
+    ({ stresses }) => stresses.includes('knee') && stresses.includes('hip'),
+  ],
+  [
+    'on one leg with no support is left out for knees, ankles and balance',
+    (move) =>
+      move.position === 'standing' &&
+      tagged('single-leg')(move) &&
+      !move.equipment.includes('chair'),
+    ({ stresses, cautions }) =>
+      stresses.includes('knee') && stresses.includes('ankle') && cautions.includes('balance'),
+  ],
+  [
+    'that takes a load overhead is left out for necks',
+    (move) => tagged('overhead')(move) && needsGear(move),
+    ({ stresses }) => stresses.includes('neck'),
+  ],
   [
     'has three steps or more, and two or three cues',
     () => true,

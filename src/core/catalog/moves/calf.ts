@@ -34,7 +34,7 @@ export const CALF_MOVES: readonly Move[] = [
     tags: ['legs', 'calf-raise'],
     stresses: ['ankle'],
     cautions: [],
-    durationSec: 3.5,
+    durationSec: 3,
     accessory: true,
     steps: [
       'Stand behind the chair with both hands on its back and your feet hip-width apart.',
@@ -77,7 +77,7 @@ export const CALF_MOVES: readonly Move[] = [
     tags: ['legs', 'calf-raise'],
     stresses: ['ankle'],
     cautions: ['balance'],
-    durationSec: 3.5,
+    durationSec: 4,
     accessory: true,
     startKg: 4,
     steps: [

@@ -96,9 +96,9 @@ export const SQUAT_MOVES: readonly Move[] = [
     muscles: ['quads', 'glutes'],
     tags: ['legs', 'squat', 'sit-to-stand'],
     stresses: ['hip', 'back', 'wrist'],
-    cautions: ['pelvicFloor'],
+    cautions: ['pelvicFloor', 'bloodPressure'],
     durationSec: 6,
-    startKg: 3,
+    startKg: 4,
     steps: [
       'Sit near the front of a firm chair, holding one dumbbell upright at your chest in both hands.',
       'Lean from the hips and press through your feet to stand tall.',
@@ -199,7 +199,7 @@ export const SQUAT_MOVES: readonly Move[] = [
     muscles: ['quads', 'glutes', 'abs'],
     tags: ['legs', 'squat'],
     stresses: ['knee', 'hip', 'back', 'wrist'],
-    cautions: ['pelvicFloor'],
+    cautions: ['pelvicFloor', 'bloodPressure'],
     durationSec: 4,
     startKg: 5,
     steps: [
@@ -242,7 +242,7 @@ export const SQUAT_MOVES: readonly Move[] = [
     stresses: ['knee', 'hip', 'back', 'shoulder', 'wrist'],
     cautions: ['pelvicFloor', 'bloodPressure', 'osteoporosis'],
     durationSec: 4,
-    startKg: 4,
+    startKg: 3,
     steps: [
       'Stand with your feet shoulder-width apart and a dumbbell at each shoulder, palms facing in.',
       'Send your hips back and down toward chair height, keeping your elbows in front.',
