@@ -29,7 +29,7 @@ export const TRUSTING_SIGN_IN = {
   },
 };
 
-function trustedProofFor(name: string) {
+export function trustedProofFor(name: string) {
   return { provider: 'google', idToken: `${name}.${randomUUID()}.`, authorizationCode: null };
 }
 

@@ -24,6 +24,9 @@ export const signInResultSchema = sessionSchema.extend({
 });
 export type SignInResult = z.infer<typeof signInResultSchema>;
 
+/** 256 random bits that the phone makes, and keeps before it sends them. */
+export const phoneSecretSchema = z.string().regex(/^[0-9a-f]{64}$/);
+
 /** A span rather than an instant, because the phone's clock may be years off. */
 const onboardedMsAgo = z.int().nonnegative();
 
@@ -33,7 +36,7 @@ export const registerGuestContract = defineContract({
   summary: 'Register a guest. The same secret gives the same account and a new token',
   audience: 'public',
   body: z.object({
-    secret: z.string().regex(/^[0-9a-f]{64}$/),
+    secret: phoneSecretSchema,
     onboardedMsAgo: onboardedMsAgo.nullable(),
   }),
   response: sessionSchema,
@@ -47,6 +50,15 @@ export const startTrialContract = defineContract({
   audience: 'member',
   body: z.object({ onboardedMsAgo }),
   response: DONE,
+});
+
+export const signedInContract = defineContract({
+  method: 'GET',
+  path: '/v1/session',
+  summary: 'Repeat the answer to the sign-in that made this token',
+  audience: 'member',
+  body: NO_BODY,
+  response: signInResultSchema.omit({ token: true }),
 });
 
 export const signOutContract = defineContract({

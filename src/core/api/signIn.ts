@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { codeSchema, emailSchema, IDENTITY_PROVIDERS } from '#core/access/signIn.ts';
-import { signInResultSchema } from './account.ts';
+import { phoneSecretSchema, signInResultSchema } from './account.ts';
 import { defineContract, DONE } from './contract.ts';
 
 const MAX_TOKEN_LENGTH = 8000;
 const tokenSchema = z.string().min(1).max(MAX_TOKEN_LENGTH);
+
+const newToken = phoneSecretSchema
+  .optional()
+  .describe("The account's token, if the phone chooses it so as to outlast a lost answer");
 
 export const sendSignInMailContract = defineContract({
   method: 'POST',
@@ -20,7 +24,10 @@ export const emailSignInContract = defineContract({
   path: '/v1/sign-in/email',
   summary: "Sign in, or create the account, with the mail's code or the secret in its link",
   audience: 'signIn',
-  body: z.union([z.object({ code: codeSchema }), z.object({ linkSecret: tokenSchema })]),
+  body: z.union([
+    z.object({ code: codeSchema, newToken }),
+    z.object({ linkSecret: tokenSchema, newToken }),
+  ]),
   response: signInResultSchema,
 });
 
@@ -42,6 +49,7 @@ export const providerSignInContract = defineContract({
     provider: z.enum(IDENTITY_PROVIDERS),
     idToken: tokenSchema,
     authorizationCode: tokenSchema.nullable().describe('Needed for Apple'),
+    newToken,
   }),
   response: signInResultSchema,
 });

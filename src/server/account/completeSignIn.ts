@@ -1,6 +1,7 @@
 import type { SignedInAs, SignInResult } from '#core/api/account.ts';
 import { ONLY_ID } from '#core/records/defineKind.ts';
 import { KINDS } from '#core/records/kinds.ts';
+import type { StampedRecord } from '#core/records/stamped.ts';
 import type { Caller } from '#server/auth/authenticate.ts';
 import { openSession, revokeSession } from '#server/auth/sessions.ts';
 import type { Db } from '#server/db/tables.ts';
@@ -11,6 +12,11 @@ import { journal } from './journal.ts';
 import { lockAccount } from './lockAccount.ts';
 import { lockBoth, mergeGuest } from './mergeGuest.ts';
 
+export interface SigningIn extends Caller {
+  /** The token that the phone has chosen for the account. */
+  newToken: string | undefined;
+}
+
 export interface ProvenIdentity {
   /** The account that owns the identity: the caller's own, if the identity is new. */
   uid: string;
@@ -18,6 +24,10 @@ export interface ProvenIdentity {
 }
 
 const SETTINGS_KEYS = KINDS.map((kind) => ({ kind, id: ONLY_ID }));
+
+export async function readAccountSettings(db: Db, uid: string): Promise<StampedRecord[]> {
+  return [...(await readRows(db, uid, SETTINGS_KEYS)).values()].map(recordOf);
+}
 
 /** Nothing that opened the guest may open the account. */
 async function promoteGuest(db: Db, uid: string): Promise<void> {
@@ -31,7 +41,7 @@ async function promoteGuest(db: Db, uid: string): Promise<void> {
  */
 export async function completeSignIn(
   services: Services,
-  caller: Pick<Caller, 'uid' | 'tokenHash'>,
+  caller: SigningIn,
   { uid, signedInAs }: ProvenIdentity,
 ): Promise<SignInResult> {
   const { db } = services;
@@ -44,11 +54,11 @@ export async function completeSignIn(
   if (!isGuest && uid !== own.id) throw new Refusal('already_signed_in');
 
   // Read before the merge: the phone fills the same blanks, from a copy that may be newer than ours.
-  const settings = [...(await readRows(db, uid, SETTINGS_KEYS)).values()].map(recordOf);
+  const settings = await readAccountSettings(db, uid);
 
   if (isGuest) {
     await (uid === own.id ? promoteGuest(db, uid) : mergeGuest(services, own, uid));
     journal(services.log, 'retirement', own.id);
   }
-  return { ...(await openSession(services, uid)), signedInAs, settings };
+  return { ...(await openSession(services, uid, caller.newToken)), signedInAs, settings };
 }

@@ -2,6 +2,8 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { Session } from '#core/api/account.ts';
 import { DAY_MS } from '#core/time/day.ts';
 import type { Db } from '#server/db/tables.ts';
+import { Refusal } from '#server/http/Refusal.ts';
+import type { Keys } from '#server/keys.ts';
 import type { Services } from '#server/services.ts';
 
 export const SESSION_IDLE_MS = 365 * DAY_MS;
@@ -13,16 +15,22 @@ export function hashOf(credential: string): Buffer {
   return createHash('sha256').update(credential).digest();
 }
 
+export function pseudonymOf(keys: Keys, uid: string): string {
+  return keys.hash('crash reports', uid).slice(0, PSEUDONYM_LENGTH);
+}
+
 export async function openSession(
   { db, clock, keys }: Pick<Services, 'db' | 'clock' | 'keys'>,
   uid: string,
+  token = randomBytes(TOKEN_BYTES).toString('base64url'),
 ): Promise<Session> {
-  const token = randomBytes(TOKEN_BYTES).toString('base64url');
   await db
     .insertInto('sessions')
     .values({ token_hash: hashOf(token), uid, expires_at: new Date(clock.now() + SESSION_IDLE_MS) })
-    .execute();
-  return { uid, token, pseudonym: keys.hash('crash reports', uid).slice(0, PSEUDONYM_LENGTH) };
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('uid')
+    .executeTakeFirstOrThrow(() => new Refusal('sign_in_refused'));
+  return { uid, token, pseudonym: pseudonymOf(keys, uid) };
 }
 
 export async function extendSession(db: Db, tokenHash: Buffer, nowMs: number): Promise<void> {

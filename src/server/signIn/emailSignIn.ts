@@ -1,5 +1,6 @@
 import type { SignInResult } from '#core/api/account.ts';
 import { LINK_PATHS } from '#core/links.ts';
+import type { SigningIn } from '#server/account/completeSignIn.ts';
 import type { Caller } from '#server/auth/authenticate.ts';
 import { askVendor } from '#server/http/askVendor.ts';
 import type { Services } from '#server/services.ts';
@@ -27,7 +28,7 @@ export async function sendSignInMail(
 
 export function signInByEmail(
   services: Services,
-  caller: Caller,
+  caller: SigningIn,
   proof: Proof,
 ): Promise<SignInResult> {
   return answerChallenge(services, askerOf(caller), proof, (db, email) =>

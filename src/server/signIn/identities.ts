@@ -1,6 +1,11 @@
 import type { SignedInAs, SignInResult } from '#core/api/account.ts';
-import { completeSignIn } from '#server/account/completeSignIn.ts';
+import {
+  completeSignIn,
+  readAccountSettings,
+  type SigningIn,
+} from '#server/account/completeSignIn.ts';
 import type { Caller } from '#server/auth/authenticate.ts';
+import { pseudonymOf } from '#server/auth/sessions.ts';
 import { Refusal } from '#server/http/Refusal.ts';
 import type { Services } from '#server/services.ts';
 
@@ -10,7 +15,7 @@ import type { Services } from '#server/services.ts';
  */
 export async function signInAs(
   services: Services,
-  caller: Caller,
+  caller: SigningIn,
   subject: string,
   signedInAs: SignedInAs,
 ): Promise<SignInResult> {
@@ -39,4 +44,17 @@ export async function signInAs(
       .execute();
   }
   return result;
+}
+
+export async function readSignIn(
+  { db, keys }: Services,
+  { uid }: Caller,
+): Promise<Omit<SignInResult, 'token'>> {
+  const signedInAs = await db
+    .selectFrom('identities')
+    .select(['method', 'email'])
+    .where('uid', '=', uid)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  const settings = await readAccountSettings(db, uid);
+  return { uid, pseudonym: pseudonymOf(keys, uid), signedInAs, settings };
 }

@@ -3,6 +3,7 @@ import type { SignInResult } from '#core/api/account.ts';
 import type { BodyOf } from '#core/api/contract.ts';
 import type { providerSignInContract } from '#core/api/signIn.ts';
 import { MINUTE_MS } from '#core/time/day.ts';
+import type { SigningIn } from '#server/account/completeSignIn.ts';
 import type { Caller } from '#server/auth/authenticate.ts';
 import { hashOf } from '#server/auth/sessions.ts';
 import type { Db } from '#server/db/tables.ts';
@@ -67,7 +68,7 @@ async function spend(db: Db, idToken: string, { expiresAtMs }: IdClaims): Promis
 
 export async function signInByProvider(
   services: Services,
-  caller: Caller,
+  caller: SigningIn,
   { provider, idToken, authorizationCode }: BodyOf<typeof providerSignInContract>,
 ): Promise<SignInResult> {
   const claims = await askVendor(services, services.idTokens[provider], (tokens) =>

@@ -1,3 +1,4 @@
+import { signedInContract } from '#core/api/account.ts';
 import {
   emailSignInContract,
   providerSignInContract,
@@ -8,6 +9,7 @@ import { HOUR_MS } from '#core/time/day.ts';
 import type { Api } from '#server/http/api.ts';
 import type { Services } from '#server/services.ts';
 import { sendSignInMail, signInByEmail } from './emailSignIn.ts';
+import { readSignIn } from './identities.ts';
 import { issueNonce, signInByProvider } from './providerSignIn.ts';
 
 /** Below an address's own limit, so that one stranger cannot use up a member's mail. */
@@ -23,7 +25,9 @@ export function signInRoutes(api: Api, services: Services): void {
     return {};
   });
 
-  api.serve(emailSignInContract, ({ body, caller }) => signInByEmail(services, caller, body));
+  api.serve(emailSignInContract, ({ body, caller }) =>
+    signInByEmail(services, { ...caller, newToken: body.newToken }, body),
+  );
 
   api.serve(signInNonceContract, async ({ caller }) => ({
     nonce: await issueNonce(services, caller),
@@ -31,6 +35,8 @@ export function signInRoutes(api: Api, services: Services): void {
 
   api.serve(providerSignInContract, async ({ body, caller }) => {
     await limiter.consume(PROVIDER_TRIES, caller.uid);
-    return signInByProvider(services, caller, body);
+    return signInByProvider(services, { ...caller, newToken: body.newToken }, body);
   });
+
+  api.serve(signedInContract, ({ caller }) => readSignIn(services, caller));
 }

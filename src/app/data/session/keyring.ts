@@ -16,13 +16,15 @@ const credentialsSchema = z.object({
   /** Registering it again gives the same guest. It is dropped at sign-in. */
   guestSecret: z.string().nullable(),
   session: sessionSchema.nullable(),
+  /** Signing in ends the guest, so the account's token is chosen and kept before the call. */
+  newToken: z.string().nullable(),
   /** An empty guest, through which a member whose sign-in has lapsed can sign in again. */
   visitor: sessionSchema.nullable(),
   farewells: z.array(farewellSchema),
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export const SIGNED_OUT = { guestSecret: null, session: null, visitor: null };
+export const SIGNED_OUT = { guestSecret: null, session: null, newToken: null, visitor: null };
 
 export interface Keyring {
   read(): Promise<Credentials>;

@@ -4,6 +4,7 @@ import { readProfile } from '#app/data/profile.ts';
 import { startSyncAfresh } from '#app/data/sync/position.ts';
 import { registerGuestContract, type Session, startTrialContract } from '#core/api/account.ts';
 import type { Audience } from '#core/api/contract.ts';
+import { resumeSignIn } from './adoptAccount.ts';
 import type { Device } from './device.ts';
 import { wipePhone } from './leave.ts';
 import { type Owner, ownerSlot, updateOwner } from './owner.ts';
@@ -33,6 +34,7 @@ async function becomeGuest(device: Device, owner: Owner | null): Promise<Session
     throw error;
   });
   const { uid, pseudonym } = session;
+  if (owner?.uid !== uid) await device.keyring.update({ newToken: null });
 
   await device.database.transaction(async (transaction) => {
     // A new uid means that the server has purged the old guest, or lost it in a restore.
@@ -55,7 +57,8 @@ async function replaceSession(
   audience: Audience,
   owner: Owner | null,
 ): Promise<Session> {
-  if (!owner?.signedInAs) return becomeGuest(device, owner);
+  if (!owner) return becomeGuest(device, owner);
+  if (!owner.signedInAs) return (await resumeSignIn(device)) ?? becomeGuest(device, owner);
 
   if (audience === 'signIn') {
     const visitor = await register(device, await msSinceOnboarding(device));

@@ -16,6 +16,7 @@ import {
 } from '#core/api/signIn.ts';
 import { signInCopy as copy, type SignInProblem } from './copy.ts';
 import { problemOf } from './signInProblems.ts';
+import { readSignInStage } from './signInStage.ts';
 
 /** One request to the server, kept as data so that it can be sent again. */
 export type SignInStep =
@@ -52,6 +53,10 @@ async function perform(get: Getter, set: Setter, step: SignInStep): Promise<Sign
     if (isResent) set(toastAtom, { text: copy.resent });
     return { state: 'idle' };
   }
+
+  // A sync may have finished the sign-in while this step waited to be tried again.
+  const { name } = await readSignInStage(get(servicesAtom));
+  if (name === 'signedIn' || name === 'noHistory') return { state: 'idle' };
 
   const { signIn } = get(accountActionsAtom);
   const outcome = await (step.kind === 'email'

@@ -1,14 +1,13 @@
 import { atom, useAtomValue } from 'jotai';
 import { saveProfile } from '#app/data/profile.ts';
-import { deleteData, type DeletionOutcome, signOut } from '#app/data/session/leave.ts';
-import { ownerSlot } from '#app/data/session/owner.ts';
 import {
   guestLimitationsSlot,
   type Limitations,
-  signIn,
-  type SignInContract,
   type SignInOutcome,
-} from '#app/data/session/signIn.ts';
+} from '#app/data/session/adoptAccount.ts';
+import { deleteData, type DeletionOutcome, signOut } from '#app/data/session/leave.ts';
+import { ownerSlot } from '#app/data/session/owner.ts';
+import { signIn, type SignInContract } from '#app/data/session/signIn.ts';
 import { slotAtom } from '#app/state/liveAtom.ts';
 import type { BodyOf } from '#core/api/contract.ts';
 import { deviceAtom } from './backend.ts';
