@@ -6,6 +6,8 @@ import { NO_LIMITS } from '#core/limits/limits.ts';
 import { definitionOf, KINDS } from '#core/records/kinds.ts';
 import { canonicalJson } from '#core/records/stamped.ts';
 import { addDays } from '#core/time/day.ts';
+import { checkRecord } from '#core/sync/checkRecord.ts';
+import { weightOf } from '#test/support/testPhone.ts';
 import { sample, transferPhone } from './support.ts';
 
 /** Written by the first release. Never make it again: every later release must read it as it is. */
@@ -181,3 +183,17 @@ test('what an export holds that is no valid record is skipped, Pro included', as
     { place: 'Entries of “entitlement”', reason: 'These need a newer version of the app.' },
   ]);
 });
+
+test.each(['wëight', 'two\nlines', 'only'])(
+  'an entry with the id %j gets one under which the server would store and delete it',
+  async (id) => {
+    const phone = await transferPhone();
+    const weight = [{ id, ...weightOf(90) }];
+    const empty = JSON.parse(await phone.exportText());
+    await phone.importText(JSON.stringify({ ...empty, records: { weight } }));
+
+    const [stored] = await phone.records.latest('weight', 1);
+    const tombstone = { kind: 'weight', id: stored.id, fields: {}, deleted: true };
+    expect(checkRecord(tombstone)).toEqual(tombstone);
+  },
+);

@@ -7,6 +7,11 @@ export const noteSchema = z.string().max(MAX_NOTE_LENGTH).nullable();
 export const MAX_ID_LENGTH = 100;
 export const recordIdSchema = z.string().min(1).max(MAX_ID_LENGTH);
 
+/** Printable ASCII, which both databases store and compare alike. */
+export function isStorableId(id: string): boolean {
+  return id.length <= MAX_ID_LENGTH && /^[ -~]+$/.test(id);
+}
+
 /** The id of a kind that has one record per member. Such a record is never deleted. */
 export const ONLY_ID = 'only';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_ID_LENGTH, ONLY_ID } from '#core/records/defineKind.ts';
+import { isStorableId, ONLY_ID } from '#core/records/defineKind.ts';
 import { definitionOf, isKind, type Kind } from '#core/records/kinds.ts';
 import type { StampedFields, StampedRecord } from '#core/records/stamped.ts';
 import { MAX_RECORD_DEPTH } from './limits.ts';
@@ -8,8 +8,6 @@ import { isNestedDeeperThan } from './nesting.ts';
 export type RecordRefusal = 'malformed' | 'invalid' | 'too_large' | 'account_full';
 
 const NAME = /^[a-z][a-zA-Z0-9]{0,63}$/;
-/** Printable ASCII, which both databases store and compare alike. */
-const ID = new RegExp(`^[ -~]{1,${MAX_ID_LENGTH}}$`);
 
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -36,7 +34,7 @@ function isWellFormed(record: unknown): record is StampedRecord {
     typeof kind === 'string' &&
     NAME.test(kind) &&
     typeof id === 'string' &&
-    ID.test(id) &&
+    isStorableId(id) &&
     typeof deleted === 'boolean' &&
     areStampedFields(fields) &&
     Object.keys(fields).every(isFieldName) &&

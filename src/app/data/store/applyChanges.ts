@@ -1,3 +1,4 @@
+import { isStorableId } from '#core/records/defineKind.ts';
 import { definitionOf, type Kind, type Value } from '#core/records/kinds.ts';
 import { readValue } from '#core/records/readValue.ts';
 import { stampChanges } from '#core/records/stampChanges.ts';
@@ -30,6 +31,7 @@ function changed(
   { kind, id, values }: ChangeOf<Kind>,
   nowMs: number,
 ): StampedRecord | null {
+  if (!isStorableId(id)) throw new Error(`Invalid ${kind}: id`);
   if (!values) return stored?.deleted ? null : { kind, id, fields: {}, deleted: true };
   if (stored?.deleted) throw new Error(`This ${kind} was deleted`);
 

@@ -7,6 +7,7 @@ import type { Incoming } from '#core/import/incoming.ts';
 import { matchByContent } from '#core/import/match.ts';
 import { sumOf, union } from '#core/lists.ts';
 import { inSlices, type Pace, partOf } from '#core/pace.ts';
+import { isStorableId, ONLY_ID } from '#core/records/defineKind.ts';
 import { definitionOf, type Kind, KINDS } from '#core/records/kinds.ts';
 import { PLAN_STATUSES } from '#core/records/kinds/plan.ts';
 import { keyText } from '#core/records/stamped.ts';
@@ -73,7 +74,8 @@ async function planKind(
   await inSlices(incoming, partOf(pace, 0.6, 1), async (slice) => {
     const keys = slice.flatMap(({ id }) => (id === null ? [] : { kind, id }));
     const rows = await readRows(database, keys);
-    const isFree = (id: string) => !rows.has(keyText({ kind, id })) && !givenIds.has(id);
+    const isFree = (id: string) =>
+      isStorableId(id) && id !== ONLY_ID && !rows.has(keyText({ kind, id })) && !givenIds.has(id);
 
     for (const record of slice) {
       // An entry keeps its id where it can, so that signing in to its old account doubles nothing.
