@@ -1,4 +1,4 @@
-import { text } from 'node:stream/consumers';
+import { createInterface } from 'node:readline';
 import closeWithGrace from 'close-with-grace';
 import { SECOND_MS } from '#core/time/day.ts';
 import { realVendors } from './adapters/realVendors.ts';
@@ -32,10 +32,8 @@ async function serve({ app }: Server, { HOST, PORT }: ProductionSettings): Promi
 }
 
 async function replay({ app, services }: Server): Promise<void> {
-  const { named, removed } = await replayDeletions(
-    services,
-    (await text(process.stdin)).split('\n'),
-  );
+  // Line by line, because a day's log can be longer than the longest string.
+  const { named, removed } = await replayDeletions(services, createInterface(process.stdin));
   process.stderr.write(`Accounts named: ${named}. Removed again: ${removed}.\n`);
   await app.close();
 }

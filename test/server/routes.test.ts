@@ -1,4 +1,6 @@
 // The routes come from the server's own OpenAPI document, so one added later is tested too.
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { afterAll, describe, expect, test } from 'vitest';
 import {
   deleteAccountContract,
@@ -113,6 +115,19 @@ test.each([
   ['/v1/%zz', 400, 'invalid_request'],
 ])('%s is refused in the usual form', async (path, status, code) => {
   expect(await server.call({ method: 'GET', path })).toMatchObject({ status, body: { code } });
+});
+
+test('a phone that loses its connection while sending is no failure of ours', async () => {
+  const arrival = once(server.app.server, 'request');
+  const headers = { 'content-type': 'application/json', 'content-length': 100 };
+  const upload = request(server.url + registerGuestContract.path, { method: 'POST', headers });
+  upload.on('error', () => undefined).write('{"secret":');
+
+  const [received] = await arrival;
+  await expect.poll(() => received.readableFlowing).toBe(true);
+  upload.destroy();
+  await expect.poll(() => received.closed).toBe(true);
+  expect(server.logLines.join('')).not.toContain('request failed');
 });
 
 test('the log holds no token, address or value', async () => {

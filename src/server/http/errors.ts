@@ -25,7 +25,9 @@ function refusalFor(error: FastifyError | Refusal): Refusal {
 
 /** Sets the status and headers. The detail of our own faults goes to the log, not to the caller. */
 export function refuse(reply: FastifyReply, error: FastifyError | Refusal): Refusal {
-  const refusal = refusalFor(error);
+  // A phone that loses its signal while sending must not set off an alert.
+  const wasCutOff = error === reply.request.raw.errored;
+  const refusal = wasCutOff ? new Refusal('invalid_request') : refusalFor(error);
   if (refusal.code === 'server_error') reply.log.error({ err: error }, 'request failed');
   if (refusal.code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
   if (refusal.retryAfterMs)

@@ -36,6 +36,8 @@ export async function pageRoutes(app: FastifyInstance, services: Services): Prom
     [PAGE_PATHS.privacy]: privacyPage(settings),
     [PAGE_PATHS.terms]: termsPage(settings),
     [PAGE_PATHS.deletion]: askForEmailPage(settings),
+    // A browser that reopens its tab asks for a form's address without the form.
+    [PAGE_PATHS.deletionCode]: askForEmailPage(settings),
     [`/${LINK_PATHS.signIn}`]: signInPage(),
   };
   const forms = {

@@ -23,10 +23,10 @@ function replay(services: Services, line: string): Promise<boolean> | null {
 /** After a restore, removes again each account that the server's log, or a list of ids, says had gone. */
 export async function replayDeletions(
   services: Services,
-  lines: Iterable<string>,
+  lines: Iterable<string> | AsyncIterable<string>,
 ): Promise<{ named: number; removed: number }> {
   const counts = { named: 0, removed: 0 };
-  for (const line of lines) {
+  for await (const line of lines) {
     const wasRemoved = await replay(services, line);
     if (wasRemoved !== null) counts.named += 1;
     if (wasRemoved) counts.removed += 1;
