@@ -1,5 +1,6 @@
+import { dequal } from 'dequal';
 import { type Atom, atom, type Getter } from 'jotai';
-import { unwrap } from 'jotai/utils';
+import { selectAtom, unwrap } from 'jotai/utils';
 import type { Topic } from '#app/data/store/database.ts';
 import type { Slot } from '#app/data/store/deviceState.ts';
 import type { Records } from '#app/data/store/records.ts';
@@ -31,8 +32,10 @@ export function liveAtom<T>(
   });
   // Holding the last answer during a re-read stops a chart blinking after each save.
   const heldAtom = unwrap(answerAtom, (previous) => previous);
+  // An answer that is the same as the last one redraws nothing.
+  const changedAtom = selectAtom(heldAtom, (held) => held, dequal);
   return atom((get) => {
-    const held = get(heldAtom);
+    const held = get(changedAtom);
     // An answer from before a wipe is the last member's, and the next one must not glimpse it.
     return held?.wipeCount === get(wipeCountAtom) ? held.value : undefined;
   });

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from './theme.tsx';
 import { type ColorName, size as sizes, type Tone } from './tokens.ts';
@@ -18,14 +18,18 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ glyph: Drawing, color = 'ink', size = sizes.icon }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  color = 'ink',
+  size = sizes.icon,
+}: IconProps): ReactNode {
   const { colors, isStacked } = useTheme();
   return (
     <View aria-hidden>
       <Drawing color={colors[color]} size={isStacked ? size * LARGE_TEXT_GROWTH : size} />
     </View>
   );
-}
+});
 
 interface BadgeProps {
   glyph: Glyph;

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { useFont, useTheme } from './theme.tsx';
 import type { ColorName, TextVariant } from './tokens.ts';
@@ -15,7 +15,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'ink',
   align,
@@ -48,7 +48,7 @@ export function Text({
       {children}
     </NativeText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

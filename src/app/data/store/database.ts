@@ -5,7 +5,7 @@ import { createListeners } from '#core/listeners.ts';
 import type { Kind } from '#core/records/kinds.ts';
 
 /** What a committed transaction changed. `everything` follows a wipe. */
-export type Topic = Kind | 'outbox' | 'everything' | `device:${string}`;
+export type Topic = Kind | 'completedPlans' | 'outbox' | 'everything' | `device:${string}`;
 
 export interface Database {
   query<Row>(statement: string, parameters?: SqlValue[]): Promise<Row[]>;

@@ -47,6 +47,11 @@ export async function writeRows(
   const rows = records.map((record) => {
     const { kind, id, fields, deleted } = record;
     const { day, order, facet, isFinal } = placeOf(record);
+    if (isKind(kind)) transaction.announce(kind);
+    // Most readers want only finished workouts, and need not hear of each edit to a proposal.
+    if (kind === 'plan' && (facet === 'completed' || facet === null)) {
+      transaction.announce('completedPlans');
+    }
     return [kind, id, fields, Number(deleted), day, order, facet, Number(isFinal)];
   });
   await transaction.query(
@@ -56,7 +61,6 @@ export async function writeRows(
      FROM json_each(?)`,
     [JSON.stringify(rows)],
   );
-  for (const { kind } of records) if (isKind(kind)) transaction.announce(kind);
 }
 
 /** A release may be able to read what an older one could only store, so each start tries again. */

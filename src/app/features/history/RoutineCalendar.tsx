@@ -26,7 +26,7 @@ const MARKS: Mark[] = ['workout', 'steps'];
 /** Any day of the month in view. Null follows today. */
 const shownDayAtom = atom<Day | null>(null);
 
-const routineAtom = liveAtom(['plan', 'stepDay'], async (records, get) => {
+const routineAtom = liveAtom(['completedPlans', 'stepDay'], async (records, get) => {
   const month = monthOf(get(shownDayAtom) ?? get(todayAtom));
   const [workouts, activeDays] = await Promise.all([
     readCompletedPlans(records, month),

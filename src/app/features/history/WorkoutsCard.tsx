@@ -13,7 +13,7 @@ import { WorkoutRow } from './WorkoutRow.tsx';
 
 const SHOWN_WORKOUTS = 3;
 
-const recentAtom = liveAtom(['plan'], (records) =>
+const recentAtom = liveAtom(['completedPlans'], (records) =>
   records.latest('plan', SHOWN_WORKOUTS, { facet: 'completed' }),
 );
 

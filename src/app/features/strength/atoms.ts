@@ -17,7 +17,7 @@ export const chairStandsAtom = liveAtom(['chairStand'], (records) =>
   records.latest('chairStand', COUNTS_SHOWN),
 );
 
-export const trendsAtom = liveAtom(['plan', 'feedback'], async (records) =>
+export const trendsAtom = liveAtom(['completedPlans', 'feedback'], async (records) =>
   strengthTrends(await readSessions(records)),
 );
 

@@ -2,6 +2,6 @@ import { readStreak } from '#app/data/streak.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { todayAtom } from '#app/state/time.ts';
 
-export const streakAtom = liveAtom(['plan', 'stepDay'], (records, get) =>
+export const streakAtom = liveAtom(['completedPlans', 'stepDay'], (records, get) =>
   readStreak(records, get(todayAtom)),
 );

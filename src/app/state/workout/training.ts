@@ -7,8 +7,9 @@ import type { TrainingDay } from '#core/training/readiness.ts';
 import { weekPlan } from '#core/training/week.ts';
 
 // Steps arrive all day and no screen takes them from here, so they do not cause a new read.
-const historyAtom = liveAtom(['plan', 'feedback', 'checkIn', 'injection'], (records, get) =>
-  readTrainingHistory(records, get(todayAtom)),
+const historyAtom = liveAtom(
+  ['completedPlans', 'feedback', 'checkIn', 'injection'],
+  (records, get) => readTrainingHistory(records, get(todayAtom)),
 );
 
 /** Undefined while first loading. */
