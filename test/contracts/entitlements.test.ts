@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { createPro, entitlementSlot } from '#app/data/pro.ts';
+import { createPro, entitlementSlot } from '#app/data/account/pro.ts';
 import { APP_ID, PRODUCT_IDS } from '#core/access/products.ts';
 import { redeemReceiptContract } from '#core/api/purchases.ts';
 import { localStorefront } from '#dev/stand-ins/localStorefront.ts';

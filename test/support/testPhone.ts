@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { createDevice } from '#app/data/account/device.ts';
+import { deleteData, signOut } from '#app/data/account/leave.ts';
+import { ownerSlot } from '#app/data/account/owner.ts';
+import { signIn } from '#app/data/account/signIn.ts';
 import { createApi } from '#app/data/api/createApi.ts';
 import { readProfile, saveProfile } from '#app/data/profile.ts';
-import { createDevice } from '#app/data/session/device.ts';
-import { deleteData, signOut } from '#app/data/session/leave.ts';
-import { ownerSlot } from '#app/data/session/owner.ts';
-import { signIn } from '#app/data/session/signIn.ts';
 import { openStore } from '#app/data/store/openStore.ts';
 import { recordOf } from '#app/data/store/recordRows.ts';
 import { createSync } from '#app/data/sync/createSync.ts';

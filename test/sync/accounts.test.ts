@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { guestLimitationsSlot } from '#app/data/account/adoptAccount.ts';
 import { saveProfile } from '#app/data/profile.ts';
-import { guestLimitationsSlot } from '#app/data/session/adoptAccount.ts';
 import { entitlementContract } from '#core/api/purchases.ts';
 import { NO_LIMITS } from '#core/limits/limits.ts';
 import { DAY_MS, instantAt } from '#core/time/day.ts';

@@ -1,5 +1,5 @@
 import { afterAll, expect, test, vi } from 'vitest';
-import { entitlementSlot } from '#app/data/pro.ts';
+import { entitlementSlot } from '#app/data/account/pro.ts';
 import { assumedTrial } from '#core/access/access.ts';
 import { CHECK_ANSWERS } from '#core/safety/wording.ts';
 import { DAY_MS } from '#core/time/day.ts';

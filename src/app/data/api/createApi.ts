@@ -1,6 +1,6 @@
-import type { Device } from '#app/data/session/device.ts';
-import { wipePhone } from '#app/data/session/leave.ts';
-import { reportTrialStart, sessionFor } from '#app/data/session/sessions.ts';
+import type { Device } from '#app/data/account/device.ts';
+import { wipePhone } from '#app/data/account/leave.ts';
+import { reportTrialStart, sessionFor } from '#app/data/account/sessions.ts';
 import type { Session } from '#core/api/account.ts';
 import type { Audience, BodyOf, Contract, ResponseOf } from '#core/api/contract.ts';
 import { ApiError, isRefusal } from './ApiError.ts';

@@ -1,8 +1,8 @@
+import type { Device } from '#app/data/account/device.ts';
+import { finishFarewells } from '#app/data/account/leave.ts';
+import { ownerSlot } from '#app/data/account/owner.ts';
 import { ApiError, isRefusal } from '#app/data/api/ApiError.ts';
 import { readProfile } from '#app/data/profile.ts';
-import type { Device } from '#app/data/session/device.ts';
-import { finishFarewells } from '#app/data/session/leave.ts';
-import { ownerSlot } from '#app/data/session/owner.ts';
 import { takeTurns } from '#app/data/takeTurns.ts';
 import type { Watched } from '#app/ports/Watched.ts';
 import { createListeners } from '#core/listeners.ts';

@@ -1,6 +1,6 @@
+import type { Device } from '#app/data/account/device.ts';
+import { ownerSlot } from '#app/data/account/owner.ts';
 import { call } from '#app/data/api/createApi.ts';
-import type { Device } from '#app/data/session/device.ts';
-import { ownerSlot } from '#app/data/session/owner.ts';
 import { clockErrorSlot } from '#app/data/store/clockError.ts';
 import type { Transaction } from '#app/data/store/database.ts';
 import { readRows, writeRows } from '#app/data/store/recordRows.ts';

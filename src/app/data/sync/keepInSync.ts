@@ -1,5 +1,5 @@
+import { ownerSlot } from '#app/data/account/owner.ts';
 import { backoffMs, LONGEST_WAIT_MS } from '#app/data/backoff.ts';
-import { ownerSlot } from '#app/data/session/owner.ts';
 import type { WatchedDatabase } from '#app/data/store/database.ts';
 import type { Ports } from '#app/ports/Ports.ts';
 import type { Unsubscribe } from '#app/ports/Watched.ts';

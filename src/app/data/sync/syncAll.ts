@@ -1,6 +1,6 @@
+import type { Device } from '#app/data/account/device.ts';
+import { sessionFor } from '#app/data/account/sessions.ts';
 import { ApiError, isRefusal } from '#app/data/api/ApiError.ts';
-import type { Device } from '#app/data/session/device.ts';
-import { sessionFor } from '#app/data/session/sessions.ts';
 import { REFUSALS } from '#core/api/refusals.ts';
 import { MAX_BATCH_RECORDS } from '#core/sync/limits.ts';
 import { exchange } from './exchange.ts';

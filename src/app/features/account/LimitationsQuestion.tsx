@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import type { Limitations } from '#app/data/session/adoptAccount.ts';
+import type { Limitations } from '#app/data/account/adoptAccount.ts';
 import { guestLimitationsAtom, useAccountActions } from '#app/state/account/account.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { useAction } from '#app/state/useAction.ts';

@@ -1,4 +1,4 @@
-import type { Limitations } from '#app/data/session/adoptAccount.ts';
+import type { Limitations } from '#app/data/account/adoptAccount.ts';
 import { bothLimits } from '#core/limits/bothLimits.ts';
 import { MAX_LIMITATIONS_LENGTH } from '#core/limits/limits.ts';
 import { union } from '#core/lists.ts';

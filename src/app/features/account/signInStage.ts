@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
-import { pendingMailSlot } from '#app/data/pendingMail.ts';
+import { ownerSlot } from '#app/data/account/owner.ts';
+import { pendingMailSlot } from '#app/data/account/pendingMail.ts';
 import { readProfile } from '#app/data/profile.ts';
-import { ownerSlot } from '#app/data/session/owner.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { type Services, servicesAtom } from '#app/state/services.ts';
 import { isOnboarded } from '#core/records/kinds/profile.ts';

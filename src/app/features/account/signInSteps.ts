@@ -1,6 +1,6 @@
 import { atom, type Getter, type Setter } from 'jotai';
+import { pendingMailSlot } from '#app/data/account/pendingMail.ts';
 import { ApiError } from '#app/data/api/ApiError.ts';
-import { pendingMailSlot } from '#app/data/pendingMail.ts';
 import { accountActionsAtom } from '#app/state/account/account.ts';
 import { apiAtom } from '#app/state/account/backend.ts';
 import { memberAtom } from '#app/state/memberAtom.ts';

@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
+import { createPro, entitlementSlot } from '#app/data/account/pro.ts';
 import { ApiError } from '#app/data/api/ApiError.ts';
-import { createPro, entitlementSlot } from '#app/data/pro.ts';
 import { slotAtom } from '#app/state/liveAtom.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { servicesAtom } from '#app/state/services.ts';

@@ -1,13 +1,13 @@
 import { atom, useAtomValue } from 'jotai';
-import { saveProfile } from '#app/data/profile.ts';
 import {
   guestLimitationsSlot,
   type Limitations,
   type SignInOutcome,
-} from '#app/data/session/adoptAccount.ts';
-import { deleteData, type DeletionOutcome, signOut } from '#app/data/session/leave.ts';
-import { ownerSlot } from '#app/data/session/owner.ts';
-import { signIn, type SignInContract } from '#app/data/session/signIn.ts';
+} from '#app/data/account/adoptAccount.ts';
+import { deleteData, type DeletionOutcome, signOut } from '#app/data/account/leave.ts';
+import { ownerSlot } from '#app/data/account/owner.ts';
+import { signIn, type SignInContract } from '#app/data/account/signIn.ts';
+import { saveProfile } from '#app/data/profile.ts';
 import { slotAtom } from '#app/state/liveAtom.ts';
 import type { BodyOf } from '#core/api/contract.ts';
 import { deviceAtom } from './backend.ts';

@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
+import { createDevice } from '#app/data/account/device.ts';
 import { createApi } from '#app/data/api/createApi.ts';
-import { createDevice } from '#app/data/session/device.ts';
 import { servicesAtom } from '#app/state/services.ts';
 
 export const deviceAtom = atom((get) => {

@@ -1,3 +1,7 @@
+import { ApiError } from '#app/data/api/ApiError.ts';
+import type { Api } from '#app/data/api/createApi.ts';
+import { defineSlot } from '#app/data/store/deviceState.ts';
+import { takeTurns } from '#app/data/takeTurns.ts';
 import type {
   Entitlements,
   Ledger,
@@ -8,13 +12,9 @@ import { cachedEntitlementSchema } from '#core/access/access.ts';
 import type { Entitlement } from '#core/access/entitlement.ts';
 import type { ProPlan } from '#core/access/products.ts';
 import { entitlementContract, redeemReceiptContract } from '#core/api/purchases.ts';
-import { ApiError } from './api/ApiError.ts';
-import type { Api } from './api/createApi.ts';
-import type { Device } from './session/device.ts';
-import { type Owner, ownerSlot } from './session/owner.ts';
-import { sessionFor } from './session/sessions.ts';
-import { defineSlot } from './store/deviceState.ts';
-import { takeTurns } from './takeTurns.ts';
+import type { Device } from './device.ts';
+import { type Owner, ownerSlot } from './owner.ts';
+import { sessionFor } from './sessions.ts';
 
 /** It only opens screens: the server checks each request to the coach by its own clock. */
 export const entitlementSlot = defineSlot('entitlement', cachedEntitlementSchema.nullable(), null);
