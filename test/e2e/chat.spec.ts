@@ -35,6 +35,8 @@ test('offline, a message waits for a tap, and a warning sign is still answered',
   await phone.reload();
   await phone.sees('Not sent');
   expect(await phone.stored('chatMessage')).toEqual([]);
+  await say(phone, 'zorblax quindle');
+  await phone.tap(CHECK_ANSWERS.clear);
   await phone.tap('Send again');
   await phone.sees('Review plan');
   await expect(phone.text('15 minutes seated')).toHaveCount(1);

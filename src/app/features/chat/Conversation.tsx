@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useRef } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
-import { coachSetbackAtom } from '#app/state/coach.ts';
+import { awaitedQuestionsAtom, coachSetbackAtom } from '#app/state/coach.ts';
 import { useIsOnline } from '#app/state/device.ts';
 import { todayAtom } from '#app/state/time.ts';
 import { unsentMessagesAtom } from '#app/state/unsentMessages.ts';
@@ -30,6 +30,7 @@ export function Conversation({
   const isOnline = useIsOnline();
   const today = useAtomValue(todayAtom);
   const outgoing = useAtomValue(unsentMessagesAtom) ?? [];
+  const awaited = useAtomValue(awaitedQuestionsAtom);
   const setback = useAtomValue(coachSetbackAtom);
   const scroller = useRef<ScrollView>(null);
   const shown = useRef({ id: '', y: 0 });
@@ -37,8 +38,11 @@ export function Conversation({
   const unsent = outgoing.filter(({ id }) => !messages.some((message) => message.id === id));
   // After a flight west, a message sent an hour ago can carry tomorrow's date.
   const isFromToday = ({ date }: Message) => date >= today;
-  const newest = unsent.at(-1) ?? messages.at(-1);
-  const hasTalkedToday = unsent.length > 0 || messages.some(isFromToday);
+  // A message left unsent earlier must not keep a later reply from being seen and answered.
+  const justAsked = awaited.at(-1) ?? setback?.question;
+  const sending = unsent.find(({ id }) => id === justAsked?.id);
+  const newest = sending ?? messages.at(-1);
+  const hasTalkedToday = sending !== undefined || messages.some(isFromToday);
   const isEndNewest = !hasTalkedToday || setback?.question === null;
 
   // Going to the newest message's top, not the thread's end, keeps a long reply's start in view.
