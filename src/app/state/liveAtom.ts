@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { type Atom, atom, type Getter } from 'jotai';
-import { selectAtom, unwrap } from 'jotai/utils';
+import { unwrap } from 'jotai/utils';
 import type { Topic } from '#app/data/store/database.ts';
 import type { Slot } from '#app/data/store/deviceState.ts';
 import type { Records } from '#app/data/store/records.ts';
@@ -26,16 +26,20 @@ export function liveAtom<T>(
     const revisions = get(revisionsAtom);
     return sumOf<Topic>([...topics, 'everything'], (topic) => revisions[topic] ?? 0);
   });
+  const lastAtom = atom((): { value?: T } => ({}));
   const answerAtom = atom(async (get) => {
     get(revisionAtom);
-    return { wipeCount: get(wipeCountAtom), value: await read(get(servicesAtom).records, get) };
+    const wipeCount = get(wipeCountAtom);
+    const last = get(lastAtom);
+    const value = await read(get(servicesAtom).records, get);
+    // An answer that has not changed keeps its identity, and so redraws nothing.
+    if (!dequal(value, last.value)) last.value = value;
+    return { wipeCount, value: last.value };
   });
   // Holding the last answer during a re-read stops a chart blinking after each save.
   const heldAtom = unwrap(answerAtom, (previous) => previous);
-  // An answer that is the same as the last one redraws nothing.
-  const changedAtom = selectAtom(heldAtom, (held) => held, dequal);
   return atom((get) => {
-    const held = get(changedAtom);
+    const held = get(heldAtom);
     // An answer from before a wipe is the last member's, and the next one must not glimpse it.
     return held?.wipeCount === get(wipeCountAtom) ? held.value : undefined;
   });
