@@ -4,7 +4,7 @@ import { setting } from './setting.ts';
 export function browserSecrets(): Secrets {
   const keychain = setting<Partial<Record<string, string>>>('keychain', {});
 
-  function write(name: string, value?: string) {
+  function write(name: string, value: string) {
     keychain.set({ ...keychain.get(), [name]: value });
     return Promise.resolve();
   }
@@ -12,6 +12,5 @@ export function browserSecrets(): Secrets {
   return {
     get: (name) => Promise.resolve(keychain.get()[name] ?? null),
     set: write,
-    remove: (name) => write(name),
   };
 }

@@ -3,11 +3,7 @@ import type { Secrets } from '#app/ports/Secrets.ts';
 
 type Library = Pick<
   typeof Keychain,
-  | 'getGenericPassword'
-  | 'setGenericPassword'
-  | 'resetGenericPassword'
-  | 'ACCESSIBLE'
-  | 'STORAGE_TYPE'
+  'getGenericPassword' | 'setGenericPassword' | 'ACCESSIBLE' | 'STORAGE_TYPE'
 >;
 
 export function keychainSecrets(keychain: Library): Secrets {
@@ -25,10 +21,6 @@ export function keychainSecrets(keychain: Library): Secrets {
         storage: keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
       });
       if (!saved) throw new Error('The keychain refused to save');
-    },
-
-    async remove(name) {
-      await keychain.resetGenericPassword({ service: name });
     },
   };
 }

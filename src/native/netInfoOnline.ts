@@ -1,5 +1,6 @@
 import type NetInfo from '@react-native-community/netinfo';
 import type { Watched } from '#app/ports/Watched.ts';
+import { createListeners } from '#core/listeners.ts';
 
 /** Says whether there is a network. Whether the server answers, the app's own requests show. */
 export function netInfoOnline(
@@ -8,7 +9,7 @@ export function netInfoOnline(
   // Left on, this polls one of Google's addresses every minute.
   netInfo.configure({ reachabilityShouldRun: () => false });
 
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   let isOnline = true;
 
   netInfo.addEventListener(({ isConnected }) => {
@@ -16,14 +17,8 @@ export function netInfoOnline(
     const isNowOnline = isConnected !== false;
     if (isNowOnline === isOnline) return;
     isOnline = isNowOnline;
-    for (const onChange of listeners) onChange();
+    listeners.notify();
   });
 
-  return {
-    get: () => isOnline,
-    subscribe(onChange) {
-      listeners.add(onChange);
-      return () => listeners.delete(onChange);
-    },
-  };
+  return { get: () => isOnline, subscribe: listeners.subscribe };
 }

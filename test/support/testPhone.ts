@@ -43,7 +43,6 @@ export function memorySecrets() {
     keychain,
     get: async (name) => keychain.get(name) ?? null,
     set: async (name, value) => void keychain.set(name, value),
-    remove: async (name) => void keychain.delete(name),
   };
 }
 

@@ -2,5 +2,4 @@
 export interface Secrets {
   get(name: string): Promise<string | null>;
   set(name: string, value: string): Promise<void>;
-  remove(name: string): Promise<void>;
 }

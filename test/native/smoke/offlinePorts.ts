@@ -42,7 +42,6 @@ export function offlinePorts() {
     secrets: {
       get: async (name) => keychain.get(name) ?? null,
       set: async (name, value) => keychain.set(name, value),
-      remove: async (name) => keychain.delete(name),
     },
     isOnline: fixed(false),
     textScale: fixed(1),
