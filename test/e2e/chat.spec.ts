@@ -1,7 +1,9 @@
+import { NO_LIMITS } from '#core/limits/limits.ts';
 import { CHECK_ANSWERS, SAFETY_REPLY } from '#core/safety/wording.ts';
 import { DAY_MS } from '#core/time/day.ts';
 import { expect, test } from './support/fixtures.ts';
 import { say } from './support/onboarding.ts';
+import { planRecord, WORKOUT_DAY, WORKOUT_TIME } from './support/workout.ts';
 
 const REPLIES = '**/v1/coach/replies';
 
@@ -116,4 +118,31 @@ test('a follow-up changes the plan, a lasting wish can be saved, and length is l
   await phone.field('Message').fill('');
   await phone.advanceClock(DAY_MS);
   await expect(phone.button("Get today's plan")).toBeInViewport({ ratio: 1 });
+});
+
+test("a plan's card pictures no move that the limits have ruled out since", async ({
+  phone,
+  page,
+}) => {
+  const limits = { ...NO_LIMITS, without: ['push-up'] };
+  const reply = {
+    kind: 'chatMessage',
+    id: 'reply',
+    values: {
+      role: 'coach',
+      text: 'Here is your plan.',
+      planId: 'plan',
+      date: WORKOUT_DAY,
+      createdAt: WORKOUT_TIME,
+    },
+  };
+  await phone.openAsMember({
+    at: WORKOUT_TIME,
+    profile: { limits },
+    changes: [planRecord(), reply],
+    path: '/coach',
+  });
+
+  await expect(page.locator('img[src*="chair-sit-to-stand"]').first()).toBeAttached();
+  await expect(page.locator('img[src*="push-up"]')).toHaveCount(0);
 });
