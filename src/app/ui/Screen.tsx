@@ -10,7 +10,7 @@ import { copy } from './copy.ts';
 import { Fill, Row } from './layout.tsx';
 import { Loading } from './states.tsx';
 import { Text } from './Text.tsx';
-import { useTheme } from './theme.tsx';
+import { useGutter, useTheme } from './theme.tsx';
 import { ToastOutlet } from './Toast.tsx';
 import { space } from './tokens.ts';
 import { useFocusedFieldInView } from './useFocusedFieldInView.ts';
@@ -25,10 +25,6 @@ export const SCREEN_SCROLLING = {
 } as const;
 
 const EXIT_ICONS = { back: ChevronLeft, close: X };
-
-export function useGutter(): { paddingHorizontal: number } {
-  return { paddingHorizontal: useTheme().gutter };
-}
 
 interface FrameProps {
   /** Tabs have none; other screens go back unless they say otherwise. */

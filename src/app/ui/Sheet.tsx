@@ -5,9 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './Button.tsx';
 import { copy } from './copy.ts';
 import { Fill, Row, Stack } from './layout.tsx';
-import { useGutter } from './Screen.tsx';
 import { Text } from './Text.tsx';
-import { useTheme } from './theme.tsx';
+import { useGutter, useTheme } from './theme.tsx';
 import { radius, SCRIM, space, type Tone } from './tokens.ts';
 import { useSheetTurn } from './useSheetTurn.ts';
 

@@ -79,6 +79,10 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
+export function useGutter(): { paddingHorizontal: number } {
+  return { paddingHorizontal: useTheme().gutter };
+}
+
 export interface Font {
   fontFamily: string;
   fontSize: number;

@@ -93,7 +93,8 @@ export function Waiting(): ReactNode {
 }
 
 /** The end of the thread: a reply on its way, or why there is none. */
-export function CoachStatus({ isOnline }: { isOnline: boolean }): ReactNode {
+export function CoachStatus(): ReactNode {
+  const isOnline = useIsOnline();
   const isWaiting = useAtomValue(awaitedQuestionsAtom).length > 0;
   const setback = useAtomValue(coachSetbackAtom);
 

@@ -2,11 +2,11 @@ import { useAtomValue } from 'jotai';
 import { type ReactNode, useRef } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 import { awaitedQuestionsAtom, coachSetbackAtom } from '#app/state/coach.ts';
-import { useIsOnline } from '#app/state/device.ts';
 import { todayAtom } from '#app/state/time.ts';
 import { unsentMessagesAtom } from '#app/state/unsentMessages.ts';
 import { Button } from '#app/ui/Button.tsx';
-import { SCREEN_SCROLLING, ScreenTitle, useGutter } from '#app/ui/Screen.tsx';
+import { SCREEN_SCROLLING, ScreenTitle } from '#app/ui/Screen.tsx';
+import { useGutter } from '#app/ui/theme.tsx';
 import { space } from '#app/ui/tokens.ts';
 import { formatDay } from '#core/time/format.ts';
 import { CoachStatus } from './CoachStatus.tsx';
@@ -27,7 +27,6 @@ export function Conversation({
   children,
 }: Props): ReactNode {
   const gutter = useGutter();
-  const isOnline = useIsOnline();
   const today = useAtomValue(todayAtom);
   const outgoing = useAtomValue(unsentMessagesAtom) ?? [];
   const awaited = useAtomValue(awaitedQuestionsAtom);
@@ -96,7 +95,7 @@ export function Conversation({
         </View>
       ))}
       <View style={styles.end} onLayout={({ nativeEvent }) => placeEnd(nativeEvent.layout)}>
-        <CoachStatus isOnline={isOnline} />
+        <CoachStatus />
         <NextStep hasTalkedToday={hasTalkedToday} />
       </View>
       {children}

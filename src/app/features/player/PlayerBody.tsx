@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useGutter } from '#app/ui/Screen.tsx';
-import { useFont, useTheme } from '#app/ui/theme.tsx';
+import { useFont, useGutter, useTheme } from '#app/ui/theme.tsx';
 import { radius, size, space } from '#app/ui/tokens.ts';
 import { StopSigns } from '#app/ui/workout/StopSigns.tsx';
 import type { Workout } from '#core/plan/workout.ts';

@@ -7,9 +7,8 @@ import type { Voice } from '#app/state/workout/useVoice.ts';
 import { IconButton } from '#app/ui/Button.tsx';
 import { Fill, Row } from '#app/ui/layout.tsx';
 import { ProgressBar } from '#app/ui/ProgressBar.tsx';
-import { useGutter } from '#app/ui/Screen.tsx';
 import { Text } from '#app/ui/Text.tsx';
-import { useTheme } from '#app/ui/theme.tsx';
+import { useGutter, useTheme } from '#app/ui/theme.tsx';
 import { space } from '#app/ui/tokens.ts';
 import { copy } from './copy.ts';
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ScreenFrame, ScreenTitle, useGutter } from '../Screen.tsx';
+import { ScreenFrame, ScreenTitle } from '../Screen.tsx';
 import { Loading } from '../states.tsx';
 import { Text } from '../Text.tsx';
-import { useTheme } from '../theme.tsx';
+import { useGutter, useTheme } from '../theme.tsx';
 import { radius, space } from '../tokens.ts';
 
 /** The header takes most of the first screenful, and more rows follow as the screen slides in. */

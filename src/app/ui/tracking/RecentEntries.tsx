@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from '../layout.tsx';
-import { useGutter } from '../Screen.tsx';
+import { useGutter } from '../theme.tsx';
 
 interface Props<T> {
   entries: readonly T[];
