@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { saveProfile } from '#app/data/profile.ts';
-import { useAskForPlan } from '#app/state/coach.ts';
+import { useAskForPlan } from '#app/state/coach/questions.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { useRecords } from '#app/state/services.ts';
 import { useAction } from '#app/state/useAction.ts';

@@ -10,12 +10,12 @@ import {
   type CoachSetback,
   coachSetbackAtom,
   proposeStarterAtom,
-} from '#app/state/coach.ts';
-import { useIsOnline } from '#app/state/device.ts';
+} from '#app/state/coach/questions.ts';
+import { safetyHoldAtom } from '#app/state/coach/safety.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { profileAtom } from '#app/state/profile.ts';
-import { safetyHoldAtom } from '#app/state/safety.ts';
 import { useAction } from '#app/state/useAction.ts';
+import { useIsOnline } from '#app/state/useIsOnline.ts';
 import { planOnTableAtom } from '#app/state/workout/plans.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Row } from '#app/ui/layout.tsx';

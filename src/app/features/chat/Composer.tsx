@@ -1,6 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
-import { useAskForPlan } from '#app/state/coach.ts';
+import { useAskForPlan } from '#app/state/coach/questions.ts';
 import { IconButton } from '#app/ui/Button.tsx';
 import { Field } from '#app/ui/Field.tsx';
 import { Fill, Row } from '#app/ui/layout.tsx';

@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useRef } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
-import { awaitedQuestionsAtom, coachSetbackAtom } from '#app/state/coach.ts';
+import { awaitedQuestionsAtom, coachSetbackAtom } from '#app/state/coach/questions.ts';
+import { unsentMessagesAtom } from '#app/state/coach/unsentMessages.ts';
 import { todayAtom } from '#app/state/time.ts';
-import { unsentMessagesAtom } from '#app/state/unsentMessages.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { SCREEN_SCROLLING, ScreenTitle } from '#app/ui/Screen.tsx';
 import { useGutter } from '#app/ui/theme.tsx';

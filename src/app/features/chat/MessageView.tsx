@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useAskForPlan } from '#app/state/coach.ts';
+import { useAskForPlan } from '#app/state/coach/questions.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Stack } from '#app/ui/layout.tsx';
 import { Notice } from '#app/ui/Notice.tsx';

@@ -1,8 +1,12 @@
 import { useAtomValue } from 'jotai';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { checkInAtom } from '#app/state/checkIn.ts';
-import { awaitedQuestionsAtom, coachSetbackAtom, useAskForPlan } from '#app/state/coach.ts';
+import { checkInAtom } from '#app/state/coach/checkIn.ts';
+import {
+  awaitedQuestionsAtom,
+  coachSetbackAtom,
+  useAskForPlan,
+} from '#app/state/coach/questions.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { EmptyState } from '#app/ui/states.tsx';

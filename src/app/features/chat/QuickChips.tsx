@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
-import { useAskForPlan } from '#app/state/coach.ts';
-import { useIsOnline } from '#app/state/device.ts';
+import { useAskForPlan } from '#app/state/coach/questions.ts';
+import { useIsOnline } from '#app/state/useIsOnline.ts';
 import { planOnTableAtom } from '#app/state/workout/plans.ts';
 import { Chip } from '#app/ui/Chip.tsx';
 import { Row } from '#app/ui/layout.tsx';

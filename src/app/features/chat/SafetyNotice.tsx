@@ -1,6 +1,6 @@
 import { useAtom } from 'jotai';
 import type { ReactNode } from 'react';
-import { safetyNoticeAtom } from '#app/state/safety.ts';
+import { safetyNoticeAtom } from '#app/state/coach/safety.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Notice } from '#app/ui/Notice.tsx';
 import { Sheet } from '#app/ui/Sheet.tsx';

@@ -1,8 +1,8 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import type { OutgoingMessage } from '#app/data/chat.ts';
-import { askAtom, awaitedQuestionsAtom, coachSetbackAtom } from '#app/state/coach.ts';
-import { markMessageAtom } from '#app/state/unsentMessages.ts';
+import { askAtom, awaitedQuestionsAtom, coachSetbackAtom } from '#app/state/coach/questions.ts';
+import { markMessageAtom } from '#app/state/coach/unsentMessages.ts';
 import { useAction } from '#app/state/useAction.ts';
 import { Chip } from '#app/ui/Chip.tsx';
 import { Row, Stack } from '#app/ui/layout.tsx';

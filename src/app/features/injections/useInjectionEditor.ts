@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { momentOf } from '#app/data/moment.ts';
+import { useNoteScreening } from '#app/state/coach/safety.ts';
 import { type EntryEditor, useEntryEditor } from '#app/state/entries/useEntryEditor.ts';
-import { useNoteScreening } from '#app/state/safety.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
 import { useAction } from '#app/state/useAction.ts';
 import { daysAround, type Injection, possibleDuplicate } from '#core/injections/nearby.ts';

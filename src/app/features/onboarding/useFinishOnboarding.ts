@@ -1,9 +1,9 @@
 import { useSetAtom } from 'jotai';
 import { momentOf } from '#app/data/moment.ts';
 import { saveProfile, saveSchedule } from '#app/data/profile.ts';
-import { useAskForPlan } from '#app/state/coach.ts';
+import { useAskForPlan } from '#app/state/coach/questions.ts';
+import { useNoteScreening } from '#app/state/coach/safety.ts';
 import { isNewcomerAtom } from '#app/state/profile.ts';
-import { useNoteScreening } from '#app/state/safety.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
 import { useNotificationAccess } from '#app/state/tracking/reminders.ts';
 import { type ProfileDraft, profileOf } from '#app/ui/profile/profileDraft.ts';

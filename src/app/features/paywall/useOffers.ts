@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { Offer } from '#app/ports/Entitlements.ts';
-import { useIsOnline } from '#app/state/device.ts';
 import { usePorts } from '#app/state/services.ts';
+import { useIsOnline } from '#app/state/useIsOnline.ts';
 
 /** The store's prices: undefined while loading, and empty when it gave none. */
 export function useOffers(): { offers: Offer[] | undefined; retry: () => void } {

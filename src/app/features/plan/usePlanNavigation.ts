@@ -2,7 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import { useCallback } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { isEntitledAtom } from '#app/state/account/access.ts';
-import { useAskForPlan } from '#app/state/coach.ts';
+import { useAskForPlan } from '#app/state/coach/questions.ts';
 import { admittedPlanIdAtom } from '#app/state/workout/plans.ts';
 
 interface PlanNavigation {

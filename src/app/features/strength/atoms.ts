@@ -1,9 +1,9 @@
 import { atom } from 'jotai';
 import { defineSlot } from '#app/data/store/deviceState.ts';
 import { readSessions } from '#app/data/trainingHistory.ts';
+import { safetyHoldAtom } from '#app/state/coach/safety.ts';
 import { liveAtom, slotAtom } from '#app/state/liveAtom.ts';
 import { profileAtom } from '#app/state/profile.ts';
-import { safetyHoldAtom } from '#app/state/safety.ts';
 import { trainingDayAtom } from '#app/state/workout/training.ts';
 import { daySchema } from '#core/time/day.ts';
 import { isChairStandDue, mayCountChairStands } from '#core/training/chairStand.ts';

@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useIsOnline } from '#app/state/device.ts';
 import { streakAtom } from '#app/state/tracking/streak.ts';
+import { useIsOnline } from '#app/state/useIsOnline.ts';
 import { weekAtom } from '#app/state/workout/training.ts';
 import { Row } from '#app/ui/layout.tsx';
 import { Pill } from '#app/ui/Pill.tsx';

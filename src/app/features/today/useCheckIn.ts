@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import { readWorkoutDay } from '#app/data/workoutDay.ts';
 import { isEntitledAtom } from '#app/state/account/access.ts';
-import { checkInAtom } from '#app/state/checkIn.ts';
-import { useAskForPlan } from '#app/state/coach.ts';
+import { checkInAtom } from '#app/state/coach/checkIn.ts';
+import { useAskForPlan } from '#app/state/coach/questions.ts';
 import { useRecords } from '#app/state/services.ts';
 import { todayAtom } from '#app/state/time.ts';
 import type { Value } from '#core/records/kinds.ts';

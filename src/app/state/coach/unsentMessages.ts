@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import { type OutgoingMessage, unsentMessagesSlot } from '#app/data/chat.ts';
-import { slotAtom } from './liveAtom.ts';
-import { servicesAtom } from './services.ts';
+import { slotAtom } from '#app/state/liveAtom.ts';
+import { servicesAtom } from '#app/state/services.ts';
 
 export const unsentMessagesAtom = slotAtom(unsentMessagesSlot);
 

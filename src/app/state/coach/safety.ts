@@ -1,11 +1,11 @@
 import { atom, useSetAtom } from 'jotai';
 import { readNeedsCheck } from '#app/data/chat.ts';
 import { placeSafetyHold } from '#app/data/safetyHold.ts';
+import { liveAtom } from '#app/state/liveAtom.ts';
+import { memberAtom } from '#app/state/memberAtom.ts';
+import { servicesAtom } from '#app/state/services.ts';
+import { todayAtom } from '#app/state/time.ts';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
-import { liveAtom } from './liveAtom.ts';
-import { memberAtom } from './memberAtom.ts';
-import { servicesAtom } from './services.ts';
-import { todayAtom } from './time.ts';
 
 /** While this is true, every way to a workout first asks about warning signs. */
 export const safetyHoldAtom = liveAtom(['safetyHold', 'chatMessage'], (records, get) =>

@@ -14,16 +14,16 @@ import {
 import { momentOf } from '#app/data/moment.ts';
 import { readProfile } from '#app/data/profile.ts';
 import { takeTurns } from '#app/data/takeTurns.ts';
+import { refreshEntitlementAtom } from '#app/state/account/access.ts';
+import { apiAtom } from '#app/state/account/backend.ts';
+import { memberAtom, wipeCountAtom } from '#app/state/memberAtom.ts';
+import { servicesAtom, usePorts } from '#app/state/services.ts';
+import { todayAtom } from '#app/state/time.ts';
+import { useAction } from '#app/state/useAction.ts';
 import { awaitsClearance } from '#core/plan/preferences.ts';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
 import { CHECK_ANSWERS, SAFETY_REPLY_WITH_CRISIS_LINE } from '#core/safety/wording.ts';
-import { refreshEntitlementAtom } from './account/access.ts';
-import { apiAtom } from './account/backend.ts';
-import { memberAtom, wipeCountAtom } from './memberAtom.ts';
-import { servicesAtom, usePorts } from './services.ts';
-import { todayAtom } from './time.ts';
 import { markMessageAtom } from './unsentMessages.ts';
-import { useAction } from './useAction.ts';
 
 /** With no message, the app itself is asking for today's plan. */
 type Question = OutgoingMessage | null;

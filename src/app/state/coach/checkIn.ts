@@ -1,5 +1,5 @@
-import { liveAtom } from './liveAtom.ts';
-import { todayAtom } from './time.ts';
+import { liveAtom } from '#app/state/liveAtom.ts';
+import { todayAtom } from '#app/state/time.ts';
 
 /** Undefined while loading, and null until today's is answered. */
 export const checkInAtom = liveAtom(['checkIn'], (records, get) =>
