@@ -37,6 +37,7 @@ const EXTRA_ROUND_FROM: Record<Level, readonly number[]> = {
   3: [8, 20, 40],
 };
 const MINUTES_FOR_ALL_GROUPS = 5;
+const MINUTES_FOR_SECOND_LEG_MOVE = 30;
 /** How far a plan may outgrow the preferred length to keep its rounds, when time is not fixed. */
 const MAX_OVERRUN = 1.5;
 
@@ -55,6 +56,13 @@ function restFor(moves: readonly PlannedMove[], brief: Brief): RestRange {
   }
   const flows = focus === 'cardio' || focus === 'mobility';
   return effort === 'usual' && flows ? RESTS.flowing : RESTS.gentle;
+}
+
+/** One move for each group. In a long plan, added rounds do not crowd out the second leg move. */
+function fewestMoves({ focus, minutes, isTimeFixed }: Brief, minRounds: number): number {
+  if (focus || minutes < MINUTES_FOR_ALL_GROUPS) return MIN_ITEMS;
+  const mayGrow = minRounds > MIN_ROUNDS && !isTimeFixed;
+  return STRENGTH_GROUPS.length + Number(mayGrow && minutes >= MINUTES_FOR_SECOND_LEG_MOVE);
 }
 
 /** The brief's minutes, or more when time is not fixed and that buys rounds the circuit wants. */
@@ -89,8 +97,7 @@ export function assemble(brief: Brief, design: Design = {}): Workout {
   const closer = fillBookend('cooldown', [], 1, without(spare, [...given, ...opener]), brief);
   const line = lineUp(given, without(candidates, [...given, ...opener, ...closer]), brief);
 
-  const minMoves =
-    brief.minutes >= MINUTES_FOR_ALL_GROUPS && !focus ? STRENGTH_GROUPS.length : MIN_ITEMS;
+  const minMoves = fewestMoves(brief, minRounds);
   const essentials = line.slice(0, minMoves);
   const rest = design.rest ?? restFor(essentials, brief);
   const overhead = GET_READY_SECONDS + bookendSeconds(brief.minutes);

@@ -63,6 +63,15 @@ describe('three ratings in a row', () => {
     expect(reason).toContain('adds a round');
   });
 
+  test('added rounds leave a half-hour plan its two leg moves', () => {
+    const { workout } = planAfter(Array(12).fill('easy').join(' '), {
+      ...REGULAR,
+      sessionMinutes: 30,
+    });
+    expect(workout.rounds).toBe(5);
+    expect(mainExercises(workout).filter((move) => groupOf(move) === 'legs')).toHaveLength(2);
+  });
+
   test('at Gentle, too hard gives less work', () => {
     const { workout, before } = planAfter('hard hard hard', member());
     expect(isHarder(before, workout)).toBe(true);
@@ -137,6 +146,20 @@ describe('a move', () => {
       ['goblet-squat', 8, 10],
     ],
   ])('%s', (_, record, next) => expect(after(record)).toEqual(next));
+});
+
+test.each([
+  [{ exerciseId: 'goblet-squat', amount: 8, loadKg: 10 }, 'Goblet squat goes from 8 to 10 reps.'],
+  [{ exerciseId: 'goblet-squat', amount: 12, loadKg: 10 }, 'Goblet squat has reached the top'],
+  [
+    { exerciseId: 'bodyweight-squat', amount: 12 },
+    'Goblet squat is new today, a step up from squat.',
+  ],
+])('the reason names what follows %j', (done, words) => {
+  const date = addDays(MONDAY, -3);
+  const last = { ...done, date, difficulty: 2, rating: 'easy', repeated: false } as const;
+  const history = { ...NO_HISTORY, lastWorkoutOn: date, moves: [last] };
+  expect(propose({ preferences: REGULAR, history }).reason).toContain(words);
 });
 
 test('a light dumbbell gives way to one three times as heavy, once the reps have run out', () => {

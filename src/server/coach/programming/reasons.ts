@@ -1,5 +1,6 @@
-import type { Focus } from '#core/catalog/exercise.ts';
+import type { Exercise, Focus } from '#core/catalog/exercise.ts';
 import { groupOf, isStrength, STRENGTH_GROUPS } from '#core/catalog/groups.ts';
+import { easierRungs } from '#core/catalog/rungs.ts';
 import { amountOf, rangeOf } from '#core/plan/amounts.ts';
 import { mainMoves } from '#core/plan/plannedMoves.ts';
 import type { Workout } from '#core/plan/workout.ts';
@@ -19,12 +20,10 @@ export const REASONS = {
   muchWalking: 'You have done a lot of walking, so your legs get a smaller share today.',
   littleWalking: 'It has been a quieter week for steps, so this one includes some easy cardio.',
   first: 'This is a starting point, and your rating afterwards shapes the next one.',
-  heavier: 'You reached the top of your reps, so there is a heavier dumbbell to try.',
   toppedOut:
     'You have reached the top of these moves, and a band or heavier dumbbells would take you further.',
   floorDay:
     'You have outgrown some standing moves, so this one takes you to the mat for harder ones.',
-  moreReps: 'It builds on your recent workouts with slightly longer sets.',
   balanced: 'It works your legs, arms, back and core, with a rest between moves.',
   suitable: 'These are the moves that suit you best today.',
 } as const;
@@ -71,15 +70,29 @@ function stageReason({ stage }: Brief, workout: Workout): string | null {
   return isToppedOut(workout) ? REASONS.toppedOut : REASONS.noRoomForRound;
 }
 
+/** Names the biggest step forward: a heavier dumbbell, then a new rung, then a longer set. */
 function progressReason({ request }: Brief, workout: Workout): string | null {
-  let reason: string | null = null;
+  const lastOf = ({ id }: Exercise) =>
+    request.history.moves.find(({ exerciseId }) => exerciseId === id);
+  let newRung: string | null = null;
+  let longerSet: string | null = null;
+
   for (const { item, exercise } of mainMoves(workout.items)) {
-    const last = request.history.moves.find(({ exerciseId }) => exerciseId === exercise.id);
-    if (!last) continue;
-    if (last.loadKg && item.loadKg && item.loadKg > last.loadKg) return REASONS.heavier;
-    if (amountOf(item, exercise) > last.amount) reason = REASONS.moreReps;
+    const { name, measure } = exercise;
+    const last = lastOf(exercise);
+    if (!last) {
+      const before = easierRungs(exercise).find(lastOf);
+      if (before) newRung ??= `${name} is new today, a step up from ${before.name.toLowerCase()}.`;
+      continue;
+    }
+    if (last.loadKg && item.loadKg && item.loadKg > last.loadKg) {
+      return `${name} has reached the top of its range, so there is a heavier dumbbell to try.`;
+    }
+    const amount = amountOf(item, exercise);
+    if (amount > last.amount)
+      longerSet ??= `${name} goes from ${last.amount} to ${amount} ${measure}.`;
   }
-  return reason;
+  return newRung ?? longerSet;
 }
 
 function ordinaryReason(brief: Brief, workout: Workout): string {
