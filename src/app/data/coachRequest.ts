@@ -8,6 +8,7 @@ import { readProfile, readSchedule } from './profile.ts';
 import type { Records } from './store/records.ts';
 import { readStreak } from './streak.ts';
 import { readTrainingHistory } from './trainingHistory.ts';
+import { readGlassCount } from './water.ts';
 
 async function readWeighIns(records: Records): Promise<Facts['weighIns']> {
   const [first, [latest]] = await Promise.all([
@@ -22,10 +23,10 @@ async function readWeighIns(records: Records): Promise<Facts['weighIns']> {
 }
 
 async function readFacts(records: Records, profile: Profile, today: Day): Promise<Facts> {
-  const [streakDays, weighIns, glasses, [injection], schedule] = await Promise.all([
+  const [streakDays, weighIns, glassesToday, [injection], schedule] = await Promise.all([
     readStreak(records, today),
     readWeighIns(records),
-    records.between('waterGlass', { from: today, to: today }),
+    readGlassCount(records, today),
     records.latest('injection', 1),
     readSchedule(records),
   ]);
@@ -36,7 +37,7 @@ async function readFacts(records: Records, profile: Profile, today: Day): Promis
     weightUnit: profile.weightUnit,
     goalWeightKg: profile.goalWeightKg,
     weighIns,
-    glassesToday: glasses.length,
+    glassesToday,
     waterGoalGlasses: profile.waterGoalGlasses,
     lastInjection: injection
       ? { date: injection.taken.date, site: injection.site, side: injection.side }
