@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid';
 import { momentOf } from '#app/data/moment.ts';
 import { readProfile, readSchedule, saveProfile, saveSchedule } from '#app/data/profile.ts';
 import type { Records } from '#app/data/store/records.ts';
-import { readTrainingHistory } from '#app/data/trainingHistory.ts';
+import { readTrainingHistory } from '#app/data/workout/trainingHistory.ts';
 import type { Clock } from '#app/ports/Clock.ts';
 import { isOnboarded } from '#core/records/kinds/profile.ts';
 import { addDays, daysBetween, daysIn, lastDays } from '#core/time/day.ts';

@@ -1,10 +1,10 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { ActivityIndicator } from 'react-native';
-import { proposePlan, approvePlan } from '#app/data/plans.ts';
+import { createApp } from '#app/createApp.tsx';
 import { momentOf } from '#app/data/moment.ts';
 import { openStore } from '#app/data/store/openStore.ts';
-import { createApp } from '#app/createApp.tsx';
+import { proposePlan, approvePlan } from '#app/data/workout/plans.ts';
 import { STACK_SCREENS } from '#app/navigation/screens/all.ts';
 import { TabBar } from '#app/navigation/TabBar.tsx';
 import { addSampleHistory } from '#dev/scenarios/sampleHistory.ts';

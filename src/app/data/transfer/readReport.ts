@@ -1,6 +1,6 @@
-import { readAmountSeries } from '#app/data/amountSeries.ts';
 import { readProfile } from '#app/data/profile.ts';
 import type { Records } from '#app/data/store/records.ts';
+import { readAmountSeries } from '#app/data/tracking/amountSeries.ts';
 import type { ChartSpan } from '#core/charts/span.ts';
 import { type Pace, partOf } from '#core/pace.ts';
 import type { Kind } from '#core/records/kinds.ts';

@@ -2,7 +2,7 @@ import { atom, useAtomValue, useSetAtom } from 'jotai';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { readLastApprovedPlan } from '#app/data/plans.ts';
+import { readLastApprovedPlan } from '#app/data/workout/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import {
   askAtom,

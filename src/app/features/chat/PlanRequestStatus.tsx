@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { readReplyInPlaceOfPlan } from '#app/data/chat.ts';
+import { readReplyInPlaceOfPlan } from '#app/data/coach/chat.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { isEntitledAtom } from '#app/state/account/access.ts';
 import { checkInAtom } from '#app/state/coach/checkIn.ts';

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { isOnTable, type Plan } from '#app/data/plans.ts';
+import { isOnTable, type Plan } from '#app/data/workout/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { todayAtom } from '#app/state/time.ts';
 import { useFittedWorkout } from '#app/state/workout/plans.ts';

@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
-import type { OutgoingMessage } from '#app/data/chat.ts';
+import type { OutgoingMessage } from '#app/data/coach/chat.ts';
 import { askAtom, awaitedQuestionsAtom, coachSetbackAtom } from '#app/state/coach/questions.ts';
 import { markMessageAtom } from '#app/state/coach/unsentMessages.ts';
 import { useAction } from '#app/state/useAction.ts';

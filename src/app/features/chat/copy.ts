@@ -1,4 +1,4 @@
-import type { CoachProblem } from '#app/data/askCoach.ts';
+import type { CoachProblem } from '#app/data/coach/askCoach.ts';
 import { MAX_MESSAGE_LENGTH } from '#core/coach/conversation.ts';
 import { formatCount } from '#core/words.ts';
 

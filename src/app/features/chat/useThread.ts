@@ -1,5 +1,5 @@
 import { atom, useAtomValue, useSetAtom } from 'jotai';
-import type { Plan } from '#app/data/plans.ts';
+import type { Plan } from '#app/data/workout/plans.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import type { Entry } from '#core/records/kinds.ts';
 

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import type { Plan } from '#app/data/plans.ts';
+import type { Plan } from '#app/data/workout/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { useEntry } from '#app/state/entries/useEntry.ts';
 import { todayAtom } from '#app/state/time.ts';

@@ -1,5 +1,5 @@
 import { atom } from 'jotai';
-import { readAmountSeries } from '#app/data/amountSeries.ts';
+import { readAmountSeries } from '#app/data/tracking/amountSeries.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { todayAtom } from '#app/state/time.ts';
 import type { ChartSpan } from '#core/charts/span.ts';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Plan } from '#app/data/plans.ts';
+import type { Plan } from '#app/data/workout/plans.ts';
 import { useFittedWorkout } from '#app/state/workout/plans.ts';
 import { Text } from '#app/ui/Text.tsx';
 import { WorkoutSummary } from '#app/ui/workout/WorkoutSummary.tsx';

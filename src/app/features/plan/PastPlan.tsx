@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { momentOf } from '#app/data/moment.ts';
-import { type Plan, proposePlan } from '#app/data/plans.ts';
+import { type Plan, proposePlan } from '#app/data/workout/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { useEntry } from '#app/state/entries/useEntry.ts';
 import { profileAtom } from '#app/state/profile.ts';

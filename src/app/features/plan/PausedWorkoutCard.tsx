@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
-import { abandonPlan, type Plan } from '#app/data/plans.ts';
+import { abandonPlan, type Plan } from '#app/data/workout/plans.ts';
 import { useRecords } from '#app/state/services.ts';
 import { useToast } from '#app/state/toast.ts';
 import { useAction } from '#app/state/useAction.ts';

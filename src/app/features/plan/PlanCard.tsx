@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import type { Plan } from '#app/data/plans.ts';
-import { readWorkoutDay } from '#app/data/workoutDay.ts';
+import type { Plan } from '#app/data/workout/plans.ts';
+import { readWorkoutDay } from '#app/data/workout/workoutDay.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { coachLockAtom } from '#app/state/account/access.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';

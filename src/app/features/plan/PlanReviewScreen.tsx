@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { isOnTable } from '#app/data/plans.ts';
+import { isOnTable } from '#app/data/workout/plans.ts';
 import type { ScreenProps } from '#app/navigation/routes.ts';
 import { useEntry } from '#app/state/entries/useEntry.ts';
 import { todayAtom } from '#app/state/time.ts';

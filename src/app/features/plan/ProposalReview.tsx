@@ -1,6 +1,6 @@
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import { type ReactNode, useCallback, useState } from 'react';
-import type { Plan } from '#app/data/plans.ts';
+import type { Plan } from '#app/data/workout/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { useConstraints } from '#app/state/workout/plans.ts';
 import { useSetHidden } from '#app/state/workout/useSetHidden.ts';

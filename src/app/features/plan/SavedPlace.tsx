@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useMemo } from 'react';
-import type { Plan } from '#app/data/plans.ts';
-import { playbackSlot, readPlayback } from '#app/data/playback.ts';
+import type { Plan } from '#app/data/workout/plans.ts';
+import { playbackSlot, readPlayback } from '#app/data/workout/playback.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { servicesAtom } from '#app/state/services.ts';
 import { Fill, Row, Stack } from '#app/ui/layout.tsx';

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { readWorkoutDay } from '#app/data/workoutDay.ts';
+import { readWorkoutDay } from '#app/data/workout/workoutDay.ts';
 import type { ScreenProps } from '#app/navigation/routes.ts';
 import { entitlementAtom, isEntitledAtom } from '#app/state/account/access.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';

@@ -7,7 +7,7 @@ import {
   proposePlan,
   type Revision,
   revisePlan,
-} from '#app/data/plans.ts';
+} from '#app/data/workout/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
 import { useToast } from '#app/state/toast.ts';

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { momentOf } from '#app/data/moment.ts';
-import { completePlan } from '#app/data/plans.ts';
+import { completePlan } from '#app/data/workout/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
 import { Button } from '#app/ui/Button.tsx';

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Plan } from '#app/data/plans.ts';
+import type { Plan } from '#app/data/workout/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { usePorts } from '#app/state/services.ts';
 import { useConstraints } from '#app/state/workout/plans.ts';

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { abandonPlan } from '#app/data/plans.ts';
+import { abandonPlan } from '#app/data/workout/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { useRecords } from '#app/state/services.ts';
 import { useToast } from '#app/state/toast.ts';

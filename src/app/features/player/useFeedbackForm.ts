@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { momentOf } from '#app/data/moment.ts';
-import type { Plan } from '#app/data/plans.ts';
+import type { Plan } from '#app/data/workout/plans.ts';
 import { useNoteScreening } from '#app/state/coach/safety.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';

@@ -1,8 +1,8 @@
 import { useStore } from 'jotai';
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { type Plan, startPlan } from '#app/data/plans.ts';
-import { readPlayback } from '#app/data/playback.ts';
+import { type Plan, startPlan } from '#app/data/workout/plans.ts';
+import { readPlayback } from '#app/data/workout/playback.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { servicesAtom } from '#app/state/services.ts';
 import type { AtomStore } from '#app/state/startState.ts';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useAtomValue } from 'jotai';
 import { AppState } from 'react-native';
-import { savePlayback } from '#app/data/playback.ts';
+import { savePlayback } from '#app/data/workout/playback.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { servicesAtom, usePorts } from '#app/state/services.ts';
 import { useToast } from '#app/state/toast.ts';

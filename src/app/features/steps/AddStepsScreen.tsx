@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { readStepTotals, saveManualSteps } from '#app/data/steps.ts';
+import { readStepTotals, saveManualSteps } from '#app/data/tracking/steps.ts';
 import type { ScreenProps } from '#app/navigation/routes.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { servicesAtom } from '#app/state/services.ts';

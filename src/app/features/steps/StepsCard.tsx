@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
-import { readStepTotals } from '#app/data/steps.ts';
+import { readStepTotals } from '#app/data/tracking/steps.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { profileAtom } from '#app/state/profile.ts';

@@ -1,6 +1,6 @@
 import { atom, useAtom, useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { readStepTotals } from '#app/data/steps.ts';
+import { readStepTotals } from '#app/data/tracking/steps.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { todayAtom } from '#app/state/time.ts';

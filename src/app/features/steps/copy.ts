@@ -1,4 +1,4 @@
-import type { HealthLink } from '#app/data/healthSteps.ts';
+import type { HealthLink } from '#app/data/tracking/healthSteps.ts';
 import { STEPS } from '#core/records/kinds/stepDay.ts';
 import type { StepSummary } from '#core/steps/stepSummary.ts';
 import { counted, formatCount } from '#core/words.ts';

@@ -1,4 +1,4 @@
-import { clearManualSteps } from '#app/data/steps.ts';
+import { clearManualSteps } from '#app/data/tracking/steps.ts';
 import { useRemoval } from '#app/state/entries/useRemoval.ts';
 import { useRecords } from '#app/state/services.ts';
 import type { StepTotal } from '#core/steps/stepTotals.ts';

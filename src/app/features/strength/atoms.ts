@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 import { defineSlot } from '#app/data/store/deviceState.ts';
-import { readSessions } from '#app/data/trainingHistory.ts';
+import { readSessions } from '#app/data/workout/trainingHistory.ts';
 import { safetyHoldAtom } from '#app/state/coach/safety.ts';
 import { liveAtom, slotAtom } from '#app/state/liveAtom.ts';
 import { profileAtom } from '#app/state/profile.ts';

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { readWorkoutDay } from '#app/data/workoutDay.ts';
+import { readWorkoutDay } from '#app/data/workout/workoutDay.ts';
 import { isEntitledAtom } from '#app/state/account/access.ts';
 import { checkInAtom } from '#app/state/coach/checkIn.ts';
 import { useAskForPlan } from '#app/state/coach/questions.ts';

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { startTransition, useOptimistic } from 'react';
 import { momentOf } from '#app/data/moment.ts';
-import { addGlass, readGlassCount, removeGlass } from '#app/data/water.ts';
+import { addGlass, readGlassCount, removeGlass } from '#app/data/tracking/water.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
 import { todayAtom } from '#app/state/time.ts';

@@ -4,13 +4,13 @@ import {
   type CoachOutcome,
   type CoachProblem,
   starterReply,
-} from '#app/data/askCoach.ts';
+} from '#app/data/coach/askCoach.ts';
 import {
   type OutgoingMessage,
   readNeedsCheck,
   safetyReplyOf,
   saveExchange,
-} from '#app/data/chat.ts';
+} from '#app/data/coach/chat.ts';
 import { momentOf } from '#app/data/moment.ts';
 import { readProfile } from '#app/data/profile.ts';
 import { takeTurns } from '#app/data/takeTurns.ts';

@@ -1,6 +1,6 @@
 import { atom, useSetAtom } from 'jotai';
-import { readNeedsCheck } from '#app/data/chat.ts';
-import { placeSafetyHold } from '#app/data/safetyHold.ts';
+import { readNeedsCheck } from '#app/data/coach/chat.ts';
+import { placeSafetyHold } from '#app/data/coach/safetyHold.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { memberAtom } from '#app/state/memberAtom.ts';
 import { servicesAtom } from '#app/state/services.ts';

@@ -1,5 +1,5 @@
 import { atom } from 'jotai';
-import { type OutgoingMessage, unsentMessagesSlot } from '#app/data/chat.ts';
+import { type OutgoingMessage, unsentMessagesSlot } from '#app/data/coach/chat.ts';
 import { slotAtom } from '#app/state/liveAtom.ts';
 import { servicesAtom } from '#app/state/services.ts';
 

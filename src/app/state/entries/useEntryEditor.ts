@@ -1,6 +1,6 @@
 import { type Atom, atom, useAtomValue } from 'jotai';
 import { useMemo, useState } from 'react';
-import { saveEntry } from '#app/data/saveEntry.ts';
+import { saveEntry } from '#app/data/tracking/saveEntry.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { useRecords } from '#app/state/services.ts';
 import { useToast } from '#app/state/toast.ts';

@@ -1,5 +1,5 @@
 import { atom, useAtomValue, useSetAtom } from 'jotai';
-import { createReminderKeeper } from '#app/data/reminders.ts';
+import { createReminderKeeper } from '#app/data/tracking/reminders.ts';
 import type { NotifierAccess } from '#app/ports/Notifier.ts';
 import { servicesAtom } from '#app/state/services.ts';
 

@@ -1,12 +1,12 @@
 import { atom, useAtomValue, useSetAtom } from 'jotai';
+import { takeTurns } from '#app/data/takeTurns.ts';
 import {
   connectHealthSteps,
   type HealthLink,
   healthLinkSlot,
   refreshHealthSteps,
-} from '#app/data/healthSteps.ts';
-import { applyStepGoal } from '#app/data/steps.ts';
-import { takeTurns } from '#app/data/takeTurns.ts';
+} from '#app/data/tracking/healthSteps.ts';
+import { applyStepGoal } from '#app/data/tracking/steps.ts';
 import { slotAtom } from '#app/state/liveAtom.ts';
 import { servicesAtom } from '#app/state/services.ts';
 import { todayAtom } from '#app/state/time.ts';

@@ -1,4 +1,4 @@
-import { readStreak } from '#app/data/streak.ts';
+import { readStreak } from '#app/data/tracking/streak.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { todayAtom } from '#app/state/time.ts';
 

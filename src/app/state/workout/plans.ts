@@ -1,6 +1,6 @@
 import { atom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
-import { type Plan, readPlanOnTable } from '#app/data/plans.ts';
+import { type Plan, readPlanOnTable } from '#app/data/workout/plans.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { todayAtom } from '#app/state/time.ts';

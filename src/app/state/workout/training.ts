@@ -1,5 +1,5 @@
 import { atom } from 'jotai';
-import { readTrainingHistory } from '#app/data/trainingHistory.ts';
+import { readTrainingHistory } from '#app/data/workout/trainingHistory.ts';
 import { liveAtom } from '#app/state/liveAtom.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { todayAtom } from '#app/state/time.ts';

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-import { isVoiceMutedSlot } from '#app/data/playback.ts';
+import { isVoiceMutedSlot } from '#app/data/workout/playback.ts';
 import { slotAtom } from '#app/state/liveAtom.ts';
 import { servicesAtom } from '#app/state/services.ts';
 import { useAction } from '#app/state/useAction.ts';

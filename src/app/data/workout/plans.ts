@@ -1,11 +1,11 @@
+import type { Moment } from '#app/data/moment.ts';
+import type { Records } from '#app/data/store/records.ts';
 import type { Workout } from '#core/plan/workout.ts';
 import type { Entry, Value } from '#core/records/kinds.ts';
 import { PLAN_STATUSES, type PlanStatus } from '#core/records/kinds/plan.ts';
 import type { Playback } from '#core/session/playback.ts';
 import { workDone } from '#core/session/workDone.ts';
 import { addDays, type Day, type DayRange } from '#core/time/day.ts';
-import type { Moment } from './moment.ts';
-import type { Records } from './store/records.ts';
 
 export type Plan = Entry<'plan'>;
 export type Proposal = Omit<Value<'plan'>, 'status' | 'completion'>;

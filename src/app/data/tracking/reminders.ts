@@ -1,3 +1,6 @@
+import { readSchedule } from '#app/data/profile.ts';
+import type { Records } from '#app/data/store/records.ts';
+import { takeTurns } from '#app/data/takeTurns.ts';
 import type { Ports } from '#app/ports/Ports.ts';
 import { daysAround } from '#core/injections/nearby.ts';
 import {
@@ -6,9 +9,6 @@ import {
   type Reminder,
 } from '#core/reminders/plannedReminders.ts';
 import { dayAt } from '#core/time/day.ts';
-import { readSchedule } from './profile.ts';
-import type { Records } from './store/records.ts';
-import { takeTurns } from './takeTurns.ts';
 
 export interface ReminderKeeper {
   /** Makes the phone's pending reminders the planned ones. Calls run one at a time. */

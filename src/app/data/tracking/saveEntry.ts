@@ -1,6 +1,6 @@
+import type { Records } from '#app/data/store/records.ts';
 import type { Entry, Kind, Value } from '#core/records/kinds.ts';
 import { changedFields } from '#core/sameValue.ts';
-import type { Records } from './store/records.ts';
 
 /**
  * Saves a form that was opened on an entry, or on none. Another phone may have got there first:

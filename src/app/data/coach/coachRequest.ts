@@ -1,14 +1,14 @@
+import { readProfile, readSchedule } from '#app/data/profile.ts';
+import type { Records } from '#app/data/store/records.ts';
+import { readStreak } from '#app/data/tracking/streak.ts';
+import { readGlassCount } from '#app/data/tracking/water.ts';
+import { readPlanOnTable } from '#app/data/workout/plans.ts';
+import { readTrainingHistory } from '#app/data/workout/trainingHistory.ts';
 import { type CoachRequest, MAX_THREAD_LENGTH, type ThreadMessage } from '#core/api/coach.ts';
 import type { Facts } from '#core/coach/facts.ts';
 import { preferencesSchema } from '#core/plan/preferences.ts';
 import type { Profile } from '#core/records/kinds/profile.ts';
 import type { Day } from '#core/time/day.ts';
-import { readPlanOnTable } from './plans.ts';
-import { readProfile, readSchedule } from './profile.ts';
-import type { Records } from './store/records.ts';
-import { readStreak } from './streak.ts';
-import { readTrainingHistory } from './trainingHistory.ts';
-import { readGlassCount } from './water.ts';
 
 async function readWeighIns(records: Records): Promise<Facts['weighIns']> {
   const [first, [latest]] = await Promise.all([

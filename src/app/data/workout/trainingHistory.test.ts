@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
+import type { Change } from '#app/data/store/applyChanges.ts';
 import { starterWorkout } from '#core/plan/starter.ts';
 import { addDays } from '#core/time/day.ts';
 import { NO_HISTORY, trainingHistorySchema } from '#core/training/history.ts';
 import { member, MONDAY, storedAsCompleted } from '#test/simulation/requests.ts';
 import { testStore } from '#test/support/testStore.ts';
-import type { Change } from './store/applyChanges.ts';
 import { readTrainingHistory } from './trainingHistory.ts';
 
 const STARTER = starterWorkout(member());

@@ -1,9 +1,9 @@
 import { expect, test, vi } from 'vitest';
+import { saveSchedule } from '#app/data/profile.ts';
 import { instantAt, MINUTE_MS } from '#core/time/day.ts';
 import { bannerNotifier } from '#dev/stand-ins/bannerNotifier.ts';
 import { memorySetting } from '#test/support/memorySetting.ts';
 import { testClock, testStore } from '#test/support/testStore.ts';
-import { saveSchedule } from './profile.ts';
 import { createReminderKeeper } from './reminders.ts';
 
 const [MONDAY, FRIDAY] = [1, 5];

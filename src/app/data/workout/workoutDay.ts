@@ -1,6 +1,6 @@
+import type { Records } from '#app/data/store/records.ts';
 import { addDays, type Day, lastDays } from '#core/time/day.ts';
 import { type Plan, readCompletedPlans, readPlanInProgress, readPlanOnTable } from './plans.ts';
-import type { Records } from './store/records.ts';
 
 /**
  * After that, nobody remembers how a workout felt, or is warm enough to pick one up in the middle.

@@ -1,13 +1,13 @@
+import { ApiError } from '#app/data/api/ApiError.ts';
+import type { Api } from '#app/data/api/createApi.ts';
+import type { Records } from '#app/data/store/records.ts';
 import type { CoachReply } from '#core/api/coach.ts';
 import { coachReplyContract } from '#core/api/coachReply.ts';
 import type { Preferences } from '#core/plan/preferences.ts';
 import { starterWorkout } from '#core/plan/starter.ts';
 import { validateWorkout } from '#core/plan/validate.ts';
 import type { Day } from '#core/time/day.ts';
-import type { Api } from './api/createApi.ts';
-import { ApiError } from './api/ApiError.ts';
 import { readCoachRequest } from './coachRequest.ts';
-import type { Records } from './store/records.ts';
 
 export type CoachProblem = 'offline' | 'busy' | 'unusable' | 'locked';
 

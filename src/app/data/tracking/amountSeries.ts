@@ -1,9 +1,9 @@
+import type { Filter } from '#app/data/store/recordReader.ts';
+import type { Records } from '#app/data/store/records.ts';
 import { type DayValue, spreadDays } from '#core/charts/axes.ts';
 import type { ChartSpan, Series } from '#core/charts/span.ts';
 import type { Entry } from '#core/records/kinds.ts';
 import { addDays, type Day, lastDays } from '#core/time/day.ts';
-import type { Filter } from './store/recordReader.ts';
-import type { Records } from './store/records.ts';
 
 /** A phone's width shows no more detail than this. */
 const MAX_POINTS_FOR_ALL = 100;

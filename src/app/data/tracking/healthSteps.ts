@@ -1,12 +1,12 @@
 import { z } from 'zod';
+import type { Change } from '#app/data/store/applyChanges.ts';
+import { defineSlot } from '#app/data/store/deviceState.ts';
+import type { Store } from '#app/data/store/openStore.ts';
 import type { Ports } from '#app/ports/Ports.ts';
 import type { DailySteps } from '#app/ports/StepSource.ts';
 import { STEPS } from '#core/records/kinds/stepDay.ts';
 import { type Day, dayAt, type DayRange, daySchema, lastDays } from '#core/time/day.ts';
 import { readStepGoals } from './steps.ts';
-import type { Change } from './store/applyChanges.ts';
-import { defineSlot } from './store/deviceState.ts';
-import type { Store } from './store/openStore.ts';
 
 const HEALTH_DAYS = 30;
 

@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { readProfile } from '#app/data/profile.ts';
+import { defineSlot } from '#app/data/store/deviceState.ts';
+import type { Store } from '#app/data/store/openStore.ts';
 import { constraintsFor } from '#core/plan/constraints.ts';
 import { fitted } from '#core/session/fitted.ts';
 import {
@@ -9,9 +12,6 @@ import {
   playbackSchema,
 } from '#core/session/playback.ts';
 import type { Plan } from './plans.ts';
-import { readProfile } from './profile.ts';
-import { defineSlot } from './store/deviceState.ts';
-import type { Store } from './store/openStore.ts';
 
 const savedSchema = z.object({ planId: z.string(), playback: playbackSchema }).nullable();
 export const playbackSlot = defineSlot('playback', savedSchema, null);

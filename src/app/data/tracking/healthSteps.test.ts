@@ -1,12 +1,12 @@
 import { expect, test, vi } from 'vitest';
+import { momentOf } from '#app/data/moment.ts';
+import { saveProfile } from '#app/data/profile.ts';
 import { DAY_MS } from '#core/time/day.ts';
 import { scriptedSteps } from '#dev/stand-ins/scriptedSteps.ts';
 import { randomIds } from '#native/randomIds.ts';
 import { memorySetting } from '#test/support/memorySetting.ts';
 import { testClock, testStore } from '#test/support/testStore.ts';
 import { connectHealthSteps, refreshHealthSteps } from './healthSteps.ts';
-import { momentOf } from './moment.ts';
-import { saveProfile } from './profile.ts';
 import { applyStepGoal, clearManualSteps, readStepTotals, saveManualSteps } from './steps.ts';
 
 async function phoneAt(start) {

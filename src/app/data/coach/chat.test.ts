@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
+import { momentOf } from '#app/data/moment.ts';
 import { DEFAULT_PREFERENCES } from '#core/plan/preferences.ts';
 import { CHECK_ANSWERS } from '#core/safety/wording.ts';
 import { addDays, DAY_MS } from '#core/time/day.ts';
 import { testStore } from '#test/support/testStore.ts';
 import { starterReply } from './askCoach.ts';
 import { readNeedsCheck, readReplyInPlaceOfPlan, safetyReplyOf, saveExchange } from './chat.ts';
-import { momentOf } from './moment.ts';
 
 test('the thread keeps its order when the clock is set back', async () => {
   const { records, clock } = await testStore();

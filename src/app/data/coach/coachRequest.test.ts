@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
+import { saveProfile } from '#app/data/profile.ts';
+import type { Records } from '#app/data/store/records.ts';
 import { coachRequestSchema, MAX_THREAD_LENGTH } from '#core/api/coach.ts';
 import { NO_FACTS } from '#core/coach/facts.ts';
 import { DEFAULT_PREFERENCES } from '#core/plan/preferences.ts';
 import { testStore } from '#test/support/testStore.ts';
 import { readCoachRequest } from './coachRequest.ts';
-import { saveProfile } from './profile.ts';
-import type { Records } from './store/records.ts';
 
 const today = '2026-06-01';
 const createdAt = '2026-06-01T08:00:00.000Z';

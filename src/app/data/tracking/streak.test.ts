@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { momentOf } from '#app/data/moment.ts';
 import { DEFAULT_PREFERENCES } from '#core/plan/preferences.ts';
 import { starterWorkout } from '#core/plan/starter.ts';
 import { addDays, DAY_MS, HOUR_MS } from '#core/time/day.ts';
 import { testClock, testStore } from '#test/support/testStore.ts';
-import { momentOf } from './moment.ts';
 import { readStreak } from './streak.ts';
 
 const TODAY = '2026-03-30';

@@ -1,5 +1,5 @@
+import type { Records } from '#app/data/store/records.ts';
 import type { LoadsKg } from '#core/session/dumbbells.ts';
-import type { Records } from './store/records.ts';
 
 /** About four months of workouts. An older weight is no longer a good guess. */
 const RATINGS_TO_SEARCH = 50;

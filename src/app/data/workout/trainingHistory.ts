@@ -1,10 +1,10 @@
+import type { Records } from '#app/data/store/records.ts';
+import { readStepTotals } from '#app/data/tracking/steps.ts';
 import { type Day, lastDays } from '#core/time/day.ts';
 import { RECENT_DAYS, type TrainingHistory } from '#core/training/history.ts';
 import { LOW_DAY_WINDOW_DAYS } from '#core/training/lowDays.ts';
 import { type Session, sessionsOf } from '#core/training/sessions.ts';
 import { SESSIONS_READ, summariseTraining } from '#core/training/summarise.ts';
-import { readStepTotals } from './steps.ts';
-import type { Records } from './store/records.ts';
 
 /** The latest completed workouts with their feedback, oldest first. */
 export async function readSessions(records: Records): Promise<Session[]> {

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { saveProfile } from '#app/data/profile.ts';
 import { NO_LIMITS } from '#core/limits/limits.ts';
 import { plannedMoves } from '#core/plan/plannedMoves.ts';
 import { advance, newPlayback, resume } from '#core/session/playback.ts';
@@ -14,7 +15,6 @@ import {
   startPlan,
 } from './plans.ts';
 import { readPlayback, savePlayback } from './playback.ts';
-import { saveProfile } from './profile.ts';
 import { readWorkoutDay } from './workoutDay.ts';
 
 const [MONDAY, TUESDAY, WEDNESDAY] = ['2026-06-01', '2026-06-02', '2026-06-03'];

@@ -1,13 +1,13 @@
 import { z } from 'zod';
+import type { Moment } from '#app/data/moment.ts';
+import { defineSlot } from '#app/data/store/deviceState.ts';
+import type { Records } from '#app/data/store/records.ts';
+import { type Proposal, proposePlan } from '#app/data/workout/plans.ts';
 import { type CoachReply, MAX_THREAD_LENGTH } from '#core/api/coach.ts';
 import type { Entry, Value } from '#core/records/kinds.ts';
 import { CHECK_ANSWERS } from '#core/safety/wording.ts';
 import { type Day, instantAt } from '#core/time/day.ts';
-import type { Moment } from './moment.ts';
-import { type Proposal, proposePlan } from './plans.ts';
 import { placeSafetyHold } from './safetyHold.ts';
-import { defineSlot } from './store/deviceState.ts';
-import type { Records } from './store/records.ts';
 
 const outgoingSchema = z.object({ id: z.string(), text: z.string() });
 export type OutgoingMessage = z.infer<typeof outgoingSchema>;

@@ -1,13 +1,13 @@
 import { z } from 'zod';
+import { readProfile } from '#app/data/profile.ts';
+import { defineSlot } from '#app/data/store/deviceState.ts';
+import type { Store } from '#app/data/store/openStore.ts';
+import type { Records } from '#app/data/store/records.ts';
 import { isOnboarded } from '#core/records/kinds/profile.ts';
 import { stepGoalSchema } from '#core/records/kinds/stepDay.ts';
 import { goalOn, withGoal } from '#core/steps/goalHistory.ts';
 import { type StepTotal, stepTotals } from '#core/steps/stepTotals.ts';
 import { type Day, type DayRange, daySchema, oneDay } from '#core/time/day.ts';
-import { readProfile } from './profile.ts';
-import { defineSlot } from './store/deviceState.ts';
-import type { Store } from './store/openStore.ts';
-import type { Records } from './store/records.ts';
 
 /** Gives the right goal to a past day whose steps arrive late. */
 const goalHistorySlot = defineSlot(

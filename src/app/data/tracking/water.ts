@@ -1,6 +1,6 @@
+import type { Moment } from '#app/data/moment.ts';
+import type { Records } from '#app/data/store/records.ts';
 import { type Day, oneDay } from '#core/time/day.ts';
-import type { Moment } from './moment.ts';
-import type { Records } from './store/records.ts';
 
 export async function readGlassCount(records: Records, day: Day): Promise<number> {
   return (await records.between('waterGlass', oneDay(day))).length;

@@ -1,8 +1,8 @@
+import type { Records } from '#app/data/store/records.ts';
 import { isGoalMet } from '#core/steps/stepTotals.ts';
 import { streakOf } from '#core/streak/streak.ts';
 import { addDays, type Day, type DayRange, daysBetween } from '#core/time/day.ts';
 import { readStepTotals } from './steps.ts';
-import type { Records } from './store/records.ts';
 
 const FIRST_PAGE_DAYS = 7;
 
