@@ -17,6 +17,7 @@ test.each([
   ['each line in one cell', 'Date,kg\n"2026-01-05,""92.4"""\n"2026-01-19,91.1"'],
   ['commas in unquoted dates', 'Date,kg\nJan 5, 2026,92.4\nJanuary 19th, 2026,91.1'],
   ['thousands marks in serial dates', 'Date,kg\n"46,027",92.4\n"46,041.00",91.1'],
+  ['a labelled target', 'Label,Date,kg\n,2026-01-05,92.4\n,2026-01-19,91.1\nTarget,2026-06-01,80'],
   ['a current weight', 'Date,Start (kg),Current (kg)\n2026-01-05,99,92.4\n2026-01-19,99,91.1'],
 ])('weights with %s', async (_, text) => expect(await entriesIn(text)).toEqual(TWO_WEIGHTS));
 
@@ -54,12 +55,23 @@ test.each(['Note', ''])('decimals that fall under %j are not dropped', async (he
   await expect(entriesIn(`Date,kg,${heading}\n2026-01-05,92,4`)).rejects.toThrow('needs quotes');
 });
 
+test('a number beside a whole weight is no decimal where commas separate nothing', async () => {
+  expect(await entriesIn('Date;kg;\n2026-01-05;92;4')).toEqual(['2026-01-05 92']);
+});
+
+test.each([
+  'Date,Weight\n2026-01-05,14st 7½lb\n2026-01-19,14st ½lb',
+  'Date,St,Lb\n2026-01-05,14,7½\n2026-01-19,14,½',
+])('half pounds in %j', async (text) => {
+  expect(await entriesIn(text)).toEqual(['2026-01-05 92.31', '2026-01-19 89.13']);
+});
+
 test('with dates across the top, what is skipped is a column', async () => {
   const { skipped } = await readCsv(',2026-01-05,2026-01-19\nWeight (kg),92.4,away');
   expect(skipped).toEqual([{ place: 'Column 3', reason: '“away” is not a weight.' }]);
 });
 
-describe('a zone in a column of its own', () => {
+describe('a zone that is not in the cell of its time', () => {
   const inNewYork = (text: string, answers = {}) => entriesIn(text, answers, 'America/New_York');
   const EVENING = ['2026-01-19 19:05 91'];
 
@@ -72,6 +84,15 @@ describe('a zone in a column of its own', () => {
   ])('%s: %s', async (heading, moment) => {
     expect(await inNewYork(`Date,Time,${heading},kg\n${moment},91`)).toEqual(EVENING);
   });
+
+  test.each([
+    'UTC Time,kg\n2026-01-20 00:05,91',
+    'Date (GMT+1),kg\n2026-01-20 01:05,91',
+    'All times are UTC\nDate,kg\n2026-01-20 00:05,91',
+    'Exported at 10:00 UTC\nDate,kg\n2026-01-19 19:05,91',
+    'Date,Time,Time (UTC),kg\n2026-01-19,19:05,00:05,91',
+    'Timestamp (UTC),Local time,kg\n2026-01-20 00:05,19:05,91',
+  ])('%j', async (text) => expect(await inNewYork(text)).toEqual(EVENING));
 
   test.each([
     ['utc', '2026-01-20 00:05'],

@@ -54,8 +54,11 @@ export function isNoAmount(cell: string): boolean {
 /** "40 1/2" and "40½" are 40.5. */
 function withDecimalFractions(text: string): string {
   return text
-    .replace(/[¼-¾⅐-⅞]/, (fraction) => ` ${fraction.normalize('NFKD')}`)
-    .replace(/(\d+) +(\d)[/⁄]([1-9])\b/, (_, whole: string, above: string, below: string) =>
+    .replace(
+      /(\d*) *([¼-¾⅐-⅞])/,
+      (_, whole: string, fraction: string) => `${whole || 0} ${fraction.normalize('NFKD')}`,
+    )
+    .replace(/(\d+) +(\d)[/⁄]([1-9])(?!\d)/, (_, whole: string, above: string, below: string) =>
       (Number(whole) + Number(above) / Number(below)).toFixed(4),
     );
 }

@@ -8,8 +8,8 @@ import { amountReader, type WrittenAmount } from './rowAmounts.ts';
 import { injectionReader, partAt, type WrittenInjection } from './rowInjections.ts';
 import { dateReader, timeColumns } from './rowMoments.ts';
 import { cellAt, type Row } from './rows.ts';
-import { type WrittenZone, zoneReader } from './rowZones.ts';
-import { columnsFor, holdsOnly, sampleOf, type Table } from './tables.ts';
+import { type WrittenZone, zoneNamedIn, zoneReader } from './rowZones.ts';
+import { type Column, columnsFor, holdsOnly, sampleOf, type Table } from './tables.ts';
 import { NOT_A_READING } from './vocabulary.ts';
 import { hasAny, isBlank, remembering } from './words.ts';
 import { answerIn } from './yesOrNo.ts';
@@ -66,8 +66,11 @@ function spillDetector(table: Table, { weights }: Layout): (row: Row) => boolean
     return hasRoom && isWhole && unitIn(column.words, 'weight') !== 'lb';
   });
 
-  return ({ cells }) => {
-    const suspects = cells.length > columns.length ? weights : besideRoom;
+  return ({ cells, delimiter }) => {
+    const isLonger = cells.length > columns.length;
+    if (!isLonger && delimiter !== ',') return false;
+
+    const suspects = isLonger ? weights : besideRoom;
     const isWeightSplit = suspects.some(({ index }) =>
       /^\d+,\d\d?$/.test(cells.slice(index, index + 2).join()),
     );
@@ -89,6 +92,7 @@ export async function readTable(table: Table, findings: Findings, pace: Pace): P
   const { readDate, hasDateLines } = dateReader(table, layout);
   const times = timeColumns(table, layout);
   const readZone = zoneReader(table, layout);
+  const hasDateZone = zoneNamedIn(layout.date.text) !== null;
   const spillsOver = spillDetector(table, layout);
   const [deleted] = columnsFor(table, 'deleted');
   const otherTypes = new Set<string>();
@@ -126,7 +130,8 @@ export async function readTable(table: Table, findings: Findings, pace: Pace): P
       return;
     }
 
-    const add = (what: Written['what'], timeCell: string) => {
+    const add = (what: Written['what'], timeColumn: Column | undefined, position = 0) => {
+      const timeCell = partAt(cellAt(row, timeColumn), position);
       const written = timeCell ? readClock(timeCell) : dateClock;
       if (timeCell && !written) {
         skip(reasons.badTime(timeCell));
@@ -134,19 +139,21 @@ export async function readTable(table: Table, findings: Findings, pace: Pace): P
       }
 
       // A date with its own offset is a whole moment, which a local time beside it only repeats.
-      const clock = typeof dateClock?.offsetMinutes === 'number' ? dateClock : written;
+      const isWhole = dateClock !== null && (dateClock.offsetMinutes !== null || hasDateZone);
+      const clock = isWhole ? dateClock : written;
+      const zone = readZone(row, timeColumn && timeCell && !isWhole ? timeColumn : layout.date);
       const person = cellAt(row, layout.person);
-      findings.entries.push({ line, date, clock, zone: readZone(row), person, what });
+      findings.entries.push({ line, date, clock, zone, person, what });
     };
 
     const amounts = readAmounts(row, type);
     const injections = readInjections?.(row, type) ?? [];
     if (amounts.length + injections.length === 0) skip(reasons.noValue);
 
-    for (const amount of amounts) add(amount, partAt(cellAt(row, times.amount), 0));
+    for (const amount of amounts) add(amount, times.amount);
     for (const injection of injections) {
       if (injection.objection) skip(injection.objection);
-      else add(injection, partAt(cellAt(row, times.injection), injection.position));
+      else add(injection, times.injection, injection.position);
     }
   });
   return true;

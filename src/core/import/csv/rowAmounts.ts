@@ -104,7 +104,8 @@ export function amountReader(
 
     return (row) => {
       const [wholeStones, rest] = [cellAt(row, stones), cellAt(row, pounds)];
-      if (/^[1-9]\d*([.,]0+)?$/.test(wholeStones) && parseFloat(rest) < LB_PER_STONE) {
+      const isRest = parseFloat(rest) < LB_PER_STONE || /^[¼-¾]/.test(rest);
+      if (/^[1-9]\d*([.,]0+)?$/.test(wholeStones) && isRest) {
         const text = `${parseInt(wholeStones, 10)} st ${rest}`;
         return [{ subject: 'weight', text, amount: amountOf(text, 'weight'), source: null }];
       }

@@ -8,6 +8,7 @@ export interface Row {
   /** Where the row starts, as a text editor counts. */
   line: number;
   cells: string[];
+  delimiter?: string;
 }
 
 export interface CellSource {
@@ -112,7 +113,7 @@ export function readRows(file: string, pace: Pace): Promise<Row[]> {
       if (written.slice(MAX_CSV_COLUMNS).some(Boolean))
         throw new UnusableFile(refusals.tooWide(line));
       const cells = written.slice(0, MAX_CSV_COLUMNS).map((cell) => cell && tidied(cell));
-      if (cells.some(Boolean)) rows.push({ line, cells });
+      if (cells.some(Boolean)) rows.push({ line, cells, delimiter });
       line += lineCount;
     });
 

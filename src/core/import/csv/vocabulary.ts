@@ -109,7 +109,7 @@ export const PLAIN_ROLES = {
     'value values amount qty quantity result waarde wert messwert valeur valor valore',
   ),
   type: wordsFrom(`
-    type kind metric category name item event parameter variable attribute soort typ art kategorie
+    type kind label metric category name item event parameter variable attribute soort typ art kategorie
     tipo`),
 };
 
@@ -123,7 +123,7 @@ export const FILLERS = wordsFrom(`
 export const PARTS_OF_THE_DAY = wordsFrom('morning evening night am pm');
 
 /** With a unit of weight, as in "Current (kg)", these name the weight. */
-export const PRESENT = wordsFrom('current now new this week weekly');
+export const PRESENT = wordsFrom('current now');
 
 export const UNIT_WORDS = {
   st: wordsFrom('st stone stones'),
