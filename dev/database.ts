@@ -47,8 +47,9 @@ function adviceOn(error: unknown, { host, port, user = '' }: pg.Client): string 
   if (/password/i.test(message)) {
     return `${server} wants the right password for "${user}": set DATABASE_URL, as in ${EXAMPLE}`;
   }
-  if (error instanceof pg.DatabaseError && !syscall)
+  if (error instanceof pg.DatabaseError && !syscall) {
     return `${server} said "${message}": put that right, ${otherwise}`;
+  }
   return `Cannot reach ${server}: start it, ${otherwise}`;
 }
 

@@ -51,8 +51,9 @@ try {
   const picture = await drawPicture(stack.appUrl).finally(() => stack.close());
 
   const kilobytes = Math.ceil(picture.length / 1000);
-  if (kilobytes > MAX_KILOBYTES)
+  if (kilobytes > MAX_KILOBYTES) {
     throw new Error(`The picture is ${kilobytes} kB, over its ${MAX_KILOBYTES}.`);
+  }
   await writeFile(new URL(`../${PICTURE}`, import.meta.url), picture);
   console.log(`${PICTURE}: ${kilobytes} kB`);
 } finally {

@@ -25,8 +25,9 @@ export async function addSampleHistory(
   if (!isOnboarded(profile)) {
     await saveProfile(records, { createdAt, disclaimerAcceptedAt: createdAt, waterGoalGlasses: 8 });
   }
-  if (!(await readSchedule(records)).slot)
+  if (!(await readSchedule(records)).slot) {
     await saveSchedule(records, { slot: SAMPLE_SLOT, timezone: zone });
+  }
 
   const range = lastDays(dayCount, addDays(today, -1));
   const filled = new Set(await records.days('checkIn', range));

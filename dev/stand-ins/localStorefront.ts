@@ -89,10 +89,12 @@ export function localStorefront({ http, openSql }: LocalStoreParts): LocalStoref
       checkout = next;
     },
     async befall(event) {
-      for (const { token } of await held())
+      for (const { token } of await held()) {
         await askDevServer(http, 'store/events', { token, event });
-      if (event === 'expire' || event === 'refund')
+      }
+      if (event === 'expire' || event === 'refund') {
         await run('UPDATE test_purchases SET entitlement = NULL');
+      }
       listeners.notify();
     },
   };

@@ -25,8 +25,9 @@ export function scriptedSteps(keep = setting): ScriptedSteps {
       ]);
     },
     requestAccess() {
-      if (access.get() === 'missing')
+      if (access.get() === 'missing') {
         return Promise.reject(new Error('The health module is missing'));
+      }
       return Promise.resolve(access.get() === 'denied' ? 'denied' : 'asked');
     },
     openSettings() {

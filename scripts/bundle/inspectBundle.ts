@@ -22,8 +22,9 @@ export function faultsIn({ bytes, modules }: Bundle): string[] {
 
   // Were the paths ever listed in another form, the check above would pass on anything.
   if (!paths.includes(ENTRY_POINT)) faults.push(`${ENTRY_POINT} is not among the modules`);
-  if (bytes > MAX_BYTES)
+  if (bytes > MAX_BYTES) {
     faults.push(`${megabytes(bytes)} is over the limit of ${megabytes(MAX_BYTES)}`);
+  }
   return faults;
 }
 

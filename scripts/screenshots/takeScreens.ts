@@ -64,8 +64,9 @@ export async function takeScreens(page: Page, appUrl: string): Promise<Buffer[]>
   await button('Pause').waitFor();
   const repCounter = page.getByRole('timer', { name: /^Rep/ });
   const round = page.getByText(/^Round 1 of/);
-  while (!(await repCounter.isVisible()) || !(await round.isVisible()))
+  while (!(await repCounter.isVisible()) || !(await round.isVisible())) {
     await button('Skip').click();
+  }
   await page.evaluate(`phone.clock.moveTo(phone.clock.now() + ${SECONDS_INTO_MOVE * SECOND_MS})`);
   const player = await takeOnceShowing(/^Next: /);
 

@@ -22,8 +22,9 @@ async function appleOnIos(ending: string) {
     Scope: { EMAIL: 0 },
     Error: { CANCELED: '1001' },
     async performRequest({ nonce }) {
-      if (ending !== 'agreed')
+      if (ending !== 'agreed') {
         throw Object.assign(new Error(), { code: ending === 'cancelled' ? '1001' : '1000' });
+      }
       const { idToken, authorizationCode } = await apple.signIn(PERSON, nonce);
       return { identityToken: idToken, authorizationCode };
     },
@@ -43,8 +44,9 @@ async function appleOnAndroid(ending: string) {
     ResponseType: {},
     configure: (given) => (config = given),
     async signIn() {
-      if (ending === 'cancelled')
+      if (ending === 'cancelled') {
         throw Object.assign(new Error(errors.SIGNIN_CANCELLED), { code: 'EUNSPECIFIED' });
+      }
       if (ending === 'broken') throw Object.assign(new Error(), { code: errors.SIGNIN_FAILED });
       const { idToken, authorizationCode } = await apple.signIn(PERSON, config.nonce, {
         aud: config.clientId,

@@ -5,8 +5,8 @@ import { wipe } from '#app/data/store/wipe.ts';
 import { NO_LIMITS } from '#core/limits/limits.ts';
 import { definitionOf, KINDS } from '#core/records/kinds.ts';
 import { canonicalJson } from '#core/records/stamped.ts';
-import { addDays } from '#core/time/day.ts';
 import { checkRecord } from '#core/sync/checkRecord.ts';
+import { addDays } from '#core/time/day.ts';
 import { weightOf } from '#test/support/testPhone.ts';
 import { sample, transferPhone } from './support.ts';
 

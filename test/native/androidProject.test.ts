@@ -62,8 +62,9 @@ test('every resource that XML, Kotlin or JavaScript names exists', () => {
 });
 
 test('the icons and colours are what `npm run icons` draws', () => {
-  for (const [name, text] of Object.entries(androidResources()))
+  for (const [name, text] of Object.entries(androidResources())) {
     expect(read(`${MAIN}/res/${name}`), name).toBe(text);
+  }
 });
 
 test('the app asks for what reminders, steps and billing need, and no more', () => {

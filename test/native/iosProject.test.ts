@@ -53,8 +53,9 @@ test('the asset catalog is what `npm run icons` draws, shortcuts included', () =
     const saved = read(`${APP}/Images.xcassets/${name}`);
     if (!name.endsWith('.png')) expect(saved, name).toBe(text);
   }
-  for (const { icon } of SHORTCUTS)
+  for (const { icon } of SHORTCUTS) {
     expect(Object.keys(assets)).toContain(`${icon}.imageset/Contents.json`);
+  }
 });
 
 test('the names, the id and the links agree with the JavaScript', () => {

@@ -89,8 +89,9 @@ test('after deletion no table holds anything of the member', async () => {
 
   expect(await personalTables(false)).toEqual([]);
   const everything = JSON.stringify(await dump());
-  for (const trace of [member.uid, member.pseudonym, email, receipt, 'queasy'])
+  for (const trace of [member.uid, member.pseudonym, email, receipt, 'queasy']) {
     expect(everything).not.toContain(trace);
+  }
 
   server.clock.advance(DAY_MS);
   await server.jobs.runAll();

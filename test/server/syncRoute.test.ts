@@ -69,8 +69,9 @@ test('a record that comes twice in one batch is merged with itself', async () =>
 
 test('a deletion erases the values, and no later edit undoes it', async () => {
   const guest = await server.guest();
-  for (const change of [weight('a'), { ...weight('a'), deleted: true }, weight('a', 95, 99)])
+  for (const change of [weight('a'), { ...weight('a'), deleted: true }, weight('a', 95, 99)]) {
     await sync(guest, [change]);
+  }
   expect((await sync(guest)).records).toEqual([tombstone('a')]);
 });
 

@@ -40,8 +40,9 @@ export async function providerProof(
   claims = {},
 ) {
   const { appleId, googleId } = server.accountServices;
-  if (provider === 'google')
+  if (provider === 'google') {
     return { provider, ...(await (await googleId()).signIn(email, claims)) };
+  }
   const { nonce } = (await server.call(signInNonceContract, { token, body: {} })).body;
   return { provider, ...(await (await appleId()).signIn(email, nonce, claims)) };
 }

@@ -76,8 +76,9 @@ test('of two edits to one field the later wins, though the other phone is years 
   await right.records.put('weight', id, { kg: 92 });
   await syncInTurn(right, fast, right);
 
-  for (const phone of [fast, right])
+  for (const phone of [fast, right]) {
     expect(await phone.records.get('weight', id)).toMatchObject({ kg: 92, time: '08:00' });
+  }
 });
 
 test('long histories cross in batches, in both directions at once', async () => {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { StampedFields } from '#core/records/stamped.ts';
-import { MAX_BATCH_BYTES, MAX_BATCH_RECORDS } from '#core/sync/limits.ts';
 import { areStampedFields } from '#core/sync/checkRecord.ts';
+import { MAX_BATCH_BYTES, MAX_BATCH_RECORDS } from '#core/sync/limits.ts';
 import { defineContract } from './contract.ts';
 
 export const stampedRecordSchema = z.object({

@@ -55,9 +55,11 @@ export const mergeGuestRecord: Merge = (accounts, guests) => {
   const filled: StampedFields = {};
   for (const [name, [value, stamp]] of Object.entries(guests.fields)) {
     const own = accounts.fields[name];
-    if (!own) filled[name] = [value, stamp];
-    else if (isBlank(own[0]) && !isBlank(value))
+    if (!own) {
+      filled[name] = [value, stamp];
+    } else if (isBlank(own[0]) && !isBlank(value)) {
       filled[name] = [value, Math.max(stamp, own[1] + 1)];
+    }
   }
   return withFields(accounts, filled);
 };

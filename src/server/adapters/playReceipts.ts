@@ -83,8 +83,9 @@ export function playReceipts({ url, serviceAccount, push, now }: PlaySettings): 
       const purchase = playPurchaseSchema.parse(await response.json());
       const subscription = readPlayPurchase(purchase);
       const isPaid = subscription?.state === 'active' || subscription?.state === 'grace';
-      if (!isPaid || purchase.acknowledgementState !== 'ACKNOWLEDGEMENT_STATE_PENDING')
+      if (!isPaid || purchase.acknowledgementState !== 'ACKNOWLEDGEMENT_STATE_PENDING') {
         return subscription;
+      }
       return { ...subscription, acknowledge: () => acknowledge(token, subscription.plan) };
     },
   };

@@ -10,8 +10,9 @@ export function coachRoutes(api: Api, { coach, clock }: Pick<Services, 'coach' |
   api.serve(coachReplyContract, async ({ body, caller }): Promise<CoachReply> => {
     // Ahead of the paywall: someone describing chest pain gets an answer, paid up or not.
     const reply = body.text && safetyReplyTo(body.text);
-    if (reply)
+    if (reply) {
       return { kind: 'safety', reply, understood: {}, plan: null, answers: [], offer: null };
+    }
 
     if (!isEntitled(caller, clock.now())) throw new Refusal('pro_required');
     return coach.reply(body);

@@ -60,10 +60,11 @@ export async function checkSubscription(
   });
 
   // A purchase that reached nobody stays unacknowledged, and the store refunds it.
-  if (row)
+  if (row) {
     await found
       .acknowledge?.()
       .catch((error: unknown) => log.warn({ err: error }, 'a purchase was not acknowledged'));
+  }
   return row;
 }
 

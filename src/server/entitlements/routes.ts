@@ -39,8 +39,9 @@ export function entitlementRoutes(api: Api, services: Services): void {
         sender.readNotification({ body, authorization }),
       );
       if (!news) throw new Refusal('unknown_sender');
-      if (news.key !== null)
+      if (news.key !== null) {
         await scheduleCheck(db, { store, key: news.key }, await drawTicket(db), clock.now());
+      }
       return {};
     });
   }

@@ -30,8 +30,9 @@ export function refuse(reply: FastifyReply, error: FastifyError | Refusal): Refu
   const refusal = wasCutOff ? new Refusal('invalid_request') : refusalFor(error);
   if (refusal.code === 'server_error') reply.log.error({ err: error }, 'request failed');
   if (refusal.code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
-  if (refusal.retryAfterMs)
+  if (refusal.retryAfterMs) {
     reply.header('retry-after', Math.ceil(refusal.retryAfterMs / SECOND_MS));
+  }
   reply.code(refusal.status);
   return refusal;
 }

@@ -22,10 +22,11 @@ export class Phone {
   /** Opens the app for someone who has finished onboarding, with these records already stored. */
   async openAsMember({ profile = {}, changes = [], sampleDays = 0, at = null, path = '/' } = {}) {
     const now = at ? Date.parse(at) : Date.now();
-    if (at)
+    if (at) {
       await this.page.request.put(`${this.appUrl}/dev/clock`, {
         data: { offsetMs: now - Date.now() },
       });
+    }
 
     const joined = { disclaimerAcceptedAt: instantAt(now), createdAt: instantAt(now) };
     const member = { kind: 'profile', id: ONLY_ID, values: { ...joined, ...profile } };

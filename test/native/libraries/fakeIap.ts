@@ -95,8 +95,9 @@ export function fakeIap(store: 'apple' | 'google', sales) {
   }
 
   const onceConnected = (call) => async (argument) => {
-    if (!phone.isConnected || !phone.isStoreAvailable)
+    if (!phone.isConnected || !phone.isStoreAvailable) {
       throw Object.assign(new Error(), { code: 'not-prepared' });
+    }
     return call(argument);
   };
 

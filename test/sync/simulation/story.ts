@@ -28,8 +28,9 @@ export async function startStory(server: TestServer, seed: number) {
   let restore = await takeBackup(server);
 
   const phones = [];
-  while (phones.length < PHONES)
+  while (phones.length < PHONES) {
     phones.push(await (await crashablePhone(server.url, dice)).onboard());
+  }
 
   const mishaps = {
     ...NETWORKS,
@@ -55,8 +56,9 @@ export async function startStory(server: TestServer, seed: number) {
     late: 1,
     overtaken: 3,
   };
-  for (const phone of phones)
+  for (const phone of phones) {
     phone.network = (deliver) => mishaps[dice.weighted(mishapOdds)](deliver, phone);
+  }
 
   const events = {
     edit,

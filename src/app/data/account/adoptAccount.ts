@@ -47,8 +47,9 @@ async function joinAccount(transaction: Transaction, settings: StampedRecord[]):
   await startSyncAfresh(transaction);
 
   const wereReplaced = !isSameValue(guestsLimitations, await readStoredLimitations(transaction));
-  if (wereReplaced && !isBlank(guestsLimitations))
+  if (wereReplaced && !isBlank(guestsLimitations)) {
     await guestLimitationsSlot.write(transaction, guestsLimitations);
+  }
 }
 
 /** The same address under a new uid is the same member, on a server restored from before they joined. */

@@ -28,8 +28,9 @@ function createLedger({ database, clock }: Device, api: Api): Ledger {
     const entitlement = await api.call(entitlementContract);
     await database.transaction(async (transaction) => {
       const isSameAccount = asker && asker.uid === (await ownerSlot.read(transaction))?.uid;
-      if (isSameAccount)
+      if (isSameAccount) {
         await entitlementSlot.write(transaction, { entitlement, receivedAtMs: clock.now() });
+      }
     });
     return entitlement;
   }

@@ -29,8 +29,9 @@ async function becomeGuest(device: Device, owner: Owner | null): Promise<Session
   const onboardedMsAgo = await msSinceOnboarding(device);
   const session = await register(device, onboardedMsAgo).catch(async (error: unknown) => {
     // Without an owner, the secret is left from an earlier install, and says nothing of these records.
-    if (isRefusal(error, 'account_deleted'))
+    if (isRefusal(error, 'account_deleted')) {
       await (owner ? wipePhone(device) : device.keyring.update({ guestSecret: null }));
+    }
     throw error;
   });
   const { uid, pseudonym } = session;

@@ -26,8 +26,9 @@ async function withSession<T>(
     await reportTrialStart(device, session);
     return await request(session.token);
   } catch (error) {
-    if (isRefusal(error, 'unauthenticated') && !refused)
+    if (isRefusal(error, 'unauthenticated') && !refused) {
       return withSession(device, audience, request, session);
+    }
     if (isRefusal(error, 'account_deleted')) {
       await device.inTurn(async () => {
         if ((await device.keyring.read()).session?.token === session.token) await wipePhone(device);

@@ -49,8 +49,9 @@ function errorOf(answer: Answer): ApiError {
   const refusal = refusalSchema.safeParse(jsonOf(answer)).data;
   const code = refusal && isRefusalCode(refusal.code) ? refusal.code : null;
 
-  if (status === TOO_MANY_REQUESTS || status >= FIRST_SERVER_ERROR)
+  if (status === TOO_MANY_REQUESTS || status >= FIRST_SERVER_ERROR) {
     return new ApiError('busy', code, status);
+  }
   return new ApiError(refusal ? 'refused' : 'unreadable', code, status);
 }
 

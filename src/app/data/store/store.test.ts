@@ -42,8 +42,9 @@ describe('reading', () => {
   test('pages neither skip nor repeat entries of the same moment', async () => {
     const { records } = await storeWithWeights(1, 1, 1, 1, 1, 1);
     const pages = [await records.page('weight', 2)];
-    while (pages.at(-1).next)
+    while (pages.at(-1).next) {
       pages.push(await records.page('weight', 2, { before: pages.at(-1).next }));
+    }
 
     expect(pages).toHaveLength(3);
     expect(new Set(pages.flatMap(({ entries }) => entries.map(({ id }) => id))).size).toBe(6);
@@ -53,8 +54,9 @@ describe('reading', () => {
     const sql = memorySql();
     const steps = [];
     async function execute(statement, parameters) {
-      if (/^\s*SELECT.*records/s.test(statement))
+      if (/^\s*SELECT.*records/s.test(statement)) {
         steps.push(...(await sql.execute(`EXPLAIN QUERY PLAN ${statement}`, parameters)));
+      }
       return sql.execute(statement, parameters);
     }
 

@@ -48,8 +48,9 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
       const outcome = await deleteData();
       if (outcome === 'done') toast({ text: copy.done });
       // A toast with a button stays long enough for this one to be read.
-      if (outcome === 'pending')
+      if (outcome === 'pending') {
         toast({ text: copy.pending, action: { label: copy.understood, onPress: () => undefined } });
+      }
     },
     { problem: copy.problem },
   );

@@ -29,10 +29,12 @@ function detail(
   last: Injection | null | undefined,
   today: Day,
 ): string | undefined {
-  if (status.name === 'scheduledToday')
+  if (status.name === 'scheduledToday') {
     return copy.status.nothingToday(formatClockTime(status.time));
-  if (status.name === 'upcoming')
+  }
+  if (status.name === 'upcoming') {
     return copy.status.next(formatLongDate(status.day), formatClockTime(status.time));
+  }
   if (!last) return undefined;
 
   const summary = describeInjection(last, today);

@@ -42,7 +42,8 @@ export function useFinishOnboarding(): (draft: ProfileDraft) => Promise<void> {
     askForPlan();
 
     // Whoever chose a day expects its reminder, and may not have scrolled to the button.
-    if (slot && notifications.access?.permission === 'unasked')
+    if (slot && notifications.access?.permission === 'unasked') {
       await notifications.request().catch((error: unknown) => crashes.report(error));
+    }
   };
 }

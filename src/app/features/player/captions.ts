@@ -33,8 +33,9 @@ function pauseSentences(scene: Scene, workout: Workout): (string | undefined)[] 
   const next = copy.next(`${segment.exercise.name}, ${describeAmount(segment)}`);
 
   if (segment.kind === 'switchSides') return [titleOf(segment)];
-  if (segment.kind === 'getReady')
+  if (segment.kind === 'getReady') {
     return [titleOf(segment), hintOf(scene, workout), copy.spoken.stopSigns, next];
+  }
   return [titleOf(segment), startsRound ? describePart(segment, workout) : undefined, next];
 }
 
@@ -43,15 +44,17 @@ function workSentences({ segment, rep, secondsPlayed }: Scene): (string | undefi
   const [firstCue, secondCue] = exercise.cues;
 
   if (rep !== null && rep > 1) return [rep === reps ? copy.spoken.lastRep : String(rep)];
-  if (seconds >= MIN_SECONDS_FOR_HALFWAY && secondsPlayed >= seconds / 2)
+  if (seconds >= MIN_SECONDS_FOR_HALFWAY && secondsPlayed >= seconds / 2) {
     return [copy.spoken.halfway, secondCue];
+  }
   return [side ? copy.sides[side] : undefined, copy.spoken.begin, firstCue];
 }
 
 /** What the coach has most lately had to say. It is spoken once, each time that it changes. */
 export function spokenAt(scene: Scene, workout: Workout): string {
-  if (scene.rep === null && scene.secondsLeft <= COUNTDOWN_SECONDS)
+  if (scene.rep === null && scene.secondsLeft <= COUNTDOWN_SECONDS) {
     return String(scene.secondsLeft);
+  }
   const sentences =
     scene.segment.kind === 'work' ? workSentences(scene) : pauseSentences(scene, workout);
   return sentences.filter(Boolean).join('. ');

@@ -1,5 +1,5 @@
-import { CAUTION_NAMES, EQUIPMENT_NAMES, JOINT_NAMES } from '#core/catalog/names.ts';
 import { copy as profileCopy } from '#app/ui/profile/copy.ts';
+import { CAUTION_NAMES, EQUIPMENT_NAMES, JOINT_NAMES } from '#core/catalog/names.ts';
 import type { Limits } from '#core/limits/limits.ts';
 import type { Profile } from '#core/records/kinds/profile.ts';
 import { capitalised, counted, dotted } from '#core/words.ts';

@@ -9,7 +9,8 @@ export function ChairStandScreen(): ReactNode {
   const [skipsTimer, setSkipsTimer] = useState(false);
 
   if (skipsTimer || timer.phase === 'finish') return <CountForm />;
-  if (timer.phase === null)
+  if (timer.phase === null) {
     return <CountIntro onStart={timer.start} onEnter={() => setSkipsTimer(true)} />;
+  }
   return <CountTimer phase={timer.phase} secondsLeft={timer.secondsLeft} onStop={timer.stop} />;
 }

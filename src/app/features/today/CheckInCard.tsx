@@ -59,8 +59,9 @@ export function CheckInCard(): ReactNode {
   });
 
   if (answers === undefined) return null;
-  if (answers === null || isChanging)
+  if (answers === null || isChanging) {
     return <CheckInForm earlier={answers} onSave={saveAndFold.run} />;
+  }
   return (
     <RowGroup>
       <InfoRow icon={Check} label={copy.checkedIn(answers.energy, answers.minutesAvailable)}>

@@ -69,11 +69,13 @@ export function layoutFaults(minTarget: number): string[] {
       if (overflowX === 'visible' && !isPainted) continue;
 
       const { left, right, top, bottom } = parent.getBoundingClientRect();
-      if (boxes.some((box) => box.left < left - SLACK || box.right > right + SLACK))
+      if (boxes.some((box) => box.left < left - SLACK || box.right > right + SLACK)) {
         report('Text overflows sideways', text);
+      }
       if (parent === scroller || parent === document.body) return;
-      if (boxes.some((box) => box.top < top - SLACK || box.bottom > bottom + SLACK))
+      if (boxes.some((box) => box.top < top - SLACK || box.bottom > bottom + SLACK)) {
         report('Text is clipped', text);
+      }
     }
   }
 
@@ -82,8 +84,9 @@ export function layoutFaults(minTarget: number): string[] {
       Math.min(a.right, b.right) - Math.max(a.left, b.left) > SLACK &&
       Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > SLACK;
     for (const { text, boxes, scroller } of others) {
-      if (scroller === one.scroller && boxes.some((a) => one.boxes.some((b) => meet(a, b))))
+      if (scroller === one.scroller && boxes.some((a) => one.boxes.some((b) => meet(a, b)))) {
         report(`"${one.text}" overlaps`, text);
+      }
     }
   }
 
@@ -98,11 +101,13 @@ export function layoutFaults(minTarget: number): string[] {
   function checkControl(control: Element) {
     const name = control.ariaLabel ?? control.textContent;
     const { left, right, width, height } = control.getBoundingClientRect();
-    if (!control.matches('[role], button, a, input, textarea'))
+    if (!control.matches('[role], button, a, input, textarea')) {
       report('A control has no role', name);
+    }
     if (name.trim() === '') report('A control has no name', control.outerHTML);
-    if (Math.round(Math.min(width, height)) < minTarget)
+    if (Math.round(Math.min(width, height)) < minTarget) {
       report(`A control is ${Math.round(width)} by ${Math.round(height)}`, name);
+    }
     if (left < -SLACK || right > innerWidth + SLACK) report('A control is off the side', name);
   }
 
@@ -114,9 +119,11 @@ export function layoutFaults(minTarget: number): string[] {
   shown('input').forEach(checkField);
   for (const element of shown('[tabindex], button, a, input, textarea')) {
     if (element.matches('video')) continue;
-    if (!scrolls(element) || element.matches('textarea')) checkControl(element);
-    else if (element.scrollWidth > element.clientWidth + SLACK)
+    if (!scrolls(element) || element.matches('textarea')) {
+      checkControl(element);
+    } else if (element.scrollWidth > element.clientWidth + SLACK) {
       report('The screen overflows sideways', element.textContent);
+    }
   }
   return [...faults];
 }
