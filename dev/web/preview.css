@@ -84,7 +84,6 @@ body {
   }
 }
 
-/* With room for two columns, every control is in view. */
 @media (min-width: 1200px) {
   :root {
     --panel-width: 700px;

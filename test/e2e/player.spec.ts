@@ -217,7 +217,7 @@ test('Feedback waits after a restart, prefills the dumbbell and screens the note
   });
 });
 
-test('on the smallest phone at 200% text, the video, name, count and controls are all in view', async ({
+test('on the smallest phone at 200% text, the video, name, count, cue and controls are all in view', async ({
   phone,
 }) => {
   const workout = timed({
@@ -233,10 +233,11 @@ test('on the smallest phone at 200% text, the video, name, count and controls ar
   await phone.tap('Skip');
 
   const name = phone.page.getByRole('heading', { name: PRESS.name });
+  const cue = phone.text(new RegExp(PRESS.cues.join('|')));
   const controls = ['Quit workout', 'Swap', 'Back', 'Pause', 'Skip', 'More rest'].map((label) =>
     phone.button(label),
   );
-  for (const part of [clipOf(phone, PRESS), name, timerOf(phone), ...controls]) {
+  for (const part of [clipOf(phone, PRESS), name, timerOf(phone), cue, ...controls]) {
     await expect(part).toBeInViewport({ ratio: 0.99 });
   }
 });

@@ -77,7 +77,7 @@ function FeedbackForm({ plan, completion, lastLoadsKg, earlier }: FormProps): Re
               label={words.question}
               options={RATING_OPTIONS}
               icons={RATING_ICONS}
-              value={field.value ?? null}
+              value={field.value}
               error={fieldState.error?.message}
               onChange={field.onChange}
             />

@@ -5,7 +5,9 @@ import type { Phone } from '../Phone.ts';
 import { layoutFaults } from './layoutFaults.ts';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-export const SMALL_PHONE = { width: 320, height: 568 };
+/** The dark theme changes only colours, so the other rules would find the same again. */
+export const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
+const SMALL_PHONE = { width: 320, height: 568 };
 const USUAL_PHONE = { width: 390, height: 844 };
 /** Taller than any screen but the long lists, whose rows are all alike. */
 const MAX_UNROLLED_HEIGHT = 4000;
@@ -37,12 +39,17 @@ export async function unroll(page: Page) {
   await page.setViewportSize({ width, height: Math.min(height + hidden, MAX_UNROLLED_HEIGHT) });
 }
 
-export async function violations(page: Page): Promise<string[]> {
+export async function violations(page: Page, runOnly = WCAG_TAGS): Promise<string[]> {
   // Left alone, the builder sends the whole of axe to the page again for each run.
   const isLoaded = await page.evaluate(() => 'axe' in window);
   const results = await new AxeBuilder({ page, axeSource: isLoaded ? 'undefined' : undefined })
-    .options({ resultTypes: ['violations'], reporter: 'no-passes', preload: false })
-    .withTags(WCAG_TAGS)
+    .options({
+      runOnly,
+      selectors: false,
+      resultTypes: ['violations'],
+      reporter: 'no-passes',
+      preload: false,
+    })
     .setLegacyMode()
     .analyze();
   return results.violations.flatMap(({ help, nodes }) =>
@@ -70,10 +77,10 @@ export async function inspect(phone: Phone): Promise<string[]> {
   }
 
   await unroll(page);
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await look(colorScheme, () => violations(page));
-  }
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await look('dark', () => violations(page, COLOR_RULES));
+  await page.emulateMedia({ colorScheme: 'light' });
+  await look('light', () => violations(page));
   await page.setViewportSize(USUAL_PHONE);
   return faults;
 }
