@@ -62,15 +62,21 @@ function hasGearFor({ equipment, startKg }: Exercise, { gear, dumbbellsKg }: Con
   return equipment.every((item) => !isGear(item) || gear.includes(item));
 }
 
+function overlaps(names: readonly string[], others: readonly string[]): boolean {
+  for (const name of names) if (others.includes(name)) return true;
+  return false;
+}
+
 export function isAllowed(exercise: Exercise, constraints: Constraints): boolean {
   const { positions, protect, cautions, without, lowImpact } = constraints;
   return (
     positions.includes(exercise.position) &&
     (exercise.lowImpact || !lowImpact) &&
     hasGearFor(exercise, constraints) &&
-    !protect.some((joint) => exercise.stresses.includes(joint)) &&
-    !cautions.some((caution) => exercise.cautions.includes(caution)) &&
-    !without.some((name) => name === exercise.id || exercise.tags.includes(name))
+    !overlaps(protect, exercise.stresses) &&
+    !overlaps(cautions, exercise.cautions) &&
+    !overlaps(without, exercise.tags) &&
+    !without.includes(exercise.id)
   );
 }
 

@@ -90,11 +90,13 @@ export function assemble(brief: Brief, design: Design = {}): Workout {
   const { given = [], minRounds = MIN_ROUNDS, maxRounds = MAX_ROUNDS } = design;
   const { difficulty, focus } = brief;
   const candidates = candidatesFor(brief);
-  const spare = candidates.filter(({ exercise }) => exercise.level === 1 && !isStrength(exercise));
+  const spare = without(candidates, given).filter(
+    ({ exercise }) => exercise.level === 1 && !isStrength(exercise),
+  );
 
   // One move is set aside for each end first. When moves are few, the rounds get the rest.
-  const opener = fillBookend('warmup', [], 1, without(spare, given), brief);
-  const closer = fillBookend('cooldown', [], 1, without(spare, [...given, ...opener]), brief);
+  const opener = fillBookend('warmup', [], 1, spare, brief);
+  const closer = fillBookend('cooldown', [], 1, without(spare, opener), brief);
   const line = lineUp(given, without(candidates, [...given, ...opener, ...closer]), brief);
 
   const minMoves = fewestMoves(brief, minRounds);

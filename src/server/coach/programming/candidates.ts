@@ -98,7 +98,6 @@ function isOpen(exercise: Exercise, { difficulty, groups, onFloor }: Brief): boo
 export function candidatesFor(brief: Brief): Candidate[] {
   const { today, history } = brief.request;
   const records = new Map(history.moves.map((record) => [record.exerciseId, record]));
-  const open = new Set(brief.pool.filter((exercise) => isOpen(exercise, brief)));
   const rotation = rotationOf(brief);
   const dayNumber = Date.parse(today) / DAY_MS;
   const candidates: Candidate[] = [];
@@ -109,22 +108,20 @@ export function candidatesFor(brief: Brief): Candidate[] {
   };
 
   for (const ladder of LADDERS) {
-    const rungs = ladder.filter((rung) => open.has(rung));
-    if (rungs.length === 0) continue;
-
-    const usable = rungs.filter((rung) => isStrength(rung) && rung.level <= brief.difficulty);
-    const place = usable.length > 0 ? placeOnLadder(usable, records, brief) : undefined;
+    const rungs = ladder.filter((rung) => isOpen(rung, brief) && brief.pool.includes(rung));
+    const isClimbed = rungs.some(isStrength);
+    const place = isClimbed ? placeOnLadder(rungs, records, brief) : undefined;
     let offPlace = place ? POINTS.outgrown : POINTS.notReached;
 
     for (const exercise of rungs) {
       const isPlace = exercise === place?.exercise;
       const { item } = isPlace ? place : onItsOwn(exercise);
-      const merit = meritOf(exercise, brief) + (isPlace || !isStrength(exercise) ? 0 : offPlace);
+      const merit = meritOf(exercise, brief) + (isClimbed && !isPlace ? offPlace : 0);
       const score =
         merit +
         (rotation.get(exercise.id) ?? 0) +
         POINTS.variety * variety(dayNumber, candidates.length);
-      const isAhead = isStrength(exercise) && offPlace <= POINTS.notReached;
+      const isAhead = isClimbed && offPlace <= POINTS.notReached;
       candidates.push({ exercise, item, merit, score, isAhead });
       if (isPlace) offPlace = POINTS.notReached;
       if (isAhead) offPlace += POINTS.perRungFurther;

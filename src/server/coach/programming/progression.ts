@@ -39,10 +39,11 @@ function mostStepsCut(exercise: Exercise): number {
 
 /** The least that the member lifts for this group, or else what their activity level suggests. */
 function usualLoadFactor(exercise: Exercise, { request }: Brief): number {
-  const factors = request.history.moves.flatMap(({ exerciseId, loadKg }) => {
+  const factors: number[] = [];
+  for (const { exerciseId, loadKg } of request.history.moves) {
     const lifted = loadKg === undefined ? undefined : findExercise(exerciseId);
-    return lifted && groupOf(lifted) === groupOf(exercise) ? [loadFactor(lifted, loadKg)] : [];
-  });
+    if (lifted && groupOf(lifted) === groupOf(exercise)) factors.push(loadFactor(lifted, loadKg));
+  }
   if (factors.length > 0) return Math.min(...factors);
   return request.preferences.activityLevel === 'regular' ? REGULAR_LOAD_FACTOR : 1;
 }
@@ -157,14 +158,14 @@ function provedTooHard(exercise: Exercise, record: MoveRecord | undefined, brief
   return daysBetween(record.date, brief.request.today) <= LONG_BREAK_DAYS;
 }
 
-/** Where the member stands today on one ladder. `usable` holds its rungs, easiest first. */
+/** Where the member stands today on one ladder. `open` holds its rungs, easiest first. */
 export function placeOnLadder(
-  usable: readonly Exercise[],
+  open: readonly Exercise[],
   records: ReadonlyMap<string, MoveRecord>,
   brief: Brief,
 ): PlannedMove | undefined {
-  const rungs = usable
-    .filter((rung) => isEarned(rung, records, brief.pool))
+  const rungs = open
+    .filter((rung) => rung.level <= brief.difficulty && isEarned(rung, records, brief.pool))
     .filter((rung, index) => index === 0 || !provedTooHard(rung, records.get(rung.id), brief));
   const reached = rungs.findLast(({ id }) => records.has(id));
   const record = reached && records.get(reached.id);

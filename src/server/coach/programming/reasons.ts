@@ -57,10 +57,10 @@ const FOCUS_REASONS: Record<Focus, string> = {
 
 function isToppedOut({ items }: Workout): boolean {
   const moves = mainMoves(items).filter(({ exercise }) => isStrength(exercise));
-  const atMost = moves.filter(
-    ({ item, exercise }) => amountOf(item, exercise) >= rangeOf(exercise).most,
+  return (
+    moves.length > 0 &&
+    moves.every(({ item, exercise }) => amountOf(item, exercise) >= rangeOf(exercise).most)
   );
-  return atMost.length > moves.length / 2;
 }
 
 function stageReason({ stage }: Brief, workout: Workout): string | null {

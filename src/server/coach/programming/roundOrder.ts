@@ -14,12 +14,12 @@ export function inRoundOrder(moves: readonly PlannedMove[]): PlannedMove[] {
   const ranked = moves.map((move, index) => {
     const group = groupOf(move.exercise);
     const size = sizeRank(move.exercise);
+    if (!group) return { move, size, turn: 0 };
+
     const earlier = moves
       .slice(0, index)
       .filter(({ exercise }) => groupOf(exercise) === group && sizeRank(exercise) === size);
-    const turn = group
-      ? earlier.length * STRENGTH_GROUPS.length + STRENGTH_GROUPS.indexOf(group)
-      : 0;
+    const turn = earlier.length * STRENGTH_GROUPS.length + STRENGTH_GROUPS.indexOf(group);
     return { move, size, turn };
   });
   return ranked.sort((a, b) => a.size - b.size || a.turn - b.turn).map(({ move }) => move);

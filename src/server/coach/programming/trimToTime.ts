@@ -56,8 +56,8 @@ function turnDials(dials: readonly Dial[], secondsShort: number, closeEnough: nu
 
 /** Brings a plan to its length through the rests and the timed gentle moves. */
 export function trimToTime(workout: UntimedWorkout, minutes: number, rest: RestRange): Workout {
-  const { rounds } = workout;
-  const amounts = plannedMoves(workout.items).map((move) => amountDial(move, rounds));
+  const { rounds, difficulty, items } = workout;
+  const amounts = plannedMoves(items).map((move) => amountDial(move, rounds));
   const sets = rounds * amounts.filter(({ item }) => item.phase === 'main').length;
   const restDial: Dial = {
     value: workout.restSeconds ?? rest.usual,
@@ -70,7 +70,8 @@ export function trimToTime(workout: UntimedWorkout, minutes: number, rest: RestR
   const gentle = amounts.filter(({ exercise }) => !isStrength(exercise));
   const strength = amounts.filter(({ exercise }) => isStrength(exercise));
   const startsShort =
-    minutes * MINUTE_SECONDS - totalSeconds({ ...workout, restSeconds: restDial.value });
+    minutes * MINUTE_SECONDS -
+    totalSeconds({ rounds, difficulty, items, restSeconds: restDial.value });
   const short = turnDials([restDial, ...gentle], startsShort, CLOSE_ENOUGH_SECONDS);
   const cutsReps = short < 0 && turnDials(strength, short, TOLERATED_OVERRUN_SECONDS) !== short;
 
