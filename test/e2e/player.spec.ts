@@ -162,6 +162,7 @@ test('an app ended in round 2, move 3 resumes there, and finishes after the tria
   await phone.open('/');
   await phone.advanceClock(8 * DAY_MS);
   await phone.sees('Round 2 of 2');
+  await expect(phone.button("Get today's plan")).toBeVisible();
   await phone.tap('Resume workout');
   await expect(phone.page.getByRole('heading', { name: CALF_RAISE.name })).toBeVisible();
 

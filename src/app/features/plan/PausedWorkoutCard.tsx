@@ -1,7 +1,9 @@
+import { useAtomValue } from 'jotai';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
 import { abandonPlan, type Plan } from '#app/data/workout/plans.ts';
 import { useRecords } from '#app/state/services.ts';
+import { todayAtom } from '#app/state/time.ts';
 import { useToast } from '#app/state/toast.ts';
 import { useAction } from '#app/state/useAction.ts';
 import { useWorkoutGate } from '#app/state/workout/useWorkoutGate.ts';
@@ -21,7 +23,8 @@ export function PausedWorkoutCard({ plan }: { plan: Plan }): ReactNode {
   const records = useRecords();
   const toast = useToast();
   const gate = useWorkoutGate();
-  const { play } = usePlanNavigation();
+  const { play, askCoach } = usePlanNavigation();
+  const isLeftOver = plan.date < useAtomValue(todayAtom);
   const [isAsking, setIsAsking] = useState(false);
 
   const end = useAction(async () => {
@@ -35,6 +38,7 @@ export function PausedWorkoutCard({ plan }: { plan: Plan }): ReactNode {
       <SavedPlace plan={plan} />
       <Stack gap="xxs">
         <Button label={copy.resume} icon={Play} onPress={() => gate.pass(() => play(plan.id))} />
+        {isLeftOver && <Button label={copy.getPlan} variant="outlined" onPress={askCoach} />}
         <Button label={copy.card.end} variant="plain" onPress={() => setIsAsking(true)} />
       </Stack>
       {gate.question && <GateSheet {...gate.question} />}
