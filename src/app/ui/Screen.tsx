@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
@@ -43,7 +43,7 @@ export function ScreenFrame({ exit, onExit, topBar, footer, children }: FramePro
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isTab = use(TabBarLayoutContext) !== undefined;
   const way = exit ?? (isTab ? 'none' : 'back');
   const safeArea = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom };
 
