@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { progressProps } from './progressProps.ts';
 import { useTheme } from './theme.tsx';
 import { radius, space, type Tone } from './tokens.ts';
 
@@ -15,12 +16,7 @@ export function ProgressBar({ label, share, tone = 'brand' }: Props): ReactNode 
   const percent = Math.round(Math.min(share, 1) * 100);
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
+      {...progressProps(label, percent)}
       style={[styles.track, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <View style={[styles.track, { width: `${percent}%`, backgroundColor: colors[tone] }]} />

@@ -8,40 +8,18 @@ import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { Row, Stack } from '#app/ui/layout.tsx';
 import { Pill } from '#app/ui/Pill.tsx';
-import { copy as profileCopy } from '#app/ui/profile/copy.ts';
+import { limitNames } from '#app/ui/profile/limitNames.ts';
 import { Sheet } from '#app/ui/Sheet.tsx';
 import { Text } from '#app/ui/Text.tsx';
-import { CAUTION_NAMES, JOINT_NAMES } from '#core/catalog/names.ts';
-import type { Limits } from '#core/limits/limits.ts';
-import { capitalised } from '#core/words.ts';
 import { bothLimitations } from './bothLimitations.ts';
 import { limitationsCopy as copy } from './copy.ts';
-
-function chipNames({
-  protect,
-  position,
-  lowImpact,
-  cautions,
-  without,
-  needsClearance,
-}: Limits): string[] {
-  const { positionNames, clearanceNames } = profileCopy;
-  return [
-    ...protect.map((joint) => JOINT_NAMES[joint]),
-    ...(position ? [positionNames[position]] : []),
-    ...(lowImpact ? [positionNames.lowImpact] : []),
-    ...cautions.map((caution) => CAUTION_NAMES[caution]),
-    ...without.map(copy.without),
-    ...needsClearance.map((reason) => clearanceNames[reason]),
-  ].map(capitalised);
-}
 
 function Version({ title, limitations, limits }: Limitations & { title: string }): ReactNode {
   return (
     <Card title={title}>
       {limitations !== '' && <Text>{limitations}</Text>}
       <Row gap="xs" wraps>
-        {chipNames(limits).map((name) => (
+        {limitNames(limits).map((name) => (
           <Pill key={name} text={name} />
         ))}
       </Row>

@@ -68,7 +68,6 @@ export const limitationsCopy = {
   intro: 'Your account and this phone list different ones. Plans will follow your choice.',
   account: 'On your account',
   phone: 'On this phone',
-  without: (move: string) => `No ${move}`,
   keepBoth: 'Keep both',
   keepAccounts: "Keep my account's",
   keepPhones: "Keep this phone's",

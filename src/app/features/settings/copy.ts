@@ -1,5 +1,5 @@
-import { copy as profileCopy } from '#app/ui/profile/copy.ts';
-import { CAUTION_NAMES, EQUIPMENT_NAMES, JOINT_NAMES } from '#core/catalog/names.ts';
+import { limitNames } from '#app/ui/profile/limitNames.ts';
+import { EQUIPMENT_NAMES } from '#core/catalog/names.ts';
 import type { Limits } from '#core/limits/limits.ts';
 import type { Profile } from '#core/records/kinds/profile.ts';
 import { capitalised, counted, dotted } from '#core/words.ts';
@@ -19,15 +19,7 @@ export const copy = {
     summary([counted(sessionMinutes, 'minute'), ...gear.map((item) => EQUIPMENT_NAMES[item])]),
   limits: 'Limitations',
   limitsLead: 'Every plan keeps to the choices ticked below.',
-  limitsDetail: (limits: Limits) =>
-    summary([
-      ...limits.protect.map((joint) => JOINT_NAMES[joint]),
-      limits.position && profileCopy.positionNames[limits.position],
-      limits.lowImpact && profileCopy.positionNames.lowImpact,
-      ...limits.cautions.map((caution) => CAUTION_NAMES[caution]),
-      ...limits.needsClearance.map((reason) => profileCopy.clearanceNames[reason]),
-      ...limits.without.map((name) => `No ${name}`),
-    ]),
+  limitsDetail: (limits: Limits) => summary(limitNames(limits)),
   hidden: 'Hidden moves',
   hiddenDetail: (count: number) => (count > 0 ? `${count} hidden` : 'None'),
   hiddenLead: 'These stay out of every plan.',

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { progressProps } from '../progressProps.ts';
 import { useTheme } from '../theme.tsx';
 import { duration, type Tone } from '../tokens.ts';
 
@@ -59,15 +60,7 @@ export function Ring({ label, share, tone = 'brand', children }: Props): ReactNo
   const { colors } = useTheme();
   const filled = Math.min(share, 1);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.floor(filled * 100)}
-      style={styles.ring}
-    >
+    <View {...progressProps(label, Math.floor(filled * 100))} style={styles.ring}>
       <Svg width={DIAMETER} height={DIAMETER}>
         <Circle {...TRACK} stroke={colors[`${tone}Tint`]} />
         <Arc share={filled} color={colors[tone]} />

@@ -46,6 +46,7 @@ export const copy = {
   },
   cautions: 'Take care with',
   without: 'Leave out',
+  withoutMove: (move: string) => `No ${move}`,
   clearance: "Needs a clinician's go-ahead",
   clearanceNames: { pregnancy: 'Pregnancy', surgery: 'Recent surgery', heart: 'Heart condition' },
 
