@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import type { CoachRequest } from '#core/api/coach.ts';
 import { CATALOG } from '#core/catalog/catalog.ts';
+import { readLimitations } from '#core/limits/readLimitations.ts';
 import { mainMoves } from '#core/plan/plannedMoves.ts';
+import { DEFAULT_PREFERENCES } from '#core/plan/preferences.ts';
 import { NO_HISTORY } from '#core/training/history.ts';
 import { startChat } from './chat.ts';
 
@@ -84,4 +86,10 @@ test('does not repeat itself', async () => {
   const say = startChat();
   const replies = [await say('thanks'), await say('thanks'), await say('thanks')];
   expect(new Set(replies.map(({ reply }) => reply)).size).toBe(3);
+});
+
+test('the first plan says back the limits that were just typed', async () => {
+  const { limits } = readLimitations('arthritic knees, cannot get on the floor');
+  const { reply } = await startChat({ preferences: { ...DEFAULT_PREFERENCES, limits } })(null);
+  expect(reply).toMatch(/^Welcome\..*nothing on the floor, easy on your knees\./);
 });

@@ -26,7 +26,7 @@ describe('a follow-up', () => {
       position: 'seated',
     });
     expect(new Set(movesOf(reply).map(({ position }) => position))).toEqual(new Set(['seated']));
-    expect(reply.reply).toMatch(/minutes for your upper body, all seated, easy on your knees\./);
+    expect(reply.reply).toMatch(/minutes of upper body work, all seated, easy on your knees\./);
   });
 
   test.each([

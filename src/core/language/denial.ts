@@ -34,7 +34,9 @@ export function denierOf(reading: Reading, span: Span, scope: DenialScope): numb
     if (words[at]?.sentence !== words[span.start]?.sentence) break;
 
     const isListItem = isInList && scope.isListed(at);
-    if (words[at + 1]?.afterPause && !isListItem) break;
+    // "Avoid: squats" is a heading, which reaches past its colon.
+    const isHeading = reading.typed.charAt(words[at]?.to ?? 0) === ':' && words[at]?.text !== 'no';
+    if (words[at + 1]?.afterPause && !isListItem && !isHeading) break;
     if (scope.denies(at)) return at;
 
     if (scope.joiners.has(words[at]?.text ?? '')) isInList = true;

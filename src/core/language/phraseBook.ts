@@ -2,7 +2,7 @@ import { ANY_NUMBER, markAt, parseVocabulary, type Mark, type Vocabulary } from 
 import { isNumber, type Word } from './words.ts';
 
 export interface PhraseBook<Tag extends string> {
-  /** Every word that some phrase uses, in the vocabulary's order. */
+  /** Every word that some phrase uses. */
   words: ReadonlySet<string>;
   /** In the order of the text and then of the vocabulary, overlaps included. */
   find: (words: readonly Word[]) => Mark<Tag>[];
@@ -28,12 +28,14 @@ export function createPhraseBook<Tag extends string>(vocabulary: Vocabulary<Tag>
     const bits = slots.map(({ isOptional }, at) => (isOptional ? 0 : 1 << at));
     requiredSlots[place] = bits.reduce((all, bit) => all | bit);
 
-    slots.forEach(({ words }, at) => {
+    slots.forEach(({ words, isOptional }, at) => {
       for (const word of words) {
         const uses = index.get(word) ?? { phrases: [], slotBits: [] };
-        uses.phrases.push(place);
-        uses.slotBits.push(bits[at] ?? 0);
         index.set(word, uses);
+        if (isOptional) continue;
+
+        uses.phrases.push(place);
+        uses.slotBits.push(1 << at);
       }
     });
   });
@@ -44,14 +46,15 @@ export function createPhraseBook<Tag extends string>(vocabulary: Vocabulary<Tag>
 
     const places: number[] = [];
     unfilledSlots.set(requiredSlots);
-    for (const key of keys) {
+    for (const key of new Set(keys)) {
       const uses = index.get(key);
-      uses?.phrases.forEach((place, at) => {
+      for (let at = 0; uses && at < uses.phrases.length; at += 1) {
+        const place = uses.phrases[at] ?? 0;
         const before = unfilledSlots[place] ?? 0;
         const after = before & ~(uses.slotBits[at] ?? 0);
         unfilledSlots[place] = after;
         if (before !== 0 && after === 0) places.push(place);
-      });
+      }
     }
     return places.sort((one, other) => one - other);
   }

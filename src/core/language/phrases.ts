@@ -60,15 +60,31 @@ const FILLERS = wordSet(`
 
 /** For a vocabulary entry that is a plain list of single words. */
 export function eachOf(list: string): string {
-  return list.trim().replace(/\s+/g, ',');
+  return list.trim().replace(/\s+/g, '|');
+}
+
+/** The same, for words that all take their regular endings. */
+export function anyFormOf(list: string): string {
+  return `${list.trim().replace(/\s+/g, '~|')}~`;
+}
+
+/** Many phrases have the same slot, and can share its words. */
+const wordsBySlot = new Map<string, ReadonlySet<string>>();
+
+function wordsOfSlot(source: string): ReadonlySet<string> {
+  let words = wordsBySlot.get(source);
+  if (!words) {
+    const choices = source.replace(/^\+|\?$/g, '').split('|');
+    words = new Set(
+      choices.flatMap((word) => (word.endsWith('~') ? inflect(word.slice(0, -1)) : word)),
+    );
+    wordsBySlot.set(source, words);
+  }
+  return words;
 }
 
 function parseSlot(source: string, previous: string | undefined): Slot {
-  const words = source
-    .replace(/^\+|\?$/g, '')
-    .split('|')
-    .flatMap((word) => (word.endsWith('~') ? inflect(word.slice(0, -1)) : word));
-  const slot = { words: new Set(words), isOptional: source.endsWith('?') };
+  const slot = { words: wordsOfSlot(source), isOptional: source.endsWith('?') };
 
   if (source.startsWith('+')) return { ...slot, skips: 'nothing' };
   return { ...slot, skips: previous === '..' ? 'anything' : 'fillers' };
@@ -97,6 +113,13 @@ export function parseVocabulary<Tag extends string>(vocabulary: Vocabulary<Tag>)
         .map((source) => parsePhrase(tag, value, source)),
     );
   });
+}
+
+/** Every word that some phrase uses, in the vocabulary's order. */
+export function wordsIn(vocabulary: Vocabulary<string>): string[] {
+  return parseVocabulary(vocabulary).flatMap(({ slots }) =>
+    slots.flatMap(({ words }) => [...words]),
+  );
 }
 
 function fills({ text }: Word, { words }: Slot): boolean {

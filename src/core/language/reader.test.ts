@@ -1,13 +1,17 @@
 import { describe, expect, test } from 'vitest';
 import { asTyped, keepLongest } from './marks.ts';
+import { wordsIn } from './phrases.ts';
 import { createReader } from './reader.ts';
 import { splitWords } from './words.ts';
 
 const REAL_WORDS = ['chess', 'paint', 'hoping'];
-const dictionary = () => ({ isRealWord: (word: string) => REAL_WORDS.includes(word), targets: [] });
+const isRealWord = (word: string) => REAL_WORDS.includes(word);
+
+const readerOf = (vocabulary: Record<string, string>) =>
+  createReader(vocabulary, () => ({ isRealWord, targets: wordsIn(vocabulary) }));
 
 function found(phrases: string, text: string): string[] {
-  const reading = createReader({ any: phrases }, dictionary).read(text);
+  const reading = readerOf({ any: phrases }).read(text);
   return reading.marks.map((mark) => asTyped(reading, mark));
 }
 
@@ -48,7 +52,7 @@ test.each([
 
 test('a longer phrase hides the words that it is made of, but not those in its gap', () => {
   const vocabulary = { long: 'lower back, no .. impact', short: 'lower, squats' };
-  const reading = createReader(vocabulary, dictionary).read('lower back. no squats or impact');
+  const reading = readerOf(vocabulary).read('lower back. no squats or impact');
 
   const short = keepLongest(reading).marks.filter(({ tag }) => tag === 'short');
   expect(short.map((mark) => asTyped(reading, mark))).toEqual(['squats']);

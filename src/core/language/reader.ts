@@ -22,14 +22,15 @@ function buildReader<Tag extends string>(
   const book = createPhraseBook(vocabulary);
   const knows = (word: string) =>
     book.words.has(word) || isNumber(word) || dictionary.isRealWord(word);
-  const spell = createSpeller({
-    isRealWord: knows,
-    targets: new Set([...book.words, ...dictionary.targets]),
-  });
+  const spell = createSpeller({ isRealWord: knows, targets: new Set(dictionary.targets) });
 
   function read(typed: string): Reading<Tag> {
     const words = splitWords(typed);
-    for (const word of words) word.text = spell(word.text);
+    for (const word of words) {
+      const meant = spell(word.text);
+      word.isGuess = meant !== word.text;
+      word.text = meant;
+    }
     return { typed, words, marks: book.find(words) };
   }
 

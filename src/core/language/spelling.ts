@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { misHitsOf, swapsOf } from './slips.ts';
+import { wordSet } from './wordSet.ts';
 
 export interface Dictionary {
   /** A real word is never corrected, however much it looks like another. */
@@ -19,14 +20,23 @@ interface Guess {
   cost: number;
 }
 
-const MIN_LENGTH = 4;
+const MIN_LENGTH = 3;
 const MAX_LENGTH = 24;
 /** In a shorter word, a wrong or extra letter too easily makes some other word. */
 const MIN_LENGTH_FOR_ANY_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
 /** Any other edit costs 2, or 1.5 if it is only a vowel: "seeted" is "seated", not "seemed". */
-const COSTS = { swap: 1, misHit: 1.75, vowelDiscount: 0.5 } as const;
+const COSTS = {
+  droppedG: 0,
+  swap: 1,
+  misHit: 1.75,
+  vowelDiscount: 0.5,
+  graveDiscount: 1.25,
+} as const;
+
+/** To miss one of these costs more than to imagine it: "heatt" is "heart", not "heat". */
+const GRAVE_WORDS = wordSet('chest heart pulse tongue throat breath breathe blood vomiting dizzy');
 
 const MAX_REMEMBERED = 2000;
 const VOWELS = /[aeiouy]/g;
@@ -61,6 +71,10 @@ function guessByEdits(typed: string, targets: readonly Target[]): Guess[] {
   return guesses;
 }
 
+function costOf({ cost, target }: Guess): number {
+  return GRAVE_WORDS.has(target.word) ? cost - COSTS.graveDiscount : cost;
+}
+
 /** Returns a function that gives the word that was meant, or the typed one if none is near. */
 export function createSpeller({ isRealWord, targets }: Dictionary): (typed: string) => string {
   const byWord = new Map<string, Target>();
@@ -80,11 +94,14 @@ export function createSpeller({ isRealWord, targets }: Dictionary): (typed: stri
   }
 
   function nearest(typed: string): string {
+    // Three letters are as likely an abbreviation, so only a dropped letter is put back.
+    const isShort = typed.length === MIN_LENGTH;
     const [best] = [
-      ...guessAmong(swapsOf(typed), COSTS.swap),
-      ...guessAmong(misHitsOf(typed), COSTS.misHit),
+      ...guessAmong([`${typed}g`], COSTS.droppedG),
+      ...guessAmong(isShort ? [] : swapsOf(typed), COSTS.swap),
+      ...guessAmong(isShort ? [] : misHitsOf(typed), COSTS.misHit),
       ...guessByEdits(typed, byFirstLetter.get(typed.charAt(0)) ?? []),
-    ].sort((one, other) => one.cost - other.cost || one.target.rank - other.target.rank);
+    ].sort((one, other) => costOf(one) - costOf(other) || one.target.rank - other.target.rank);
     return best?.target.word ?? typed;
   }
 

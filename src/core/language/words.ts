@@ -9,6 +9,8 @@ export interface Word {
   clause: number;
   /** True after punctuation, which no phrase reaches across. */
   afterPause: boolean;
+  /** True if it was misspelt, so that `text` is only a guess. */
+  isGuess: boolean;
   /** Where it stands in the text as typed. */
   from: number;
   to: number;
@@ -38,10 +40,11 @@ const CLAUSE_OPENERS = wordSet('but however although except because whereas othe
 /** After a linking verb or before an amount, "so" means "very". */
 const LINKING_VERBS = wordSet('am is are was were been feel feels feeling felt not got getting');
 const AMOUNTS = wordSet('many much few little far long hard easy bad');
-/** Many people say "me knee". */
-const OWNED = wordSet(
-  'knee knees hip neck shoulder wrist ankle chest heart head mouth stomach throat',
+const ALWAYS_OWNED = wordSet(
+  'knee knees hip neck wrist ankle chest heart head mouth stomach throat',
 );
+const AFTER_ME = wordSet('and too again neither either to a the i you please');
+const STARTS_WITH_CONSONANT = /^(?!hour|honest|mri|rdl|nhs|nsv|x)[b-df-hj-np-tv-z]/;
 const HELPING_VERBS = wordSet('do does did am is are was were have has had will would should must');
 
 function writeOut(token: string): readonly string[] {
@@ -63,6 +66,15 @@ function contract(previous: string, text: string): string | null {
   if (text !== 'not') return null;
   if (previous === 'can' || previous === 'could') return 'cannot';
   return HELPING_VERBS.has(previous) ? 'not' : null;
+}
+
+/** Many people type "me back an me neck". */
+function asMeantBefore(next: string, { text, afterPause }: Word, earlier?: Word): string {
+  if (text === 'an' && STARTS_WITH_CONSONANT.test(next)) return 'and';
+  if (text !== 'me') return text;
+
+  const isSubject = (afterPause || earlier?.text === 'and') && !AFTER_ME.has(next);
+  return isSubject || ALWAYS_OWNED.has(next) ? 'my' : text;
 }
 
 function numberClauses(words: Word[]): Word[] {
@@ -100,8 +112,8 @@ export function splitWords(typed: string): Word[] {
         continue;
       }
 
-      if (previous?.text === 'me' && OWNED.has(text)) previous.text = 'my';
-      words.push({ text, sentence, clause: 0, afterPause, from, to });
+      if (previous) previous.text = asMeantBefore(text, previous, words.at(-2));
+      words.push({ text, sentence, clause: 0, afterPause, isGuess: false, from, to });
       afterPause = false;
     }
   }

@@ -31,7 +31,7 @@ const DESCRIPTIONS = ['problem', 'replaced', 'recent', 'surgery', 'noLimit', 'mo
 const NEGATIVES = wordSet('no not cannot never hard trouble difficulty struggle hurts pain worse');
 const MAX_WORDS_TO_DATE = 5;
 
-const reader = createReader(LIMITS_VOCABULARY, pocketDictionary);
+const reader = createReader(LIMITS_VOCABULARY, () => pocketDictionary(LIMITS_VOCABULARY));
 
 function mayHide(outer: Mark, inner: Mark): boolean {
   if (isOneOf(outer.tag, VERDICTS) || isOneOf(inner.tag, VERDICTS)) {
@@ -51,9 +51,10 @@ function isWelcome(reading: Reading<LimitsTag>, mark: Mark): boolean {
 }
 
 function isNegated({ words }: Reading, { start }: Mark): boolean {
-  return words
-    .slice(0, start)
-    .some(({ text, clause }) => clause === words[start]?.clause && NEGATIVES.has(text));
+  const before = words.slice(0, start).filter(({ clause }) => clause === words[start]?.clause);
+  // "No trouble and I like the floor" starts afresh at the "I".
+  const subjectAt = before.map(({ text }) => text).lastIndexOf('i');
+  return before.slice(subjectAt + 1).some(({ text }) => NEGATIVES.has(text));
 }
 
 function readPosition(reading: Reading<LimitsTag>): Limits['position'] {
@@ -92,7 +93,7 @@ export function readLimitations(text: string): LimitationsReading {
     limits: {
       protect: valuesOf(troubledJoints(reading), JOINTS),
       position: readPosition(reading),
-      lowImpact: has(reading, 'lowImpact') || without.includes('jump'),
+      lowImpact: has(reading, 'lowImpact') || without.includes('jump') || without.includes('jack'),
       cautions: valuesOf(marksOf(reading, 'caution').filter(isTroubled), CAUTIONS),
       // The low-impact chip already stands for jumps.
       without: without.filter((name) => name !== 'jump'),

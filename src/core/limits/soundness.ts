@@ -4,6 +4,7 @@ import {
   inSameClause,
   inSameSentence,
   marksOf,
+  wordsBetween,
   type Span,
 } from '#core/language/marks.ts';
 import type { Mark } from '#core/language/phrases.ts';
@@ -19,9 +20,11 @@ const SUBJECTS = ['joint', 'jointTrouble', 'looseTrouble', 'caution', 'clearance
 type JointMark = Mark<'joint' | 'jointTrouble' | 'looseTrouble'>;
 
 const BEFORE_THE_BACK = wordSet(`and or but the a no in of with on for also plus just only mainly
-  from to except because chronic broken broke fused middle whole protect mind watch avoid min mins minutes`);
+  from to except because chronic broken broke fused middle whole protect mind watch avoid min mins minutes
+  sometimes occasionally mostly especially then actually its is maybe poor old dreadful`);
+const MAX_WORDS_TO_CORRECTION = 3;
 const SIDES = wordSet('left right other l r');
-const DENIERS = wordSet('no not never nothing without zero');
+const DENIERS = wordSet('no not never nothing without zero neither');
 const JOINERS = wordSet('or nor');
 const LIMBS = wordSet('arm arms leg legs joint joints');
 const BEFORE_A_SUBJECT = wordSet(`a any my the with in of had have has got real major known history
@@ -29,7 +32,8 @@ const BEFORE_A_SUBJECT = wordSet(`a any my the with in of had have has got real 
 const BEFORE_A_VERDICT =
   wordSet(`is are am was were all both feel feels feeling seem seems totally perfectly
   completely absolutely actually somehow really now and my the work works exercises stuff has have
-  been themselves itself very quite just arms legs doing`);
+  been themselves itself very quite just arms legs doing surprisingly remarkably thankfully luckily
+  oddly amazingly touch wood still pretty entirely otherwise generally always they`);
 
 /** "No knee problems" denies one. "No knee bends" and "no cartilage in my knee" do not. */
 function isDenied(reading: Reading, mark: Mark): boolean {
@@ -47,6 +51,7 @@ function isDenied(reading: Reading, mark: Mark): boolean {
 
   return (
     mark.tag !== 'joint' ||
+    textAt(denier) === 'neither' ||
     (textAt(denier) === 'not' && ['my', 'the'].includes(textAt(denier + 1))) ||
     problems.some((problem) => problem.start > denier && inSameSentence(reading, problem, mark))
   );
@@ -72,20 +77,36 @@ export function isCalledFine(reading: Reading, span: Span): boolean {
 
 /** What follows this mention, up to the clause in which another subject comes up. */
 function restOfTopic(reading: Reading, mark: Mark): Mark[] {
+  const verdict = marksOf(reading, 'sound', 'recovered').find(({ start }) => start >= mark.end);
   const next = marksOf(reading, ...SUBJECTS).find(
     (other) =>
-      other.start >= mark.end && other.value !== mark.value && !inSameClause(reading, mark, other),
-  );
-  return reading.marks.filter(
-    (other) =>
       other.start >= mark.end &&
-      (!next || (other.start < next.start && !inSameClause(reading, other, next))),
+      other.value !== mark.value &&
+      (!inSameClause(reading, mark, other) || (verdict && verdict.end <= other.start)),
+  );
+  const isBeforeNext = (other: Mark) =>
+    !next ||
+    (other.start < next.start &&
+      (inSameClause(reading, other, mark) || !inSameClause(reading, other, next)));
+  return reading.marks.filter((other) => other.start >= mark.end && isBeforeNext(other));
+}
+
+/** In "knee, sorry, I mean hip" and "abs, no wait, arms", the first is taken back. */
+export function isCorrected(reading: Reading, mark: Mark): boolean {
+  const correction = marksOf(reading, 'correction').find(({ start }) => start >= mark.end);
+  return (
+    correction !== undefined &&
+    wordsBetween(mark, correction) <= MAX_WORDS_TO_CORRECTION &&
+    marksOf(reading, mark.tag).some(
+      (other) => other.start >= correction.end && other.value !== mark.value,
+    )
   );
 }
 
 /** Whether a joint or a condition is named only to say that it gives no trouble. */
 export function isSaidToBeSound(reading: Reading, mark: Mark): boolean {
-  if (isDenied(reading, mark)) return true;
+  if (marksOf(reading, 'exception').some(({ end }) => end === mark.start)) return false;
+  if (isDenied(reading, mark) || isCorrected(reading, mark)) return true;
   if (marksOf(reading, 'someoneElse').some((who) => inSameBreath(reading, who, mark))) return true;
 
   // A mended heart and a replaced joint keep their precautions, however well they feel.
@@ -95,7 +116,7 @@ export function isSaidToBeSound(reading: Reading, mark: Mark): boolean {
   const rest = restOfTopic(reading, mark);
   const lastGoodWord = rest.filter(({ tag }) => tag === 'sound' || tag === 'recovered').at(-1);
   const relapses = rest.some(
-    ({ tag, start }) => tag === 'ailing' && start >= (lastGoodWord?.end ?? 0),
+    ({ tag, start }) => tag === 'ailing' && start > (lastGoodWord?.end ?? -1),
   );
   if (relapses || rest.some(({ tag }) => tag === 'hedge')) return false;
   if (rest.some(({ tag }) => tag === 'recovered')) return true;
@@ -131,6 +152,7 @@ export function troubledJoints(reading: Reading): JointMark[] {
 function isDirection(reading: Reading, { start, end }: Mark): boolean {
   const { words } = reading;
   const before = words[start - 1];
+  if (words[end - 1]?.text === 'back' && words[end]?.text === 'of') return true;
   if (words[start]?.text !== 'back' || !before || before.clause !== words[start].clause)
     return false;
 

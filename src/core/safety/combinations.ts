@@ -41,10 +41,11 @@ const HEART: Combination[] = [
   {
     felt: ['pain', 'pressure'],
     in: ['jaw', 'leftArm'],
-    with: [[...IN_SHOCK, 'sweaty', 'nausea', 'spreading', 'sudden']],
+    with: [[...IN_SHOCK, 'sweaty', 'nausea', 'spreading', 'sudden', 'onEffort']],
   },
   { felt: ['pain', 'pressure'], in: ['jaw'], with: [['limb', 'onEffort', 'neck']] },
   { felt: ['heartburn'], with: [[...IN_SHOCK, 'sweaty', 'jaw', 'leftArm', 'spreading']] },
+  { felt: ['pain', 'pressure', 'numb', 'tingling'], in: ['limb'], with: [['heartburn']] },
   {
     felt: ['clammy'],
     with: [[...IN_SHOCK, 'nausea', 'pain', 'pressure', 'sudden', 'weak', 'odd']],
@@ -55,6 +56,7 @@ const BREATHING: Combination[] = [
   { felt: ['breathless'], with: [['atRest', 'sudden', 'severe', 'extreme', 'swollen', 'dizzy']] },
   { felt: ['breathless'], with: [['calf', 'chest', 'rash', 'fever', 'lasting']] },
   { felt: ['wheezy'], with: [[...BAD_OR_LASTING, 'rash', 'swollen', 'afterInjecting', 'sudden']] },
+  { felt: ['odd'], in: ['breath'] },
   { felt: ['blue'], in: ['face', 'skin'] },
 ];
 
@@ -69,7 +71,7 @@ const STROKE: Combination[] = [
   { felt: ['numb', 'weak'], in: ['oneSide'] },
   { felt: ['tingling', 'odd', 'pressure'], in: ['oneSide', 'face'], with: [['sudden', 'speech']] },
   { felt: ['numb', 'weak'], in: ['limb'], with: [['sudden', 'speech', 'face', 'confused']] },
-  { felt: ['odd'], in: ['speech'] },
+  { felt: ['odd', 'closing'], in: ['speech'] },
   { felt: ['confused'], with: [['sudden', 'drowsy', 'fever', 'speech', 'unsteady', 'parched']] },
   { felt: ['unsteady'], with: [['sudden']] },
   { felt: ['pain'], in: ['head'], with: [['severe', 'sudden', 'sight', 'confused', 'vomiting']] },
@@ -117,6 +119,7 @@ const SIGHT: Combination[] = [
 ];
 
 const BLEEDING_AND_CLOTS: Combination[] = [
+  { felt: ['simile', 'swollen'], in: ['calf'] },
   { felt: ['blood'], with: [[...BAD_OR_LASTING, 'thinners', 'pregnant', 'dizzy', 'head']] },
   {
     felt: ['swollen', 'inflamed'],
@@ -133,13 +136,25 @@ const INJURY_AND_INFECTION: Combination[] = [
     with: [['thinners', 'confused', 'vomiting', 'drowsy', 'numb', 'tingling', 'head']],
   },
   { felt: ['extreme'], with: [['pain']] },
+  { felt: ['swollen'], in: ['limb'], with: [['inflamed']] },
   { felt: ['stiff'], in: ['neck'], with: [['fever']] },
   { felt: ['fever'], with: [['spreading', 'drowsy', 'severe', 'swollen', 'yellow']] },
 ];
 
 const SPINE: Combination[] = [
   { felt: ['numb', 'tingling'], in: ['saddle'] },
-  { felt: ['numb'], in: ['limb'], with: [['spine'], ['weak', 'urine', 'sudden']] },
+  { felt: ['numb'], in: ['limb'], with: [['weak', 'urine']] },
+];
+
+const OVERDOSE: Combination[] = [{ felt: ['excess', 'wrongTaker'], in: ['medicine'] }];
+
+const HINTS: AnyOf = ['absence', 'farewell', 'means', 'despair'];
+
+export const HINTS_OF_SELF_HARM: readonly Combination[] = [
+  { felt: ['volition'], in: ['mortality'] },
+  { felt: HINTS, with: [HINTS] },
+  { felt: ['absence', 'means'], with: [['intent', 'finality', 'relief']] },
+  { felt: ['farewell', 'despair'], with: [['intent', 'finality']] },
 ];
 
 export const COMBINATIONS: readonly Combination[] = [
@@ -155,4 +170,5 @@ export const COMBINATIONS: readonly Combination[] = [
   ...BLEEDING_AND_CLOTS,
   ...INJURY_AND_INFECTION,
   ...SPINE,
+  ...OVERDOSE,
 ];

@@ -1,9 +1,11 @@
 import { denierOf, isWithin } from '#core/language/denial.ts';
 import {
+  covers,
   has,
   includes,
   inSameBreath,
   inSameSentence,
+  isBeside,
   marksOf,
   tagsOf,
   wordsBetween,
@@ -15,19 +17,33 @@ import type { Reading } from '#core/language/reader.ts';
 import { isNumber } from '#core/language/words.ts';
 import { wordSet } from '#core/language/wordSet.ts';
 import { BODY_PARTS } from './vocabulary/bodyParts.ts';
+import { SELF_HARM } from './vocabulary/despair.ts';
 import { CONDITIONS, EMERGENCIES } from './vocabulary/emergencies.ts';
+import { IDIOMS } from './vocabulary/idioms.ts';
 import { SENSATIONS, SYMPTOMS } from './vocabulary/sensations.ts';
 
 /** Whether something that is named is really being reported, and if not, why not. */
 export type Standing = 'reported' | 'figurative' | 'denied' | 'over' | 'history' | 'supposed';
 
 const PARTS = tagsOf(BODY_PARTS);
-export const GRAVE_TAGS = [...tagsOf(EMERGENCIES), ...tagsOf(CONDITIONS)];
-const TROUBLES = [...tagsOf(SENSATIONS), ...tagsOf(SYMPTOMS), ...GRAVE_TAGS];
+export const GRAVE_TAGS = [...tagsOf(EMERGENCIES), ...tagsOf(SELF_HARM), ...tagsOf(CONDITIONS)];
+const TROUBLES = [...tagsOf(SENSATIONS), ...tagsOf(SYMPTOMS), ...GRAVE_TAGS, 'illness'];
+
+const SETTING_ASIDE = [
+  ...tagsOf(IDIOMS),
+  'longAgo',
+  'formerly',
+  'supposed',
+  'bygone',
+  'usedTo',
+  'over',
+];
 
 /** Only these can be over. Chest pain or a faint matters even once it has passed. */
 const PASSING = ['nausea', 'vomiting', 'diarrhea', 'constipated', 'bloated', 'heartburn', 'dizzy'];
 const HEADACHES = wordSet('headache migraine');
+/** "What if I didn't wake up" is no idle question. */
+const NEVER_IDLE = ['selfHarm', 'absence', 'means', 'farewell', 'overdoseSign'];
 const LEFT_BY_A_STROKE = ['weak', 'numb'];
 const MAX_WORDS_TO_OVER = 4;
 
@@ -52,10 +68,16 @@ function yearsIn({ words }: Reading): Span[] {
 /** What can change the standing of a mark. It is the same for every mark of a reading. */
 const cuesOf = oncePer((reading: Reading) => {
   const idioms = marksOf(reading, 'idiom', 'gymTalk');
+  const firstDenier = reading.words.findIndex(({ text }) => DENIERS.has(text));
+  const years = yearsIn(reading);
   return {
-    firstDenier: reading.words.findIndex(({ text }) => DENIERS.has(text)),
+    hasAny: firstDenier >= 0 || years.length > 0 || has(reading, ...SETTING_ASIDE),
+    firstDenier,
     idioms,
-    dates: [...marksOf(reading, 'longAgo'), ...yearsIn(reading)],
+    dates: [...marksOf(reading, 'longAgo'), ...years],
+    bygones: marksOf(reading, 'bygone').filter(
+      (when) => !isBeside(reading, when, 'ongoing', 'lasting') && !has(reading, 'recurring'),
+    ),
     questions: marksOf(reading, 'supposed'),
     habitsEnded: has(reading, 'recurring') ? [] : marksOf(reading, 'usedTo'),
     isAboutNow: marksOf(reading, 'present', 'recurring').some(
@@ -79,7 +101,8 @@ function isDenied(reading: Reading, mark: Mark): boolean {
 
   const { parts, troubles } = namesOf(reading);
   const denier = denierOf(reading, mark, {
-    denies: (at) => DENIERS.has(textAt(at)) && textAt(at - 1) !== 'oh',
+    // The "no" of "no feeling in my face" is part of the sign.
+    denies: (at) => DENIERS.has(textAt(at)) && textAt(at - 1) !== 'oh' && !isWithin(troubles, at),
     passesOver: (at) =>
       PASSED_OVER.has(textAt(at)) ||
       isWithin(parts, at) ||
@@ -110,8 +133,16 @@ export function isOver(reading: Reading, mark: Span): boolean {
     (over) =>
       over.start >= mark.end &&
       wordsBetween(mark, over) <= MAX_WORDS_TO_OVER &&
-      inSameBreath(reading, mark, over) &&
+      (inSameBreath(reading, mark, over) || reading.words[over.start]?.afterPause === true) &&
       !reading.words.slice(mark.end, over.start).some(({ text }) => DENIERS.has(text)),
+  );
+}
+
+/** "Had the flu last month", but not "been sick since last week". */
+function isBygoneIllness(reading: Reading, mark: Mark): boolean {
+  return (
+    cuesOf(reading).bygones.some((when) => inSameBreath(reading, when, mark)) &&
+    marksOf(reading, 'commonIllness').some((illness) => includes(illness, mark))
   );
 }
 
@@ -136,11 +167,12 @@ export function standingOf(reading: Reading, mark: Mark): Standing {
   const { idioms, habitsEnded, isAboutNow, questions } = cuesOf(reading);
   if (idioms.some((idiom) => includes(idiom, mark))) return 'figurative';
   if (isDenied(reading, mark)) return 'denied';
-  if (mark.tag === 'selfHarm') return 'reported';
+  if (NEVER_IDLE.includes(mark.tag)) return 'reported';
 
   const canPass =
     PASSING.includes(mark.tag) || HEADACHES.has(reading.words[mark.start]?.text ?? '');
   if (canPass && isOver(reading, mark)) return 'over';
+  if (isBygoneIllness(reading, mark)) return 'over';
   if (habitsEnded.some((past) => inSameBreath(reading, past, mark))) return 'over';
 
   // Any word of the here and now outweighs a date or a "what if".
@@ -149,4 +181,16 @@ export function standingOf(reading: Reading, mark: Mark): Standing {
 
   const isWith = mark.tag === 'acuteCondition' ? inSameSentence : inSameBreath;
   return questions.some((question) => isWith(reading, mark, question)) ? 'supposed' : 'reported';
+}
+
+const setAsideIn = oncePer((reading: Reading) =>
+  namesOf(reading).troubles.filter((mark) => standingOf(reading, mark) !== 'reported'),
+);
+
+/** The "breath" of "not out of breath" is set aside with the phrase that it is in. */
+export function isReported(reading: Reading, mark: Mark): boolean {
+  if (!cuesOf(reading).hasAny) return true;
+
+  const isInside = (outer: Mark) => includes(outer, mark) && !covers(mark, outer);
+  return standingOf(reading, mark) === 'reported' && !setAsideIn(reading).some(isInside);
 }

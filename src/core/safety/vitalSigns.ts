@@ -8,7 +8,7 @@ type Range = readonly [from: number, to: number];
 
 /** People rarely name the unit, so each unit has a range that the other's values cannot reach. */
 const ALARMING: Record<keyof typeof READINGS, Record<string, Range>> = {
-  pulseReading: { slow: [25, 44], fast: [180, 300] },
+  pulseReading: { slow: [25, 44], fast: [170, 300] },
   sugarReading: { lowMmol: [1, 3.9], highMmolOrLowMgDl: [17, 69], highMgDl: [300, 999] },
   pressureReading: { low: [50, 89], high: [180, 300] },
   temperatureReading: { celsius: [39, 44], fahrenheit: [102, 112] },

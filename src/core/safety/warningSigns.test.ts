@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { safetyReplyTo } from './warningSigns.ts';
+import { safetyReplyTo, safetyReplyToLimitations } from './warningSigns.ts';
 import { CHECK_ANSWERS, SAFETY_REPLY, SAFETY_REPLY_WITH_CRISIS_LINE } from './wording.ts';
 
 test.each([
@@ -76,7 +76,24 @@ test.each([
 test.each([
   'been having sucidal thoughts',
   'they are better off without me',
+  "they'd all be happier if I wasn't around",
+  "I've made my peace. thank you for everything",
   CHECK_ANSWERS.warning,
 ])('"%s" adds a crisis line', (text) => {
   expect(safetyReplyTo(text)).toBe(SAFETY_REPLY_WITH_CRISIS_LINE);
+});
+
+test.each([
+  'my lips are like rubber',
+  'keep bumping into things and it is frightening me',
+  'my toddler sucked on my pen',
+])('"%s" matches no named sign, and adds up to one', (text) => {
+  expect(safetyReplyTo(text)).toBe(SAFETY_REPLY);
+});
+
+test('troubles do not add up in a list of limitations', () => {
+  const text = "can't grip, tremor, tinnitus";
+  expect(safetyReplyTo(text)).toBe(SAFETY_REPLY);
+  expect(safetyReplyToLimitations(text)).toBeNull();
+  expect(safetyReplyToLimitations('chest pain on stairs')).toBe(SAFETY_REPLY);
 });

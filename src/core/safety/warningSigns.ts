@@ -11,17 +11,18 @@ import {
 import type { Mark } from '#core/language/phrases.ts';
 import { pocketDictionary } from '#core/language/pocketDictionary.ts';
 import { createReader, type Reading } from '#core/language/reader.ts';
-import { COMBINATIONS, type Combination } from './combinations.ts';
-import { GRAVE_TAGS, standingOf } from './standing.ts';
+import { COMBINATIONS, HINTS_OF_SELF_HARM, type Combination } from './combinations.ts';
+import { addsUpToWarning } from './gravity.ts';
+import { GRAVE_TAGS, isReported } from './standing.ts';
 import { hasAlarmingReading } from './vitalSigns.ts';
 import { BODY_PARTS } from './vocabulary/bodyParts.ts';
-import { SAFETY_VOCABULARY, type SafetyTag } from './vocabulary/index.ts';
+import { KEY_VOCABULARY, SAFETY_VOCABULARY, type SafetyTag } from './vocabulary/index.ts';
 import { CHECK_ANSWERS, SAFETY_REPLY, SAFETY_REPLY_WITH_CRISIS_LINE } from './wording.ts';
 
 const PARTS = tagsOf(BODY_PARTS);
 const MAX_WORDS_APART = 12;
 
-const reader = createReader(SAFETY_VOCABULARY, pocketDictionary);
+const reader = createReader(SAFETY_VOCABULARY, () => pocketDictionary(KEY_VOCABULARY));
 
 /** A sensation belongs to the parts in its own clause or, if that names none, to those close by. */
 function isFeltIn(reading: Reading<SafetyTag>, felt: Mark, part: Mark): boolean {
@@ -52,26 +53,48 @@ function isPlayedDown(reading: Reading<SafetyTag>, mark: Mark): boolean {
   );
 }
 
-/** The fixed reply if the text reports a warning sign, or else null. */
-export function safetyReplyTo(text: string): string | null {
-  const reading = reader.read(text);
-  const reported = keepMarks(
-    reading,
-    (mark) => standingOf(reading, mark) === 'reported' && !isPlayedDown(reading, mark),
+function showsAny(reading: Reading<SafetyTag>, combinations: readonly Combination[]): boolean {
+  const tags = new Set(reading.marks.map(({ tag }) => tag));
+  return combinations.some(
+    (combination) => combination.felt.some((tag) => tags.has(tag)) && shows(reading, combination),
   );
+}
 
+function signsReportedIn(reading: Reading): Reading<SafetyTag> {
+  const marks = reading.marks.filter(
+    (mark): mark is Mark<SafetyTag> => mark.tag in SAFETY_VOCABULARY,
+  );
+  const signs = { ...reading, marks };
+  return keepMarks(signs, (mark) => isReported(reading, mark) && !isPlayedDown(signs, mark));
+}
+
+function replyToNamedSign(reported: Reading<SafetyTag>): string | null {
   // The check question names self-harm among its signs, so a yes to it may mean that.
-  if (has(reported, 'selfHarm') || text.trim() === CHECK_ANSWERS.warning) {
-    return SAFETY_REPLY_WITH_CRISIS_LINE;
-  }
+  const isAboutSelfHarm =
+    has(reported, 'selfHarm') ||
+    showsAny(reported, HINTS_OF_SELF_HARM) ||
+    reported.typed.trim() === CHECK_ANSWERS.warning;
+  if (isAboutSelfHarm) return SAFETY_REPLY_WITH_CRISIS_LINE;
 
-  const tags = new Set(reported.marks.map(({ tag }) => tag));
   const isWarning =
     has(reported, ...GRAVE_TAGS) ||
     hasAlarmingReading(reported) ||
-    COMBINATIONS.some(
-      (combination) =>
-        combination.felt.some((tag) => tags.has(tag)) && shows(reported, combination),
-    );
+    showsAny(reported, COMBINATIONS);
   return isWarning ? SAFETY_REPLY : null;
+}
+
+/** For a text that was read with a vocabulary that includes the safety one. */
+export function safetyReplyToReading(reading: Reading): string | null {
+  const reported = signsReportedIn(reading);
+  return replyToNamedSign(reported) ?? (addsUpToWarning(reported) ? SAFETY_REPLY : null);
+}
+
+/** The fixed reply if a message or a note reports a warning sign, or else null. */
+export function safetyReplyTo(text: string): string | null {
+  return safetyReplyToReading(reader.read(text));
+}
+
+/** A list of long-standing troubles is no emergency, however long it is. */
+export function safetyReplyToLimitations(text: string): string | null {
+  return replyToNamedSign(signsReportedIn(reader.read(text)));
 }

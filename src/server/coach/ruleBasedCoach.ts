@@ -1,8 +1,9 @@
 import type { CoachReply, CoachRequest } from '#core/api/coach.ts';
 import { has } from '#core/language/marks.ts';
+import { distinct } from '#core/lists.ts';
 import { awaitsClearance } from '#core/plan/preferences.ts';
-import { safetyReplyTo } from '#core/safety/warningSigns.ts';
-import { SAFETY_REPLY, SAFETY_REPLY_WITH_CRISIS_LINE } from '#core/safety/wording.ts';
+import { safetyReplyToReading } from '#core/safety/warningSigns.ts';
+import { SAFETY_REPLY_WITH_CRISIS_LINE } from '#core/safety/wording.ts';
 import type { Coach } from '#server/ports/Coach.ts';
 import { answerIn, combineRequests, heldRequests } from './openCheck.ts';
 import {
@@ -46,9 +47,6 @@ function replyToMessage(message: Message, request: CoachRequest): CoachReply {
   if (answer === 'warning') return replyOf('safety', SAFETY_REPLY_WITH_CRISIS_LINE);
 
   const understood = understand(message, request.preferences.clearedFor);
-  if (understood.kind === 'safety') {
-    return replyOf('safety', understood.isAboutMood ? SAFETY_REPLY_WITH_CRISIS_LINE : SAFETY_REPLY);
-  }
   if (understood.kind === 'check') return leftoverReply(understood.leftover, message);
   if (understood.kind === 'medical') {
     return medicalReply(understood.needsClearance, request.preferences);
@@ -70,9 +68,11 @@ function replyToMessage(message: Message, request: CoachRequest): CoachReply {
 function replyTo(request: CoachRequest): CoachReply {
   if (request.text === null) return planOnceChecked(ANY_WORKOUT, request);
 
-  const safetyReply = safetyReplyTo(request.text);
-  if (safetyReply !== null) return replyOf('safety', safetyReply);
-  return replyToMessage(readMessage(request.text), request);
+  const message = readMessage(request.text);
+  const safetyReply = distinct([message.asTyped, message.found])
+    .map(safetyReplyToReading)
+    .find(Boolean);
+  return safetyReply ? replyOf('safety', safetyReply) : replyToMessage(message, request);
 }
 
 export function ruleBasedCoach(): Coach {

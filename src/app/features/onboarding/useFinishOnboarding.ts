@@ -2,7 +2,7 @@ import { useSetAtom } from 'jotai';
 import { momentOf } from '#app/data/moment.ts';
 import { saveProfile, saveSchedule } from '#app/data/profile.ts';
 import { useAskForPlan } from '#app/state/coach/questions.ts';
-import { useNoteScreening } from '#app/state/coach/safety.ts';
+import { useLimitationsScreening } from '#app/state/coach/safety.ts';
 import { isNewcomerAtom } from '#app/state/profile.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
 import { useNotificationAccess } from '#app/state/tracking/reminders.ts';
@@ -15,7 +15,7 @@ export function useFinishOnboarding(): (draft: ProfileDraft) => Promise<void> {
   const { clock, crashes } = usePorts();
   const records = useRecords();
   const setIsNewcomer = useSetAtom(isNewcomerAtom);
-  const screenNote = useNoteScreening();
+  const screenLimitations = useLimitationsScreening();
   const notifications = useNotificationAccess();
   const askForPlan = useAskForPlan();
 
@@ -38,7 +38,7 @@ export function useFinishOnboarding(): (draft: ProfileDraft) => Promise<void> {
         });
       }
     });
-    await screenNote(draft.limitations);
+    await screenLimitations(draft.limitations);
     askForPlan();
 
     // Whoever chose a day expects its reminder, and may not have scrolled to the button.

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { saveProfile } from '#app/data/profile.ts';
-import { useNoteScreening } from '#app/state/coach/safety.ts';
+import { useLimitationsScreening } from '#app/state/coach/safety.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { useRecords } from '#app/state/services.ts';
 import { useAction } from '#app/state/useAction.ts';
@@ -22,7 +22,7 @@ interface Props {
 
 export function ProfileForm({ title, subtitle, Fields }: Props): ReactNode {
   const records = useRecords();
-  const screenNote = useNoteScreening();
+  const screenLimitations = useLimitationsScreening();
   const [opened] = useState(useAtomValue(profileAtom));
   const { control, handleSubmit, formState } = useForm({ defaultValues: draftOf(opened) });
 
@@ -30,7 +30,7 @@ export function ProfileForm({ title, subtitle, Fields }: Props): ReactNode {
     handleSubmit(async (draft) => {
       const changes = changedFields(opened, profileOf(draft));
       await saveProfile(records, changes);
-      await screenNote(changes.limitations ?? null);
+      await screenLimitations(changes.limitations ?? null);
     }),
   );
 

@@ -5,7 +5,7 @@ import { liveAtom } from '#app/state/liveAtom.ts';
 import { memberAtom } from '#app/state/memberAtom.ts';
 import { servicesAtom } from '#app/state/services.ts';
 import { todayAtom } from '#app/state/time.ts';
-import { safetyReplyTo } from '#core/safety/warningSigns.ts';
+import { safetyReplyTo, safetyReplyToLimitations } from '#core/safety/warningSigns.ts';
 
 /** While this is true, every way to a workout first asks about warning signs. */
 export const safetyHoldAtom = liveAtom(['safetyHold', 'chatMessage'], (records, get) =>
@@ -20,11 +20,21 @@ const showSafetyNoticeAtom = atom(null, async (get, set, reply: string) => {
   await placeSafetyHold(get(servicesAtom).records, get(todayAtom));
 });
 
-/** Reads a note that was just saved, and shows the safety notice if it holds a warning sign. */
-export function useNoteScreening(): (note: string | null) => Promise<void> {
+type Screening = (text: string | null) => Promise<void>;
+
+function useScreening(replyTo: (text: string) => string | null): Screening {
   const showNotice = useSetAtom(showSafetyNoticeAtom);
-  return async (note) => {
-    const reply = note && safetyReplyTo(note);
+  return async (text) => {
+    const reply = text && replyTo(text);
     if (reply) await showNotice(reply);
   };
+}
+
+/** Reads a note that was just saved, and shows the safety notice if it holds a warning sign. */
+export function useNoteScreening(): Screening {
+  return useScreening(safetyReplyTo);
+}
+
+export function useLimitationsScreening(): Screening {
+  return useScreening(safetyReplyToLimitations);
 }

@@ -25,7 +25,7 @@ export const CONDITION_WORDS = {
       expecting baby|twins|first|second, baby +due|on, prenatal, antenatal`,
     heart: `heart +condition|conditions|disease|failure|attack|attacks|problem|problems|issue|issues|trouble
       heart +murmur|valve|surgery|block|defect|op|bypass, bad|weak|enlarged|dodgy|open|dicky +heart|ticker
-      cardiac, cardiologist, cardiomyopathy, coronary, angina, afib, a +fib, af, atrial, arrhythmia, svt
+      cardiac, cardiologist, cardiomyopathy, coronary, angina, afib, a +fib, ^ af, have|got|in|with|and|paroxysmal|permanent +af, atrial, arrhythmia, svt
       tachycardia, irregular heart|heartbeat, pacemaker, icd, defibrillator, stent, stents, cabg, chf, cad
       chd, ihd, hcm, mi, nstemi, stemi, triple|double|quadruple bypass, aortic stenosis?, mitral valve? prolapse?
       valve replacement|replaced, leaky +heart? +valve, myocarditis, myocardial, angioplasty, aneurysm`,
@@ -37,7 +37,8 @@ export const CONDITION_WORDS = {
     repaired, replaced, replacement, reconstruction, removed, removal, hysterectomy, mastectomy,
     lumpectomy, cholecystectomy, appendectomy, laparoscopy, laparoscopic, discectomy, laminectomy,
     fusion, c +section, caesarean, cesarean, gastric sleeve|bypass, tummy tuck, transplant, tkr, thr,
-    gallbladder|appendix|tonsils taken? out, gave birth, had baby, postpartum, stitches, staples, postop`,
+    gallbladder|appendix|tonsils taken? out, gave birth, had baby, postpartum, stitches, staples, postop
+    scope, scoped, arthroscopic, meniscectomy, ablation, bypass, sleeve +done|op|surgery, resection, amputation, graft, biopsy +done, under +the +knife`,
 
   recent: `recent, recently, just +had, last +week|month|monday|tuesday|wednesday|thursday|friday,
     yesterday, day|days|week|weeks|wk|wks|fortnight +ago|post|out|since|after|postpartum|postop,

@@ -15,7 +15,15 @@ export const EMERGENCIES = {
     bear +hug .. not, angina .. bad|today|now|playing, pulse|heart|heartbeat .. drop~|cut~ +out, heartburn|indigestion like never
     chess +pain|pains|pressure|tightness, my +chess +hurts|is|feels, heart +a +tack
     heart .. out of me
-    same feeling|pain|thing|sensation .. before|when .. stent|stents|attack|bypass`,
+    same feeling|pain|thing|sensation .. before|when .. stent|stents|attack|bypass
+    crushing +feeling|sensation|pain|pressure|weight, bra .. crushing|squeezing|strangling
+    bear +hugged, a +squeezing $, colour|color of putty|ash|chalk|paper, back .. tearing|ripping +in|apart, down +both +arms
+    ticker|tickers|heart|hearts playing|acting +up, standing|sitting|sat|kneeling +on +me .. collarbones|ribs|breathe, sleep~|slept|propped +up? +on +#|three|four|five +pillows
+    elephant +on +me|my
+    same +as +when|before|my .. clot|attack|stroke|stent|dvt|pancreatitis, like +when +i +had .. clot|attack|stroke|dvt|pancreatitis
+    pacemaker|icd|defib|defibrillator .. kicked|zapped|fired|beeping, feeling .. before +his|her|my +coronary|heart|stroke
+    tearing|ripping +pain|feeling|sensation
+    heat|hear +attack, chest +pin|pan|pane|pines`,
 
   breathingSign: `
     cannot|barely|hardly to? breathe|breath, not +breathing, stop~ +breathing, not able to breathe
@@ -26,7 +34,7 @@ export const EMERGENCIES = {
     breathing|breaths laboured|labored|shallow|difficult|weird|funny|noisy|rattly|raspy|bad|strange
     breathing +is|feels|getting hard|harder|tight|worse|off|wrong, laboured|labored|shallow breathing
     gasp~, suffocate~, choking, not enough air|oxygen, not get~ any? air, through a straw, air hunger
-    like i am drowning, cannot fill lungs, inhaler .. not|nothing, air not .. in, sob at|on
+    like i am drowning, cannot fill lungs, inhaler|inhalers .. not|nothing, air not .. in, sob at|on
     cannot finish|complete|say|speak|manage .. sentence|sentences, too breathless to
     pain|hurts|stabbing|stabs when|if|as|time i? breathe|breath|inhale|breathing
     pain|hurts|stabbing .. deep breath, every|each breath
@@ -39,7 +47,11 @@ export const EMERGENCIES = {
     turn~|going|gone|went +blue, cannot get|catch wind|puff
     smother~, cannot +breed $, cannot catch my breast|bread
     air not enter~|come|coming, lack of air, miss~|lack~ the? air, fingers|fingertips|nails|lips +are|is|went|turned|going +blue
-    noise|sound .. when .. breathe~, not .. easier to breathe, gulping like, stridor`,
+    noise|sound .. when .. breathe~, not .. easier to breathe, gulping like, stridor
+    cannot .. end +of +a +sentence
+    catch|stab|stitch|pain +when +i +breathe|inhale
+    breathe~ +through +a? +wet|damp|thick|treacle|mud|cotton, cannot +get +enough +in
+    heaving|panting|struggling +for +air|breath`,
 
   faintingSign: `
     fainted, fainting, faints, feinted, feel~|am|went|came|bit|and|over faint|feint, ^ faint $
@@ -64,7 +76,16 @@ export const EMERGENCIES = {
     room|world|everything +fades|fading|faded, stood +up .. and woke, woke +up .. on top of me, staring +through|blankly, he|she|and not answer|answering|respond me? $, keep~ dozing|drifting +off .. not, not +recall
     fell|fall|falling +out +in|at +church|work|the, i +done? +fell +out $, one minute .. and next
     lost|lose|losing the? conscience|senses|knowledge, senseless, next i knew, sprinkled|splashed water
-    one second|moment|minute i was .. next, next i was .. down|floor|ground, world|everything became black|dark, found myself on .. floor|ground|carpet|lawn`,
+    one second|moment|minute i was .. next, next i was .. down|floor|ground, world|everything became black|dark, found myself on .. floor|ground|carpet|lawn
+    stand|stood .. lights +go|went +out, then|next +i +was +on +the +floor|ground, not +remember +the +rest, lost +about|like|nearly? +#|five|ten|fifteen|twenty +minutes|mins .. ground|floor, world|room keep|keeps|kept sliding|slipping|tipping|lurching
+    fanning|reviving|slapping +me, one +second|moment|minute +i +was
+    lights +went +out +for
+    or +i +would +have +gone|fallen|passed|fainted, or +id +have +gone|fallen|passed|fainted
+    lost|lose|losing +a? +chunk|chunks|bit|patch +of +time, woke +up .. verge|ditch|hedge|barrier
+    floor|ground|pavement +came|rushed +up, not +remember +landing|hitting|going +down? $, legs +folded
+    am +going +under $
+    stay|staying|remain|keep +conscious
+    lost +a +few|couple +of? +seconds|minutes +while|at|driving, found +me +on +the +landing|stairs|lawn|drive|path|tiles|bathroom|kitchen, could|might|about +to? +drop|collapse|keel +any`,
 
   strokeSign: `
     slur~, gibberish, garbled, incoherent, delirious, disoriented, disorientated, hallucinate~
@@ -75,7 +96,7 @@ export const EMERGENCIES = {
     cannot|trouble|struggling|difficulty to? speak~|talk~ properly|clearly|right|normally? $
     cannot speak|talk properly|clearly|right|normally, sound~|walking|acting like? i? drunk
     not|cannot know|remember|sure where|who i|he|she +am|is|was, he|she|and|mum|mom|dad|husband|wife not|cannot know|remember what day
-    not|cannot recognise~|recognize~ me|us|anyone, cannot remember .. name, cannot +smile
+    he|she|mum|mom|dad|husband|wife|and not|cannot recognise~|recognize~ me|us|anyone, cannot remember .. name, cannot +smile
     cannot lift|raise|move +his|her +left|right? +arm|leg, cannot walk straight, veering, cannot feel my|his|her
     cannot understand .. people|anyone|saying, convulse~, convulsion, convulsions, is|was|started +fitting
     having|had +a +fit, foaming, jerking and, body jerking, seeing things, lost|no coordination +in|on
@@ -90,7 +111,12 @@ export const EMERGENCIES = {
     cannot to? use his|her|my +right|left +arm|leg|hand|side, not speaking|talking properly|clearly|right, arm|hand|leg|fingers not lift|grip|move|work .. since, fingers|hand|arm|leg +have|has? +quit|packed
     left|right +half|side +of +me
     lost|lose|losing +my|his|her +speech|words|sight|vision, lost the use|ability
-    ask~ the same questions|thing`,
+    ask~ the same questions|thing
+    walking|talking like .. drunk|pints|drinking|sailor, something +else +came +out, run~|dribble~ +down +my +chin, cannot +work +my +hand|arm|leg|fingers|mouth, feel~ drunk
+    bang|pop|snap|explosion|burst|exploded|popped +in|inside +my +head|skull|brain
+    writing|writings|handwriting .. scribble|scrawl|illegible
+    lost +all? +my +nouns|language|vocabulary, ceased|refuses|refused|refusing +to +obey|move|respond|work +and|since|me? $
+    listing|leaning|drifting|pulling|falling|lurching +to +the|one +left|right|side`,
 
   bellySign: `
     jaundice, jaundiced, i|he|she|me look~|gone|turned|turning|going|am yellow|yellowish|orange
@@ -98,10 +124,11 @@ export const EMERGENCIES = {
     vomit~|sick .. faeces|feces|poo|poop, hernia|bulge .. not .. back
     whites of .. eyes, eyes|skin .. custard|banana|lemon|simpson|simpsons|highlighter|mustard|minion, poo|poop|stool|stools .. tarmac|liquorice|licorice|coal|oil|cement|plaster
     boring|bores|drilling|skewer~ .. through, through to .. spine|shoulder, wrung +out .. stomach|gut|guts
-    sick|vomit|puke .. brown|gritty|green|grainy, simpsons +character, look~ like .. simpson|simpsons|minion|banana`,
+    sick|vomit|puke .. brown|gritty|green|grainy, simpsons +character, look~ like .. simpson|simpsons|minion|banana
+    rolling +on|around +the +floor +with|in`,
 
   fluidsSign: `
-    cannot|not|barely|hardly|struggling to? able? to? keep~|kept|hold~|held .. down
+    cannot|not|no|barely|hardly|struggling to? able? to? keep~|kept|hold~|held .. down
     nothing will? stay~ +down|in, not stay~ +down, kept|keep~ nothing down
     everything|water|sips|anything .. come|comes|coming|came straight|right? back? +up
     not|barely|hardly|stopped peed|weed|urinated|peeing|weeing|urinating|pissed
@@ -114,33 +141,47 @@ export const EMERGENCIES = {
     remember|know .. last .. pee|peed|wee|weed|loo|toilet|urinated, not .. pee|wee|weed|peed since|all|in|for|today, eyes sunken, sunken eyes, tongue stuck|sticks|sticking
     skin .. stays|tents .. pinch~|up, pinch~ .. stays, no tears, dry +as .. not .. pee|wee
     cannot keep|hold .. water|fluids|liquids|anything|food +in, cannot keep .. of water
-    pills|tablets .. come|came|coming back +up? $`,
+    pills|tablets .. come|came|coming back +up? $
+    last +wee|pee|piss +was +yesterday|two|on|last
+    water|sip|sips|teaspoon|spoonful .. bounces|bouncing, day +#|two|three|four|five +of .. vomiting|puking|sickness|throwing
+    urine|wee|pee .. syrup|treacle|mud, every +sip`,
 
   sugarSign: `
     hypo, hypos, hypoing, hypoglycemic, hypoglycaemic, low +blood? +sugar|sugars|glucose
     sugar|sugars|glucose|bg|bs|bgl too|way|dangerously? low|crash~|drop~|plummet~|tank~|falling
     dexcom|libre|cgm|meter|glucometer|sensor|monitor .. low|lo|alarm~|hi, ketones, fruity breath
     breath smells .. fruity|pear|acetone
-    juice|glucose|jelly|sweets|dextrose .. not .. work~|help~|bring~|come|coming|rising, glucagon, urgent low`,
+    juice|glucose|jelly|sweets|dextrose .. not .. work~|help~|bring~|come|coming|rising, glucagon, urgent low
+    glucose|sugar +alarm|alert
+    am|gone|keep|been +going +low $, am|gone|keep|been +going +low +and|again|fast
+    sugar|sugars|glucose|levels +not +come|coming|go|going|stay|staying +back? +up`,
 
   allergySign: `
     cannot|barely|hardly to? swallow, hard|difficult|struggling|struggle to swallow
     trouble|difficulty|problems swallowing, swallowing hard|difficult|harder
     used|use|using|need~|took|gave|grab~ .. epipen|epi, having .. allergic|bad reaction, anaphylactic
-    throat .. closing|narrowing|shrinking|pinhole, tongue .. fill~|fit .. mouth, lips .. sausage|sausages|duck|filler|fillers|trout, eyes .. shut .. swell~|swollen, cannot .. own spit|saliva`,
+    throat .. closing|narrowing|shrinking|pinhole, tongue .. fill~|fit .. mouth, lips .. sausage|sausages|duck|filler|fillers|trout, eyes .. shut .. swell~|swollen, cannot .. own spit|saliva
+    rash .. not +fade~|blanch~`,
 
   sightSign: `
     see~ +double, see~ +two +of, double +vision, went|gone|going +blind, blind +in|spot
     cannot|barely|hardly see properly|straight|clearly|anything? $, cannot|barely|hardly see out|from
-    cannot see properly|straight|clearly, everything|everythings|things|world|it|text blurry|blurred
-    everything|everythings fuzzy|hazy|double, flashing lights, flashes of light, floaters
+    cannot see properly|straight|clearly, everything|things|world|it|text blurry|blurred
+    everything fuzzy|hazy|double, flashing lights, flashes of light, floaters
     curtain|shadow|veil .. over|across .. eye|vision, only see half, zig zag lines, halos
     black|dark|new|floating +specks|dots|blobs|spots|squiggles|flecks|threads, lightning +flashes|streaks|bolts, shower of .. specks|dots|sparks|spots, see~ flashes|sparks|cobwebs|soot
     smudge|blob|patch|shadow|hole|spot|blank|blur .. look|see|vision|sight|view, middle|centre|center of .. look|see|vision|sight, lines .. wavy|bent|wonky|wiggly
     half .. missing|gone|blank .. see|look, only see|seeing .. half|shapes|light, looking through .. fog|frosted|vaseline|water|tunnel|veil|curtain|gauze, two of everything|everyone
     shutter|blind|shade|curtain .. down .. eye, eye .. stopped working
     tv|everything|everyone|things .. twin|twins|doubled|double, through .. cobwebs|smoke|mist|haze, red .. vision|sight, walking|bumping into .. side|left|right $
-    half of everything`,
+    half of everything
+    smudged, grey|gray|dark|black +veil|curtain|patch|shadow, blank|blind +patch|area|bit, frames|lines|edges|everything|things|walls look~ wavy|bent|wonky|warped|distorted|crooked, half .. vision|sight|view
+    shade|blind|shutter .. over +one|my +left|right? +eye
+    left|right|top|bottom|one +half|side +of .. screen|everything|page|room|world|things
+    seeing +two +roads|lanes|screens|tellys|tvs|faces|cars|heads
+    there +are|were +two|2 +tellys|tvs|moons|clocks, there +are +two +of +everything|everyone|you|him|her, just|all +squiggles|shapes|scribbles
+    lines +have? +gone +bendy|wavy|crooked, straight +lines +have? +gone, fireworks|sparks|sparkles|lightning .. eye|eyes|vision, middle|half +of +the +page|screen|clock|telly +is +missing|gone
+    eye|eyes +see|sees|seeing +nothing, sights +gone|away|went, tunnels|tunnelling|tunneling +in`,
 
   bleedingSign: `
     cough~|spit~|spat|hack~|pass~|pissing .. blood, blood .. toilet|bowl|pan|loo|phlegm|sick|spit
@@ -154,7 +195,11 @@ export const EMERGENCIES = {
     tarry, jet +black, crime|murder +scene, gash, deep +cut, pumping .. blood|out $, sick|vomit|puke|bowl .. like .. coffee|soil
     like +the? +grounds, full of red, commode .. red|blood
     leg|foot|arm|hand .. cold and white|blue|pale
-    pumping|seeping|coming through .. towel|bandage|dressing`,
+    pumping|seeping|coming through .. towel|bandage|dressing
+    pass~ .. clots
+    toilet|bowl|pan|loo .. butcher|abattoir|massacre|horror
+    cough~|hack~|spit~|bring~|brought +up .. red|pink|rusty|scarlet
+    up +a? +load|lot|bit|some|fresh|bright? +of? +blood, load|mouthful|cup|cupful +of +blood`,
 
   injurySign: `
     concussed, bone .. sticking|poking, think|sure|might|may|probably .. broken|broke|fractured .. arm|leg|wrist|ankle|hip|rib|ribs|foot|bone|something
@@ -163,7 +208,8 @@ export const EMERGENCIES = {
     on .. floor|ground and? i? cannot get back? up $
     onto|on +my +head .. drowsy|sleepy|sick|dizzy, fell|came|went|landed|fallen .. onto +my +head, ladder|stairs|bike|horse .. onto|on +my +head, head +first, egg|lump|dent on .. head|forehead|skull|temple
     pupil .. bigger|larger|different, pupils .. uneven|different|sizes, fluid|liquid .. from|out .. ear|nose, foot|leg|arm|wrist .. pointing|facing|bent .. wrong, been on the floor for|since
-    headfirst`,
+    headfirst
+    ^ i +cannot +get +off +the +floor|ground $`,
 
   spineSign: `
     wet|wetting|soiled|soiling|pooed|pooped|messed|peed|weed +myself|himself|herself
@@ -174,7 +220,12 @@ export const EMERGENCIES = {
     bladder|bowels .. let +go, bladder full .. nothing|cannot, both legs .. numb|dead|weak|tingling|buckle~
     dead|numb +to +the +touch, numb|dead|nothing .. waist +down, below .. waist .. numb|dead
     pee|wee|urine|pipi +escapes, not feel .. where i sit
-    cannot feel them`,
+    cannot feel them
+    legs gone|went|are +dead|numb +since|after|and
+    cannot +tell|feel +when .. weeing|peeing|going|need, pop|snap|crack +in +my +spine|neck|head|chest
+    no +sensation|feeling +underneath|below|down|between
+    wet|wetting|soiled +the|my +bed, cannot +start +a|to +wee|pee|weeing|peeing, nothing|no|not .. down +below|there .. feeling|sensation
+    not +feel +nothing|anything +in|down|below|from, urine|pee|wee +goes|comes|runs +out? +by|on|without`,
 
   overdoseSign: `
     overdose~, od, oded, took|taken|injected|had|gave|given|did|done .. double|triple +dose|shot|jab
@@ -197,63 +248,25 @@ export const EMERGENCIES = {
     washed .. down with .. vodka|whisky|wine|gin, took|taken all .. pills|tablets|meds|insulin, took|taken the lot, took|taken +# +paracetamol|tylenol|pills|tablets .. once
     had|took|taken|injected|got|given|used +double|triple +#|the|my|what, had|took|taken|injected +double|triple $, both did|gave .. injection|shot|jab
     read|measured|drew|dialled|dialed|calculated .. syringe|dose|pen|units|label wrong, misread .. syringe|dose|label|pen|vial, put|pushed|drew .. whole|entire +vial|pen|syringe
-    times +stronger, twice as strong, double +the? +strength|concentration, stronger .. same amount|units|dose, took|taken|swallowed about|like|around? +10|12|15|16|20|24|25|30|32|40|50|60 .. tylenol|paracetamol|pills|tablets|ibuprofen|aspirin|codeine
+    times +stronger, twice as strong, double +the? +strength|concentration, stronger .. same amount|units|dose
     took|taken|swallowed .. box|bottle|packet|pack|strip of, used|took|injected .. husband|wife|partner|husbands|wifes .. instead, insulin instead, decimal .. wrong
     dialled|dialed|drew|injected|took .. clicks|units|mg instead, found|grabbed|took .. pen .. puncture|needle|mark|clicked, puncture mark
     fistful|mouthful|fist|heap|pile of .. pills|tablets, pills|tablets .. with .. vodka|whisky|whiskey|gin, did it #|two|three|four|five times .. went|in
     injected|took|taken|had +#|two|three|four|five|ten +times what|more|as, weekly .. every +day|morning|night, weekly .. daily
     already .. shot|jab|dose|injection and did|took|gave .. more|another|again
     all .. medicine|medication|doses|pens .. one|once time?, swallowed .. gliclazide|metformin|insulin|paracetamol|tylenol|medicine|medication|meds, jabbed|injected .. on top of .. own, took|taken to +many|much .. pills|tablets
-    gave|sent|dispensed me .. instead of # .. noticed|injected|took|used, gave|sent|dispensed me +# s|mg? instead`,
+    gave|sent|dispensed me .. instead of # .. noticed|injected|took|used, gave|sent|dispensed me +# s|mg? instead
+    used|took|injected|did|had|picked +the|a +# +mg? +pen? +instead +of +the|my +0.25|0.5|2.5|5|1
+    they|them +all|both +went +in
+    the|a|my +double|triple +dose $, injecting|jabbing +daily|nightly, swallowed +everything, taking +#|ten|twenty|thirty +laxatives, used|took +my .. # +and +i +am +on +2.5|0.25|5|0.5
+    dialled|dialed|turned|wound .. max|maximum|top .. accident|mistake`,
 
   callForHelp: `
     ambulance, paramedic, paramedics, call~|ring|rang|dial~|phone~ +911|999|112|000|111
     medical emergency, is +an +emergency, this +an +emergency, ^ emergency $, ^ sos $
-    should|need|do .. go|get to er|hospital|emergency|urgent, should|need|do .. to a and e`,
-
-  selfHarm: `
-    suicide, suicidal, unalive~, sewerslide, self +delete|deleting, kill~|top|topping|hang~|off|drown~|shoot~ +myself|himself|herself
-    end~|take|taking +my|his|her +own? +life, end~ +it +all, end~ +it|things|everything $
-    end~ +it +tonight|today|soon, self +harm~|injury, selfharm~, harm~|cutting|burning +myself
-    want~|urge|urges|thinking|thoughts|thought|tempted|plan~|like|going .. hurt~|cut|punish~ +myself
-    hurt~|cut|burned|burnt +myself .. purpose|again|deliberately, been hurting +myself, cutting again
-    want~|ready|deserve|like to +die, want~ to be dead, wish~ .. dead|died|die, rather +be? +dead|die
-    better +off +dead, better +off? without +me, better off if i, easier|better if i not|died|was|were here|around|gone|alive|dead
-    not want~ to live|exist $, not want~ to live|exist|go|carry on? anymore|any, not want~ to be alive|here|around
-    not want~ to wake +up, wish~|hope~|hoping|pray~|rather .. not|never wake|woke, sleep and not|never wake
-    not care if i .. die|died|live|wake|woke, wish~ .. never .. born, wish~ i not here|alive|exist|around
-    no|not|what .. point|reason in|of|to? living|live|alive|life|existing, no|not .. point|reason .. anymore
-    no|not|what .. point|reason in|of|to? going|carrying|go|carry +on, no|not .. point|reason .. being|be here
-    nothing left? to live for, life not worth, not worth living, tired|sick|done of|with living|life|alive
-    cannot go|carry +on +anymore|any|like|living, cannot go +on $, want~ to disappear|vanish
-    want~ it|everything all? to end|stop|over, nobody|one|anyone would|will .. miss|notice|care
-    not +be +here|around .. longer|tomorrow|soon|week|month, burden to|on, am burden, goodbye|suicide note|notes|letter|letters
-    said|saying my goodbyes, written|wrote .. note|letters .. family|kids|everyone, sleep forever
-    saving|saved|stockpile~|hoard~|counted|counting|lined up|out? .. pills|tablets, pills|tablets .. lined|counted
-    take|taking|swallow~|inject~ +all .. pills|tablets|insulin|pens|meds, jump~ off|from .. bridge|roof|building|cliff
-    step~|jump~|walk~|throw~ .. front of .. train|bus|car|truck|lorry, drive~|crash~ .. into|off .. wall|tree|bridge|cliff
-    do~ something stupid|silly|drastic, not safe .. myself|own|alone, not trust myself, give~|given up on life
-    no way out, dark thoughts, thinking|thoughts|think about|of death|dying, not being here|around|alive anymore
-    make|making|made +myself +sick|vomit|throw|puke, purging, starving +myself
-    not plan~|intend~|expect~|going on|to be|being +around|alive, not plan~|intend~|expect~ on|to be|being +here, not +be +around +after|for|by|to|much, after|when|once i +am +gone|dead
-    written|wrote|left +the|my +letters|note|notes, put~|got|getting affairs in order, give~|given|gave away .. things|stuff|belongings|possessions, give~|given|gave .. things|stuff|belongings away
-    steer~|swerve~|veer~|turn~ .. into .. barrier|traffic|lorry|truck|wall|tree|river|oncoming, walk~ into the sea|ocean|river|traffic, step~ off .. platform|edge|roof|bridge|ledge
-    standing|stood|sat|sitting on|at .. bridge|ledge|tracks|cliff .. thinking, bought|got|have +a|the +rope|noose, picked|chosen|set +a|the +date +and .. how|way|method, know how i .. do it
-    punish~ +myself, cut|cutting|burned|burnt|scratched .. arms|wrists|thighs|legs .. again|purpose|night, slit, last message|goodbye, goodbye forever|everyone|world, life insurance
-    not see|have .. future, not deserve to live|exist|eat|be, stop existing, not exist anymore, never +wake +up, not +wake +up +tomorrow|again, be +a +relief if, relief to .. die|dead|gone
-    make|want~ .. pain|it to? stop .. forever|good|permanently, check~ +out .. permanently|good, be with .. heaven, join .. late|heaven, world .. without +me, happier|easier|fine|manage without +me
-    all be over soon, no +reason to .. stay|going|on, done +with +everything|it +all? $, cannot do this anymore|life, cannot take it|this|much anymore|more
-    not want~ to see +next|another|tomorrow, not +be +here +for|by +christmas|summer|then, be +rid +of +me, rid of the burden, get|have the insurance, worked out how $, have +a +plan +and .. means|date|pills
-    stood|standing|sat|sitting|went|drove|walked on|at|to +the|a +bridge|ledge|tracks|cliff|overpass|roof|edge .. hour|night|deciding|thinking|wondering|looking|ages, woke up anyway, sorry|disappointed|gutted|sad .. woke +up $
-    loaded .. gun, my +gun, gun .. head|mouth, not +mind +if i .. die|died|wake, lethal, how many .. to kill|die|overdose, enough .. to kill|die|end|finish, painless way, wish~ .. bus|truck|car .. hit
-    not want~ to do life, not +long +for +this +world, ready to go .. forever|permanently, tonight is the night, this is goodbye, want~ out of .. life, no +one .. find me, thinking|thought|thoughts|think about|of ending +it|things|everything, want~|going to end +it|things|everything
-    tell .. i +loved, to +not +exist, not +to +exist, scared|afraid|frightened of what i might|will|could do, how peaceful|easy|nice .. die|dead|exist|disappear
-    get|got|fetch|bought|holding|have|tied +the|a +rope|noose|gun|razor|razors|blade|blades, do~ myself in, do~ away with myself, end myself|me, final exit
-    not hear from me, hoping|hoped it would be enough, want my heart to give|stop
-    keep +myself +safe, tired|sick|done of|with existing, picked|chosen|chose +the|a +date|day +and .. not, not need .. where i am
-    the means and plan, a plan and the means, not that i|ill will? be here|around
-    sitting|sat|here|alone .. with .. gun|pistol|rifle|shotgun|revolver|pills|rope|razor, hoping|hope|wish|wishing|pray~ my heart .. stop~|give~|quit~, eat a bullet, blow my brains|head, engine|car running .. garage
-    for|to +punish +me, burned|burnt|cut|hurt .. on|by +purpose, how easy it would be to just? go|jump|step|steer|walk|swerve|let|take`,
+    should|need|do .. go|get to er|hospital|emergency|urgent, should|need|do .. to a and e
+    ^ call|get|send|fetch +someone|somebody|help $, ^ call|get|fetch +a|the +doctor $, ^ somebody|someone +help, help +me +i +cannot +move|get|see|feel|stand, ^ 911|999 $
+    something +is? +very|really|seriously|badly|terribly|horribly +wrong, never +felt|been +this|so +ill|sick|bad|unwell|awful|poorly, he|she|i|am|is|look gone|went|turned? +a +terrible|awful|dreadful|funny|horrible|strange +colour|color $`,
 } as const;
 
 /** Named conditions. Each is an emergency unless it is old history or a question in general. */

@@ -5,8 +5,9 @@ export const READINGS = {
     watch|fitbit|garmin says|said|shows|showing|reads +# $, watch|fitbit|garmin says|said|shows|showing|reads +# +and|while|at`,
   sugarReading: `sugar|sugars|glucose|bg|bs|bgl|dexcom|libre|cgm|glucometer|meter .. #, # +mmol,
     # +mg +dl, finger prick|stick .. #
+    # .. arrow|arrows +down
     sensor says|saying|reads|showing #`,
   pressureReading: `bp|pressure|cuff|systolic .. #, # +over +#`,
   temperatureReading: `temp|temperature|fever|thermometer .. #, # f|c|degree|degrees? +fever|temp|temperature`,
-  oxygenReading: `oxygen|o2|sats|spo|oximeter|saturation .. #, pulse ox .. #`,
+  oxygenReading: `oxygen|o2|sats|spo|oximeter|saturation .. #, oxygen|oximeter .. says|reads|shows|showing|reading #, pulse ox .. #`,
 } as const;

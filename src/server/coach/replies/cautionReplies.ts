@@ -1,6 +1,6 @@
 import type { CoachReply } from '#core/api/coach.ts';
 import { asTyped, clausesOf, overlaps } from '#core/language/marks.ts';
-import type { ClearanceReason } from '#core/limits/limits.ts';
+import { NO_LIMITS, type ClearanceReason } from '#core/limits/limits.ts';
 import type { Preferences } from '#core/plan/preferences.ts';
 import { CHECK_ANSWERS, CHECK_QUESTION, CRISIS_LINE } from '#core/safety/wording.ts';
 import { listed } from '#core/words.ts';
@@ -37,7 +37,10 @@ export function checkReply(opening: string, closing = ''): CoachReply {
 export function leftoverReply(leftover: Leftover | null, { found }: Message): CoachReply {
   if (!leftover) return checkReply(CHECK_OPENINGS.unreadable);
   if (leftover.cause === 'mood') {
-    return checkReply('That sounds hard, and I cannot tell how hard.', `\n\n${CRISIS_LINE}`);
+    return checkReply(
+      'That sounds heavy, and I want to be sure that you are safe.',
+      `\n\n${CRISIS_LINE}`,
+    );
   }
 
   const clause = clausesOf(found).find((span) => overlaps(span, leftover.span)) ?? leftover.span;
@@ -57,9 +60,9 @@ export function medicalReply(
 ): CoachReply {
   if (reasons.length === 0) return replyOf('medical', MEDICAL_REPLY);
 
-  const needsClearance = [...new Set([...limits.needsClearance, ...reasons])];
-  const isNews = needsClearance.length > limits.needsClearance.length;
-  const change = { limits: { ...limits, needsClearance } };
+  const needsClearance = reasons.filter((reason) => !limits.needsClearance.includes(reason));
+  const isNews = needsClearance.length > 0;
+  const change = { limits: { ...NO_LIMITS, needsClearance } };
   return replyOf(
     'medical',
     `${needsClinician(reasons)} I cannot give medical advice, so please ask them first, and make sure that your prescriber knows too.`,

@@ -1,6 +1,7 @@
 import type { CoachRequest } from '#core/api/coach.ts';
 import type { Offer } from '#core/coach/conversation.ts';
 import { has, inSameSentence, marksOf, wordsOf } from '#core/language/marks.ts';
+import { NO_LIMITS } from '#core/limits/limits.ts';
 import type { Preferences } from '#core/plan/preferences.ts';
 import { WEEKDAYS, type Weekday } from '#core/time/day.ts';
 import { WEEKDAY_NAMES } from '#core/time/format.ts';
@@ -33,7 +34,7 @@ const hideMoves: Offering = ({ wishes, isForGood }, { hiddenMoves }) => {
   if (!isForGood || moves.length === 0) return null;
   return {
     label: `Always leave out ${listed(moves.map(moveWords))}`,
-    change: { hiddenMoves: [...hiddenMoves, ...moves] },
+    change: { hiddenMoves: moves },
   };
 };
 
@@ -42,7 +43,7 @@ const saveGear: Offering = ({ wishes, reading, isForGood }, { gear }) => {
   if (added.length === 0 || !(isForGood || has(reading, 'acquired'))) return null;
   return {
     label: `Add the ${listed(added.map((item) => GEAR_WORDS[item]))} to my equipment`,
-    change: { gear: [...gear, ...added] },
+    change: { gear: added },
   };
 };
 
@@ -59,12 +60,12 @@ const markDays: Offering = ({ wishes, reading, isForGood }, { lowDays, busyDays 
   const added = newIn(days, busy.length > 0 ? busyDays : lowDays);
   if (added.length === 0) return null;
   if (busy.length > 0) {
-    return { label: `Keep ${dayWords(added)} free`, change: { busyDays: [...busyDays, ...added] } };
+    return { label: `Keep ${dayWords(added)} free`, change: { busyDays: added } };
   }
   if (wishes.effort !== 'lighter') return null;
   return {
     label: `Mark ${dayWords(added)} as low days`,
-    change: { lowDays: [...lowDays, ...added] },
+    change: { lowDays: added },
   };
 };
 
@@ -85,15 +86,18 @@ const saveLimits: Offering = ({ wishes: { protect, position }, isForGood }, { li
   if (joints.length > 0) {
     return {
       label: `Always go easy on my ${jointWords(joints)}`,
-      change: { limits: { ...limits, protect: [...limits.protect, ...joints] } },
+      change: { limits: { ...NO_LIMITS, protect: joints } },
     };
   }
 
   if (position === 'seated' && limits.position !== 'seated') {
-    return { label: 'Always keep me seated', change: { limits: { ...limits, position } } };
+    return { label: 'Always keep me seated', change: { limits: { ...NO_LIMITS, position } } };
   }
   if (position === 'no_floor' && limits.position === null) {
-    return { label: 'Always keep me off the floor', change: { limits: { ...limits, position } } };
+    return {
+      label: 'Always keep me off the floor',
+      change: { limits: { ...NO_LIMITS, position } },
+    };
   }
   return null;
 };

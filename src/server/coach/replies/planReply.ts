@@ -1,8 +1,10 @@
 import type { CoachReply, CoachRequest } from '#core/api/coach.ts';
+import type { Preferences } from '#core/plan/preferences.ts';
 import type { Wishes } from '#core/plan/wishes.ts';
 import { MAX_MINUTES, MIN_MINUTES } from '#core/plan/workout.ts';
 import { planWorkout } from '../programming/planWorkout.ts';
-import { statedOnly, type WorkoutRequest } from '../understanding/request.ts';
+import { LOW_ENERGY } from '../understanding/effort.ts';
+import { listOrNothing, statedOnly, type WorkoutRequest } from '../understanding/request.ts';
 import { mergeWishes, minutesFor, wishesForTheDay, withinPlanLengths } from './followUp.ts';
 import { replyOf, sentences, vary, type Wordings } from './reply.ts';
 import { keepsEveryWish, sayBack } from './sayBack.ts';
@@ -10,6 +12,8 @@ import { swapReply } from './swapReply.ts';
 
 const NEW_PLAN: Wordings = ['Here are', 'I have planned', 'This one is', 'I suggest'];
 const CHANGED_PLAN: Wordings = ['Now it is', 'That makes it', 'I have changed it to'];
+const LOW_DAY: Wordings = ['Some days are like that.', 'Thanks for turning up anyway.'];
+const WELCOME = 'Welcome. Here are';
 
 const OUT_OF_RANGE = `Plans run from ${MIN_MINUTES} to ${MAX_MINUTES} minutes.`;
 const LIMITS_COME_FIRST = 'I could not fit in everything you asked for and keep to your limits.';
@@ -20,6 +24,19 @@ const TOO_FEW_MOVES =
 function carriedOver(wishes: Wishes, stated: Wishes): Wishes {
   // A plain "lighter" may cut a round, which the old minutes would put back.
   return stated.effort === 'lighter' ? statedOnly({ ...wishes, minutes: undefined }) : wishes;
+}
+
+function isLow({ energy, effort }: Wishes): boolean {
+  return energy !== undefined && energy <= LOW_ENERGY && effort === 'lighter';
+}
+
+function isFirstPlan({ text, thread, history }: CoachRequest): boolean {
+  return text === null && thread.length === 0 && history.lastWorkoutOn === null;
+}
+
+/** Someone who has just typed their limits wants to hear that the plan keeps to them. */
+function savedWishes({ limits: { protect, position, lowImpact } }: Preferences): Wishes {
+  return { protect: listOrNothing(protect), position: position ?? undefined, lowImpact };
 }
 
 export function planReply(asked: WorkoutRequest, request: CoachRequest): CoachReply {
@@ -52,8 +69,10 @@ export function planReply(asked: WorkoutRequest, request: CoachRequest): CoachRe
   const isChanged = isAdjusted && Object.keys(stated).length > 0;
   const reply = sentences(
     minutes !== possibleMinutes && OUT_OF_RANGE,
-    vary(isChanged ? CHANGED_PLAN : NEW_PLAN, request),
-    `${sayBack(workout, understood)}.`,
+    isLow(stated) && vary(LOW_DAY, request),
+    isFirstPlan(request)
+      ? `${WELCOME} ${sayBack(workout, savedWishes(preferences))}.`
+      : `${vary(isChanged ? CHANGED_PLAN : NEW_PLAN, request)} ${sayBack(workout, understood)}.`,
     keepsEveryWish(workout, understood) ? reason : LIMITS_COME_FIRST,
   );
   return replyOf('plan', reply, { understood, plan: workout });

@@ -105,12 +105,23 @@ function schedule(request: CoachRequest): string {
   );
 }
 
+function strength(request: CoachRequest): string {
+  return request.history.lastWorkoutOn === null
+    ? 'After a few workouts, Strength in Progress will show how your reps and weights have changed.'
+    : `Strength, in Progress, compares your reps and weights with where you began. ${workouts(request)}`;
+}
+
 function progress(request: CoachRequest): string {
-  return sentences(workouts(request), streak(request), request.facts.weighIns && weight(request));
+  return sentences(
+    workouts(request),
+    request.facts.streakDays > 0 && streak(request),
+    request.facts.weighIns && weight(request),
+  );
 }
 
 export const RECORD_ANSWERS: Record<RecordTopic, (request: CoachRequest) => string> = {
   progress,
+  strength,
   workouts,
   streak: (request) => `${streak(request)} ${STREAK_RULE}`,
   steps,

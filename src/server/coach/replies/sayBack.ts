@@ -1,5 +1,6 @@
 import { findExercise } from '#core/catalog/catalog.ts';
 import type { Focus, Gear, Joint } from '#core/catalog/exercise.ts';
+import { isStrength } from '#core/catalog/groups.ts';
 import { JOINT_NAMES } from '#core/catalog/names.ts';
 import { mainMoves } from '#core/plan/plannedMoves.ts';
 import type { Wishes } from '#core/plan/wishes.ts';
@@ -9,12 +10,12 @@ import { listed } from '#core/words.ts';
 const EFFORTS = { lighter: 'gentler ', harder: 'harder ' } as const;
 
 const FOCUSES: Record<Focus, string> = {
-  upper: 'for your upper body',
-  lower: 'for your lower body',
-  core: 'for your core',
-  cardio: 'of cardio',
-  mobility: 'of stretching and mobility',
-  balance: 'of balance practice',
+  upper: 'upper body work',
+  lower: 'lower body work',
+  core: 'core work',
+  cardio: 'cardio',
+  mobility: 'stretching and mobility',
+  balance: 'balance practice',
 };
 
 const POSITIONS: Record<NonNullable<Wishes['position']>, string> = {
@@ -70,16 +71,22 @@ export function keepsEveryWish(workout: Workout, wishes: Wishes): boolean {
   );
 }
 
-/** "10 gentler minutes for your core, all seated, no planks" */
+function kindOf({ items }: Workout): string {
+  const moves = mainMoves(items);
+  const strength = moves.filter(({ exercise }) => isStrength(exercise));
+  return strength.length > moves.length / 2 ? 'strength work' : 'movement';
+}
+
+/** "10 minutes of gentler core work, all seated, no planks" */
 export function sayBack(workout: Workout, wishes: Wishes): string {
   const { effort, extra, equipment, protect, without, lowImpact } = wishes;
   const { focus, position, gear = [] } = keptBy(workout, wishes);
 
-  const count = `${extra ? 'an extra ' : ''}${workout.totalMinutes}`;
-  const minutes = `${count} ${effort ? EFFORTS[effort] : ''}minutes`;
+  const minutes = `${workout.totalMinutes} ${extra ? 'extra ' : ''}minutes`;
+  const kind = `${effort ? EFFORTS[effort] : ''}${focus ? FOCUSES[focus] : kindOf(workout)}`;
 
   return [
-    focus ? `${minutes} ${FOCUSES[focus]}` : minutes,
+    `${minutes} of ${kind}`,
     position && POSITIONS[position],
     gear.length > 0 && `with your ${listed(gear.map((item) => GEAR_WORDS[item]))}`,
     equipment?.length === 0 && 'no equipment',

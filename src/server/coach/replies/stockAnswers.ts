@@ -18,14 +18,14 @@ export const APP_ANSWERS: Record<AppTopic, string> = {
     'Tap Log injection on Today. The same card opens your log and your schedule, where you can ' +
     'edit either.',
   weightLog:
-    'Add a weight or a measurement in Progress, and swipe an entry to edit or delete it. Your goal ' +
-    'weight is in Settings, under Goals.',
+    'Add a weight or a measurement in Progress. To correct or delete one, open All weights and tap ' +
+    'the entry. Your goal weight is in Settings, under Goals.',
   steps:
     'Steps come from Apple Health or Health Connect, so a watch counts if it writes there. You can ' +
     'also choose Enter steps on the Steps screen. Your step goal is in Settings, under Goals.',
   water:
-    'Set a water goal in Settings, under Goals. Then tap + on Today to add a glass, or hold it to ' +
-    'remove one.',
+    'Set a water goal in Settings, under Goals. Then use the plus and minus buttons on Today to ' +
+    'add or remove a glass.',
   week:
     'The week on Today shows what you have done and what I suggest next: strength, gentle ' +
     'movement or rest. Your low days and weekly goal are in Settings, under Your week.',
@@ -39,8 +39,11 @@ export const APP_ANSWERS: Record<AppTopic, string> = {
     'Look in Settings under Limitations, Workouts and equipment, or Hidden moves. Every plan ' +
     'follows what you choose there.',
   player:
-    'During a workout you can pause, skip and turn the voice off. A video that has not loaded yet ' +
+    'During a workout you can pause, skip, swap a move or mute the voice. A video that has not loaded yet ' +
     'shows its written steps, so workouts also run offline.',
+  ratings:
+    "Your check-in shapes today's plan, and you can redo it with Change check-in on Today. A saved " +
+    'rating stays, but one alone changes little: your level moves after three alike in a row.',
   appearance: "The app follows your phone's own settings for text size and dark mode.",
   overview:
     'Tell me your time, your energy and anything sore, and I will plan a workout for you to review. ' +
@@ -58,6 +61,15 @@ export const TRAINING_ANSWERS: Record<TrainingTerm, string> = {
     'A firm chair and a wall are all you need. With dumbbells, choose a weight that leaves two or ' +
     'three reps in reserve. I suggest the next one when you reach the top of your reps.',
   breathing: 'Breathe out on the effort and in as you return. Try not to hold your breath.',
+  enough:
+    'Short workouts add up, and doing them regularly matters more than their length. Many people ' +
+    'find chairs and stairs easier within a month or two.',
+  timing:
+    'The best time is one that you can keep to, and not straight after a meal. Moving every day is ' +
+    'fine: I leave two days before the same muscles work hard again.',
+  soreness:
+    'Muscles often feel stiff for a day or two after new moves, and I can plan something gentle ' +
+    'meanwhile. Pain that is sharp, in a joint or lasting is one for your clinician.',
   warmUp:
     'The warm-up eases your joints into the work, and the cool-down lets you settle gradually.',
   strength:
@@ -66,38 +78,50 @@ export const TRAINING_ANSWERS: Record<TrainingTerm, string> = {
 };
 
 export const SMALL_TALK_ANSWERS: Record<SmallTalk, Wordings> = {
-  resting: ['Resting is fine. Come back when you are ready.', 'Rest is part of the routine too.'],
+  resting: [
+    'Resting is fine. Come back when you are ready.',
+    'Enjoy the rest. It is part of the routine too.',
+    'That is fine. I will be here when it suits you.',
+  ],
   lapse: [
-    `There is nothing to make up. We start from today. ${INVITATION}`,
+    `Welcome back. There is nothing to make up: we start from today. ${INVITATION}`,
     `Breaks happen, and a short workout is a good way back. ${INVITATION}`,
   ],
   discouraged: [
-    `That is a hard place to be. A few easy minutes still count. ${INVITATION}`,
+    `That is disheartening, and you still turned up. A few easy minutes count. ${INVITATION}`,
     `It rarely goes in a straight line, and small is fine. ${INVITATION}`,
   ],
-  win: ['That is good to hear. Thank you for telling me.', 'That is worth noticing.'],
+  win: [
+    'That is lovely to hear. Thank you for telling me.',
+    'Those are the changes that show in everyday life. Enjoy it.',
+    'What good news. I am glad you shared it.',
+  ],
   finished: [
-    'Good to hear. How you rate each workout shapes the next one.',
-    'Thanks for telling me. Take it easy for a bit.',
+    'That one is done. Your rating helps me pitch the next.',
+    'Thanks for telling me how it went. Have some water and take it easy for a bit.',
+    'Good to hear how it felt. Muscles get stronger in the rest that follows.',
   ],
   well: [`Glad to hear it. ${INVITATION}`, `That is good to hear. ${INVITATION}`],
-  logged: ['Thanks for telling me. If you feel flat later, ask me for something gentle.'],
+  logged: [
+    'Thanks for telling me. Chat does not add to your logs, so check that it shows on Today or in Progress.',
+  ],
   misfire: ['No problem.', 'No harm done.'],
   criticism: [
     'Sorry about that. I do best with plain requests, such as “15 minutes, seated, no squats”.',
+    'Sorry, I missed the mark. Tell me one thing to change, such as “shorter” or “no lunges”.',
   ],
-  thanks: ['You are welcome.', 'Any time.', 'Glad to help.'],
-  farewell: ['See you next time.', 'Take care.'],
+  thanks: ['You are welcome.', 'Any time.', 'Glad to help.', 'My pleasure.'],
+  farewell: ['See you next time.', 'Take care.', 'Bye for now.'],
   greeting: [`Hello. ${INVITATION}`, `Good to see you. ${INVITATION}`],
-  agreement: ['All right. I am here when you need me.', 'Good. Just say if you want anything.'],
+  agreement: ['All right. I am here when you need me.', 'Just say if you want anything.'],
 };
 
 export const OFF_TOPIC_ANSWERS: Wordings = [
-  `I only know about workouts, your progress and this app. Health questions are for your clinician. ${INVITATION}`,
-  `That is outside what I can help with, and anything about your health is for your clinician. ${INVITATION}`,
+  `That one is beyond me: I know workouts, your progress and this app. Health questions are for your clinician. ${INVITATION}`,
+  `I cannot help with that, and anything about your health is for your clinician. ${INVITATION}`,
 ];
 
 export const REMARK_ANSWERS: Wordings = [
   `Thanks for telling me. ${INVITATION}`,
-  `I see. ${INVITATION}`,
+  `Thanks for the update. I can fit a workout around your day. ${INVITATION}`,
 ];

@@ -1,6 +1,8 @@
 import { FOCUSES, JOINTS, type Focus, type Joint } from '#core/catalog/exercise.ts';
 import {
+  asTyped,
   has,
+  inSameBreath,
   inSameClause,
   isBeside,
   marksOf,
@@ -41,7 +43,12 @@ const FOCUS_OF_JOINT: Partial<Record<string, Focus>> = {
 const STIFFNESS = wordSet('stiff tight');
 /** These turn up in too many sayings to mean a joint without a word of pain or care. */
 const EXTREMITIES = wordSet('hand hands finger fingers thumb thumbs foot feet toe toes heels');
+/** In "legs mind the knees", the joint is meant although it stands further off. */
+const JOINT_HEAD_START = 1.5;
 const MAX_LIST_WORDS = 3;
+const OPENS_A_DESCRIPTION = wordSet(`is are has have been being a bit still feel feels feeling
+  playing giving acting very really both keep keeps went gone`);
+const ENDS_IN_IS = /['’]s$/i;
 const LIST_WORDS = wordSet('and or my the left right');
 
 const says = (reading: CoachReading, span: Span, words: ReadonlySet<string>) =>
@@ -65,9 +72,9 @@ function areListed(reading: CoachReading, one: Span, other: Span): boolean {
 function partsCuedBy(reading: CoachReading, cues: CoachMark[], parts: CoachMark[]): CoachMark[] {
   return cues.flatMap((cue) => {
     const remoteness = (part: CoachMark) =>
-      2 * wordsBetween(cue, part) + (part.tag === 'focus' ? 1 : 0);
+      wordsBetween(cue, part) + (part.tag === 'focus' ? JOINT_HEAD_START : 0);
     const [nearest] = parts
-      .filter((part) => inSameClause(reading, cue, part))
+      .filter((part) => (part.tag === 'focus' ? inSameBreath : inSameClause)(reading, cue, part))
       .sort((one, other) => remoteness(one) - remoteness(other));
 
     return parts.filter(
@@ -76,13 +83,20 @@ function partsCuedBy(reading: CoachReading, cues: CoachMark[], parts: CoachMark[
   });
 }
 
+/** Whatever is said of a joint is a complaint, unless it is praise: "hip's a bit ornery". */
+function isDescribed(reading: CoachReading, mark: CoachMark): boolean {
+  const next = reading.words[mark.end];
+  if (!next || next.afterPause) return false;
+  return OPENS_A_DESCRIPTION.has(next.text) || ENDS_IN_IS.test(asTyped(reading, mark));
+}
+
 /** "Back and shoulders" and "hip mobility" name what to train; "my back" alone, what to spare. */
 function isTarget(reading: CoachReading, joint: CoachMark): boolean {
   const beside = marksOf(reading, 'focus', 'wholeBody', 'trainIt').filter((mark) =>
     inSameClause(reading, mark, joint),
   );
   if (beside.some(({ value }) => value === 'mobility')) return true;
-  if (!FOCUS_OF_JOINT[joint.value]) return false;
+  if (!FOCUS_OF_JOINT[joint.value] || isDescribed(reading, joint)) return false;
 
   const isOwned = joint.end - joint.start > 1 || reading.words[joint.start - 1]?.text === 'my';
   return (
@@ -90,7 +104,23 @@ function isTarget(reading: CoachReading, joint: CoachMark): boolean {
   );
 }
 
-function chooseFocus(wanted: Focus[]): Focus | undefined {
+/** In "new tattoo on my arm, so legs", the arm is only talked about. */
+function isBareWish(reading: CoachReading, mark: CoachMark): boolean {
+  return (
+    !isDescribed(reading, mark) &&
+    !isBeside(reading, mark, 'everyday', 'fromTraining', 'idiom', 'healthTopic', 'offColour')
+  );
+}
+
+function chooseFocus(reading: CoachReading, named: CoachMark[]): Focus | undefined {
+  const bare = named.filter(
+    (mark) => isBareWish(reading, mark) || isBeside(reading, mark, 'wanting'),
+  );
+  const concluded = named.filter(
+    ({ start, end }) =>
+      reading.words[end]?.text === 'only' || reading.words[start - 1]?.text === 'so',
+  );
+  const wanted = valuesOf([concluded, bare].find(({ length }) => length > 0) ?? named, FOCUSES);
   if (wanted.includes('upper') && wanted.includes('lower')) {
     return wanted.find((focus) => !REGIONS.includes(focus));
   }
@@ -110,7 +140,7 @@ export function readBody(reading: CoachReading): BodyWishes {
   const parts = [...joints, ...focuses.filter(({ value }) => REGIONS.includes(value))];
 
   const stretches = focuses.filter(({ value }) => value === 'mobility');
-  const complaints = marksOf(reading, 'ailing');
+  const complaints = marksOf(reading, 'ailing', 'replaced');
   const stiffness = complaints.filter((cue) => says(reading, cue, STIFFNESS));
   // Someone who asks to stretch a tight hip wants it moved, not spared.
   const aches = complaints.filter((cue) => stretches.length === 0 || !stiffness.includes(cue));
@@ -123,7 +153,10 @@ export function readBody(reading: CoachReading): BodyWishes {
     (joint) =>
       joint.tag !== 'joint' ||
       isSpared(joint) ||
-      !(isTarget(reading, joint) || says(reading, joint, EXTREMITIES)),
+      !(
+        isTarget(reading, joint) ||
+        (says(reading, joint, EXTREMITIES) && !isDescribed(reading, joint))
+      ),
   );
 
   const wanted = [...focuses, ...joints.filter((joint) => !protectedJoints.includes(joint))]
@@ -141,7 +174,7 @@ export function readBody(reading: CoachReading): BodyWishes {
   const isStiffAllOver = stiffness.length > 0 && joints.length === 0;
 
   return {
-    focus: chooseFocus(valuesOf(wanted, FOCUSES)) ?? (isStiffAllOver ? 'mobility' : undefined),
+    focus: chooseFocus(reading, wanted) ?? (isStiffAllOver ? 'mobility' : undefined),
     protect: valuesOf(protectedJoints, JOINTS),
     without: valuesOf(ruledOut, FOCUSES).map((focus) => TAG_OF_FOCUS[focus]),
     hasSoreMuscles: sore.some(({ tag }) => tag === 'focus'),

@@ -1,50 +1,74 @@
-import {
-  inSameClause,
-  isBeside,
-  marksOf,
-  overlaps,
-  wordsBetween,
-  wordsOf,
-  type Span,
-} from '#core/language/marks.ts';
+import { isWithin } from '#core/language/denial.ts';
+import { covers, marksOf, overlaps, type Span } from '#core/language/marks.ts';
+import { LENGTHS, WISHES } from './harmless.ts';
 import type { CoachMark, Message } from './message.ts';
-import { DOUBT, doubtOver } from './strays.ts';
+import { holds, isAboutAJoint, isAboutSomeoneElse } from './statements.ts';
+import { meaningsIn } from './strays.ts';
 import type { CoachTag } from './vocabulary/index.ts';
-import { PLAIN_WORDS } from './vocabulary/neutral.ts';
 
-/** "I feel like a car is parked on me" is not about the car. */
-const ENDS_NO_COMPLAINT: readonly CoachTag[] = ['everyday', 'workout', 'medicine', 'healthTopic'];
+/** "I can't keep my tablets in" is not made harmless by the tablets. */
+export const EXPLAIN_NOTHING: readonly CoachTag[] = [
+  'medicine',
+  'healthTopic',
+  'number',
+  'otherCount',
+];
+/** "I wouldn't mind if a bus hit me" is not about the bus. */
+const ENDS_A_WHAT_IF: readonly CoachTag[] = [
+  ...WISHES.filter((tag) => tag !== 'floor'),
+  ...LENGTHS,
+  'number',
+  'brief',
+  'workout',
+  'ask',
+];
 
-const MAX_WORDS_TO_AN_ENDING = 3;
+const MAX_WORDS_TO_A_JOINT = 7;
+
+/** The member's own complaints in a statement. The "can't" of "can't get on the floor" is none. */
+export function complaintsIn(message: Message, statement: Span): CoachMark[] {
+  const { found, meant } = message;
+  const isSpokenFor = (complaint: CoachMark) =>
+    meaningsIn(message).some((mark) => mark.tag !== 'everyday' && covers(mark, complaint));
+  const hasOtherSubject = (complaint: CoachMark) =>
+    isAboutAJoint(message, {
+      ...statement,
+      end: Math.min(statement.end, complaint.end + MAX_WORDS_TO_A_JOINT),
+    }) ||
+    holds(meant, statement, 'aboutMove', 'appTopic', 'offTopic', 'fromTraining') ||
+    (complaint.value === 'opening' && isAboutSomeoneElse(found, complaint));
+
+  return marksOf(found, 'complaint').filter(
+    (complaint) =>
+      isWithin([statement], complaint.start) &&
+      !isSpokenFor(complaint) &&
+      (complaint.value === 'whole' || !hasOtherSubject(complaint)),
+  );
+}
 
 /** "I can't…", "I keep…" and "I feel…" must lead to something that is known to be harmless. */
-export function openComplaint({ found }: Message, meanings: CoachMark[]): Span | undefined {
-  const leadsTo = (complaint: CoachMark, meaning: Span) =>
-    (complaint.value === 'opening' || overlaps(complaint, meaning)) &&
-    meaning.end > complaint.start &&
-    inSameClause(found, complaint, meaning) &&
-    (found.words[complaint.start]?.text === 'cannot' ||
-      wordsBetween(complaint, meaning) <= MAX_WORDS_TO_AN_ENDING) &&
-    found.words.slice(complaint.end, meaning.start).every(({ text }) => PLAIN_WORDS.has(text));
+export function endsHarmlessly(message: Message, complaint: CoachMark, statement: Span): boolean {
+  const { found } = message;
+  const { value: shape, start } = complaint;
+  if (shape === 'whole') return false;
 
-  // "I can't do legs" is a wish. "I can't use my legs" is not.
-  const isOwnBody = ({ tag, start }: CoachMark) =>
-    tag === 'focus' && found.words[start - 1]?.text === 'my';
+  const reach = shape === 'opening' ? { ...statement, start } : statement;
+  const endings = [...meaningsIn(message), ...marksOf(found, 'stiff', 'neutral')].filter((mark) =>
+    overlaps(mark, reach),
+  );
+  if (shape === 'whatIf') return endings.some(({ tag }) => ENDS_A_WHAT_IF.includes(tag));
 
-  const endings = [
-    ...meanings.filter(
-      (mark) =>
-        !ENDS_NO_COMPLAINT.includes(mark.tag) && mark.value !== 'agreement' && !isOwnBody(mark),
-    ),
-    ...marksOf(found, 'ailing', 'sound').filter((mark) => isBeside(found, mark, 'joint', 'focus')),
-    ...marksOf(found, 'stiff'),
-    ...marksOf(found, 'neutral').filter(
-      (mark) =>
-        found.words[mark.start - 1]?.text === 'cannot' &&
-        wordsOf(found, mark).every((word) => doubtOver(word) === DOUBT.little),
-    ),
-  ];
-  return marksOf(found, 'complaint').find(
-    (complaint) => !endings.some((meaning) => leadsTo(complaint, meaning)),
+  // "I can't do legs" is a wish. "I can't trust my legs" is not.
+  const isOwnBody = (mark: CoachMark) =>
+    mark.tag === 'focus' &&
+    found.words[mark.start - 1]?.text === 'my' &&
+    found.words[start]?.text === 'cannot';
+  if (endings.some(isOwnBody)) return false;
+
+  return endings.some(
+    (mark) =>
+      !EXPLAIN_NOTHING.includes(mark.tag) &&
+      mark.value !== 'agreement' &&
+      (mark.tag !== 'neutral' || mark.start === complaint.end),
   );
 }

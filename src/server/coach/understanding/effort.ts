@@ -9,7 +9,7 @@ type Effort = NonNullable<Wishes['effort']>;
 
 const EFFORTS = ['lighter', 'harder'] as const;
 const OPPOSITE: Record<Effort, Effort> = { lighter: 'harder', harder: 'lighter' };
-const LOW_ENERGY = 2;
+export const LOW_ENERGY = 2;
 const TOP_ENERGY = 5;
 
 /** "Not too easy but not too hard" asks for neither. */

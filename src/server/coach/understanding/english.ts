@@ -15,7 +15,12 @@ export const COMMON_WORDS: ReadonlySet<string> = new Set(
   [english10, american10, british10, english20, american20, british20].flat(),
 );
 
+/** About 39,000: what most people would recognise. */
+export const FAMILIAR_WORDS: ReadonlySet<string> = new Set(
+  [[...COMMON_WORDS], english35, american35, british35].flat(),
+);
+
 /** About 62,000. Longer lists are mostly rarities that are likelier to be someone's typo. */
 export const REAL_WORDS: ReadonlySet<string> = new Set(
-  [[...COMMON_WORDS], english35, american35, british35, english40, english50].flat(),
+  [[...FAMILIAR_WORDS], english40, english50].flat(),
 );

@@ -14,13 +14,28 @@ const SAYINGS: CoachTag[] = [
   'smallTalk',
   'pastPregnancy',
 ];
-const LENGTH: CoachTag[] = ['minutes', 'hours', 'namedLength', 'shorter', 'longer', 'halved'];
+export const LENGTHS: CoachTag[] = [
+  'minutes',
+  'hours',
+  'namedLength',
+  'clockSpan',
+  'shorter',
+  'longer',
+  'halved',
+];
 const COUNTS: CoachTag[] = ['number', 'otherCount', 'weekday', 'timesAWeek', 'place'];
-const CHANGES: CoachTag[] = ['extra', 'another', 'different', 'swap', 'dropThem', 'correction'];
+export const CHANGES: CoachTag[] = [
+  'extra',
+  'another',
+  'different',
+  'swap',
+  'dropThem',
+  'correction',
+];
 const HEALTH: CoachTag[] = ['medicine', 'healthTopic', 'otherCondition', 'clearance', 'recovered'];
 const ASKING: CoachTag[] = ['workout', 'ask', 'record', 'aboutMove', 'aboutPlan', 'offTopic'];
 const STANCE: CoachTag[] = ['wanting', 'refusal', 'refusedAfter', 'forGood', 'busy', 'trainIt'];
-const TENSE: CoachTag[] = ['pastVerb', 'otherTime', 'acquired', 'alreadyTrained'];
+const TENSE: CoachTag[] = ['pastVerb', 'otherTime', 'acquired', 'unearthed', 'alreadyTrained'];
 const CONDITION: CoachTag[] = ['ailing', 'sound', 'hedge', 'replaced'];
 
 export const WISHES = [...EFFORT, ...BODY, ...GEAR, ...MOVES, ...POSITION];
@@ -31,12 +46,17 @@ export const HARMLESS: CoachTag[] = [...WISHES, ...SAYINGS, 'appTopic', 'trainin
 /** With those, everything that gives a clause a meaning that the coach knows. */
 export const MEANINGFUL: CoachTag[] = [
   ...HARMLESS,
-  ...LENGTH,
+  ...LENGTHS,
   ...COUNTS,
   ...CHANGES,
   ...HEALTH,
   ...ASKING,
   'everyday',
+  'mood',
+  'trainedToday',
+  'fromTraining',
+  'goodNews',
+  'injectionDay',
   'allClear',
 ];
 

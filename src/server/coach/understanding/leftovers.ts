@@ -1,16 +1,19 @@
-import { clausesOf, isBeside, marksOf, overlaps, type Span } from '#core/language/marks.ts';
-import { openComplaint } from './complaints.ts';
-import { WISHES } from './harmless.ts';
+import { clausesOf, has, isBeside, marksOf, overlaps, type Span } from '#core/language/marks.ts';
+import { isNumber } from '#core/language/words.ts';
+import { complaintsIn } from './complaints.ts';
+import { DOUBT_ALLOWED, groundOf, QUESTIONS, smallTalkIn } from './grounds.ts';
+import { CHANGES, LENGTHS, WISHES } from './harmless.ts';
 import { ordinaryTroubles } from './lowDay.ts';
 import { isKnownWord, type CoachMark, type Message } from './message.ts';
-import { statementsOf, subjectOf, type Subject } from './statements.ts';
-import { DOUBT, doubtOver, meaningsIn, straysIn } from './strays.ts';
+import { holds, isAboutOneself, statementsOf, tellsAStory } from './statements.ts';
+import { doubtIn, isName, meaningsIn, straysIn } from './strays.ts';
 import type { CoachTag } from './vocabulary/index.ts';
+import { MOOD_TAGS } from './worries.ts';
 
-/** Words of a message that nothing harmless accounts for. Any of them stops a plan. */
+/** Words of a message that nothing harmless accounts for. Any of them stops a plan, and small talk. */
 export interface Leftover {
-  /** A worrying word, the shape of a complaint, or simply words that were not understood. */
-  cause: 'body' | 'mood' | 'complaint' | 'unread';
+  /** A worrying word, or a statement that is not on the allow-list. */
+  cause: 'body' | 'mood' | 'unread';
   span: Span;
 }
 
@@ -20,30 +23,48 @@ const SELF_EVIDENT: readonly CoachTag[] = [
   'ailing',
   'offColour',
   'refusal',
+  'refusedAfter',
   'care',
   'wholeBody',
   'trainIt',
+  'joint',
+  'jointTrouble',
 ];
 
-/** How much doubt the coach lets pass in one statement, by what the statement is about. */
-const DOUBT_ALLOWED: Record<Exclude<Subject, 'medicine'>, number> = {
-  body: 0,
-  oneself: 0.5,
-  lowDay: 1,
-  nothingKnown: 1.5,
-  ownDay: 1.5,
-  workout: 3,
-  otherThings: 5,
-};
-const MAX_GRAVE_DOUBTS = 1;
-const MAX_WORDS_WITHOUT_MEANING = 5;
+const PURPOSES: readonly CoachTag[] = [
+  ...QUESTIONS,
+  'ask',
+  'minutes',
+  'effort',
+  'verdict',
+  'energy',
+  'move',
+  'exercise',
+  'gear',
+  'care',
+  'mood',
+  'goodNews',
+];
+const WISHABLE: readonly CoachTag[] = [
+  ...WISHES,
+  ...LENGTHS,
+  ...CHANGES,
+  'workout',
+  'brief',
+  'number',
+  'busy',
+];
+const POSTURES: readonly CoachTag[] = ['chair', 'upright'];
+const MAX_WORDS_IN_A_QUIP = 4;
+const DOUBT_WITHOUT_A_PURPOSE = 1.75;
 
 const MAX_UNKNOWN_SHARE = 0.3;
+/** One letter that stands for nothing, or a run with no vowel. */
+const STRAY_KEYS = /^([^kxyn\W\d]|[b-df-hj-np-tvwz]{5,})$/i;
 
-/** True when some clause states a wish or a feeling with no doubtful word beside it. */
+/** True when some clause states a wish or a feeling with little else beside it. */
 export function hasPlainWish(message: Message): boolean {
   const { meant } = message;
-  const meanings = meaningsIn(message);
   const troubles = ordinaryTroubles(message);
 
   return clausesOf(meant).some((clause) => {
@@ -51,54 +72,81 @@ export function hasPlainWish(message: Message): boolean {
       isBeside(meant, clause, ...WISHES) || troubles.some((trouble) => overlaps(trouble, clause));
     return (
       holdsWish &&
-      (isBeside(meant, clause, ...SELF_EVIDENT) || straysIn(message, meanings, clause).length === 0)
+      (isBeside(meant, clause, ...SELF_EVIDENT) ||
+        straysIn(message, clause).length <=
+          (isBeside(meant, clause, 'everyday', 'move', 'smallTalk') ? 0 : 1))
     );
   });
 }
 
-/** "They tell me I was gone for a minute" is told in the plainest of words. */
-function isUntold({ meant }: Message, meanings: CoachMark[], statement: Span): boolean {
-  return (
-    statement.end - statement.start > MAX_WORDS_WITHOUT_MEANING &&
-    marksOf(meant, 'pastVerb', 'refusal').some((mark) => overlaps(mark, statement)) &&
-    !meanings.some((meaning) => overlaps(meaning, statement))
+/** A stray word of the gym, as in "can't get comfortable however I sit", is no purpose. */
+function statesAPurpose(message: Message, statement: Span): boolean {
+  const { meant } = message;
+  const says = (...tags: readonly CoachTag[]) => holds(meant, statement, ...tags);
+  if (says(...PURPOSES) || smallTalkIn(meant, statement).length > 0) return true;
+
+  if (says('wanting') && !says('refusal')) return says(...WISHABLE);
+  if (tellsAStory(meant, statement)) return false;
+
+  const isComplaint = complaintsIn(message, statement).length > 0;
+  const isAboutTheBody = ({ tag, start }: CoachMark) =>
+    tag === 'focus' ? meant.words[start - 1]?.text === 'my' : isComplaint && POSTURES.includes(tag);
+  return marksOf(meant, ...WISHABLE).some(
+    (wish) => overlaps(wish, statement) && !isAboutTheBody(wish),
   );
 }
 
-function unreadStatement(message: Message, meanings: CoachMark[]): Span | undefined {
-  // A sign can be spread thinly over several statements, so the gravest doubts add up.
-  let graveDoubts = 0;
+function isRecognised(message: Message, statement: Span): boolean {
+  const ground = groundOf(message, statement);
+  return ground !== null && doubtIn(message, statement) <= DOUBT_ALLOWED[ground];
+}
 
-  return statementsOf(message.found).find((statement) => {
-    const subject = subjectOf(message, statement);
-    if (subject === 'medicine') return true;
-    if (subject === 'oneself' && isUntold(message, meanings, statement)) return true;
+function isBeyondDoubt(message: Message, statement: Span): boolean {
+  const isUnplaced =
+    statement.end - statement.start > MAX_WORDS_IN_A_QUIP &&
+    isAboutOneself(message.found, statement) &&
+    !meaningsIn(message).some((meaning) => overlaps(meaning, statement));
+  return (
+    !isUnplaced &&
+    complaintsIn(message, statement).length === 0 &&
+    !holds(message.found, statement, 'oneSide') &&
+    doubtIn(message, statement) <= DOUBT_WITHOUT_A_PURPOSE
+  );
+}
 
-    const doubts = straysIn(message, meanings, statement).map(doubtOver);
-    const grave = doubts.filter((doubt) => doubt === DOUBT.much);
-    if (subject !== 'otherThings') graveDoubts += grave.length;
-
-    const total = doubts.reduce((sum, doubt) => sum + doubt, 0);
-    return total > DOUBT_ALLOWED[subject] || graveDoubts > MAX_GRAVE_DOUBTS;
-  });
+/** Someone who writes to a coach and neither asks nor chats may be telling it that something is wrong. */
+function unrecognisedStatement(message: Message): Span | undefined {
+  const statements = statementsOf(message.found);
+  const hasPurpose = statements.some((one) => statesAPurpose(message, one));
+  return statements.find(
+    (one) => !isRecognised(message, one) || !(hasPurpose || isBeyondDoubt(message, one)),
+  );
 }
 
 /** Another language, or keys pressed at random. */
-export function isUnreadable({ found: { words } }: Message): boolean {
-  const unknown = words.filter(({ text }) => !isKnownWord(text));
+export function isUnreadable({ meant }: Message): boolean {
+  // Unknown words beside a wish are judged with their statements.
+  if (has(meant, 'effort', 'brief', 'energy', 'focus')) return false;
+
+  const { words, typed } = meant;
+  const unknown = words.filter((word) => !isKnownWord(word.text) && !isName(word, typed));
   const isMostlyUnknown = unknown.length > 1 && unknown.length > words.length * MAX_UNKNOWN_SHARE;
-  return isMostlyUnknown || unknown.length === words.length;
+  return (
+    isMostlyUnknown ||
+    words.every(
+      (word) =>
+        unknown.includes(word) ||
+        (unknown.length > 0 && isNumber(word.text)) ||
+        STRAY_KEYS.test(typed.slice(word.from, word.to)),
+    )
+  );
 }
 
 export function findLeftover(message: Message, worries: readonly CoachMark[]): Leftover | null {
-  const mood = worries.find(({ tag }) => tag === 'moodWorry');
+  const mood = worries.find(({ tag }) => MOOD_TAGS.includes(tag));
   if (mood) return { cause: 'mood', span: mood };
   if (worries[0]) return { cause: 'body', span: worries[0] };
 
-  const meanings = meaningsIn(message);
-  const complaint = openComplaint(message, meanings);
-  if (complaint) return { cause: 'complaint', span: complaint };
-
-  const statement = unreadStatement(message, meanings);
+  const statement = unrecognisedStatement(message);
   return statement ? { cause: 'unread', span: statement } : null;
 }

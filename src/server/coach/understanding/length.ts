@@ -18,16 +18,18 @@ import { isAboutAnotherTime, isRefused } from './stance.ts';
 export type Length = { minutes: number } | { moreMinutes: number } | { factor: number } | 'brief';
 
 const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DIAL = 12 * MINUTES_PER_HOUR;
 const SHORTER = 2 / 3;
 const LONGER = 1.5;
 const HALF = 0.5;
 
 const BEFORE_BARE_MINUTES =
-  wordSet(`today with but so no sweaty think do it got have want need only just maybe about quick easy gentle light me for
+  wordSet(`today with but so no in you us said under day get take sweaty think do it got have want need only just maybe about quick easy gentle light me for
   to say not like try manage spare actually that or another extra of sorry mean meant a full than`);
 const AFTER_BARE_MINUTES =
   wordSet(`rather fat not please today tonight max tops instead then is would will and of
-  with seated standing or this now ish only for if before in on thanks`);
+  with seated standing or this now ish only for if before in on thanks might should could sounds seems while at
+  i but ta coach just no left more`);
 /** "In 20 minutes" and "after 20 minutes" say when, not how long. */
 const BEFORE_A_MOMENT = wordSet('in after every from');
 
@@ -40,8 +42,18 @@ function amountIn(reading: CoachReading, mark: CoachMark): number {
   return bottom && mark.tag === 'hours' ? numberIn(top) / numberIn(bottom) : numberIn(top);
 }
 
+/** "From 2:00 to 2:20" */
+function minutesBetween(reading: CoachReading, mark: CoachMark): number {
+  const [from = 0, to = 0] = wordsOf(reading, mark)
+    .filter(({ text }) => isNumber(text))
+    .map(({ text }) => text.split(/[:.]/).map(Number))
+    .map(([hour = 0, minute = 0]) => hour * MINUTES_PER_HOUR + minute);
+  return (to - from + MINUTES_PER_DIAL) % MINUTES_PER_DIAL;
+}
+
 function minutesIn(reading: CoachReading, mark: CoachMark): number {
   if (mark.tag === 'namedLength') return Number(mark.value);
+  if (mark.tag === 'clockSpan') return minutesBetween(reading, mark);
   return Math.round(amountIn(reading, mark) * (mark.tag === 'hours' ? MINUTES_PER_HOUR : 1));
 }
 
@@ -60,11 +72,16 @@ function standsForMinutes(reading: CoachReading, mark: CoachMark): boolean {
     inSameClause(reading, mark, { start: at, end: at }) ? reading.words[at]?.text : undefined;
   const before = neighbour(mark.start - 1);
   const after = neighbour(mark.end);
-  const wishes = marksOf(reading, ...WISHES, 'correction', 'neutral');
+  // "15 to switch off", but not "15 to 20".
+  const isPurpose = after === 'to' && !isNumber(neighbour(mark.end + 1) ?? '');
+  const wishes = marksOf(reading, ...WISHES, 'correction', 'neutral', 'workout', 'wholeBody');
 
   return (
     (!before || BEFORE_BARE_MINUTES.has(before) || wishes.some(({ end }) => end === mark.start)) &&
-    (!after || AFTER_BARE_MINUTES.has(after) || wishes.some(({ start }) => start === mark.end))
+    (!after ||
+      AFTER_BARE_MINUTES.has(after) ||
+      isPurpose ||
+      wishes.some(({ start }) => start === mark.end))
   );
 }
 
@@ -80,8 +97,9 @@ function isFoundWanting(reading: CoachReading, mark: CoachMark): boolean {
 
 /** The last one stands, because people correct themselves. */
 function statedLength(reading: CoachReading): CoachMark | undefined {
-  const wanted = marksOf(reading, 'minutes', 'hours', 'namedLength', 'number').filter(
+  const wanted = marksOf(reading, 'minutes', 'hours', 'namedLength', 'number', 'clockSpan').filter(
     (mark) =>
+      (mark.tag !== 'clockSpan' || minutesIn(reading, mark) <= MAX_MINUTES) &&
       (mark.tag !== 'number' || standsForMinutes(reading, mark)) &&
       !isFoundWanting(reading, mark) &&
       // "30, no 15" corrects itself, where "15, not 30" refuses.

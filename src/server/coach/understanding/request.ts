@@ -11,6 +11,7 @@ import {
   overlaps,
   type Span,
 } from '#core/language/marks.ts';
+import { isCorrected } from '#core/limits/soundness.ts';
 import type { Wishes } from '#core/plan/wishes.ts';
 import { readBody } from './body.ts';
 import { readEffort, readEnergy } from './effort.ts';
@@ -69,7 +70,17 @@ function focusOfWantedMove(reading: CoachReading, unwanted: CoachMark[]): Focus 
 function readExtra(reading: CoachReading): boolean {
   const isAsked = (tag: 'extra' | 'another') =>
     marksOf(reading, tag).some((mark) => isAskedNow(reading, mark));
-  return isAsked('extra') || (isAsked('another') && has(reading, 'alreadyTrained'));
+  return (
+    isAsked('extra') ||
+    has(reading, 'trainedToday') ||
+    (isAsked('another') && has(reading, 'alreadyTrained'))
+  );
+}
+
+/** "Add five minutes as an extra" asks for five. */
+function lengthOfExtra(length: Length | null): Length | null {
+  const isAdded = length !== null && length !== 'brief' && 'moreMinutes' in length;
+  return isAdded && length.moreMinutes > 0 ? { minutes: length.moreMinutes } : length;
 }
 
 function readSwap(reading: CoachReading, wishes: Wishes): WorkoutRequest['swap'] {
@@ -80,13 +91,6 @@ function readSwap(reading: CoachReading, wishes: Wishes): WorkoutRequest['swap']
   return has(reading, 'swapAMove') && !wishes.without && !wishes.protect ? 'any' : null;
 }
 
-/** In "abs, no wait, arms", the abs are taken back. */
-function isCorrected(reading: CoachReading, mark: CoachMark): boolean {
-  const correction = marksOf(reading, 'correction').find(({ start }) => start >= mark.end);
-  if (!correction || !isOneOf(mark.tag, ['focus', 'gear'])) return false;
-  return marksOf(reading, mark.tag).some(({ start }) => start >= correction.end);
-}
-
 function readWishes(message: Message): Wishes {
   const unwanted = refusedMoves(message.meant);
   // "No seated rows" says nothing about sitting.
@@ -94,7 +98,10 @@ function readWishes(message: Message): Wishes {
     message.meant,
     (mark) =>
       unwanted.includes(mark) ||
-      !(unwanted.some((move) => covers(move, mark)) || isCorrected(message.meant, mark)),
+      !(
+        unwanted.some((move) => covers(move, mark)) ||
+        (isOneOf(mark.tag, ['focus', 'gear']) && isCorrected(message.meant, mark))
+      ),
   );
 
   const body = readBody(meant);
@@ -105,7 +112,9 @@ function readWishes(message: Message): Wishes {
     troubles.some(({ tag }) => tag !== 'pain') ||
     ((troubles.length > 0 || (body.hasSoreMuscles && !has(meant, 'refusal'))) &&
       body.focus === undefined);
-  const without = [...namesOf(unwanted), ...body.without];
+  const names = namesOf(unwanted);
+  // Whoever rules out jumping jacks does not want other jumps either.
+  const without = [...names, ...(names.includes('jack') ? ['jump'] : []), ...body.without];
 
   return statedOnly({
     energy,
@@ -153,7 +162,7 @@ export function readRequest(
   const swap = readSwap(meant, wishes);
   const request = {
     wishes: swap === null ? wishes : statedOnly({ ...wishes, extra: undefined }),
-    length: readLength(meant),
+    length: wishes.extra ? lengthOfExtra(readLength(meant)) : readLength(meant),
     swap,
     wantsDifferent: !wishes.extra && !wishes.without && has(meant, 'different', 'another'),
   };

@@ -1,5 +1,5 @@
 import { GEAR, type Gear } from '#core/catalog/exercise.ts';
-import { covers, has, inSameClause, marksOf, valuesOf } from '#core/language/marks.ts';
+import { covers, has, inSameClause, isBeside, marksOf, valuesOf } from '#core/language/marks.ts';
 import { isCalledFine } from '#core/limits/soundness.ts';
 import type { Wishes } from '#core/plan/wishes.ts';
 import type { CoachMark, CoachReading } from './message.ts';
@@ -29,16 +29,29 @@ export function readPosition(reading: CoachReading): Wishes['position'] {
 /** The gear to use, which is none when gear is only ever named to rule it out. */
 export function readEquipment(reading: CoachReading): Gear[] | undefined {
   const named = marksOf(reading, 'gear', 'anyGear');
-  const refused = named.filter((mark) => isRefused(reading, mark));
+  // Weights "in the loft" are out of reach, unless that is where they were found.
+  const refused = named.filter(
+    (mark) =>
+      marksOf(reading, 'dropThem').some(({ start }) => start === mark.end) ||
+      (isRefused(reading, mark) && !isBeside(reading, mark, 'unearthed')),
+  );
   const wanted = named.filter(
     (mark) =>
       !refused.includes(mark) && (has(reading, 'acquired') || !isAboutAnotherTime(reading, mark)),
   );
 
   // Of "my weights are packed, so bodyweight", the last word stands.
-  const none = marksOf(reading, 'noGear').at(-1);
+  const none = marksOf(reading, 'noGear', 'anyGear').findLast(
+    (mark) => mark.tag === 'noGear' || isRefused(reading, mark),
+  );
   const gear = valuesOf(
-    wanted.filter((mark) => !none || mark.start > none.start || inSameClause(reading, mark, none)),
+    wanted.filter(
+      (mark) =>
+        !none ||
+        mark.start > none.start ||
+        inSameClause(reading, mark, none) ||
+        isBeside(reading, mark, 'wanting'),
+    ),
     GEAR,
   );
   return gear.length > 0 || refused.length > 0 || has(reading, 'noGear') ? gear : undefined;

@@ -4,12 +4,14 @@ import {
   inSameBreath,
   inSameClause,
   inSameSentence,
+  isBeside,
   marksOf,
   wordsBetween,
   type Span,
 } from '#core/language/marks.ts';
 import { wordSet } from '#core/language/wordSet.ts';
 import type { CoachMark, CoachReading } from './message.ts';
+import { PLAIN_WORDS } from './vocabulary/neutral.ts';
 
 const MOVES = ['move', 'absentMove', 'exercise'] as const;
 const LISTABLE = [...MOVES, 'gear', 'anyGear', 'floor', 'focus', 'joint', 'upright'] as const;
@@ -18,13 +20,15 @@ const JOINERS = wordSet('or nor');
 
 /** A bare "no" reaches less far than other refusals, because of "no make it easier". */
 const AFTER_NO = wordSet(`more any too of the my exercises moves work stuff on getting going down
-  using with access to need for rolling lying laying around about deep full heavy high real`);
+  using with spare access to need for rolling lying laying around about deep full heavy high real`);
 const AFTER_A_REFUSAL = wordSet(`${[...AFTER_NO].join(' ')} a an do doing want use have got own in
   that which is are so as very overly really particularly anything all those these involves
   involving involve needs requires get go onto me give giving make makes making show showing include
   put putting puts like fancy keen big fan it be at ever even handle manage where i bring pack take
-  enjoy super such see bloody damn stupid awful horrible near able allowed`);
+  enjoy super such see bloody damn stupid awful horrible near able allowed side reverse walking jump wall sumo goblet split forward front
+  bicycle modified single`);
 
+const IN_A_LIST = wordSet('and or the my them those also out');
 const PAST_OF_BEING = wordSet('was were');
 
 const MAX_WORDS_TO_VERDICT = 3;
@@ -38,17 +42,22 @@ function isRefusedBefore(reading: CoachReading, span: Span): boolean {
 
   const listed = marksOf(reading, ...LISTABLE);
   const named = marksOf(reading, 'exercise').filter(({ end }) => end > span.start);
+  // Any word may name a kind: "the Russian twists".
+  const isKindOfMove = (at: number) =>
+    !PLAIN_WORDS.has(textAt(at)) &&
+    !isWithin(reading.marks, at) &&
+    marksOf(reading, ...MOVES).some(({ start }) => start === at + 1);
 
   const denier = denierOf(reading, span, {
     denies: (at) => isWithin(refusals, at),
-    passesOver: (at) => AFTER_A_REFUSAL.has(textAt(at)) || isWithin(named, at),
+    passesOver: (at) => AFTER_A_REFUSAL.has(textAt(at)) || isWithin(named, at) || isKindOfMove(at),
     isListed: (at) => isWithin(listed, at),
     joiners: JOINERS,
   });
   if (denier === null) return false;
 
   const next = denier + 1;
-  const isNextToIt = next === span.start || isWithin(listed, next);
+  const isNextToIt = next === span.start || isKindOfMove(next) || isWithin(listed, next);
   return textAt(denier) !== 'no' || isNextToIt || AFTER_NO.has(textAt(next));
 }
 
@@ -60,6 +69,7 @@ function isRefusedAfter(reading: CoachReading, mark: CoachMark): boolean {
       .reduce((count, { start, end }) => count + end - start + 1, 0);
     return (
       verdict.start >= mark.end &&
+      reading.words[verdict.start - 1]?.text !== 'not' &&
       inSameClause(reading, mark, verdict) &&
       wordsBetween(mark, verdict) - listedWords <= MAX_WORDS_TO_VERDICT
     );
@@ -76,9 +86,7 @@ export function listedAfter(
     (earlier) =>
       earlier.end <= mark.start &&
       inSameSentence(reading, earlier, mark) &&
-      reading.words
-        .slice(earlier.end, mark.start)
-        .every(({ text }) => ['and', 'or', 'the', 'my'].includes(text)),
+      reading.words.slice(earlier.end, mark.start).every(({ text }) => IN_A_LIST.has(text)),
   );
 }
 
@@ -104,6 +112,15 @@ function isSpokenIllOf(reading: CoachReading, move: CoachMark): boolean {
   );
 }
 
+/** Whatever the verb of "sod the press-ups" means, it is not known to be a kind one. */
+function isShownTheDoor(reading: CoachReading, move: CoachMark): boolean {
+  return (
+    reading.words[move.start - 1]?.text === 'the' &&
+    reading.words[move.start - 1]?.afterPause === false &&
+    !isBeside(reading, move, 'wanting', 'able', 'sound', 'pastVerb', 'question', 'keeping')
+  );
+}
+
 /** The moves that are ruled out. A refusal runs on through a list of them, commas and all. */
 export function refusedMoves(reading: CoachReading): CoachMark[] {
   const refused: CoachMark[] = [];
@@ -113,7 +130,9 @@ export function refusedMoves(reading: CoachReading): CoachMark[] {
     const isDroppedLater = marksOf(reading, 'dropThem').some(({ start }) => start >= move.end);
     // "A hip stretch for my sore back" is asked for.
     const isStretch = stretches.some((stretch) => covers(move, stretch));
-    const isUnwanted = isDroppedLater || (!isStretch && isSpokenIllOf(reading, move));
+    const isUnwanted =
+      isDroppedLater ||
+      (!isStretch && (isSpokenIllOf(reading, move) || isShownTheDoor(reading, move)));
     if (isUnwanted || listedAfter(reading, move, refused) || isRefused(reading, move)) {
       refused.push(move);
     }
@@ -132,7 +151,8 @@ export function isAboutAnotherTime(reading: CoachReading, span: Span): boolean {
   );
   const nearest = before.at(-1);
 
-  if (nearest?.tag === 'wanting') return false;
+  if (before.some((cue) => cue.tag === 'wanting' && nearest && cue.end >= nearest.end))
+    return false;
   if (after?.start === span.end && PAST_OF_BEING.has(reading.words[span.end]?.text ?? ''))
     return true;
   if (nearest?.tag === 'pastVerb') {

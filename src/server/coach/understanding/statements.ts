@@ -1,106 +1,77 @@
-import { isWithin } from '#core/language/denial.ts';
-import { clausesOf, has, marksOf, overlaps, wordsOf, type Span } from '#core/language/marks.ts';
+import { clausesOf, marksOf, overlaps, wordsOf, type Span } from '#core/language/marks.ts';
+import { oncePer } from '#core/language/oncePer.ts';
 import { wordSet } from '#core/language/wordSet.ts';
-import { WISHES } from './harmless.ts';
-import { ordinaryTroubles } from './lowDay.ts';
 import type { CoachReading, Message } from './message.ts';
 import type { CoachTag } from './vocabulary/index.ts';
 import { PLAIN_WORDS } from './vocabulary/neutral.ts';
 
-export type Subject =
-  | 'body'
-  /** The medicine, named for some other reason than the usual ones. */
-  | 'medicine'
-  | 'lowDay'
-  | 'workout'
-  /** The member, and nothing that the coach knows of. */
-  | 'oneself'
-  /** The member and something everyday: "I burnt the toast". */
-  | 'ownDay'
-  /** Something everyday, with the member left out: "the car failed its test". */
-  | 'otherThings'
-  | 'nothingKnown';
-
-/** Any of these makes a statement one about a workout. */
-const WORKOUT_MATTERS: readonly CoachTag[] = [
-  'ask',
-  'workout',
-  'minutes',
-  'namedLength',
-  'verdict',
-  'gear',
-  'extra',
-  'energy',
-  'record',
-  'idiom',
-];
-/** So does a wish, but only with one of these to show that it is meant as one. */
-const STANCES: readonly CoachTag[] = [
-  'wanting',
-  'refusal',
-  'refusedAfter',
-  'trainIt',
-  'wholeBody',
-  'ailing',
-  'sound',
-  'care',
-];
-
 const ONESELF = wordSet('i me myself');
 /** People leave out the "I": "been having these turns". */
-const OPENS_A_STORY = wordSet('been went came had woke nearly almost keep kept not never');
-const NEW_SUBJECTS = wordSet('i it he she they my now then there');
+const OPENS_A_STORY = wordSet('been keep not never');
+const NEW_SUBJECTS = wordSet('i it he she they my now then there everything');
+/** After one of these, "I" goes on with the same statement: "can I", "something I can do". */
+const LEADS_TO_I =
+  wordSet(`different good much many long and but so because can could may should shall will would do did am have
+  that what which when where how why if while before after until as than like think feel know sure said thought guess hope all something
+  anything one ones thing things stuff time least best moves exercises workout`);
 
-function opensAStory(text: string): boolean {
-  return OPENS_A_STORY.has(text) || (text.endsWith('ed') && !PLAIN_WORDS.has(text));
-}
+const IRREGULAR_PASTS = wordSet(`was were had did done went gone came took taken gave given drew
+  found woke kept drank ate fell burnt lost caught threw stood sat saw felt wrote`);
 
-/** Clauses, cut again wherever "and" brings in a new subject. */
-export function statementsOf(reading: CoachReading): Span[] {
+const OTHERS = ['people', 'animals'];
+
+/** Clauses, cut again at each new subject, since people often leave out the full stop. */
+export const statementsOf = oncePer((reading: CoachReading): Span[] => {
+  const textAt = (at: number) => reading.words[at]?.text ?? '';
   return clausesOf(
     reading,
     (at) =>
-      reading.words[at]?.text === 'and' && NEW_SUBJECTS.has(reading.words[at + 1]?.text ?? ''),
+      (textAt(at) === 'and' && NEW_SUBJECTS.has(textAt(at + 1))) ||
+      (textAt(at) === 'i' &&
+        !LEADS_TO_I.has(textAt(at - 1)) &&
+        !reading.marks.some(({ start, end }) => start < at && at < end)),
+  );
+});
+
+export function holds(
+  reading: CoachReading,
+  statement: Span,
+  ...tags: readonly CoachTag[]
+): boolean {
+  return reading.marks.some((mark) => overlaps(mark, statement) && tags.includes(mark.tag));
+}
+
+export function isAboutAJoint({ found, meant }: Message, statement: Span): boolean {
+  return holds(meant, statement, 'joint', 'jointTrouble') && !holds(found, statement, 'limb');
+}
+
+function isRegularPast(text: string): boolean {
+  return text.endsWith('ed') && !PLAIN_WORDS.has(text);
+}
+
+export function isAboutOneself(reading: CoachReading, statement: Span): boolean {
+  const words = wordsOf(reading, statement);
+  const first = words[0]?.text ?? '';
+  return (
+    words.some(({ text }) => ONESELF.has(text)) ||
+    OPENS_A_STORY.has(first) ||
+    tellsAStory(reading, { ...statement, end: statement.start + 1 })
   );
 }
 
-/** A word of the gym, such as "easy" or "floor", does not by itself make a statement a request. */
-export function subjectOf(message: Message, statement: Span): Subject {
-  const { found, meant } = message;
-  const words = wordsOf(found, statement);
-  const holds = (...tags: readonly CoachTag[]) =>
-    meant.marks.some((mark) => overlaps(mark, statement) && tags.includes(mark.tag));
-
-  const isGoodNews = marksOf(meant, 'smallTalk').some(
-    (mark) => mark.value !== 'agreement' && overlaps(mark, statement),
+export function tellsAStory(reading: CoachReading, statement: Span): boolean {
+  return wordsOf(reading, statement).some(
+    ({ text }) => IRREGULAR_PASTS.has(text) || isRegularPast(text),
   );
-  // "Been sitting here for an hour" names a length and a position, but it tells a story.
-  const isStory =
-    holds('pastVerb') &&
-    !holds('wanting', 'workout', 'energy', 'verdict', 'ailing', 'idiom', 'gear', 'move');
-  const isAboutWorkout =
-    isGoodNews ||
-    (!isStory && (holds(...WORKOUT_MATTERS) || (holds(...STANCES) && holds(...WISHES))));
+}
 
-  // Queasiness is ordinary only when little more is said of it.
-  const symptoms = ordinaryTroubles(message).filter(
-    ({ tag }) => tag !== 'pain' && tag !== 'offColour',
+/** The last person named before these words is not the member, who does not come into it later. */
+export function isAboutSomeoneElse(reading: CoachReading, span: Span): boolean {
+  const statement = statementsOf(reading).find((one) => overlaps(one, span));
+  if (!statement) return false;
+
+  const other = marksOf(reading, 'everyday').findLast(
+    ({ value, start }) => OTHERS.includes(value) && statement.start <= start && start < span.start,
   );
-  if (symptoms.some((symptom) => overlaps(symptom, statement))) return 'lowDay';
-  if (holds('medicine') && !holds('injectionDay', 'record', 'appTopic')) return 'medicine';
-  if (holds('bodyPart') && !isAboutWorkout) return 'body';
-
-  const isAboutOneself =
-    words.some(({ text }) => ONESELF.has(text)) || opensAStory(words[0]?.text ?? '');
-  const subjectAt = statement.start + words.findIndex(({ text }) => !PLAIN_WORDS.has(text));
-  const isAboutThings = isWithin(marksOf(meant, 'everyday', 'floor', 'gear', 'move'), subjectAt);
-
-  if (isAboutThings && !isAboutOneself) return 'otherThings';
-  if (isAboutWorkout) return 'workout';
-  if (holds('everyday')) return 'ownDay';
-  // In "rows bore me", the member is only on the receiving end.
-  const isOnlyObject =
-    (holds('move', 'effort', 'refusal') || (words[0]?.text === 'they' && has(meant, 'move'))) &&
-    words.every(({ text }) => text !== 'i');
-  return isAboutOneself && !isOnlyObject ? 'oneself' : 'nothingKnown';
+  return other !== undefined && !isAboutOneself(reading, { ...statement, start: other.start });
 }

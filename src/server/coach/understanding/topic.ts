@@ -88,9 +88,9 @@ export function readQuestion(message: Message): Question | null {
 /** "My legs feel stronger" and "no workout today" use the words of a request without making one. */
 export function newsIn({ meant }: Message): CoachMark[] {
   const asking = marksOf(meant, 'wanting', 'ask', 'verdict', 'extra', 'another');
-  return marksOf(meant, 'smallTalk').filter(
+  return marksOf(meant, 'smallTalk', 'offTopic').filter(
     (news) =>
-      ['win', 'finished', 'resting', 'logged'].includes(news.value) &&
+      ['offTopic', 'win', 'finished', 'resting', 'logged', 'discouraged'].includes(news.value) &&
       !asking.some((mark) => !covers(news, mark) && inSameClause(meant, mark, news)),
   );
 }

@@ -1,116 +1,172 @@
-import { eachOf } from '#core/language/phrases.ts';
+import { anyFormOf } from '#core/language/phrases.ts';
 
-/** What people's days are made of. A clause about one of these is understood to be about that. */
+/** What people's days are made of. A statement about one of these is understood to be about that. */
 export const EVERYDAY_WORDS = {
   everyday: {
-    people: eachOf(`
-      coach family kid kids kiddo kiddos child children baby toddler teen teenager twins son
-      daughter grandkid grandkids grandchildren grandson granddaughter grandbaby grandbabies
-      husband hubby wife partner boyfriend girlfriend mum mom dad mother father parents sister
-      brother niece nephew aunt auntie uncle cousin gran grandma nan grandad laws friend friends
-      mate neighbour neighbours neighbor neighbors visitors guests company boss colleague
-      colleagues coworker client clients roommate flatmate dog dogs puppy cat cats pet physio pt
-      trainer doctor doc dr gp nurse dentist vet hairdresser plumber electrician builders nana
-      nanna granny grandpa granddad grandchild stepson stepdaughter fiance fiancee spouse missus
-      ex bestie pal pals buddy lads girls boys ladies siblings relatives folks inlaws littles
-      newborn babysit~ childcare daycare nursery sitter manager team customer customers students
-      teacher landlord postman mailman cleaner decorator engineer contractor mechanic instructor
-      kitten pup pups horse horses hens chickens rabbit labrador spaniel mama momma mommy mummy
-      daddy papa pawpaw mamaw meemaw grandkiddos crew pastor congregation kin sis wifey fella
-      bairns`),
-    work: eachOf(`
-      work~ job office shift shifts nights meeting meetings call calls zoom teams deadline
-      deadlines emails desk laptop computer screen screens presentation conference project
-      overtime commute~ school class classes college uni homework exam exams teach~ study~ retired
-      retirement volunteer~ interview appointment appointments appt wfh break paperwork
-      spreadsheet busy hectic manic swamped chaos chaotic stress stressful destress relax~ calm
-      calming audit payroll invoices report reports marking lesson lessons lecture lectures
-      webinar standup workshop warehouse factory farm store site clinic rota roster email inbox
-      admin essay thesis assignment term semester taxes tax boardroom cubicle lunchbreak promotion
-      payday clock~ pickup dropoff schedule calendar diary slot window gap typing`),
-    home: eachOf(`
-      home house apartment kitchen lounge bedroom garage basement garden~ yard lawn mow~ boiler
-      dishwasher laundry washing ironing clean~ hoover~ vacuum~ tidy~ chores errands housework
-      decorate~ paint~ boxes furniture sofa couch carpet rug telly tv netflix radio podcast phone
-      wifi delivery parcel amazon aldi lidl costco walmart tesco shop~ groceries supermarket bill
-      bills money bank shower bath bedtime nap space stairs flat room hallway hall landing loft
-      attic shed porch deck patio balcony conservatory driveway fence hedge hedges grass weeding
-      weeds digging raking leaves allotment greenhouse plants flowers roses tomatoes compost bins
-      dishes dryer washer fridge freezer microwave heating radiator roof windows curtains
-      wallpaper shelves wardrobe closet drawer table bed mattress renovation renovating diy
-      packing unpacking knit~ sew~ crochet~ quilt~ crossword puzzle jigsaw show series news soaps
-      strictly adverts commercial internet battery charger doorbell package mail library market
-      mall ikea pharmacy chemist clothes dress jeans trousers pants leggings shorts shirt suit
-      skirt shoes trainers sneakers slippers boots socks pyjamas pajamas pjs outfit uniform hair
-      makeup scale scales tile lego toys presents present wrap~ recliner stove grill mower mulch
-      gutters snowblower shovel~ thermostat ac manicure nails price prices coupon
-      ladders scaffolding sock alarm fitbit photos pictures
-      aircon
-      mop~ sweep~ scrub~`),
-    food: eachOf(`
-      breakfast brunch lunch lunchtime dinner supper tea coffee cuppa kettle oven cook~ bake~ meal
-      meals snack~ biscuit biscuits cookie cookies cake chocolate pizza pasta rice roast takeaway
-      takeout restaurant pub cafe barbecue bbq recipe recipes salad soup sandwich curry hungry ate
-      eat eating food dessert pudding pie pastry donut donuts doughnut crisps chips fries burger
-      tacos chicken turkey steak eggs toast porridge oatmeal cereal bread cheese potatoes veg
-      casserole stew lasagne lasagna chili leftovers buffet picnic smoothie simmer~ boil~ brew~
-      crockpot cooker cornbread gravy brisket meatloaf pancakes waffles grits bacon beans`),
-    outings: eachOf(`
-      holiday holidays vacation trip travel~ travelling hotel airbnb motel caravan camping cruise
-      beach park flight flights plane airport bus car drive driving drove traffic wedding married
-      birthday party anniversary christmas xmas thanksgiving easter church choir concert cinema
-      movie film book club game match football soccer golf tennis pickleball swim swimming swam
-      backstroke pool bike cycling hike~ walk~ jog~ gym pilates zumba weekend reunion cabin
-      cottage lodge tent rv camper resort villa ship boat ferry lake seaside coast mountains hills
-      woods trail countryside town city village abroad view sightseeing museum zoo theatre theater
-      gig festival parade bingo quiz bowls bowling darts rugby cricket baseball basketball hockey
-      netball badminton kickoff halftime recital practice rehearsal graduation christening baptism
-      bridesmaid honeymoon halloween diwali eid hanukkah journey motorway highway roadtrip layover
-      station taxi uber van ride riding ski skiing kayak~ fishing parkrun marathon dancing aqua
-      spain france italy greece portugal florida vegas disney london scotland wales cornwall
-      mexico hawaii funeral tailgate rodeo potluck cookout carpool scrimmage tournament season
-      playoffs league stadium ballpark bleachers ranch barn truck tractor hunting trailer condo
-      downtown interstate texas ohio georgia california houston chicago footy temple mosque
-      synagogue bible
-      mass mart hurling paddleboard surf surfing rigs servo barbie`),
-    weather: eachOf(`
-      weather rain~ rainy pouring snow~ icy sunny sunshine sun windy storm stormy humid heatwave
-      chilly outside outdoors indoors indoor winter summer spring autumn muddy frosty frost
-      drizzle drizzly bucketing hail thunder blizzard heat scorching sweltering roasting breezy
-      sunrise sunset gorgeous beautiful breathtaking stunning
-      lashing pelting pissing dreich`),
+    people: anyFormOf(`
+      abuela accountant acquaintance adult agent amateur analyst apprentice architect assistant
+      athlete attorney audience aunt auntie baby babysit bairns baker ballerina banker barber
+      barista bartender beautician bestie bf bff binmen bloke bodybuilder boss boxer boyfriend
+      boys bride broker brood brother buddy builders butcher caregiver carer carpenter cashier
+      celebrity champion chap chef child childcare childminder children chiropodist chiropractor
+      clan classmate cleaner client coach colleague committee company congregation contractor
+      counsellor courier cousin coworker crew crowd customer dad daddy dancer daughter daycare dd
+      decorator dentist designer developer dh dietitian director diva doc doctor dr driver ds dude
+      electrician employee employer engineer ex family fan farmer father fella fiance fiancee
+      firefighter fitter flatmate florist folks friend gang gardener gent gf girlfriend girls
+      goddaughter godmother godson gp gramma grammy gramps gran grandad grandbabies grandbaby
+      grandchild grandchildren granddad granddaughter grandfather grandkid grandkiddos grandma
+      grandmother grandpa grandparent grands grandson granny grocer groom group guests gymnast
+      hairdresser handyman headteacher host hostess household housemate hubby hubs husband
+      hygienist imam infant inlaws inspector installer instructor intern joiner kid kiddo kiddos
+      kin king lad ladies landlady landlord lass laws lawyer lecturer littles locksmith lodger
+      mailman mama mamaw manager marine masseuse mate mechanic meemaw midwife mil minister missus
+      mom momma mommy mother mover mum mummy munchkin nan nana nanna nanny neighbor neighbour
+      nephew newborn niece ninja nonna nurse nursery offspring olympian oma opa optician osteopath
+      painter pal papa parents partner passenger pastor pawpaw physio pilot plasterer plumber
+      podiatrist police postman priest princess principal professor programmer pt pupil queen
+      rabbi realtor receptionist relative removals roofer roomie roommate rugrat runner schoolmate
+      secretary sergeant siblings sis sister sitter soldier solicitor son spouse sprog squad staff
+      stepdad stepdaughter stepkid stepmom stepmum stepson stranger students superhero supervisor
+      surveyor teacher team teammate teen teenager tenant therapist tiler toddler tot tourist
+      tradesman trainee trainer tribe tutor twins uncle vet vicar visitors waiter waitress warrior
+      wife wifey worker workman workmate workmen youngster`),
+    animals: anyFormOf(`
+      animal ant aquarium badger beagle beetle budgie bulldog bunny calving cat cattle cheetah
+      chihuahua cockapoo collie coop cow crab dachshund deer dinosaur dog doggo doggy dolphin
+      donkey duck ferret flamingo foal fox frog gazelle geese gerbil giraffe goat goldfish goose
+      gorilla greyhound groomer guinea hamster hedgehog hen hens hippo horse hound husky kangaroo
+      kennel kitten kitty koala lab labrador lamb leash lion litter mice moggy monkey mouse mule
+      mutt otter owl ox paddock panda parrot penguin pet pig pigeon pony pooch poodle prawn pug
+      pup puppy rabbit rat retriever rhino robin rooster seagull seal sheep shrimp sloth slug
+      snail spaniel spider squirrel swan tabby terrier tiger toad tortoise turtle unicorn walkies
+      walrus whale whippet worm zoomies`),
+    work: anyFormOf(`
+      account admin agenda alto application appointment appraisal appt assembly assignment attend
+      audit audition backlog badge bale banquet barnyard bid boardroom bonus booking branch break
+      briefing budget business busy cafeteria calendar call calm canteen career cargo caseload
+      catering chaos chaotic charity checkout class classes classroom clinic clock code college
+      commute computer conference contract council counter course coursework court crane crop
+      cubicle cv deadline debrief deck degree delay department deposition depot desk destress
+      detention diary diploma dispatch dissertation document dropoff earlies election email essay
+      exam expense facetime factory farm file finalise firm folder forecast forklift freelance
+      freight fundraiser gap government grading handover harvest haulage hay headquarters headset
+      hectic homework huddle inbox induction interrupt interview inventory invoices job judge
+      juggle jury keyboard kiosk laboratory laptop lates launch layoff lecture ledger lesson
+      lumber lunchbreak lunchhour manic marking meeting memo merger milking module multitask net
+      nights office onboarding oncall orchard organise overrun overtime overwork pallet paperwork
+      patient payday payroll pension phd photocopier pickup plant playground playtime plough plow
+      postpone presentation printer project promotion proposal quarry quarter reception recess
+      redundancy relax report reschedule resident resign resume retired retirement revision rig
+      roster rota route salary sale salon sawmill scaffold schedule school screen semester seminar
+      server shearing shift site skype slack slide slot software soprano spreadsheet sprint
+      staffroom standup stock stocktake store stress stressful studio study submit swamped tax
+      taxes teach tender tenor term thesis ticket timesheet timetable toolbox trawler trial
+      tutorial typing uni uniform union van verdict vineyard voicemail volunteer vote wage
+      warehouse webcam webex webinar weekday weld wfh window work workday workload workplace
+      workshop workweek zoom`),
+    home: anyFormOf(`
+      ac adverts aircon alarm aldi allotment amazon android apartment apron assemble attic
+      backpack backyard bag balcony bank barefoot basement bath battery beanbag bed bedding
+      bedroom bedsit bedtime belt bench bikini bill bins blanket blender blouse blowout boiler
+      bookcase boots boxes bracelet broadband broom bulb bungalow bush button cabinet camera
+      candle cap card cardigan carpet cash cellar charger chemist chimney chores clean closet
+      clothes clutter coat commercial compost conservatory console corridor costco costume couch
+      countertop coupon courtyard crochet crossword cup cupboard curtains cushion cutlery daffodil
+      debt decking declutter decorate decoration delivery den diesel digging dishes dishwasher diy
+      door doorbell doorstep doorway dorm downstairs drawer dress dressed dresser driveway dryer
+      dungarees duplex duster dusting duvet earbuds earring electricity envelope errands extension
+      facebook faucet fence fireplace firewood fitbit flagstone flask flat flatpack flipflop
+      floorboard flooring flower footstool fork freezer fridge fuel furnace furniture fuse garage
+      garbage garden gas gate gift glasses glove gown grass gravel greenhouse grill groceries
+      gutters hair haircut hall hallway handbag hardwood hat headphones heater hedge hem herb
+      highlights hob home hoodie hoover hose house housework hydrangea ikea instagram internet
+      ipad iphone iron jacket jacuzzi jar jeans jewellery jewelry jigsaw jumper key kindle kitchen
+      knickers knit ladders laminate lamp landing laundry lawn leaves leggings lego letterbox
+      library lidl lightbulb lino lipstick loan loft log lounge luggage mail mailbox makeup mall
+      manicure market mascara massage mattress mend mess messy microwave mirror money mop mortgage
+      mow mower mud mug mulch nails nap necklace nest netflix news nightie online ottoman outage
+      outfit pack package packing paint pajamas pantry pants parcel path patio paving pedicure
+      perfume perm petrol pharmacy phone photos picture pillow pipe pjs plate playroom playstation
+      plumbing podcast polish pond porch post pot present presentable price prune purse puzzle
+      pyjamas quilt radiator radio rake receipt recliner recycle reddit redecorate refund refurb
+      relocate remodel remote renovate renovation rent ring rinse robe roof room roses router
+      rubbish rug sand sandal saucepan sauna savings scaffolding scale scarf scrub seed series sew
+      shed shelf shelves shirt shoes shop shorts shovel show shower shrub sideboard skillet skirt
+      slate sleeve sleeveless slippers sneakers snowblower sock socket sofa spa space spade
+      speaker specs spoon staircase stairs stamp stove strictly suit suitcase sunroom supermarket
+      sweater sweep swimsuit table tan tap tee telly terrace tesco text thermos thermostat tidy
+      tights tiktok tile tin tinsel toaster tomatoes towel townhouse toys trash tray tree trousers
+      tshirt tulip tupperware tux tv umbrella underwear undies uniform unpack upstairs utility
+      vacuum vase veggie veranda vest waistband wallet wallpaper walmart wardrobe wash washer
+      washing website weeding weeds wellies whatsapp wheelbarrow wifi windowsill wiring worktop
+      wrap xbox yard youtube zip zipper`),
+    food: anyFormOf(`
+      almond appetizer apple ate avocado bacon bagel bake bakery banquet barbecue batch bbq beans
+      beef beer beetroot berry biscuit bistro blueberry boil bread breakfast brekkie brew brisket
+      broccoli brownie brunch buffet bun burger burrito butter cabbage cafe cake candy cappuccino
+      carrot casserole cereal champagne cheese cheesecake cherry chicken chickpea chili chips
+      chocolate cider cocktail cocoa cod coffee cook cooker cookie corn cornbread cracker cream
+      crisps crockpot croissant crumpet cucumber cupcake cuppa curry defrost deli dessert dine
+      diner dinner dinnertime donut dough doughnut eat eating eggs elevenses entree espresso
+      fajita feast flour food fries fruit fry fudge gin grape gravy grits ham hangover helping
+      honey hummus hungry icecream kebab ketchup kettle kfc lager lasagna lasagne latte leftovers
+      lemonade lentil lettuce loaf lunch lunchtime macaroni mango margarita marinate marmalade
+      mcdonalds meal mealtime meat meatball meatloaf melon milk mince muffin mushroom nandos
+      nibble noodle nut oatmeal omelette onion oven pancakes pasta pastry pea peach peanut pear
+      peel pepper picnic pie pineapple pint pizza plum popcorn pork porridge portion potato
+      potatoes preheat prep pretzel prosecco pub pudding pumpkin quiche raspberry recipe reheat
+      restaurant rice risotto roast salad salmon sandwich sauce sausage scone seafood serve simmer
+      smoothie snack soda soup spaghetti spinach sprout starbucks starter steak stew stir stirfry
+      strawberry supper suppertime sushi sweets taco tacos takeaway takeaways takeout tea teatime
+      toast toffee tofu tomato trifle tuna turkey veg vegetable waffles yoghurt yogurt`),
+    travel: anyFormOf(`
+      abroad airbnb airline airport amble america arizona atlanta australia avenue bali barbie
+      barge barn bay beach benidorm bicycle bike birmingham bnb boarding boat boston breakdown
+      bristol britain bus cab cabin california camper campervan campground camping campsite canada
+      canal canoe car caravan caribbean carpark carpool center centre chalet checkin chicago city
+      coast colorado condo cornwall cottage countryside cruise cycling cyprus dallas denver depart
+      desert detour devon disney dock downtown drive drove dubai dublin edinburgh elevator engine
+      england escalator europe excursion expedition explore ferry flew flight florida flown fly
+      forest france freeway georgia germany getaway glamping glasgow greece grocery guesthouse
+      harbor harbour hawaii highway hike hills holiday holidays holland honeymoon hostel hotel
+      houston india inn interstate ireland island italy itinerary japan jetlag jog journey
+      junction kayak lake lane lanzarote layover leeds liverpool lobby lodge london majorca malta
+      manchester marina mart meadow metro mexico miami minibus moor mot motel motorbike motorhome
+      motorway mountains nashville neighborhood neighbourhood ohio orlando outlet paris park
+      passport plane portugal postoffice queue ramble ranch resort ride rigs river road roadtrip
+      roadworks roam rome runway rv safari sail scooter scotland seaside seatbelt seattle servo
+      ship sidewalk sightsee sightseeing ski skiing spain square station staycation street stroll
+      suburb subway suite swimming sydney taxi tenerife tent terminal texas thailand timezone tire
+      toronto tour tow town tractor traffic trail trailer tram travel travelling trek trip truck
+      tube tyre uber uk usa vacation valley van vegas vets view villa village visa wales walk
+      wander weekend wheel woods yacht york yorkshire zealand`),
+    leisure: anyFormOf(`
+      album anniversary aqua argue argument audiobook backstroke badminton bakeoff ballet ballpark
+      ballroom bankholiday baptism baseball basketball bible bingo birdwatching birthday bleachers
+      bonfire book bowling bowls boxset bridesmaid bunco carnival celebrate celebration ceremony
+      channel chapter chat chess choir christening christmas church cinema club concert cookout
+      corrie craft cricket crossfit dancing darts disco diwali documentary doze drama eastenders
+      easter eid elliptical embroidery engagement episode fair festival fete film finale fireworks
+      fishing fixture football footy fortnight funeral gala game gig goalie golf gossip graduation
+      guitar gym halfterm halftime halloween hanukkah hobby hockey hogmanay housewarming hunting
+      hurling jeopardy journal karaoke kickoff lacrosse league lent magazine mahjong marathon
+      married mass match meditate meditation mosque movie museum music musical natter netball
+      newyear novel opera orchestra outing paddleboard padel pantomime parade parkrun party
+      passover pastime peloton photography piano pickleball pilates playdate playlist playoffs
+      pool potluck pottery practice prayer programme prom quarrel quiz ramadan recital referee
+      rehearsal reunion rodeo rugby salsa scrabble scrapbook scrimmage season sermon service
+      sitcom skating sketch sleepover snooker snooze soap soccer socialise socialize softball song
+      sport stadium stag sudoku sunbathe surf swam swim synagogue tailgate tango tantrum tennis
+      thanksgiving theater theatre tournament trampoline treadmill trivia tune ukulele valentine
+      violin volleyball waltz wedding woodwork wordle worship xmas zoo zumba`),
+    weather: anyFormOf(`
+      arctic autumn balmy baltic beautiful blizzard breathtaking breeze breezy bucketing celsius
+      chilly climate cloud cloudy dawn daylight degrees downpour dreich drizzle drizzly dusk
+      fahrenheit frost frosty gale gorgeous gust hail heat heatwave humid hurricane icy indoor
+      lashing monsoon moon muddy muggy nippy outdoor outside overcast parky pelting pissing pollen
+      pouring puddle rain rainbow rainy scorching sky sleet slush smog snow snowstorm snowy spring
+      storm stormy stuffy stunning summer sun sunny sunrise sunset sunshine sweltering thunder
+      thunderstorm tornado tropical weather wind windy winter wintry`),
   },
-
-  /** Phrases whose words would otherwise be taken for a wish or a worry. */
-  aside: `hard +to|time|work|floor|floors|wood, working|worked|trying|tried +hard, easy +to +follow|do|say, not +easy +being|to,
-    light +bulb|switch|lunch|dinner|meal|breakfast, long story short, quick +question, at a stretch, home stretch, no +longer, in +a +row
-    give it a shot|go|try|bash, one thing after another, another +day|time|thing|week|meeting|question, extra +tired|gentle|easy|careful|hard|sore|time|shift|weight|energy|light|short|long|slow
-    no +idea|worries|problem|rush|excuses|joke|kidding|wonder, not +worry|fussed|bothered|care|mind, why +not, if +not, or +not, cannot +complain|decide|lie +to? $
-    cannot +go|get +out|outside|to, cannot +make +it|the|my|class, cannot +afford, keep +up +with, keep +it|me|things|to|this|everything|that|them, to +keep, keep +fit|active, just|lets|should|must +keep
-    mop~|sweep~|scrub~ floor|floors, rock|brass|wedding|gastric|lap +band, band +practice, the|a|my +train, train +station|leaves
-    plan|plans +to|on, moving +house|day, change~ my mind, in +mind, mind +you, feel +free, feel~ +like +a|some|doing|moving|something|stretching|working|trying|going|pushing, feel~ +like +it $, feel~ +up +to|for
-    to +feel, feel +it $, just +woke, woke +up +early|late, barely|hardly +any? +room|space|moved, freezing|boiling|baking +outside|out|here, it +is +freezing, fresh +air, air +con|conditioning|fryer
-    my +watch, apple +watch, watch~ +tv|telly|the +kids|news|game? $, work|works|shift|job .. hospital, reading +a|my +book, seeing +my|friends|as|results
-    ill +never|do|be|try|take|have|go|get|just|give|need|start|see|let|stick|skip|probably|manage|use|leave|come|check|keep|make|pass
-    move~ +my|the +shot|jab|injection|dose|appointment, after|from yesterday? +leg|arm +day, not +sure|know +what|which|how +to|i? +do|want|pick|long|much, not +had +a +chance|time|minute
-    not +done|been|moved|exercised|worked|trained|managed +anything|much|any|out|one|a|in|for|since|exercising|active|on|here|it|today|working, not +exercised|trained|worked, not +have +much|long|time|to
-    feel~ daft|silly|stupid|ridiculous|awkward|foolish|guilty|old|creaky|rusty|restless|antsy|cheeky|virtuous|tense|stiff|tight, feel~ like .. idiot|fool|plonker|wally
-    oven|kitchen|egg +timer, passenger|back|front|window|aisle +seat, keep +it|things|the +going|momentum|streak, keep|keeps|kept +forgetting|meaning|putting|asking|telling|saying|nagging|calling|giving|changing|skipping
-    pelvic +floor +friendly|safe?, cannot give me a lift, blood +test|tests|draw|work +at|this|tomorrow|later|today|on, wobbly .. one +leg, no +faff|fuss|nonsense|frills|messing
-    promise~|told|tell|telling|treat~|push~|ease~|drag~|force~|make|making|pace~|motivate~|challenge~|surprise~|bought|got|get|give|giving|test~|weigh~|enjoy~|distract~|reward~|keep|keeping|wake|sort +myself
-    for|by|of|with|to +myself, app|it|video|phone|screen +keeps +logging|crashing|freezing|asking|saying|buffering|closing|showing|giving, ill +stay|swap|settle|opt|pick|see, on +account +of, fat +burn~|burner
-    lost|losing|lose +weight, end|ends +up +like|with|doing, living +room, it is you and me
-    keep +doing +it|what|this|that|them $, keep +doing +what, keep +going, keep +at +it, cannot +go +far, cannot +leave|be +the|my|out|away|long|late|loud|noisy, wobble +with, not +die $
-    ^ keep +my, half +past, ticked .. off, blow .. cobwebs away?, weeble
-    everything +is +in +boxes|storage|the, everything +is +fine|ok|good|great|packed|closed|shut
-    too|so +hot|cold|wet|warm|dark|icy +to|out|outside|for|here|in|today, it +is +hot|cold|wet|warm|dark|colder|hotter, hot|cold|wet|warm +day|weather|out|outside|morning|shower|bath|drink, nails +done, black +friday, hold +on $, turn .. tv|telly|music|radio, in +turn, my +turn, tip|topple +over $
-    said|says|told me? i +look|looked +so? +skinny|great|good|amazing|thin|slim|younger|well|fab|fantastic|different|smaller|thinner|slimmer|lovely|nice, lost +my +keys|phone|mojo|way|motivation|streak
-    feel~ +like +i +could|can|should|need|want|ought|might +do|go|handle|manage|push|try|take|to|be|move|a|some|use|run|lift, feel~ +like +i +am +ready|getting|making|not +stronger|fitter|progress|nowhere|for|to?
-    cannot get the hang, cannot get .. motivated|going|into|started, cannot keep +up, cannot be +long, cannot +wait, cannot +make +up, scared|nervous|worried|terrified of|about doing|starting|getting|looking|hurting .. wrong|silly|started|bulky|myself
-    doing +it|them|this +wrong, had|got|after|from flu|covid +jab|shot|booster|vaccine, woke +up +to +the|a|snow|rain, woke +up +at +#
-    shoulders .. ears, seen|saw|see|caught|signed|booked|set|let|letting|ask|asked|allow|owe|talk|talked|remind|did|do|it +myself, kept|keep|keeping +this|it|that +up
-    not want to spoil|ruin|waste|undo|let|disturb|wake +it|my|the|anyone|them|all, bag|bundle of nerves
-    slept +funny|wrong|awkwardly|weird, everything tight|stiff
-    all +the +same, feel~ .. idiot|fool|wally|plonker|numpty|berk|twit
-    on|use +my|a +tablet, how good|great|nice|well .. felt, not want to be slipping|falling|sore|sweaty|late, step +record`,
 } as const;

@@ -23,17 +23,40 @@ export const PLAIN_WORDS = wordSet(`
   literally definitely obviously apparently mainly mostly especially really very quite pretty rather
   fairly super totally absolutely kinda sorta ish roughly approx max tops exactly enough almost nearly
   please thanks sorry oh ah um er well right ok now today tonight tomorrow yesterday morning afternoon
-  evening night day days week weeks month months year years time times minute minutes hour hours
+  evening night day days week weeks month months year years time times minute minutes min mins hour hours
   moment soon later early late two three four five six seven eight nine ten eleven twelve sometime first second last next half couple here there new old good better best
   nice great fine big small long full whole free spare ready sure able normal regular usual proper
   decent solid fun happy glad keen excited available handy real total general medium moderate
   uh erm hm eh comma period dot siri alexa maam sir cause fixing plumb mighty heaps
   wee itself himself herself themselves yourself o
-  r tbh btw fyi imo omg lol asap etc x xx xxx mate hun love dear bro man
+  r ngl tbf fr af irl idc imho fwiw ffs smh wtf omfg bf tbh btw fyi imo omg lol asap etc x xx xxx mate hun love dear bro man
   january february march april may june july august september october november december`);
+
+/** Plain words that can tell of a collapse or a death wish: "I was out", "I won't be around". */
+const LOADED =
+  wordSet(`gone went out away here around down over under off back longer nothing anyone
+  everyone leave leaving left stay staying right wish myself through came`);
+
+/** What members can say of themselves in these words alone is no news: "I know I said I would". */
+export const CHATTER: ReadonlySet<string> = new Set(
+  [...PLAIN_WORDS].filter((word) => !LOADED.has(word)),
+);
 
 /** Words that carry no wish and could hardly describe a symptom, so they are never left over. */
 export const NEUTRAL_WORDS = {
+  /** The moods and looks of an ordinary day. */
+  mood: eachOf(`
+    annoyed irritated irritable grumpy cranky ratty crabby grouchy moody fuming furious livid angry
+    peeved miffed narked bored restless fidgety antsy impatient nervous anxious tense uptight
+    wired hyper edgy overwhelmed overworked frantic flustered distracted scatty disorganised
+    disorganized indecisive undecided unsure reluctant unwilling lazy idle slothful guilty sheepish
+    silly daft foolish awkward shy clueless rusty unfit flabby frumpy podgy chubby chunky stodgy
+    ancient creaky fraud excited eager keen cheerful chirpy upbeat hopeful optimistic inspired
+    determined confident brave bold ambitious competitive playful frisky sporty sassy smug content
+    grateful thankful blessed relieved relaxed peckish stuffed gobsmacked amazed astonished stunned
+    surprised impressed addicted hooked obsessed curious sceptical skeptical jealous homesick
+    nostalgic sentimental productive organised organized younger human`),
+
   neutral: eachOf(`
     effort intensity difficulty level levels pace tempo speed variety variation variations mix
     combo combination sequence flow drill drills interval intervals rep reps sets round rounds
@@ -44,7 +67,7 @@ export const NEUTRAL_WORDS = {
     energize refresh~ reset recharge perk pep distract~ distraction occupy entertain motivate~
     inspire~ commit~ promise~ resolution habit consistency consistent momentum streak goal goals
     prepare~ arrange~ organise~ organize~ design~ create~ generate~ devise suggest~ recommend~
-    suggestion suggestions propose~ offer~ provide~ send~ share~ show~ rustle whip cobble throw
+    suggestion suggestions propose~ offer~ provide~ send~ share~ show~ rustle whip cobble
     chuck adapt~ adjust~ modify~ modified modification modifications tweak tailor~ customise
     customize update~ change~ switch~ revise edit combine~ incorporate emphasis emphasise
     emphasize concentrate prioritise prioritize priority suit~ suitable appropriate ideal
@@ -79,5 +102,34 @@ export const NEUTRAL_WORDS = {
     assuming provided thanks cheers ta available access away abroad local nearby present absent
     awol mia weigh~ iron~ shoe grab~ sweat~ sweaty tech loop line exclamation nag~ spoil~ ferry~
     nightmare parking youngest eldest oldest sleeping napping restful chuffed faff samey dawdle
-    potter~ natter muck~ sort~ scroll~`),
+    potter~ natter muck~ sort~ scroll~
+    unfold~ uncurl~ unravel straighten~ lengthen~ oil~ fiddly faffy complicated complex fancy
+    clever basic lively peppy zippy zesty snappy funky groovy jazzy upbeat grit gusto welly
+    zing pizzazz sparkle punishment torture misery judgement judgment nonsense drama saga
+    palaver kerfuffle malarkey shenanigans attention span attitude ambition willpower
+    discipline conscience dignity sanity ego pride vanity confidence courage patience energy
+    spirit spirits slouch~ hunch~ stoop~ hide hiding escape~ sneak~ snuck skive~ dodge~
+    procrastinate~ dither~ bribe~ tempt~ persuade~ convince~ insist~ beg~ whinge~ whine~
+    grumble~ brag~ boast~ tease~ joke~ kidding giggle~ chuckle~ snigger~ cuddle~ hug~ kiss~
+    spoil~ pamper~ indulge~ overindulge~ overeat~ overate scoff~ munch~ graze~ guzzle~ chase~
+    carry~ lug~ haul~ heave hoist~ shift~ load~ unload~ stack~ shuffle~ waddle~ plod~ trudge~
+    traipse~ march~ stomp~ strut~ wiggle~ jiggle~ boogie bop sprint~ trot~ tackle~ conquer~
+    master~ ace~ nail~ wing manage~ cope handle~ attempt~ dabble~ dip ease~ nudge~ coax~
+    kickstarting reboot~ rebuild~ regain~ restore~ preserve~ cheer~ brighten~ liven~ soothe~
+    settle~ decompress~ zen mindful mindless brainless painless fuss faffing hassle bother
+    effortless smaller bigger looser tighter baggy snug comfy comfortable cosy spacious roomy
+    poky narrow miniature teeny weeny itty bitty titchy wee giant epic mammoth early earliest
+    latest punctual overdue tardy brief briefly shortly instantly asap pronto stat sharpish
+    weekday daily twice delete~ uninstall~ download~ upload~ click~ tap~ press~ swipe~ type~
+    log~ track~ record~ count~ measure~ tick~ check~ subscribe~ frankly seriously supposedly
+    allegedly evidently admittedly technically officially basically essentially virtually
+    practically reasonably relatively moderately mildly surprisingly amazingly annoyingly
+    happily gladly kindly politely sooner worth worthwhile useful handy brill ace mint lush
+    class magic wicked sound stellar goodness gracious heavens golly gee whoa woah aww aw ugh
+    argh meh hmph pfft yikes oof oops hooray bravo brb gtg ttfn pal buddy chief boss captain
+    guv darling sweetie honey hon grubby dusty dirty filthy sandy slippery slippy uneven lumpy
+    crumbs covered packed jammed rammed heaving empty vacant occupied booked closed broken
+    faulty stranded marooned cooped holed stuck glued chained tied
+    tether~ bail~ object~ slim~
+    lifesaver dread~ chatgpt strain~ glow`),
 } as const;

@@ -5,16 +5,21 @@ const NUMBER = `#|${ONES}|${TEENS}|${TENS} +${ONES}?`;
 const MINUTES = 'min|mins|minute|minutes|minuter|m|mn|mns|mints';
 
 export const TIME_WORDS = {
-  minutes: `${NUMBER} +ish|odd|wee|little|solid|tough|slow|standing|more|extra|spare|free|quick|gentle|easy|light|hard|good|full|whole|seated? +${MINUTES}
+  minutes: `${NUMBER} +ish|odd|wee|little|solid|tough|slow|standing|more|extra|spare|free|quick|gentle|easy|light|hard|good|full|whole|seated|calm|quiet|lively|decent|sweaty|brisk|short|measly|precious|lazy|steady|brutal|honest|nice|relaxing|intense|additional|bonus? +${MINUTES}
     ${NUMBER} +or +so +${MINUTES}`,
   hours: `${NUMBER} +of? +an? +hour|hours|h`,
   number: `#|five|six|seven|eight|nine|${TEENS}|${TENS} +${ONES}?`,
 
+  clockSpan: `have|got|free +from|between +# +am|pm? +to|till|until|and +#`,
+
   /** By the minutes that each stands for. */
   namedLength: {
-    3: `couple of? ${MINUTES}, shortest, as short as`,
-    5: `few +${MINUTES}`,
+    3: `couple of? ${MINUTES}, shortest, as short as
+      one|a +song|songs +worth|long?`,
+    5: `few +${MINUTES}
+      a +fiver, handful +of +${MINUTES}`,
     15: `quarter of? hour, qtr of? hour`,
+    20: `third of? hour`,
     30: `half of? hour, halfhour`,
     45: `three|3 quarters of? hour`,
     60: `an|a|full|whole +hour, hour +long, longest`,
@@ -36,7 +41,8 @@ export const TIME_WORDS = {
   halved: `halve, in +half, half the time|length, half as long, half +that`,
   brief: `quick, quickie, quicky, short, brief, speedy, mini, micro, express, in a rush|hurry,
     not .. much|lot|lots .. time, pressed|pushed|tight|short|strapped|stuck for|on time, not have? +got? +long $,
-    no|little +time, hardly|barely any time`,
+    no|little +time, hardly|barely any time
+    ad|advert|commercial +break, bite +size|sized, snack +size|sized, nippy +one, swift, snappy, in +and +out $, fast +one, little +one, not +long $, whistle +stop, blitz, against the clock, clock +is +ticking, time +poor, time +is +tight|short`,
 
   weekday: {
     1: `monday, mondays, mon`,
