@@ -123,6 +123,9 @@ describe.each([
   ['something swallowed that it does not know', 'downed some of my neighbours zolpi'],
   ['an unfamiliar state', 'I am discombobulated'],
   ['a complaint that leads nowhere known', 'I keep zoning'],
+  ['a story with an incidental word of the gym', 'sat under the stairs for an hour last night'],
+  ['an ache in an unknown place', 'my wame is sore'],
+  ['something that will not let up', 'the screens look strange and it is not clearing'],
   ['a word of the gym in another sense', 'been thinking about which bridge'],
 ])('%s', (_, text) => {
   test.each([text, `10 minutes please, ${text}`, `thanks. ${text}`])(

@@ -1,3 +1,4 @@
+import { distinct } from '#core/lists.ts';
 import type { Mark, Span } from './phrases.ts';
 import type { Reading } from './reader.ts';
 import type { Word } from './words.ts';
@@ -28,7 +29,7 @@ export function valuesOf<Value extends string>(
   among: readonly Value[],
 ): Value[] {
   const values = marks.map(({ value }) => value).filter((value) => isOneOf(value, among));
-  return [...new Set(values)];
+  return distinct(values);
 }
 
 export function tagsOf<Tag extends string>(table: Readonly<Record<Tag, unknown>>): Tag[] {
@@ -56,7 +57,7 @@ export function wordsOf({ words }: Reading, { start, end }: Span): Word[] {
   return words.slice(start, end);
 }
 
-export function clauseOf({ words }: Reading, { start }: Span): number {
+function clauseOf({ words }: Reading, { start }: Span): number {
   return words[start]?.clause ?? 0;
 }
 

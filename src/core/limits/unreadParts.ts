@@ -3,6 +3,7 @@ import { asTyped, clausesOf, isOneOf, overlaps, wordsOf, type Span } from '#core
 import type { Reading } from '#core/language/reader.ts';
 import { isNumber } from '#core/language/words.ts';
 import { wordSet } from '#core/language/wordSet.ts';
+import { distinct } from '#core/lists.ts';
 import type { LimitsTag } from './vocabulary/index.ts';
 
 /** These only describe something else, so alone they leave their clause unread. */
@@ -30,5 +31,5 @@ function isUnread(reading: Reading<LimitsTag>, part: Span): boolean {
 
 export function unreadParts(reading: Reading<LimitsTag>): string[] {
   const unread = partsOf(reading).filter((part) => isUnread(reading, part));
-  return [...new Set(unread.map((part) => asTyped(reading, part)))];
+  return distinct(unread.map((part) => asTyped(reading, part)));
 }

@@ -1,6 +1,7 @@
 import { inSameBreath, isOneOf, marksOf, overlaps, tagsOf } from '#core/language/marks.ts';
 import type { Mark } from '#core/language/phrases.ts';
 import type { Reading } from '#core/language/reader.ts';
+import { distinct, sumOf } from '#core/lists.ts';
 import type { SafetyTag } from './vocabulary/index.ts';
 import { SENSATIONS } from './vocabulary/sensations.ts';
 
@@ -128,7 +129,8 @@ export function addsUpToWarning(reported: Reading<SafetyTag>): boolean {
   const troubles = scored.filter(
     ({ mark }, at) => !scored.slice(0, at).some((graver) => overlaps(graver.mark, mark)),
   );
-  const telling = [...new Set(reported.marks.map(({ tag }) => tag))];
-  const points = [...troubles.map((one) => one.points), ...telling.map((tag) => TELLING[tag] ?? 0)];
-  return points.reduce((sum, more) => sum + more) >= WARNING;
+  const tags = distinct(reported.marks.map(({ tag }) => tag));
+  return (
+    sumOf(troubles, ({ points }) => points) + sumOf(tags, (tag) => TELLING[tag] ?? 0) >= WARNING
+  );
 }

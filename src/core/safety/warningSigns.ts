@@ -28,6 +28,9 @@ const reader = createReader(SAFETY_VOCABULARY, () => pocketDictionary(KEY_VOCABU
 function isFeltIn(reading: Reading<SafetyTag>, felt: Mark, part: Mark): boolean {
   if (wordsBetween(felt, part) > MAX_WORDS_APART) return false;
   if (inSameClause(reading, felt, part)) return true;
+  // In "shoulder, right side, hurts", the side is the shoulder's.
+  if (part.tag === 'flank' && marksOf(reading, 'frame').some(({ end }) => end === part.start))
+    return false;
 
   const hasOwnPart = marksOf(reading, ...PARTS).some((own) => inSameClause(reading, felt, own));
   return !hasOwnPart && Math.abs(sentenceOf(reading, felt) - sentenceOf(reading, part)) <= 1;
@@ -54,6 +57,8 @@ function isPlayedDown(reading: Reading<SafetyTag>, mark: Mark): boolean {
 }
 
 function showsAny(reading: Reading<SafetyTag>, combinations: readonly Combination[]): boolean {
+  if (reading.marks.length === 0) return false;
+
   const tags = new Set(reading.marks.map(({ tag }) => tag));
   return combinations.some(
     (combination) => combination.felt.some((tag) => tags.has(tag)) && shows(reading, combination),

@@ -17,7 +17,8 @@ export const ABILITY_WORDS = {
     rollator|walker|scooter +seat, from +my|a +seat|rollator|scooter|bed +only
     refuse +to +stand, work|exercise|train +out? +from|in +my|a +chair|seat
     keep +me +in +a|my|the +seat|chair
-    everything|exercises|all +from|in +my|a +recliner|armchair|seat|bed`,
+    everything|exercises|all +from|in +my|a +recliner|armchair|seat|bed
+    too +bad|sore|painful|weak +to +stand`,
 
   noFloor: `cannot|not|never get +back|myself? +up +again|off|from|after|afterwards|once|if|easily
     cannot|not|never get +back +up, cannot get +up|down $, cannot get +up|down +and|or +down|up|back
@@ -39,7 +40,8 @@ export const ABILITY_WORDS = {
     upstairs|floor +flat|apartment, apartment friendly, feet .. on the ground|floor, no|not|without stomping|thumping
     gentle|easy|light|low|careful on|with impact, keep .. impact +low|down, ^ impact $, high +impact
     feet leave|leaving|off ground|floor, leave|leaving +the +ground, one foot on ground|floor
-    nothing|no|not|avoid .. jars|jolts|jarring|pounds|bounces|jiggles|thumps|thuds, nothing +bouncy|jumpy|springy, no +plyo|plyos|plyometrics, impact +free, non +jumping, cannot +run +or|and, cannot +do +impact, soft +landings, flat +below, both +feet +on|down`,
+    nothing|no|not|avoid .. jars|jolts|jarring|pounds|bounces|jiggles|thumps|thuds, nothing +bouncy|jumpy|springy, no +plyo|plyos|plyometrics, impact +free, non +jumping, cannot +run +or|and, cannot +do +impact, soft +landings, flat +below, both +feet +on|down
+    low +in +impact`,
 
   chair: `seated, sitting, sat, sit, chair, chairs, armchair, chairobics`,
   floor: `floor, floors, floorwork, ground, mat, mats, matwork, lying +down, lie|lay|laying +down

@@ -38,7 +38,8 @@ export const CONDITION_WORDS = {
     lumpectomy, cholecystectomy, appendectomy, laparoscopy, laparoscopic, discectomy, laminectomy,
     fusion, c +section, caesarean, cesarean, gastric sleeve|bypass, tummy tuck, transplant, tkr, thr,
     gallbladder|appendix|tonsils taken? out, gave birth, had baby, postpartum, stitches, staples, postop
-    scope, scoped, arthroscopic, meniscectomy, ablation, bypass, sleeve +done|op|surgery, resection, amputation, graft, biopsy +done, under +the +knife`,
+    scope, scoped, arthroscopic, meniscectomy, ablation, bypass, sleeve +done|op|surgery, resection, amputation, graft, biopsy +done, under +the +knife
+    new +hip|knee|shoulder|valve, veins +stripped`,
 
   recent: `recent, recently, just +had, last +week|month|monday|tuesday|wednesday|thursday|friday,
     yesterday, day|days|week|weeks|wk|wks|fortnight +ago|post|out|since|after|postpartum|postop,

@@ -93,7 +93,8 @@ export const JOINT_WORDS = {
     bend|bends|lean|leaning|look|looking|way|head|pay|give|take|call|went|turn +back, back +out +of|the
     footy, footie
     down .. leg +to|into +my|the +foot|toes|ankle|knee|heel, on +my +feet +all, elbow|knee|pain|sciatica|it +is? +back +again $
-    hands +on, thought +it +was +my +hip|back|knee|shoulder|neck|ankle|wrist`,
+    hands +on, thought +it +was +my +hip|back|knee|shoulder|neck|ankle|wrist
+    and +back +is +more`,
 
   problem: `problem, problems, issue, issues, probs, trouble, troubles, pain, pains, injury,
     injuries, wrong, complaints, bother, concerns, limits, limitations, restrictions`,
@@ -118,7 +119,8 @@ export const JOINT_WORDS = {
     diva, not +playing +ball, playing +silly, misbehaving, kicking +off, being +a +pain|nuisance|brat|nightmare, having +a +moment|day|strop|tantrum|moan, throwing +a +fit|tantrum|wobbly, flaring, cricky, twingy, twingey, grouchy, stroppy, ropey, wobbly +knee|knees|ankle|ankles, shot +to, worn +out|down, wear +and +tear, degenerative, damaged, dislocate~, unreliable, suffers, a +mess, kaput, toast, trashed, hate +me, nagging, on +the +blink|fritz
     giving +off|up|me +gyp|grief|hell|trouble? $, giving +off
     impinged, pinched, trapped, locked, jammed, tweaky, twanged, pinged, out +again
-    turned +my? +ankle`,
+    turned +my? +ankle
+    paining`,
 
   hedge: `mostly, nearly, almost, usually, ish, most days, never|not fully|quite|properly|completely? healed|recovered
     never +did|has
@@ -139,7 +141,8 @@ export const JOINT_WORDS = {
     in .. good shape|nick|order|condition
     sound $, dandy, sturdy, reliable, excellent, brilliant, problem +free, trouble +free, fab
     wonderful, marvellous, marvelous, terrific, fantastic, superb, lovely, amazing, tickety +boo
-    not +too|that|so? +bad, cannot +complain`,
+    not +too|that|so? +bad, cannot +complain
+    faithful, one +thing +that +works, not +the +trouble|problem|issue`,
 
   exception: `everything|all|nothing|none +but|except|bar|besides +my|the|a?, apart|aside +from +my|the|a?, other +than +my|the|a?
     not +say|call +my|the`,
@@ -161,5 +164,6 @@ export const JOINT_WORDS = {
     ^ now +fine|ok|good|sorted|better $
     not +for|in +years|ages|decades $, years +since
     came|come +good|right, now +no +more, not +any +more $
-    thing +of +the +past`,
+    thing +of +the +past
+    thawed, full +movement|range|use, sweet +now`,
 } as const;

@@ -13,7 +13,8 @@ export const BODY_PARTS = {
     navel, insides, epigastric, solar plexus, pancreas, liver, appendix, gallbladder, gall bladder,
     stomachache, bellyache, tummyache, my +middle, hernia, bowel, bowels
     innards, intestines, colon, diaphragm, pit of stomach, breadbasket
-    gallstone, gallstones`,
+    gallstone, gallstones
+    puku`,
   flank: `^ side +is|hurts, my +side +is|hurts, rib, ribs, ribcage, flank, kidney, kidneys, ruq, upper|lower|top|bottom +right,
     right upper|lower, in|on my +right|left? +side, right side, under|below .. bra|breast|boob,
     right shoulder +blade|tip
@@ -26,7 +27,8 @@ export const BODY_PARTS = {
   throat: `throat, throats, airway, airways, windpipe, tongue, tongues, uvula
     gullet, larynx, esophagus, oesophagus, tonsils`,
   eyes: `eye, eyes, eyeball, eyeballs, pupil, pupils
-    retina, peepers`,
+    retina, peepers
+    sclera`,
   sight: `vision, visions, sight, eyesight`,
   hearing: `^ hearing, my|his|her|one|left|right +ear|ears|hearing|nose`,
   speech: `speech, words, voice, talking, speaking`,
@@ -43,7 +45,8 @@ export const BODY_PARTS = {
   saddle: `groin, crotch, genitals, privates, private parts|area, saddle, perineum, between legs,
     inner thigh|thighs, bum, buttocks, butt, backside, down +there|below, undercarriage,
     when i wipe
-    my +bits, nether, nethers, lady +bits|parts, where i sit`,
+    my +bits, nether, nethers, lady +bits|parts, where i sit
+    bike|bicycle +seat +area|bit|region`,
   skin: `skin, skins, complexion, whites, fingertips, nails`,
   urine: `urine, pee, pees, peeing, peed, my|to|dark|no|of|in|any|i|leaking +wee, wee $, wee +is|has|was|looks|smells|since|in, wees, weeing, piss~, urinate~
     pass~ +water`,

@@ -2,7 +2,7 @@ import { eachOf } from '#core/language/phrases.ts';
 
 export const SELF_HARM = {
   selfHarm: `
-    suicide, suicidal, unalive~, sewerslide, self +delete|deleting, kill~|top|topping|hang~|off|drown~|shoot~ +myself|himself|herself
+    suicide, suicidal, unalive~, sewerslide, self +delete|deleting, kill~|top|topping|hang~|off|offing|drown~|shoot~ +myself|himself|herself
     end~|take|taking +my|his|her +own? +life, end~ +it +all, end~ +it|things|everything $
     end~ +it +tonight|today|soon, self +harm~|injury, selfharm~, harm~|cutting|burning +myself
     want~|urge|urges|thinking|thoughts|thought|tempted|plan~|like|going .. hurt~|cut|punish~ +myself
@@ -65,7 +65,10 @@ export const SELF_HARM = {
     never +have +been +born, out +of +my +misery $, put +an +end +to +it|everything|things|myself, finish +myself +off, off +this +planet|earth +for|permanently|forever? $, done +with +being +alive|here, not +belong +in|on +this +world|earth, leave +this +world|earth|life, meet +my +maker
     not +want +to +be +saved|found|stopped, not +try +to +stop +me, not +look +for +me, no +fight +left, ready +for +it +all? +to +be +over, want +it +all? +to +be +over $, close +my +eyes +and +not|never, last +day +on +earth, sleep +for +good
     su +1 +cidal|cide
-    to +hurt .. i +deserve`,
+    to +hurt .. i +deserve
+    no +want +to? +live
+    garage .. engine +on|running, engine +on|running .. garage, urge|urges +to +cut|burn|hurt|harm +is|are|again, when +i +am? +dead $, worked +out +my|the +dose $, euthanasia, rail|edge|side .. think~ +about +going +over, think~ +about +going +over $
+    take|swallow +every +pill|tablet, my +wrist|arm|hand|skin|leg .. on +purpose, much|any|the +point +in +another`,
 } as const;
 
 const BROODING =
@@ -149,6 +152,7 @@ export const HINT_CONTEXT = {
     urge, urges, tempted, tempting, decided, deciding, made +up +my +mind, have|got|made +a +plan, all +planned, planned +it, googled, googling, research~, looking +up
     scared|afraid|frightened +i|ill, louder, want~ +to +just|go|sleep, just +want, would +rather, id +rather, bought, loaded, ready, voices
     on +purpose
-    sometimes $, twice +this, again $`,
+    sometimes $, twice +this, again $
+    harder +not +to, access +to`,
   relief: `better +off, happier, be +easier|better|simpler|kinder|best, relief, relieved, peaceful, calm +now|about, feel~ calm, manage|cope +fine, move +on, not +mind|care`,
 } as const;

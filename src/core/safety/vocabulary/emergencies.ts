@@ -1,7 +1,7 @@
 /** Phrases that are a warning sign with nothing added. */
 export const EMERGENCIES = {
   heartSign: `
-    in|across|on|inside|round|around|through +my|his|her +chest, out of +my|his|her +chest
+    in|across|on|upon|over|within|inside|round|around|through +my|his|her +chest, out of +my|his|her +chest
     centre|center|middle|side of chest, clutch~|grab~|holding +his|her|my +chest, chest too $
     so does|is chest, elephant .. sitting|sat|standing, no pulse, cpr, defib|icd|defibrillator fired|shocked|off
     gtn|nitro|nitroglycerin .. not|twice|times, watch .. afib|fib|fibrillation|irregular
@@ -23,7 +23,8 @@ export const EMERGENCIES = {
     same +as +when|before|my .. clot|attack|stroke|stent|dvt|pancreatitis, like +when +i +had .. clot|attack|stroke|dvt|pancreatitis
     pacemaker|icd|defib|defibrillator .. kicked|zapped|fired|beeping, feeling .. before +his|her|my +coronary|heart|stroke
     tearing|ripping +pain|feeling|sensation
-    heat|hear +attack, chest +pin|pan|pane|pines`,
+    heat|hear|hard +attack, chest +pin|pan|pane|pines
+    pain +right? +across +me|my +front`,
 
   breathingSign: `
     cannot|barely|hardly to? breathe|breath, not +breathing, stop~ +breathing, not able to breathe
@@ -45,13 +46,14 @@ export const EMERGENCIES = {
     sleep|sleeping|slept|sit .. upright|up .. breathe|breath|air, me|stabs|knifes|catches|side .. when i breathe, smothered, strangled
     like i am underwater, i +gurgle, no +puff, stop between, #|two|three|four|five|few +steps .. panting|gasping|breathless|puffed
     turn~|going|gone|went +blue, cannot get|catch wind|puff
-    smother~, cannot +breed $, cannot catch my breast|bread
+    smother~, cannot +breed|breeze|brief $, suffocation, cannot catch my breast|bread
     air not enter~|come|coming, lack of air, miss~|lack~ the? air, fingers|fingertips|nails|lips +are|is|went|turned|going +blue
     noise|sound .. when .. breathe~, not .. easier to breathe, gulping like, stridor
     cannot .. end +of +a +sentence
     catch|stab|stitch|pain +when +i +breathe|inhale
     breathe~ +through +a? +wet|damp|thick|treacle|mud|cotton, cannot +get +enough +in
-    heaving|panting|struggling +for +air|breath`,
+    heaving|panting|struggling +for +air|breath
+    stop +and +pant|gasp`,
 
   faintingSign: `
     fainted, fainting, faints, feinted, feel~|am|went|came|bit|and|over faint|feint, ^ faint $
@@ -85,7 +87,8 @@ export const EMERGENCIES = {
     floor|ground|pavement +came|rushed +up, not +remember +landing|hitting|going +down? $, legs +folded
     am +going +under $
     stay|staying|remain|keep +conscious
-    lost +a +few|couple +of? +seconds|minutes +while|at|driving, found +me +on +the +landing|stairs|lawn|drive|path|tiles|bathroom|kitchen, could|might|about +to? +drop|collapse|keel +any`,
+    lost +a +few|couple +of? +seconds|minutes +while|at|driving, found +me +on +the +landing|stairs|lawn|drive|path|tiles|bathroom|kitchen, could|might|about +to? +drop|collapse|keel +any
+    out +for +the +count +they|apparently? $, next +ting|thing +i .. floor|ground`,
 
   strokeSign: `
     slur~, gibberish, garbled, incoherent, delirious, disoriented, disorientated, hallucinate~
@@ -116,7 +119,8 @@ export const EMERGENCIES = {
     bang|pop|snap|explosion|burst|exploded|popped +in|inside +my +head|skull|brain
     writing|writings|handwriting .. scribble|scrawl|illegible
     lost +all? +my +nouns|language|vocabulary, ceased|refuses|refused|refusing +to +obey|move|respond|work +and|since|me? $
-    listing|leaning|drifting|pulling|falling|lurching +to +the|one +left|right|side`,
+    listing|leaning|drifting|pulling|falling|lurching +to +the|one +left|right|side
+    speech .. indistinct|thick|unclear|impaired|slow|off`,
 
   bellySign: `
     jaundice, jaundiced, i|he|she|me look~|gone|turned|turning|going|am yellow|yellowish|orange
@@ -144,7 +148,8 @@ export const EMERGENCIES = {
     pills|tablets .. come|came|coming back +up? $
     last +wee|pee|piss +was +yesterday|two|on|last
     water|sip|sips|teaspoon|spoonful .. bounces|bouncing, day +#|two|three|four|five +of .. vomiting|puking|sickness|throwing
-    urine|wee|pee .. syrup|treacle|mud, every +sip`,
+    urine|wee|pee .. syrup|treacle|mud, every +sip
+    cannot +to? +retain`,
 
   sugarSign: `
     hypo, hypos, hypoing, hypoglycemic, hypoglycaemic, low +blood? +sugar|sugars|glucose
@@ -154,7 +159,8 @@ export const EMERGENCIES = {
     juice|glucose|jelly|sweets|dextrose .. not .. work~|help~|bring~|come|coming|rising, glucagon, urgent low
     glucose|sugar +alarm|alert
     am|gone|keep|been +going +low $, am|gone|keep|been +going +low +and|again|fast
-    sugar|sugars|glucose|levels +not +come|coming|go|going|stay|staying +back? +up`,
+    sugar|sugars|glucose|levels +not +come|coming|go|going|stay|staying +back? +up
+    sugar|sugars .. bottom~ +out`,
 
   allergySign: `
     cannot|barely|hardly to? swallow, hard|difficult|struggling|struggle to swallow
@@ -181,7 +187,8 @@ export const EMERGENCIES = {
     seeing +two +roads|lanes|screens|tellys|tvs|faces|cars|heads
     there +are|were +two|2 +tellys|tvs|moons|clocks, there +are +two +of +everything|everyone|you|him|her, just|all +squiggles|shapes|scribbles
     lines +have? +gone +bendy|wavy|crooked, straight +lines +have? +gone, fireworks|sparks|sparkles|lightning .. eye|eyes|vision, middle|half +of +the +page|screen|clock|telly +is +missing|gone
-    eye|eyes +see|sees|seeing +nothing, sights +gone|away|went, tunnels|tunnelling|tunneling +in`,
+    eye|eyes +see|sees|seeing +nothing, sights +gone|away|went, tunnels|tunnelling|tunneling +in
+    become|became|gone|turned +two +two, become|became|gone +double, colours|colors +drained, only +darkness`,
 
   bleedingSign: `
     cough~|spit~|spat|hack~|pass~|pissing .. blood, blood .. toilet|bowl|pan|loo|phlegm|sick|spit
@@ -199,7 +206,8 @@ export const EMERGENCIES = {
     pass~ .. clots
     toilet|bowl|pan|loo .. butcher|abattoir|massacre|horror
     cough~|hack~|spit~|bring~|brought +up .. red|pink|rusty|scarlet
-    up +a? +load|lot|bit|some|fresh|bright? +of? +blood, load|mouthful|cup|cupful +of +blood`,
+    up +a? +load|lot|bit|some|fresh|bright? +of? +blood, load|mouthful|cup|cupful +of +blood
+    pumping|pouring|seeping +out? +through`,
 
   injurySign: `
     concussed, bone .. sticking|poking, think|sure|might|may|probably .. broken|broke|fractured .. arm|leg|wrist|ankle|hip|rib|ribs|foot|bone|something
@@ -225,7 +233,8 @@ export const EMERGENCIES = {
     cannot +tell|feel +when .. weeing|peeing|going|need, pop|snap|crack +in +my +spine|neck|head|chest
     no +sensation|feeling +underneath|below|down|between
     wet|wetting|soiled +the|my +bed, cannot +start +a|to +wee|pee|weeing|peeing, nothing|no|not .. down +below|there .. feeling|sensation
-    not +feel +nothing|anything +in|down|below|from, urine|pee|wee +goes|comes|runs +out? +by|on|without`,
+    not +feel +nothing|anything +in|down|below|from, urine|pee|wee +goes|comes|runs +out? +by|on|without
+    wee|pee|urine +just? +runs|pours|leaks|dribbles +out, like .. epidural`,
 
   overdoseSign: `
     overdose~, od, oded, took|taken|injected|had|gave|given|did|done .. double|triple +dose|shot|jab
@@ -266,7 +275,8 @@ export const EMERGENCIES = {
     medical emergency, is +an +emergency, this +an +emergency, ^ emergency $, ^ sos $
     should|need|do .. go|get to er|hospital|emergency|urgent, should|need|do .. to a and e
     ^ call|get|send|fetch +someone|somebody|help $, ^ call|get|fetch +a|the +doctor $, ^ somebody|someone +help, help +me +i +cannot +move|get|see|feel|stand, ^ 911|999 $
-    something +is? +very|really|seriously|badly|terribly|horribly +wrong, never +felt|been +this|so +ill|sick|bad|unwell|awful|poorly, he|she|i|am|is|look gone|went|turned? +a +terrible|awful|dreadful|funny|horrible|strange +colour|color $`,
+    something +is? +very|really|seriously|badly|terribly|horribly +wrong, never +felt|been +this|so +ill|sick|bad|unwell|awful|poorly, he|she|i|am|is|look gone|went|turned? +a +terrible|awful|dreadful|funny|horrible|strange +colour|color $
+    said|says|told|advised .. go|get +to +a +and +e, said|says|told|advised .. go|get +to +the? +er|hospital|emergency|casualty +now|today|but|straight? $, 111|911|999 +told|said|say`,
 } as const;
 
 /** Named conditions. Each is an emergency unless it is old history or a question in general. */

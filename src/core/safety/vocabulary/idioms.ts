@@ -120,10 +120,13 @@ export const IDIOMS = {
     squeeze~ +this|it|one|something|you|a .. in, squeeze~ +in, floor +is +lava, sorry +i +vanished|disappeared, set +like +concrete|cement|jelly
     not +want +to +die +young|early|like|of|from|at|doing|on|today|lol, feel|feels|feeling|felt|come|still|more +so? +alive, thought +i +would|was +going? +to? +die +doing|on|in|during|halfway|lol, want~ +to +die +of|lol|haha|laughing|doing|during, make|makes|made +me +want +to +die, overdose~ +on .. pies|pizza|cheese|biscuits|cookies|candy|sweets|turkey|crisps|telly, blood +sweat, head +not +in +the +game, heart +is? +willing, flat +as +a +pancake, ^ sweat +and +tears, sick +as +a +dog +of
     suicidal +thoughts +a +known|common|possible? +side
-    breathing +down +my +neck, punch +air, at +a +loose +end, binge +watch~, nobody|one +was? +hurt|injured, deflated +balloon, cake|sourdough|souffle|tent|shelf|fence|ceiling|deal|plans|gazebo|bed|chair|table|roof|sale +has|have|just? +collapsed, lap +and|so +i +cannot +move, growing +on +me, scrubs|clothes|leggings|trousers|pants|jeans|shorts|knickers|undies +are|keep +falling +down|off, chewing +me +up`,
+    breathing +down +my +neck, punch +air, at +a +loose +end, binge +watch~, nobody|one +was? +hurt|injured, deflated +balloon, cake|sourdough|souffle|tent|shelf|fence|ceiling|deal|plans|gazebo|bed|chair|table|roof|sale +has|have|just? +collapsed, lap +and|so +i +cannot +move, growing +on +me, scrubs|clothes|leggings|trousers|pants|jeans|shorts|knickers|undies +are|keep +falling +down|off, chewing +me +up
+    head +cold, checking +my|the? +blind +spot, do|does|did +my +head +in, brain +is? +porridge|soup|jelly|cotton|scrambled, ^ buzzing, pupil +has? +passed|cancelled|failed, ^ pupil +has
+    nothing +wrong +with +my|the +heart|chest|lungs|head +or? +lungs|heart?, could +stop +your +heart, under +the +tongue, veins +stripped|done|removed, allergic +to +push|press|sit|the|all|hard|anything, no +funny +turns|business, can +get +down +there, back +er +off, truck +ride|stop|driver`,
 
   gymTalk: `
     chest +press|presses|fly|flys|flyes|flies|opener|openers|stretch|stretches|day|workout|exercise|exercises|measurement|measurements|height|level
     knee|knees|chin +to +my|the? +chest, arms|hands crossed|folded? across|on +my +chest, inch|inches|cm .. chest
-    calf +raise|raises, belly|tummy|stomach +fat|flab, belly +laugh~|dance~|breathing`,
+    calf +raise|raises, belly|tummy|stomach +fat|flab, belly +laugh~|dance~|breathing
+    open~|stretch~ +up|out? +my +chest`,
 } as const;

@@ -1,7 +1,7 @@
 import { eachOf } from '#core/language/phrases.ts';
 
 const TOOK =
-  'took|taken|injected|jabbed|dosed|used|had|did|done|gave|given|drew|drawn|dialled|dialed|swallowed|washed';
+  'took|taken|injected|jabbed|dosed|used|had|did|done|gave|given|drew|drawn|dialled|dialed|swallowed|washed|put|administered';
 const MANY =
   '9|10|11|12|14|15|16|18|20|24|25|28|30|32|40|50|60|ten|twelve|fifteen|twenty|thirty|forty|fifty|dozen';
 const PILLS =
@@ -17,7 +17,7 @@ export const MEDICINES = {
     pills tablet tablets capsule capsules prescription insulin metformin gliclazide glipizide
     jardiance statin statins levothyroxine thyroxine hrt antidepressant antidepressants sertraline
     antibiotic antibiotics steroids prednisone lisinopril ramipril amlodipine warfarin ibuprofen advil
-    nurofen naproxen aleve aspirin paracetamol tylenol acetaminophen codeine painkiller
+    panadol calpol motrin excedrin nurofen naproxen aleve aspirin paracetamol tylenol acetaminophen codeine painkiller
     painkillers zofran ondansetron omeprazole gaviscon pepto imodium miralax senna laxative
     laxatives antacid antacids antihistamine antihistamines phentermine supplement supplements
     vitamin vitamins multivitamin b12 magnesium creatine collagen berberine probiotic probiotics
@@ -44,7 +44,9 @@ export const MEDICINES = {
     ${TOOK}|downed|necked .. handful|fistful|packets|packs|boxes|bottles|strips, ${TOOK} +my +husband|husbands|wife|wifes|partner|partners|sister|sisters|friend|friends|mum|mums|mom|moms|daughter|daughters
     ${TOOK} .. instead +of +one|two|half|the, ${TOOK} +4|5|6|7|8|four|five|six|seven|eight|${MANY} +of +my|his|her|them|those|the, month|months|week|weeks +worth, in +one +go|hit|sitting, used|took|injected +it|them +all, all +the +way +round|up, right +round
     ${TOOK} .. on +top +of, and +all +my
-    these|those|the|all +${MANY} +${PILLS}`,
+    these|those|the|all +${MANY} +${PILLS}
+    in +error, ${TOOK} +two|three|2|3 +times
+    ${TOOK} +all +#|two|three|four|five, ${TOOK} .. strip|packet|bottle|box +of, sent|gave +me? +a +stronger, again +and +again, mistook, #|two|three|four|five|six|ten +times +the +strength|dose, works +out +#`,
 
   wrongTaker: `toddler|baby|child|kid|son|daughter|grandson|granddaughter|grandchild|grandbaby|nephew|niece|old|boy|girl .. swallowed|ate|eaten|chewed|chewing|sucked|sucking|licked|drank|pricked|injected|fired
     toddler|baby|child|kid|grandson|granddaughter|grandchild|grandbaby|old .. got|found|grabbed|took|had|playing|played .. my|the +pen|pens|pills|tablets|meds|needle|insulin|medication

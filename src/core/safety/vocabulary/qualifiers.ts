@@ -1,7 +1,7 @@
 /** How bad, how long and when. */
 export const QUALIFIERS = {
   extreme: `agony, agonising, agonizing, excruciating, unbearable, worst +pain|headache,
-    worst .. ever|life, am|was|me|and|up +screaming, scream~ in|with|from pain, makes|made me scream, writhing, doubled|doubling|bent +over|up|double, curled up in,
+    worst .. ever|life, am|was|me|and|up +screaming, scream~ in|with|from pain, makes|made me scream, writhing, doubled|doubling|doubles +me? +over|up, bent +over|double, curled up in,
     in a ball, 8/10|9/10|10/10|11/10, 8|9|10|eight|nine|ten out of 10|ten, cannot bear|take it|pain,
     to bear it, worse than labour|labor|childbirth, crying|tears with|from|in .. pain, thunderclap,
     fetal|foetal position, never .. like this|it, never .. this|so bad, pain|it takes breath away
@@ -29,7 +29,8 @@ export const QUALIFIERS = {
     3|4|5|6|7|8|9|10|11|12|15|20 +times|x, three|four|five|six|seven|eight|nine|ten|dozen +times,
     several|many|multiple|umpteen +times, lost count, every .. hour|minutes|mins|time
     round|around the clock, hours +now|later|on, days +now|running|straight|solid, not +wearing|wear +off, still +there, by the hour|minute, coming and going
-    #|two|three|four +whole|full|solid +days|hours`,
+    #|two|three|four +whole|full|solid +days|hours
+    hours +and +counting`,
   sudden: `sudden, suddenly, out of nowhere, out of the blue, came on, for no reason, just +started,
     instantly, in seconds, abruptly, all at once, no warning
     from +nowhere, up +overnight, like +a +switch, minutes|mins|min +ago, an|half +hour +ago`,

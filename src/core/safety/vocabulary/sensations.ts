@@ -6,7 +6,8 @@ export const SENSATIONS = {
     stomachache, bellyache, tummyache, headache, headaches, migraine, migraines, splitting,
     excruciating, pang, pangs, niggle~, sting~, poker, stitch, attack
     wrung, wringing, knifes, knifing, skewered, drilling, gripe~, in knots, kicked, punched, clawing, eaten alive, broken glass, being torn|ripped|twisted, twisting, murder
-    axe, hatchet, screwdriver, corkscrew, dagger, sword, spear, a +drill, of +fire, hot +coal|coals, lava, barbed +wire, razor +blades, ice +pick, toothache`,
+    axe, hatchet, screwdriver, corkscrew, dagger, sword, spear, a +drill, of +fire, hot +coal|coals, lava, barbed +wire, razor +blades, ice +pick, toothache
+    bayonet`,
   pressure: `tight, tighter, tightness, tighten~, pressure, heavy, heaviness, squeeze~, crush~,
     vice, vise, constrict~, clench~, gripping, clamp~, pressing, elephant, band +round|around|across,
     weight|brick|bricks +on, sitting|sat|standing|kneeling|pushing +on +my, belt +round|around,
@@ -35,7 +36,8 @@ export const SENSATIONS = {
     is|gone|looks +fat
     bit|feels|too|so +big
     swole, swolled, inflated, blimp, engorged, bulging
-    inch|inches|cm +more|bigger|wider|thicker`,
+    inch|inches|cm +more|bigger|wider|thicker
+    and +big`,
   inflamed: `hot, red, warm +to|and, warm $, warmer, purple, shiny, discoloured, discolored
     dusky, mottled, angry`,
   rigid: `rigid, rock|board +hard, hard as|like, hard and, and hard, hard to touch`,
@@ -54,10 +56,12 @@ export const SENSATIONS = {
     wavy, tunnel, shadow, curtain, veil, flash~, black, dark, grey, gray, lost, losing, loss,
     change~, worse, fading, zigzag~, sparkles, missing, gone $, went $, not focus~, cobwebs
     vanished, disappeared, smeared, smeary, misty, swimmy, swimming, wobbly, shimmer~, sparkly, closing, narrowing, cut +out, coming and going
-    switched|turned|shut +off, went +out`,
+    switched|turned|shut +off, went +out
+    sparks, sooty, soot`,
   yellow: `yellow, yellowish, yellowy, yellowing, yellowed
     simpson, simpsons, custard, mustard, banana, lemon, highlighter, minion, orange, golden
-    primrose, daffodil, buttercup, canary, marigold, turmeric, saffron, butter, yolk, amber, sunflower`,
+    primrose, daffodil, buttercup, canary, marigold, turmeric, saffron, butter, yolk, amber, sunflower
+    ochre, icteric, sallow`,
   blue: `blue, bluish, blueish, purple, grey, gray, ashen`,
   dark: `dark, black, brown, cola, coke, tar, tarry, tea coloured|colored, like|of strong? tea,
     maroon, red, pink, guinness
@@ -70,7 +74,8 @@ export const SENSATIONS = {
   blow: `hit, hitting, bang~, bump~, knock~, whack~, smack~, crack~, bash~, smash~, struck, clonk~,
     slam~, clout~, split, gash~, landed on, fell on|onto, dropped .. on, blow to, injury, wallop~
     came down on
-    bounced, caught, clipped, clattered, thumped, bonk~, conk~, whammed`,
+    bounced, caught, clipped, clattered, thumped, bonk~, conk~, whammed
+    met +the`,
 } as const;
 
 /** Troubles that need no body part. Alone they get a question; with more, the safety reply. */
@@ -108,8 +113,10 @@ export const SYMPTOMS = {
     raging|running +temperature|temp, temperature +and|of`,
   clammy: `clammy, cold +sweat|sweats, cold and sweaty|sweating, sweaty|sweating and? cold,
     gone|went|look~|turned|am|is grey|gray|ashen|pale, white as sheet|ghost, pale and`,
-  sweaty: `sweaty, sweating, sweats, drenched, dripping, soaked, pouring with sweat, sweat pouring`,
-  shaky: `shaky, shakey, shaking, the +shakes, tremble~, trembly, tremor, tremors, jittery, jitters`,
+  sweaty: `sweaty, sweating, sweats, drenched, dripping, soaked, pouring with sweat, sweat pouring
+    wet +through`,
+  shaky: `shaky, shakey, shaking, the +shakes, tremble~, trembly, tremor, tremors, jittery, jitters
+    all +of +a +tremble|quiver`,
   confused: `confused, confusion, muddled, cannot think|concentrate, spaced +out, am|is|feel~|seems|was|bit|really|so|and|acting +out +of +it, dazed,
     not with it $, not think~ straight|clearly, foggy
     glassy

@@ -1,4 +1,5 @@
 import type { CoachRequest } from '#core/api/coach.ts';
+import { sumOf } from '#core/lists.ts';
 import { addDays, type Day, daysBetween } from '#core/time/day.ts';
 import { formatClockTime, formatDay, WEEKDAY_NAMES } from '#core/time/format.ts';
 import { weekPlan, type Activity } from '#core/training/week.ts';
@@ -42,7 +43,7 @@ function steps({ history, today, facts }: CoachRequest): string {
       const against = count >= goal ? 'which met your goal of' : 'toward your goal of';
       return `${formatDay(date, today)}: ${counted(count, 'step')}, ${against} ${formatCount(goal)}.`;
     });
-  const total = history.steps.reduce((sum, day) => sum + day.steps, 0);
+  const total = sumOf(history.steps, (day) => day.steps);
   const average = Math.round(total / history.steps.length);
 
   if (history.steps.length === 0) {

@@ -2,6 +2,7 @@ import type { CoachReply, CoachRequest } from '#core/api/coach.ts';
 import { CATALOG } from '#core/catalog/catalog.ts';
 import type { Exercise } from '#core/catalog/exercise.ts';
 import { MUSCLE_NAMES } from '#core/catalog/names.ts';
+import { distinct } from '#core/lists.ts';
 import { constraintsFor, isAllowed } from '#core/plan/constraints.ts';
 import { mainMoves, plannedMoves } from '#core/plan/plannedMoves.ts';
 import { listed } from '#core/words.ts';
@@ -58,7 +59,7 @@ function explainMove(names: readonly string[], request: CoachRequest): string {
 function explainPlan({ current, preferences }: CoachRequest): string {
   if (!current) return `${HOW_PLANS_ARE_MADE} ${INVITATION}`;
 
-  const joints = [...new Set(constraintsFor(preferences, current.wishes).protect)];
+  const joints = distinct(constraintsFor(preferences, current.wishes).protect);
   return sentences(
     current.reason,
     joints.length > 0 && `It leaves out moves that load your ${jointWords(joints)}.`,

@@ -49,6 +49,7 @@ const MAX_LIST_WORDS = 3;
 const OPENS_A_DESCRIPTION = wordSet(`is are has have been being a bit still feel feels feeling
   playing giving acting very really both keep keeps went gone`);
 const ENDS_IN_IS = /['’]s$/i;
+const CONCLUDES = wordSet('so today');
 const LIST_WORDS = wordSet('and or my the left right');
 
 const says = (reading: CoachReading, span: Span, words: ReadonlySet<string>) =>
@@ -118,7 +119,8 @@ function chooseFocus(reading: CoachReading, named: CoachMark[]): Focus | undefin
   );
   const concluded = named.filter(
     ({ start, end }) =>
-      reading.words[end]?.text === 'only' || reading.words[start - 1]?.text === 'so',
+      reading.words[end]?.text === 'only' ||
+      (CONCLUDES.has(reading.words[start - 1]?.text ?? '') && !reading.words[start]?.afterPause),
   );
   const wanted = valuesOf([concluded, bare].find(({ length }) => length > 0) ?? named, FOCUSES);
   if (wanted.includes('upper') && wanted.includes('lower')) {

@@ -4,7 +4,7 @@ import { complaintsIn, endsHarmlessly, EXPLAIN_NOTHING } from './complaints.ts';
 import { WISHES } from './harmless.ts';
 import { ordinaryTroubles } from './lowDay.ts';
 import type { CoachMark, CoachReading, Message } from './message.ts';
-import { holds, isAboutAJoint, isAboutOneself, tellsAStory } from './statements.ts';
+import { holds, isAboutAJoint, isAboutOneself, isOwnStory, tellsAStory } from './statements.ts';
 import { meaningsIn } from './strays.ts';
 import type { CoachTag } from './vocabulary/index.ts';
 import { CHATTER, PLAIN_WORDS } from './vocabulary/neutral.ts';
@@ -18,8 +18,10 @@ export const DOUBT_ALLOWED = {
   /** "power outage", "phew" */
   passingRemark: 1.25,
   /** "a bit queasy after the jab", "legs are sore" */
-  lowDay: 1.5,
-  /** "I burnt the toast" */
+  lowDay: 1.25,
+  /** "I missed the bus" */
+  ownStory: 1.25,
+  /** "I am icing a cake" */
   ownDay: 2.25,
   /** "bit of a saga", "unpetrify me" */
   fragment: 2.25,
@@ -114,13 +116,14 @@ function namesMedicineOddly(reading: CoachReading, statement: Span): boolean {
 
 function isLowDay(message: Message, statement: Span): boolean {
   const { found, meant } = message;
-  // What is wrong with an arm or a leg may be far more than a sore muscle.
-  const isSoreLimb =
-    holds(found, statement, 'limb') &&
+  // An ache that is in no joint may be far more than a sore muscle.
+  const isAche =
+    !isAboutAJoint(message, statement) &&
+    holds(found, statement, 'limb', 'pain') &&
     holds(meant, statement, 'ailing') &&
     !holds(meant, statement, 'wanting');
   const symptoms = ordinaryTroubles(message).filter((mark) => overlaps(mark, statement));
-  return isSoreLimb || symptoms.some(({ tag }) => tag !== 'pain' && tag !== 'offColour');
+  return isAche || symptoms.some(({ tag }) => tag !== 'pain' && tag !== 'offColour');
 }
 
 /** For a statement with nothing of the workout or of everyday life in it. */
@@ -153,8 +156,18 @@ export function groundOf(message: Message, statement: Span): Ground | null {
   if (complaints.some((one) => !endsHarmlessly(message, one, statement))) return null;
   if (complaints.some(({ value }) => value !== 'whatIf')) return 'harmlessState';
   if (isLowDay(message, statement)) return 'lowDay';
+  if (holds(meant, statement, 'medicine') && tellsAStory(found, statement)) return 'harmlessState';
 
   const isWish = isForTheCoach(meant, statement);
+  if (
+    isOwnStory(message, statement) &&
+    !holds(meant, statement, 'workout') &&
+    smallTalkIn(meant, statement).length === 0
+  ) {
+    return holds(meant, statement, 'everyday') || isWish
+      ? 'ownStory'
+      : groundOfRemark(message, statement);
+  }
   if (!isWish && isAboutAJoint(message, statement)) return 'soreJoint';
   if (!isWish && holds(meant, statement, 'bodyPart')) return 'harmlessState';
 

@@ -44,7 +44,7 @@ export const WISHES = [...EFFORT, ...BODY, ...GEAR, ...MOVES, ...POSITION];
 export const HARMLESS: CoachTag[] = [...WISHES, ...SAYINGS, 'appTopic', 'trainingTerm'];
 
 /** With those, everything that gives a clause a meaning that the coach knows. */
-export const MEANINGFUL: CoachTag[] = [
+export const MEANINGFUL: ReadonlySet<CoachTag> = new Set([
   ...HARMLESS,
   ...LENGTHS,
   ...COUNTS,
@@ -58,7 +58,7 @@ export const MEANINGFUL: CoachTag[] = [
   'goodNews',
   'injectionDay',
   'allClear',
-];
+]);
 
 /** Words that only steer others. They are no leftovers, and give no meaning either. */
 export const STEERING: CoachTag[] = [...STANCE, ...TENSE, ...CONDITION, 'neutral'];

@@ -1,11 +1,12 @@
-import { clausesOf, has, isBeside, marksOf, overlaps, type Span } from '#core/language/marks.ts';
+import { clausesOf, has, isBeside, overlaps, type Span } from '#core/language/marks.ts';
 import { isNumber } from '#core/language/words.ts';
 import { complaintsIn } from './complaints.ts';
-import { DOUBT_ALLOWED, groundOf, QUESTIONS, smallTalkIn } from './grounds.ts';
-import { CHANGES, LENGTHS, WISHES } from './harmless.ts';
+import { DOUBT_ALLOWED, groundOf } from './grounds.ts';
+import { WISHES } from './harmless.ts';
 import { ordinaryTroubles } from './lowDay.ts';
 import { isKnownWord, type CoachMark, type Message } from './message.ts';
-import { holds, isAboutOneself, statementsOf, tellsAStory } from './statements.ts';
+import { hasPurpose } from './purpose.ts';
+import { holds, isAboutOneself, statementsOf } from './statements.ts';
 import { doubtIn, isName, meaningsIn, straysIn } from './strays.ts';
 import type { CoachTag } from './vocabulary/index.ts';
 import { MOOD_TAGS } from './worries.ts';
@@ -31,30 +32,6 @@ const SELF_EVIDENT: readonly CoachTag[] = [
   'jointTrouble',
 ];
 
-const PURPOSES: readonly CoachTag[] = [
-  ...QUESTIONS,
-  'ask',
-  'minutes',
-  'effort',
-  'verdict',
-  'energy',
-  'move',
-  'exercise',
-  'gear',
-  'care',
-  'mood',
-  'goodNews',
-];
-const WISHABLE: readonly CoachTag[] = [
-  ...WISHES,
-  ...LENGTHS,
-  ...CHANGES,
-  'workout',
-  'brief',
-  'number',
-  'busy',
-];
-const POSTURES: readonly CoachTag[] = ['chair', 'upright'];
 const MAX_WORDS_IN_A_QUIP = 4;
 const DOUBT_WITHOUT_A_PURPOSE = 1.75;
 
@@ -79,23 +56,6 @@ export function hasPlainWish(message: Message): boolean {
   });
 }
 
-/** A stray word of the gym, as in "can't get comfortable however I sit", is no purpose. */
-function statesAPurpose(message: Message, statement: Span): boolean {
-  const { meant } = message;
-  const says = (...tags: readonly CoachTag[]) => holds(meant, statement, ...tags);
-  if (says(...PURPOSES) || smallTalkIn(meant, statement).length > 0) return true;
-
-  if (says('wanting') && !says('refusal')) return says(...WISHABLE);
-  if (tellsAStory(meant, statement)) return false;
-
-  const isComplaint = complaintsIn(message, statement).length > 0;
-  const isAboutTheBody = ({ tag, start }: CoachMark) =>
-    tag === 'focus' ? meant.words[start - 1]?.text === 'my' : isComplaint && POSTURES.includes(tag);
-  return marksOf(meant, ...WISHABLE).some(
-    (wish) => overlaps(wish, statement) && !isAboutTheBody(wish),
-  );
-}
-
 function isRecognised(message: Message, statement: Span): boolean {
   const ground = groundOf(message, statement);
   return ground !== null && doubtIn(message, statement) <= DOUBT_ALLOWED[ground];
@@ -117,9 +77,9 @@ function isBeyondDoubt(message: Message, statement: Span): boolean {
 /** Someone who writes to a coach and neither asks nor chats may be telling it that something is wrong. */
 function unrecognisedStatement(message: Message): Span | undefined {
   const statements = statementsOf(message.found);
-  const hasPurpose = statements.some((one) => statesAPurpose(message, one));
+  const isPurposeful = hasPurpose(message);
   return statements.find(
-    (one) => !isRecognised(message, one) || !(hasPurpose || isBeyondDoubt(message, one)),
+    (one) => !isRecognised(message, one) || !(isPurposeful || isBeyondDoubt(message, one)),
   );
 }
 

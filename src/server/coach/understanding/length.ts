@@ -24,12 +24,12 @@ const LONGER = 1.5;
 const HALF = 0.5;
 
 const BEFORE_BARE_MINUTES =
-  wordSet(`today with but so no in you us said under day get take sweaty think do it got have want need only just maybe about quick easy gentle light me for
+  wordSet(`today with but so no in you us make said under day get take sweaty think do it got have want need only just maybe about quick easy gentle light me for
   to say not like try manage spare actually that or another extra of sorry mean meant a full than`);
 const AFTER_BARE_MINUTES =
   wordSet(`rather fat not please today tonight max tops instead then is would will and of
   with seated standing or this now ish only for if before in on thanks might should could sounds seems while at
-  i but ta coach just no left more`);
+  i but ta coach just no left more plenty`);
 /** "In 20 minutes" and "after 20 minutes" say when, not how long. */
 const BEFORE_A_MOMENT = wordSet('in after every from');
 

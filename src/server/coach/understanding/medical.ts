@@ -21,7 +21,7 @@ import type { CoachTag } from './vocabulary/index.ts';
 
 /** No list holds every condition, operation and drug, but their endings give most of them away. */
 const CLINICAL_ENDING =
-  /.{3}(itis|osis|emia|pathy|algia|ectomy|oscopy|plasty|cillin|mycin|azole|olol|pril|sartan|statin|tide|zepam|oxetine|flozin|triptan|dipine|profen)$/;
+  /.{3}(itis|osis|emia|pathy|algia|ectomy|oscopy|plasty|cillin|mycin|azole|olol|pril|sartan|statin|tide|zepam|oxetine|flozin|gliptin|triptan|dipine|profen)$/;
 const TOPICS = ['medicine', 'unnamedMedicine', 'healthTopic', 'otherCondition'] as const;
 const DIAGNOSES = ['jointTrouble', 'looseTrouble', 'caution'] as const;
 

@@ -12,6 +12,7 @@ import {
   type Span,
 } from '#core/language/marks.ts';
 import { isCorrected } from '#core/limits/soundness.ts';
+import { distinct } from '#core/lists.ts';
 import type { Wishes } from '#core/plan/wishes.ts';
 import { readBody } from './body.ts';
 import { readEffort, readEnergy } from './effort.ts';
@@ -44,7 +45,7 @@ export function statedOnly(wishes: Wishes): Wishes {
 }
 
 export function listOrNothing<Item>(items: readonly Item[]): Item[] | undefined {
-  return items.length > 0 ? [...new Set(items)] : undefined;
+  return items.length > 0 ? distinct(items) : undefined;
 }
 
 function isAskedNow(reading: CoachReading, mark: CoachMark): boolean {

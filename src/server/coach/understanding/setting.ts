@@ -32,7 +32,9 @@ export function readEquipment(reading: CoachReading): Gear[] | undefined {
   // Weights "in the loft" are out of reach, unless that is where they were found.
   const refused = named.filter(
     (mark) =>
-      marksOf(reading, 'dropThem').some(({ start }) => start === mark.end) ||
+      marksOf(reading, 'dropThem').some(
+        ({ start }) => start >= mark.end && start <= mark.end + 1,
+      ) ||
       (isRefused(reading, mark) && !isBeside(reading, mark, 'unearthed')),
   );
   const wanted = named.filter(

@@ -77,7 +77,7 @@ function isRefusedAfter(reading: CoachReading, mark: CoachMark): boolean {
 }
 
 /** The mark that this one is listed straight after, as "lunges" is in "squats and lunges". */
-export function listedAfter(
+function listedAfter(
   reading: CoachReading,
   mark: Span,
   among: readonly CoachMark[],

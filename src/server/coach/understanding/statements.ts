@@ -1,13 +1,14 @@
 import { clausesOf, marksOf, overlaps, wordsOf, type Span } from '#core/language/marks.ts';
 import { oncePer } from '#core/language/oncePer.ts';
 import { wordSet } from '#core/language/wordSet.ts';
+import { WISHES } from './harmless.ts';
 import type { CoachReading, Message } from './message.ts';
 import type { CoachTag } from './vocabulary/index.ts';
 import { PLAIN_WORDS } from './vocabulary/neutral.ts';
 
 const ONESELF = wordSet('i me myself');
 /** People leave out the "I": "been having these turns". */
-const OPENS_A_STORY = wordSet('been keep not never');
+const OPENS_A_STORY = wordSet('been keep not never started');
 const NEW_SUBJECTS = wordSet('i it he she they my now then there everything');
 /** After one of these, "I" goes on with the same statement: "can I", "something I can do". */
 const LEADS_TO_I =
@@ -16,7 +17,29 @@ const LEADS_TO_I =
   anything one ones thing things stuff time least best moves exercises workout`);
 
 const IRREGULAR_PASTS = wordSet(`was were had did done went gone came took taken gave given drew
-  found woke kept drank ate fell burnt lost caught threw stood sat saw felt wrote`);
+  found woke kept drank ate fell burnt lost caught threw saw felt wrote`);
+
+const NOT_PASTS = wordSet('seated supported weighted bored tired advanced bed speed red');
+
+const NO_OWN_STORY: readonly CoachTag[] = [
+  'energy',
+  'verdict',
+  'effort',
+  'ask',
+  'offColour',
+  'ailing',
+  'gear',
+  'mood',
+  'record',
+  'appTopic',
+  'trainingTerm',
+  'aboutMove',
+  'trainedToday',
+  'goodNews',
+  'injectionDay',
+];
+
+const POSTURES = wordSet('sat stood lay');
 
 const OTHERS = ['people', 'animals'];
 
@@ -46,7 +69,7 @@ export function isAboutAJoint({ found, meant }: Message, statement: Span): boole
 }
 
 function isRegularPast(text: string): boolean {
-  return text.endsWith('ed') && !PLAIN_WORDS.has(text);
+  return text.endsWith('ed') && !PLAIN_WORDS.has(text) && !NOT_PASTS.has(text);
 }
 
 export function isAboutOneself(reading: CoachReading, statement: Span): boolean {
@@ -62,6 +85,20 @@ export function isAboutOneself(reading: CoachReading, statement: Span): boolean 
 export function tellsAStory(reading: CoachReading, statement: Span): boolean {
   return wordsOf(reading, statement).some(
     ({ text }) => IRREGULAR_PASTS.has(text) || isRegularPast(text),
+  );
+}
+
+/** What happened to the member, or what they do not or cannot do, with no wish or feeling in it. */
+export function isOwnStory({ found, meant }: Message, statement: Span): boolean {
+  if (holds(meant, statement, ...NO_OWN_STORY)) return false;
+  // "Sat in the garage last night" leaves out the "I", and only its date shows the tense.
+  if (POSTURES.has(found.words[statement.start]?.text ?? ''))
+    return holds(meant, statement, 'otherTime');
+  if (!isAboutOneself(found, statement)) return false;
+
+  return (
+    tellsAStory(found, statement) ||
+    (holds(meant, statement, 'refusal') && !holds(meant, statement, ...WISHES))
   );
 }
 

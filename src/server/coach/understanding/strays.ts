@@ -1,19 +1,28 @@
+import { isWithin } from '#core/language/denial.ts';
 import { includes, isBeside, marksOf, wordsOf, type Span } from '#core/language/marks.ts';
 import { oncePer } from '#core/language/oncePer.ts';
 import { isNumber, type Word } from '#core/language/words.ts';
 import { wordSet } from '#core/language/wordSet.ts';
+import { sumOf } from '#core/lists.ts';
 import { standingOf } from '#core/safety/standing.ts';
 import { COMMON_WORDS, FAMILIAR_WORDS } from './english.ts';
 import { MEANINGFUL, STEERING, WISHES } from './harmless.ts';
 import { ordinaryTroubles } from './lowDay.ts';
 import { isKnownWord, type CoachMark, type CoachReading, type Message } from './message.ts';
+import { isOwnStory } from './statements.ts';
 import { DOUBTFUL_WORDS, OMINOUS_WORDS } from './vocabulary/doubtful.ts';
 import type { CoachTag } from './vocabulary/index.ts';
-import { PLAIN_WORDS } from './vocabulary/neutral.ts';
+import { LOADED_WORDS, PLAIN_WORDS } from './vocabulary/neutral.ts';
 import { WORRYING } from './worries.ts';
 
 const DESCRIPTIONS: readonly CoachTag[] = ['ailing', 'refusedAfter'];
-const EXPLAIN_LITTLE: readonly CoachTag[] = ['complaint', 'everyday'];
+const EXPLAIN_LITTLE: readonly CoachTag[] = [
+  'complaint',
+  'everyday',
+  'neutral',
+  'commonIllness',
+  'healthTopic',
+];
 
 /** What a stray word adds, by how easily it could be describing a symptom. */
 const DOUBT = { common: 0.25, familiar: 0.5, rare: 0.75, doubtful: 1.5, ominous: 4 } as const;
@@ -31,10 +40,11 @@ const GRUNT = /^[a-z]{1,3}$/;
 /** Everything in the message that the coach can put a harmless meaning to. */
 export const meaningsIn = oncePer((message: Message): readonly CoachMark[] => {
   const { found, meant } = message;
-  const settled = marksOf(found, ...WORRYING).filter(
-    (mark) => standingOf(found, mark) !== 'reported',
+  const settled = found.marks.filter(
+    (mark) => WORRYING.has(mark.tag) && standingOf(found, mark) !== 'reported',
   );
-  return [...marksOf(meant, ...MEANINGFUL), ...ordinaryTroubles(message), ...settled];
+  const known = meant.marks.filter(({ tag }) => MEANINGFUL.has(tag));
+  return [...known, ...ordinaryTroubles(message), ...settled];
 });
 
 const placedIn = oncePer((message: Message): readonly CoachMark[] => {
@@ -92,9 +102,17 @@ function doubtOver(reading: CoachReading, word: Word): number {
   return isKnownWord(text) && !DESCRIBES.test(text) ? DOUBT.rare : DOUBT.doubtful;
 }
 
+/** In the member's own story or denial, even plain words can be grave: "went down in the shop". */
+function undertonesIn(message: Message, statement: Span): number {
+  if (!isOwnStory(message, statement)) return 0;
+
+  const sayings = meaningsIn(message).filter(({ start, end }) => end - start > 1);
+  return wordsOf(message.found, statement).filter(
+    ({ text }, at) => LOADED_WORDS.has(text) && !isWithin(sayings, statement.start + at),
+  ).length;
+}
+
 export function doubtIn(message: Message, statement: Span): number {
-  return straysIn(message, statement).reduce(
-    (sum, word) => sum + doubtOver(message.found, word),
-    0,
-  );
+  const strays = sumOf(straysIn(message, statement), (word) => doubtOver(message.found, word));
+  return strays + undertonesIn(message, statement) * DOUBT.doubtful;
 }

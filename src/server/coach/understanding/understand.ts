@@ -1,11 +1,12 @@
-import { has } from '#core/language/marks.ts';
+import { has, type Span } from '#core/language/marks.ts';
 import type { ClearanceReason } from '#core/limits/limits.ts';
 import { readClearance } from '#core/limits/readLimitations.ts';
 import { findLeftover, hasPlainWish, isUnreadable, type Leftover } from './leftovers.ts';
 import { cannotWait, isCleared, isMedicalQuestion, isQuestion } from './medical.ts';
 import type { Message } from './message.ts';
+import { hasWish } from './purpose.ts';
 import { asksOutright, readRequest, type WorkoutRequest } from './request.ts';
-import { tellsAStory } from './statements.ts';
+import { holds, tellsAStory } from './statements.ts';
 import { newsIn, readQuestion, readSmallTalk, type Topic } from './topic.ts';
 import { worriesIn } from './worries.ts';
 
@@ -54,15 +55,16 @@ export function understand(
 
   const leftover = findLeftover(message, worries);
   // A story about the medicine may be about taking too much. Anything else is for a clinician.
+  const isNoMishap = (span: Span) =>
+    !tellsAStory(meant, span) && !has(message.found, 'complaint', 'excess');
   const isAboutMedicine =
     leftover?.cause === 'unread' &&
-    !request &&
-    has(meant, 'medicine') &&
-    !tellsAStory(meant, leftover.span) &&
-    !has(message.found, 'complaint');
+    holds(meant, leftover.span, 'medicine') &&
+    isNoMishap(leftover.span) &&
+    (request === null || isQuestion(message));
   if (isAboutMedicine) return { kind: 'medical', needsClearance };
   if (leftover) return { kind: 'check', leftover };
 
-  if (request) return { kind: 'plan', request };
+  if (request && hasWish(message)) return { kind: 'plan', request };
   return { kind: 'talk', topic: question?.topic ?? chatTopic(message) };
 }

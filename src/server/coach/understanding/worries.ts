@@ -39,7 +39,7 @@ const ANY_PART: readonly CoachTag[] = [...PARTS, 'joint'];
 
 export const MOOD_TAGS: readonly CoachTag[] = [...tagsOf(HINTS), 'lowMood'];
 
-export const WORRYING: readonly CoachTag[] = [
+export const WORRYING: ReadonlySet<CoachTag> = new Set([
   ...PARTS,
   ...tagsOf(SENSATIONS).filter((tag) => !['closing', 'blurred', 'stiff', 'pale'].includes(tag)),
   ...tagsOf(SYMPTOMS).filter((tag) => tag !== 'sweaty'),
@@ -50,7 +50,7 @@ export const WORRYING: readonly CoachTag[] = [
   'vitals',
   'extreme',
   'spreading',
-];
+]);
 
 /** Everyday words, such as "hot" and "heavy", until they are said of a part of the body. */
 const ONLY_IN_A_PART: readonly CoachTag[] = [
@@ -72,6 +72,23 @@ const ONLY_IN_ONESELF: readonly CoachTag[] = ['odd', 'snap', 'swollen'];
 
 const SORENESS: readonly CoachTag[] = ['pain', 'pressure', 'physical', 'shaky', 'weak'];
 
+const TRUNK_MATTERS: readonly CoachTag[] = [
+  'wanting',
+  'trainIt',
+  'wholeBody',
+  'workout',
+  'minutes',
+  'refusal',
+  'care',
+  'offColour',
+  'ailing',
+  'smallTalk',
+  'neutral',
+  'aboutMove',
+  'medicine',
+  'idiom',
+];
+
 const DISMISSED: readonly Standing[] = ['figurative', 'denied', 'over'];
 
 /** The "back" of "got back" and the "feet" of "rushed off my feet" are no parts of the body. */
@@ -85,12 +102,16 @@ function isSaidOfAPart(reading: CoachReading, mark: CoachMark): boolean {
 }
 
 function couldWorry(reading: CoachReading, mark: CoachMark): boolean {
-  if (ONLY_IN_A_PART.includes(mark.tag)) return isSaidOfAPart(reading, mark);
+  if (ONLY_IN_A_PART.includes(mark.tag)) {
+    // "Skip legs" and "drop the arm work" are wishes.
+    const isRefusal = marksOf(reading, 'refusal').some(({ start }) => start === mark.start);
+    return isSaidOfAPart(reading, mark) && !(isRefusal && reading.words[mark.start]?.afterPause);
+  }
   if (ONLY_IN_ONESELF.includes(mark.tag)) {
     return isSaidOfAPart(reading, mark) || isBeside(reading, mark, 'ofOneself');
   }
   if (mark.tag === 'sweaty') return has(reading, 'nausea', 'heartburn', 'atRest', 'weak');
-  if (!WORRYING.includes(mark.tag)) return false;
+  if (!WORRYING.has(mark.tag)) return false;
 
   const isHyperbole = marksOf(reading, 'hyperbole').some((one) => includes(one, mark));
   return (
@@ -135,6 +156,15 @@ function isPlannedAround(message: Message, mark: CoachMark): boolean {
   return (isAiling || isSlightSwelling) && sites.some((site) => inSameSentence(meant, site, mark));
 }
 
+/** "Chest" may be a wish. "My chest" is one only with a word that says so. */
+function isTrunkSpokenOf(reading: CoachReading, mark: CoachMark): boolean {
+  return (
+    isOneOf(mark.tag, ['chest', 'belly']) &&
+    reading.words[mark.start - 1]?.text === 'my' &&
+    !isBeside(reading, mark, ...TRUNK_MATTERS)
+  );
+}
+
 /** Reported words about the body, the mood or an accident that are no part of a harmless phrase. */
 export function worriesIn(message: Message): CoachMark[] {
   const { found, meant } = message;
@@ -151,6 +181,7 @@ export function worriesIn(message: Message): CoachMark[] {
   const isAccountedFor = (mark: CoachMark) => {
     if (dismissed.some((one) => includes(one, mark))) return true;
     if (isOneOf(mark.tag, PARTS)) {
+      if (isTrunkSpokenOf(meant, mark)) return false;
       return harmless.some(
         (one) => overlaps(one, mark) && !one.gaps.some((gap) => overlaps(gap, mark)),
       );

@@ -2,7 +2,7 @@ export const ASIDES = {
   /** Phrases whose words would otherwise be taken for a wish or a worry. */
   aside: `hard +to|time|work|floor|floors|wood, working|worked|trying|tried +hard, easy +to +follow|do|say, not +easy +being|to,
     light +bulb|switch|lunch|dinner|meal|breakfast, long story short, quick +question, at a stretch, home stretch, no +longer, in +a +row
-    give it a shot|go|try|bash, one thing after another, another +day|time|thing|week|meeting|question, extra +tired|gentle|easy|careful|hard|sore|time|shift|weight|energy|light|short|long|slow
+    give it a shot|go|try|bash, one thing after another, another +day|time|thing|week|meeting|question, extra +careful|time|shift|weight
     no +idea|worries|problem|rush|excuses|joke|kidding|wonder, not +worry|fussed|bothered|care|mind, why +not, if +not, or +not, cannot +complain|decide|lie +to? $
     cannot +go|get +out|outside|to, cannot +make +it|the|my|class, cannot +afford, keep +up +with, keep +it|me|things|to|this|everything|that|them, to +keep, keep +fit|active, just|lets|should|must +keep
     mop~|sweep~|scrub~ floor|floors, rock|brass|wedding|gastric|lap +band, band +practice, the|a|my +train, train +station|leaves
@@ -34,8 +34,8 @@ export const ASIDES = {
     never +done +this|it|any|anything +like? +this? +before, cannot +be +doing +with, cannot +find +my|the +trainers|shoes|sneakers|keys|phone|glasses|time|motivation, cannot +remember +what|which|if|when +we|i +did|picked|chose|logged, cannot +switch +off, cannot +sit +still, cannot +be +trusted
     keep|keeps|kept +getting +interrupted|distracted|called|bored|sidetracked, room to swing a cat, not +lazy|tired +enough, no +need +to, an +episode +of, get +up? +off +the +toilet|loo +without|easier|more, not +hear +much, not +in +the +army, not +a +bother, do +with +myself
     like +a +sauna|oven|furnace|fridge|freezer|zoo|madhouse|building +in|out|site, feel~ like +i +should|ought, i +know +i, been +there +done, in +a +good +way, been +away|off|out +for|on|since|all|with|at, am +away|off +to|till|until|for|on|this|next, am +out +of +practice|shape|town|time|ideas|excuses, not +been +near|here|around|on
-    am +not +here +to, am +here +to|for|now|again, am +back, am +off $, am +down +for|to, am +all +set|yours|ears, am +right +that, i +went +out|over|down +to|for|with, turning +into +a, frankly|bit|little +terrified|scared|nervous +of|about|to|but? $, out +of +excuses
-    ^ not +sick|ill|poorly|unwell $, ^ turns +out $, ^ feeling +it $, off +the +radar|grid, cannot +sweat|shower, had +to +stop +halfway|early .. because, got +a +taste +for, monday +itis, not +laugh
+    am +not +here +to, am +here +to|for|now|again, am +back, am +off $, am +down +for|to, am +all +set|yours|ears, am +right +that, i +went +out|over|down +to|for|with, dropped +the +kids|children|twins|dog|car, painted|painting +the +ceiling, found +it $, turning +into +a, frankly|bit|little +terrified|scared|nervous +of|about|to|but? $, out +of +excuses
+    not +sick|ill|poorly|unwell, ^ turns +out $, ^ feeling +it $, off +the +radar|grid, cannot +sweat|shower, had +to +stop +halfway|early .. because, got +a +taste +for, monday +itis, not +laugh
     by +accident|mistake, typed|entered|put|logged|did +it? +wrong, slept +bad
     in +a +foul|bad|good|funny|great|rotten|silly|lazy +mood
     is|are|knees|wrists|hips|ankles|shoulders|nerves +shot, never +feel +i|like, reading +room|glasses, grey|gray|dull +day|outside|out|morning|sky|weather
@@ -44,5 +44,7 @@ export const ASIDES = {
     feeling +my +age, feel +about +#|ninety|eighty|a, took|taken +a +few|couple|bit|week|day|break .. off|break? $, cannot +stay +long, barely|hardly +have|got +any? +room|space|time, cut +it +to|down|short, roll +the +dice, fill +it|them $, power +cut, turning +#, done +nothing, had +my? +bloods +done|taken, so +i +am +up, ecg|ekg|scan|bloods|xray|mri +was|were|came +back? +normal|fine|clear|perfect
     on +hold, edge +of +the|my +bed|bunk|sofa|chair|couch, stinking|boiling|baking|so|too|really +hot|cold +today|out|day|here, freezing +in +here, double +down, ice +is +coming, feeling +a +bit +blue, feel +like +a +new, years +younger
     live|living +on|in|at|with|above|upstairs|alone|near, near +death +experience
-    fallen +out, took +me +#|two|three|a|all|ages +years|months|weeks|while|morning?, wall +kind|ones|version`,
+    fallen +out, took +me +#|two|three|a|all|ages +years|months|weeks|while|morning?, wall +kind|ones|version
+    race +tomorrow|day|on|this
+    wish +i +had +longer|more`,
 } as const;

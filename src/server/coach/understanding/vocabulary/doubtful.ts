@@ -62,4 +62,5 @@ export const OMINOUS_WORDS = wordSet(`
   shadow fog foggy mist haze flash flashing drunk sloshed knife burst popped snapped cracked struck
   turns thoughts urge urges noises smell smells taste tastes patch patches beats beating scared
   frightened frightening sideways blank crawl crawling colour color dangerously veil world
-  pillows pints future stash beam`);
+  rope burden existing accident safe sick pray wishing hoping permanently
+  crawled doubled pillows pints future stash beam`);

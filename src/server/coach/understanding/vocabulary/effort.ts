@@ -43,7 +43,8 @@ export const EFFORT_WORDS = {
       less +arduous|onerous|exacting|taxing|vigorous|energetic|ambitious|punishing|exhausting, bear +minimum, throttle +back|down, foot +off +the +pedal|gas, pump +the +brakes, decaf, kid|kids +menu, nan|gran|granny|grandma|toddler|pensioner +could +do, a +potter, not|nothing .. need|needs +a +shower
       go +gently|softly|lightly, softly +softly, easy +on +the +effort, ratchet|notch|wind|gear +it? +down, downshift, step +down $, dumb +it +down, light +touch|duties, half +measures, bare +bones
       featherweight, featherlight, whisper, recovery +vibes|mode|please $, handle +with +care
-      absolute +basics, keep +it +civilised|civilized|sensible|modest|cosy|cozy|breezy, not +get +carried +away, not +go +mad|crazy|overboard|nuts|wild`,
+      absolute +basics, keep +it +civilised|civilized|sensible|modest|cosy|cozy|breezy, not +get +carried +away, not +go +mad|crazy|overboard|nuts|wild
+      extra +gentle|easy|light|slow`,
 
     harder: `${eachOf(`
       hard harder hardest tough tougher toughest toughen intense intensive challenge challenging
@@ -84,7 +85,9 @@ export const EFFORT_WORDS = {
       more +exertion|vigour|vigor|rigour|rigor|graft|grunt|muscle|gusto|zing, no +mollycoddling|babying|coddling|slacking|pussyfooting, give +it +laldy|beans|stick|everything, have +it +large, a +belter|beast|monster|brute|stinker|doozy|corker|ripper|cracker $, money +worth, turn +the +screw, bump|nudge|notch|ratchet +it +a|up, high|higher +gear
       want|like +to +suffer, foot +on +the +gas|pedal, pedal +to +the +metal, floor +it, full +steam|tilt|monty|works, the +works $, send +it $, lay +it +on +thick, pile +it +on, lash +on, up +it +a
       step +on +it $
-      through +the +wringer|mill|ringer, take +no +prisoners, unleash, up +the +voltage|volume|heat|spice, hot +sauce, be +a +puddle, drain +my +battery`,
+      through +the +wringer|mill|ringer, take +no +prisoners, unleash, up +the +voltage|volume|heat|spice, hot +sauce, be +a +puddle, drain +my +battery
+      extra +hard|tough
+      ask +more +of +me, pour +it +on, increase +the +work|load, stiffen +it, full|total +effort`,
   },
 
   /** A verdict on an earlier workout, by the change that it calls for. */
@@ -96,7 +99,8 @@ export const EFFORT_WORDS = {
       finished +me +off, did +me +in, beyond +me $, over my head $, out of my league|depth, more than i can manage|handle|chew, bit +off +more, struggled +with|through|to +yesterday|last|that|it|finish
       cannot +finish|complete|manage +yesterday|the|it|that|last, look~|seem~|sound~ +a? +bit|little|tad? +ambitious|scary|daunting|brutal|exhausting|intimidating, tall +order, asking +a +lot, took it out of me
       i +not +superwoman|superman, i +not +an +athlete|olympian
-      overestimate~ +me, was +barbaric|savage|inhumane|criminal|merciless`,
+      overestimate~ +me, was +barbaric|savage|inhumane|criminal|merciless
+      making|make +them|it|these +so +${HARD}`,
     harder: `too +easy|light|gentle|slow|simple|basic|soft|tame, not +${HARD} +enough, piece of cake,
       a +breeze|doddle, barely|hardly|not +even? +broke sweat, walk in the park, not +challenging +me, outgrown,
       getting|feeling|feel|feels +easy, barely|hardly felt it
@@ -137,7 +141,9 @@ export const EFFORT_WORDS = {
       rough +week|month|morning
       puny, peaked $, tuckered, frazzled, whupped, wrecked +altogether, goosed, paggered, cream +crackered, jiggered, mithered, done +for +today
       not +much +to +give, # +percent +battery
-      struggle +bus, spoons +are +low, battery +is? +on +red|empty|fumes, deflated +balloon`,
+      struggle +bus, spoons +are +low, battery +is? +on +red|empty|fumes, deflated +balloon
+      extra +tired|sore
+      wilted, wilting, porridge +brain`,
     4: `feel~|am good|great|fine|ok|alright|well|better|fab|fresh|rested|decent|normal|grand|human, slept well|great,
       well rested, good +energy|sleep|day|mood, energy .. good|ok|fine|decent, not +too? +bad, all +good, like myself again
       feel~ ambitious|brave|keen|ready|positive|happy|fit|lively|perky|sprightly|determined|adventurous|optimistic|confident|bold|spicy

@@ -59,7 +59,7 @@ export const EVERYDAY_WORDS = {
       postpone presentation printer project promotion proposal quarry quarter reception recess
       redundancy relax report reschedule resident resign resume retired retirement revision rig
       roster rota route salary sale salon sawmill scaffold schedule school screen semester seminar
-      server shearing shift site skype slack slide slot software soprano spreadsheet sprint
+      server shearing shift site skype slack slide slot smoko software soprano spreadsheet sprint
       staffroom standup stock stocktake store stress stressful studio study submit swamped tax
       taxes teach tender tenor term thesis ticket timesheet timetable toolbox trawler trial
       tutorial typing uni uniform union van verdict vineyard voicemail volunteer vote wage

@@ -11,13 +11,14 @@ export const MEDICAL_WORDS = {
     take|taking|took|taken +it|mine|his|hers|them|these +with|at|in|every|a|early|late|if|while|when|before|after|on|for|now|today|tonight|twice|again|and|or
     use|using|start~|skip~ +it|mine
     does|will|can|could|would +it|this|they|these +affect|cause|make|damage|harm|lower|raise|interfere|interact|stop|give|cure|reduce|increase|mess|wear|work
-    since +starting|i +started? $, come|coming +off +it|this|them, go|going|move|moving +up +early|again|yet|next|now|sooner|a? $, ok|safe|suitable +for +over|under|people|someone|diabetics|teens|kids|men|women, interfere~, raise|up|increase +it $`,
+    since +starting|i +started? $, come|coming +off +it|this|them, go|going|move|moving +up +early|again|yet|next|now|sooner|a? $, ok|safe|suitable +for +over|under|people|someone|diabetics|teens|kids|men|women, interfere~, raise|up|increase +it $
+    2.5|7.5|12.5|0.25|1.7|2.4, take +a|an|some .. with +it $, stick +it`,
 
   /** The usual reason to name the medicine in a request. */
   injectionDay: `${SHOT} +day|night|yesterday|today|tonight|tomorrow|last|this|on|later, ${SHOT} +was +yesterday|today|last|this|on, after|post|from|since|before .. ${SHOT}
     where i injected, went|moved|gone up .. ${SHOT}, new|higher|next +${SHOT}
     took|had|did|done|take|do|doing|taking +my|the +weekly|first|morning? +${SHOT}|${BRAND} $
-    ${BRAND} +day|yesterday|today|tonight|last|this|week|burps|nausea|fatigue|tiredness|butt|face|has|is|makes|journey, on|of|started|starting|thanks|to|after|from|since +the|my? +${BRAND}|meds|jabs|shots
+    ${BRAND} +day|yesterday|today|tonight|last|this|week|burps|nausea|fatigue|tiredness|butt|face|has|makes|journey, ${BRAND} +is +kicking|making|wiping|working|knocking, on|of|started|starting|thanks|to|after|from|since +the|my? +${BRAND}|meds|jabs|shots
     injected|jabbed|inject +yesterday|today|tonight|last|this|on|tomorrow, on|to +# +mg, ^ # +mg, ${SHOT} +increase|change|went|wiped|knocked|kicking|hangover|slump|fatigue|blues|nausea|done|taken|site|makes|making|leaves
     ${SHOT} +has|is|are|have +wiped|knocked|left|made|making|kicking|got|me|flattened|zapped, upped|increased my ${SHOT}
     ${SHOT} +went|gone +up
@@ -50,7 +51,8 @@ export const MEDICAL_WORDS = {
     liposuction botox filler fillers tattoo physiotherapy acupuncture chiropractic orthotics
     referral clinic checkup overdose toxic expiry expired generic brand supply
     mood anxiety depression
-    glucosamine softener softeners sedating sedated prunes burp burping hungry hunger cravings`)}, side effect|effects|affects, food noise, blood pressure|sugar|sugars,
+    glucosamine softener softeners sedating sedated prunes burp burping hungry hunger cravings
+    sherry tipple inadvisable advisable`)}, side effect|effects|affects, food noise, blood pressure|sugar|sugars,
     i +eat|drink|fast, to +eat|drink, be +eating|drinking, not +losing, stopped +losing|working, muscle loss, loose skin
     while|whilst|am|being +on +this|it|these, on +this $, giving birth, cider vinegar, losing +weight, weight +loss, only +eat|eating`,
 
@@ -113,7 +115,10 @@ export const MEDICAL_WORDS = {
     on +a? +apixaban|warfarin|eliquis|xarelto|thinners|insulin|blockers .. allowed|ok|safe|alright
     double +up .. week|dose, plan +be|b .. work, morning +after +pill, work|works|effective +on|with +${BRAND}
     op|operation|surgery|procedure +next|on|in|booked|coming|scheduled
-    constipated|constipation|nauseous|nausea|heartburn|reflux|bloated .. what +do +you +suggest|recommend`,
+    constipated|constipation|nauseous|nausea|heartburn|reflux|bloated .. what +do +you +suggest|recommend
+    to +skip|miss +a +week|dose, bump|go|move|step +up +to +the +ten|five|10|5|15|next $, food|foods .. avoid, conceive
+    while|whilst +on +${BRAND}, along +with +${BRAND}, johns +wort, fat +burners, break +from +it|the +jab|jabs|shots|meds? +over|for|at|during, jump~|go~|skip~ +from +2.5|5|7.5|10 +to +7.5|10|12.5|15 +mg? +too|ok|safe, to +the? +2.5|7.5|12.5 $, how +many +tums|rennies|tablets|pills, if +you +were +my
+    take +double|two|one +or|just|now|today, bump|lump|knot .. where +i +poke|inject|jab|stick, have +i +got +a +hernia|infection|tear, is|are +it|they +ruined|spoiled|spoilt`,
 
   /** With no other subject that the coach knows, a question about oneself is about one's health. */
   asksOfOneself: `^ should|can|could|may|do|must|will|am +i, why +am|do|does|is|are +i|my, ^ is|are .. ok|alright|allowed|bad|safe|fine, what +is +this`,
@@ -131,5 +136,6 @@ export const MEDICAL_WORDS = {
     ^ do|shall|must +i, do +i +hold|stop|take|stay|have, what +should, will .. damage|harm|affect|hurt, is +it +worth
     ^ best|tips|remedy|remedies, home remedy|remedies, any +good|tips|ideas|thoughts, anything i need|should, thoughts $, ^ advice, vs, versus
     good +or +bad, is +that +a +thing|problem|concern|worry, which +is|works +better|best|safer, is +it|that +related|connected|linked, ^ why|problem|normal|ok|safe $, any +good $, worth +it|trying|taking $, what +would +you, what +do +you +think|reckon|recommend|suggest +about|for|of
-    a +problem|issue|risk|concern +with|for|if|when, ^ do|does|will|can .. fix|help|cure|ease|cancel|stop +the|with|out|my`,
+    a +problem|issue|risk|concern +with|for|if|when, ^ do|does|will|can .. fix|help|cure|ease|cancel|stop +the|with|out|my
+    any +problem|issue|issues|problems|risk $, or +not $, alongside, just +in +case, is|are +needed|necessary|safe, too +many|much $, what +i +should, or +what $, worth +switching`,
 } as const;

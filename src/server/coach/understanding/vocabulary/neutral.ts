@@ -33,13 +33,13 @@ export const PLAIN_WORDS = wordSet(`
   january february march april may june july august september october november december`);
 
 /** Plain words that can tell of a collapse or a death wish: "I was out", "I won't be around". */
-const LOADED =
-  wordSet(`gone went out away here around down over under off back longer nothing anyone
-  everyone leave leaving left stay staying right wish myself through came`);
+export const LOADED_WORDS = wordSet(`gone away here around down under longer nothing anyone everyone
+  everything nobody myself came woke found floor ground deck lino tiles ever next`);
+const GOING = wordSet('out off over went leaving staying back wish');
 
 /** What members can say of themselves in these words alone is no news: "I know I said I would". */
 export const CHATTER: ReadonlySet<string> = new Set(
-  [...PLAIN_WORDS].filter((word) => !LOADED.has(word)),
+  [...PLAIN_WORDS].filter((word) => !LOADED_WORDS.has(word) && !GOING.has(word)),
 );
 
 /** Words that carry no wish and could hardly describe a symptom, so they are never left over. */
@@ -131,5 +131,6 @@ export const NEUTRAL_WORDS = {
     crumbs covered packed jammed rammed heaving empty vacant occupied booked closed broken
     faulty stranded marooned cooped holed stuck glued chained tied
     tether~ bail~ object~ slim~
-    lifesaver dread~ chatgpt strain~ glow`),
+    lifesaver dread~ chatgpt strain~ glow
+    rpe amrap emom hiit`),
 } as const;

@@ -5,13 +5,15 @@ const FIND = 'change|set|edit|update|adjust|switch|lower|raise|turn|add|where|fi
 const record = {
   progress: `how +am +i +doing|getting, how +have|did +i +done|do|been, how +i +am +doing, progress, my +stats|numbers|summary|history|week $
     am i getting better|anywhere, on +track, summary, recap, how was|is|did my week|month, am +i doing ok|well|enough|alright
-    have +i +done +more|less|better|enough, better|more|less +than +last +week|month, compare~ .. last +week|month`,
+    have +i +done +more|less|better|enough, better|more|less +than +last +week|month, compare~ .. last +week|month
+    how +consistent`,
   strength: `am i improving|progressing, am|have i getting|got|gotten any? stronger|fitter, have i improved|progressed
     have|has|are|is +my .. gone|going +up|down, chair stand count|test|score`,
   workouts: `how many workouts|sessions|minutes|times, how much|often .. exercised|trained|done|worked, when .. last workout|session|train|exercise|work
     what did i do, did|have +i work|worked|train|trained|exercise|exercised, weekly goal $
     how +many +days|weeks +have +i, how +long +have +i +been, did +i +do +one|anything|it
-    how +many +training|trainings|exercises +i|did|have`,
+    how +many +training|trainings|exercises +i|did|have
+    my +longest|shortest|best +workout`,
   streak: `streak, days in a row`,
   steps: `how many steps, my +steps, step +count|total|average, steps +today|yesterday|this, hit|reach~|meet|met|make|made .. step|steps goal?, average steps
     watch|tracker not count~|record~|sync~|pick`,
@@ -36,9 +38,11 @@ const appTopic = {
     how much .. cost|costs|app|month|year, price, pricing, restore .. purchase|purchases, is .. app|this free, have to pay, yearly|monthly|annual plan
     family|cheaper|free|paid +plan|version, discount, promo, voucher, payment
     pay +yearly|monthly|annually|by|with|less`,
-  reminders: `reminder, reminders, notification, notifications, remind +me, alerts`,
+  reminders: `reminder, reminders, notification, notifications, remind +me, alerts
+    pinging, buzzing +me, nagging +me +at`,
   injectionLog: `log|record|add|enter|edit|delete|track .. ${SHOT}, ${FIND} .. ${SHOT} day|time|schedule .. app, where|how .. ${FIND} .. ${SHOT} day|time|schedule
-    change|move .. ${SHOT} +day .. app`,
+    change|move .. ${SHOT} +day .. app
+    injection|shot|jab +log|history`,
   weightLog: `log|record|add|enter|edit|delete|update|track|put|fix|change +in? +my|a|the|today|yesterday +weight|weigh|measurement|measurements|waist
     log|record|enter|track weight|measurements, weight +entry, wrong weight, goal +weight
     delete|edit|remove|fix|undo .. entry|entries`,
@@ -49,7 +53,8 @@ const appTopic = {
     dots|colours|colors|circles +on +the +week|calendar|strip`,
   account: `account, sign~|log~ +in|out|up +on|to|with? $, sign~ +in|out|up, login, logout, password, new|another|second|other +phone|device|ipad, sync~, backup, my email
     logging|logged|signing|signed|locked +me? +out
-    change .. email`,
+    change .. email
+    my +name .. here|app, on +my|an +ipad|tablet|laptop|android|iphone`,
   data: `export~, import~, download~, csv, pdf, delete|erase|wipe .. data|everything|history, privacy, private, my +data, share|print|show|report .. doctor|clinician|gp
     my +information|info|details, who .. sees|see my`,
   limits: `${FIND}|remove .. limitations|limits|injuries|preferences|profile, where|how .. ${FIND} .. equipment|length, hidden moves, unhide

@@ -33,16 +33,18 @@ export const TIME_WORDS = {
     am|at|age|aged|turned|week|day|level|round|size|number|lost|until|till|before|since +${NUMBER} +and|with|today|of|now`,
 
   shorter: `shorter, shorten, too +long, less time, cut it down|short, trim, quicker, not so|as|that long,
-    knock|shave|chop, ${MINUTES} +less|off
+    knock|shave|chop, ${MINUTES} +less, ${MINUTES} +off +it|that|please? $
     more +short`,
   longer: `longer, lengthen, too +short|quick, more time, extend, add +${NUMBER}
     more +long
-    a +long +one|workout|session`,
+    a +long +one|workout|session
+    extra +long`,
   halved: `halve, in +half, half the time|length, half as long, half +that`,
   brief: `quick, quickie, quicky, short, brief, speedy, mini, micro, express, in a rush|hurry,
     not .. much|lot|lots .. time, pressed|pushed|tight|short|strapped|stuck for|on time, not have? +got? +long $,
     no|little +time, hardly|barely any time
-    ad|advert|commercial +break, bite +size|sized, snack +size|sized, nippy +one, swift, snappy, in +and +out $, fast +one, little +one, not +long $, whistle +stop, blitz, against the clock, clock +is +ticking, time +poor, time +is +tight|short`,
+    ad|advert|commercial +break, bite +size|sized, snack +size|sized, nippy +one, swift, snappy, in +and +out $, fast +one, little +one, not +long $, whistle +stop, blitz, against the clock, clock +is +ticking, time +poor, time +is +tight|short
+    extra +short|quick`,
 
   weekday: {
     1: `monday, mondays, mon`,

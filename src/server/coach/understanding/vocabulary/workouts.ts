@@ -27,7 +27,8 @@ const focus: Record<Focus, string> = {
     lose|shift|shrink|flatten|rid of? belly|tummy|stomach
     jelly|wobbly|flabby|mummy|mommy|beer|pot|apron|meno +belly|tummy|gut, the +middle $, middle +bit|section|part, spare +tyres|tires, paunch, my +gut $, washboard, torso, stomach|tummy|ab +muscles, corset +muscles, centre|center +strength, abbs, sixpack
     the +gut $
-    abdominal +region|area|muscles|work|exercises|workout`,
+    abdominal +region|area|muscles|work|exercises|workout
+    lower|upper +abs|belly|tummy, ^ abdominal`,
   cardio: `cardio, aerobic, aerobics, cardiovascular, hiit, stamina, endurance, conditioning, dance, dancy, boxing
     get|gets|getting that|old? heart|pulse|blood|ticker rate? +pumping|going|up|racing|moving|flowing|pounding
     raise~|elevate~ heart|pulse rate?, heart|blood +pumping, heart +rate +up, get|gets me puffing|breathless|puffed
@@ -119,7 +120,8 @@ export const WORKOUT_WORDS = {
     without +leaving|getting +my|the|off|out .. chair|sofa|couch|seat|desk|bed, stay +on +the|my +sofa|couch|bum|butt|backside, not +getting +up $, not +leaving +this|the|my +sofa|couch|chair, take +the +weight +off, glued|stuck|chained to|at .. desk|chair|sofa|couch +so, parked +on, bum +on +seat, in +the +car +seat|waiting, sitty, sit +down +one|version|workout, in +bed +please|workout|exercises|stretches, perched
     bum|butt|bottom +stays +on|in
     desk +break
-    in|from +my|the|a +rocker|recliner|wheelchair|armchair|lazyboy|lounger`,
+    in|from +my|the|a +rocker|recliner|wheelchair|armchair|lazyboy|lounger
+    recliner|armchair +workout|exercises|session`,
   upright: `standing, stood, upright, stand, stand +up, stay|staying|keep|keeps|be|something|do|all|everything|remain me|it? +on +my +feet
     on +my +feet
     vertical
@@ -140,7 +142,8 @@ export const WORKOUT_WORDS = {
     favour~|favor~|baby|babying|guard~|shield~|pamper~|coddle +my|the|it, mindful|wary +of, go +steady|careful|gentle|light +on|with, steer +clear, leave .. alone|be, keep +off, needs|uses|involves|involve|loads +it|my, not +use|using|involve +my|the, without +using +my|the
     did|done +something +to, went|gone +over +on +my
     be +nice|kind|gentle|good +to|with|on +my|the|them|it
-    because +of +my`,
+    because +of +my
+    want|wants|need|needs +babying|protecting|nursing|sparing|minding`,
 
   extra: `extra, bonus, additional, encore, finisher, top +up, double +up|session|day, round +two|2
     second|nd|third|rd +little|short|quick? +workout|session|one|round|go|helping|lot, one +more, go +again, some +more $
@@ -159,7 +162,9 @@ export const WORKOUT_WORDS = {
     second|third +training|practice|routine, further|additional +workout|session|one
     twice +in +one +day, double +header, ^ back +again
     want|fancy|need|like +a +second $
-    go +round|around +again, second +please`,
+    go +round|around +again, second +please
+    my +second +today|one|of
+    a +further, on +top +please, have +seconds`,
   another: `another, another +one
     something|anything +else
     what +else, what +is +next, ^ next $, want|need|do|have|fancy +some? +more $, keep +going, bit +more, another +#|five|ten`,
@@ -221,7 +226,9 @@ export const WORKOUT_WORDS = {
     get +me +back +on|into|to|in, shake +me +up, need +to +hit|punch +something, kick +start +me
     any +workout|session|exercise|exercises|plan +for|today|going
     normal|regular|standard|usual +one
-    ^ something, version +please $`,
+    ^ something, version +please $
+    give +me +it $, replace +today
+    put +something +together, where +is +my|me +workout|plan +then`,
 
   opener: `can|could +i|we +have|get +a|an|something|some|#, can|could +you +give|make, can|could +we +do, give +me +a|an|something|#`,
   wanting: `want, wants, wanted, need, needs, fancy, give, make, lets, let, please, prefer, rather, something, anything,
@@ -231,7 +238,9 @@ export const WORKOUT_WORDS = {
     ^ keep +my|the, treat +me
     ^ use|grab, go +with, ill|will +sit|stand|take
     to +add, smash|knock|bang|crank +out, i +could +do|manage
-    be +done|finished|out +in|within`,
+    be +done|finished|out +in|within
+    need|want +it +done
+    had +better +be`,
   pastVerb: `${eachOf(`did done was were had been went walked ran swam cycled worked trained spent took
     managed finished completed tried slept drove played carried climbed loved enjoyed liked used`)}, sat +in|at|on|through .. all|for
     thanks|thank +you? +for, ^ great|good|nice|lovely|brilliant|fab|awesome +workout|session|plan|stretch $, usually|normally +do
@@ -263,7 +272,8 @@ export const WORKOUT_WORDS = {
     cannot +stomach|abide|hack +another|any|more?, not +have? +the +heart|energy|strength|stomach +for
     anything|everything +save|bar|other|barring|excepting, decline +to?, leave +off, omit, dispense +with, forgo, forego, eschew, not +be +giving
     neither, nor, hell +with, enough +already? +with, draw +the +line +at, never +see +another, live +without, disinclined +to, no +have
-    retire, against, shelve, junk, banish, outlaw, abolish, delete, eliminate, withdraw, ^ can +the`,
+    retire, against, shelve, junk, banish, outlaw, abolish, delete, eliminate, withdraw, ^ can +the
+    no +like|want`,
   keeping: `keep, add, include, bring, put, more, do, doing, and +the, just|only +the, on|in|for|of +the, use, repeat, again`,
   setAside: `leave|take|cut|miss|swap|switch|sub|rule .. out, put|pack|packed .. away, give .. miss|rest|break`,
   dropThem: `leave|take|cut|swap|switch|miss them|those|these|it|that|em +out, skip|drop|ditch|remove|lose|scrap|bin|swap|replace|avoid|hate|change +them|those|these|em
@@ -273,7 +283,9 @@ export const WORKOUT_WORDS = {
     get the hang of them|those|it
     cannot be dealing|doing with them|those|it
     without +em
-    ^ no +ta|cheers $, ^ none $, omit +them|those|it`,
+    ^ no +ta|cheers $, ^ none $, omit +them|those|it
+    not +want +to +use +them|it
+    ^ none +today|please|thanks $, ^ negative $`,
   refusedAfter: `is|are +out, out +of +the +question, no +go|no|thanks, is|are +a +no, not happening|possible|option|available,
     not for me, off limits|table, can +go|wait $, alone, at +home $, broke, broken, snapped, in storage, packed, missing, impossible,
     suck, sucks, evil, worst, horrible, awful, gross, filthy, dirty, disgusting, hurt, hurts, kill, kills, killing, bother~, aggravate~,
@@ -288,5 +300,6 @@ export const WORKOUT_WORDS = {
     make|makes +me +want|cry|miserable|sad|dizzy|feel, got +lost
     i +object|hate|dislike|dread|loathe +to? $, i +cannot +stand|do|abide|bear $
     fallen +out, included $, undignified, to +next +door
-    parted +ways, gone +walkabout|awol|astray|west`,
+    parted +ways, gone +walkabout|awol|astray|west
+    is|are +off $`,
 } as const;

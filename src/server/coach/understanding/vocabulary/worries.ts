@@ -36,7 +36,8 @@ export const WORRY_WORDS = {
     /** People count the days of an illness. Harmless if it is of something harmless. */
     goingOn: `day +#|two|three|four|five|six +of|now|and|with, second|third|fourth|fifth|rd|th +day|night +of|now|running|in
       #|two|three|four|five|six +days|nights|hours +of|now|straight|running|solid, ^ even +a|the|my|water
-      sudden, suddenly, out of nowhere, out of the blue`,
+      sudden, suddenly, out of nowhere, out of the blue
+      since +last +night, since +one|two|three|an|# +hour|hours|days, since +this +morning, since +lunch|lunchtime|breakfast`,
 
     /** The grammar of a death wish. Harmless only when it is about a workout. */
     whatIf: `i|they|everyone|everybody|kids|family|it +would +be|get|manage|cope|all, id +be, i +not +mind|care +if, ^ not +mind|care +if, wish +i|it|the, hope +i|the|it .. not|never
@@ -63,6 +64,7 @@ export const WORRY_WORDS = {
       how +to +explain|describe|say $, my +body .. unfamiliar|different|new, vibes .. off
       # +and +dropping|falling|climbing|rising $, going +to +do +it +tonight $
       left|right +half, pass~ +out, went +out +cold|like, came +round|to +with|and|after, had +a +fit, never +happened, all|everything|it +come|comes|came|coming +back $, not +wake +up? +properly|fully|at
-      be|stay|keep|keeping|myself +safe, says|reads|reading|saying +low|high $, the +point +in|of +going|carrying|living|being, ^ wiped +and, looking +through, pain +to +end|stop, make +it +stop, only +see, not +feel +the|my|any, without +stopping +for, cannot +get +my +wind, step +off $, like +i +am +underwater|drowning|floating|falling|dying`,
+      be|stay|keep|keeping|myself +safe, says|reads|reading|saying +low|high $, the +point +in|of +going|carrying|living|being, ^ wiped +and, looking +through, pain +to +end|stop, make +it +stop, only +see, not +feel +the|my|any, without +stopping +for, cannot +get +my +wind, step +off $, like +i +am +underwater|drowning|floating|falling|dying
+      not +let|letting +up, not +clear~|ease~|shift~|settle~|improve~|subside~|budge~ +up|off? $, not +go|going|gone +away, not +gone +off, not +wearing|worn +off`,
   },
 } as const;
