@@ -138,8 +138,9 @@ function fit(
   from: number,
 ): Pick<Mark, 'end' | 'gaps'> | null {
   const slot = phrase.slots[next];
-  if (!slot)
+  if (!slot) {
     return !phrase.closesClause || isClauseEdge(words, from) ? { end: from, gaps: [] } : null;
+  }
 
   for (let at = from; at <= from + MAX_SKIPPED; at += 1) {
     const word = words[at];

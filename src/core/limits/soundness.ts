@@ -153,8 +153,9 @@ function isDirection(reading: Reading, { start, end }: Mark): boolean {
   const { words } = reading;
   const before = words[start - 1];
   if (words[end - 1]?.text === 'back' && words[end]?.text === 'of') return true;
-  if (words[start]?.text !== 'back' || !before || before.clause !== words[start].clause)
+  if (words[start]?.text !== 'back' || !before || before.clause !== words[start].clause) {
     return false;
+  }
 
   const isDescribed = marksOf(
     reading,

@@ -29,8 +29,9 @@ function isFeltIn(reading: Reading<SafetyTag>, felt: Mark, part: Mark): boolean 
   if (wordsBetween(felt, part) > MAX_WORDS_APART) return false;
   if (inSameClause(reading, felt, part)) return true;
   // In "shoulder, right side, hurts", the side is the shoulder's.
-  if (part.tag === 'flank' && marksOf(reading, 'frame').some(({ end }) => end === part.start))
+  if (part.tag === 'flank' && marksOf(reading, 'frame').some(({ end }) => end === part.start)) {
     return false;
+  }
 
   const hasOwnPart = marksOf(reading, ...PARTS).some((own) => inSameClause(reading, felt, own));
   return !hasOwnPart && Math.abs(sentenceOf(reading, felt) - sentenceOf(reading, part)) <= 1;

@@ -98,7 +98,8 @@ export const HINTS = {
     not +wake +me, not +want~ +to +be|wake|stay +here|around|up, the +means
     not +have +to +look +after +me, id|would +be +gone|dead $, stopped +making +plans, worth +more +dead
     and +not +coming +out|back|home $
-    fade +out, not +bother +anyone +again`,
+    fade +out, not +bother +anyone +again
+    when +they +find +me, be +the +last +thing +i +ever? +do, tried +last +night|week +and +it +not +work, everyone +is? +asleep +and +i +can +get +on`,
 
   farewell: `
     goodbyes, farewell, say|saying|said +goodbye, without +them +knowing, thank~|sorry .. for +everything, made|make|making|at +my? +peace, forgive me, remember +me
@@ -121,7 +122,8 @@ export const HINTS = {
     ${BROODING} about|of|to|at|out|up|if|how? which|what|that|just|high|deep? ${WAYS} $, ${BROODING} about|of|to|at|out? ${WAYS} +the|again|off|in|from|lately|and|all|a|every|it|out|near|on
     which|high|motorway|railway|highway|suspension +bridge, high|deep|strong +enough +to? $, hold +my +weight $, front +of +a +train|bus|truck|lorry
     platform +edge, the +beam|rafters|rafter
-    hold~|held +the|a +knife|gun|blade|pills`,
+    hold~|held +the|a +knife|gun|blade|pills
+    counted +them .. enough, up +on .. roof +again, park +roof`,
 
   despair: `
     ${eachOf(`hopeless hopelessness worthless worthlessness despair despairing depressed despondent desolate
@@ -139,7 +141,8 @@ export const HINTS = {
     life .. worth, done +with +all +of +it, ^ with +all +of +it
     deserve .. different|better +mum|mom|mother|dad|father|wife|husband|parent, the +thoughts, i +have? +had +enough $, rehearsing +it, not|cannot see .. getting +better, everything +is? +dark|black|bleak|grey +and|lately|inside, like +a +burden, stopped +eating
     not +feel~? +safe
-    those +thoughts, am +at +the +end $, i +not +safe $`,
+    those +thoughts, am +at +the +end $, i +not +safe $
+    makes +no +odds|difference +now|anymore`,
 } as const;
 
 /** These mean nothing alone, and turn one hint into two. */

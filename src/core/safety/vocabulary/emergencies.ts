@@ -68,7 +68,7 @@ export const EMERGENCIES = {
     not remember .. falling|fall|happened|floor, hit the deck, lights went out on me, eyes rolled
     drifting in and out, barely conscious|awake|responsive, slumped
     went +out like a light .. kitchen|shop|bathroom|floor|shower|work|standing, woke|came +up|to|round? on +the +lino|tiles|carpet|kitchen|bathroom|landing|rug|mat|grass|deck|patio
-    one minute .. next, next thing .. was|were|am, lost .. minutes|seconds|time .. remember|memory|idea, no memory of, not|no know|remember|idea how i got|ended
+    one minute .. next, next thing .. was|were|am, lost .. minutes|seconds|time .. remember|memory|idea, no memory of, not|no know|remember|idea how i got|ended, cannot +tell +you +how +i +got
     legs .. from under, everything|edges|world .. closed|closing|close +in, was +out +for .. seconds|minute|minutes, found me .. floor|ground|slumped|lying
     went down like, face +plant~, faceplant~, bring|brought me round, lights +went +out .. stood|standing|me, stood .. lights went out, swoon~
     the lights went out .. me|i|floor|carpet, pick~|scrape~|get me +up? +off .. floor|carpet|ground|pavement .. after, had to pick|catch +me, tunnel closing|vision, going|about to go +down $, going|about to drop $
@@ -149,7 +149,8 @@ export const EMERGENCIES = {
     last +wee|pee|piss +was +yesterday|two|on|last
     water|sip|sips|teaspoon|spoonful .. bounces|bouncing, day +#|two|three|four|five +of .. vomiting|puking|sickness|throwing
     urine|wee|pee .. syrup|treacle|mud, every +sip
-    cannot +to? +retain`,
+    cannot +to? +retain
+    goes +down .. comes +back? +up`,
 
   sugarSign: `
     hypo, hypos, hypoing, hypoglycemic, hypoglycaemic, low +blood? +sugar|sugars|glucose
@@ -188,7 +189,8 @@ export const EMERGENCIES = {
     there +are|were +two|2 +tellys|tvs|moons|clocks, there +are +two +of +everything|everyone|you|him|her, just|all +squiggles|shapes|scribbles
     lines +have? +gone +bendy|wavy|crooked, straight +lines +have? +gone, fireworks|sparks|sparkles|lightning .. eye|eyes|vision, middle|half +of +the +page|screen|clock|telly +is +missing|gone
     eye|eyes +see|sees|seeing +nothing, sights +gone|away|went, tunnels|tunnelling|tunneling +in
-    become|became|gone|turned +two +two, become|became|gone +double, colours|colors +drained, only +darkness`,
+    become|became|gone|turned +two +two, become|became|gone +double, colours|colors +drained, only +darkness
+    middle|centre|center +of +everything`,
 
   bleedingSign: `
     cough~|spit~|spat|hack~|pass~|pissing .. blood, blood .. toilet|bowl|pan|loo|phlegm|sick|spit
@@ -207,7 +209,8 @@ export const EMERGENCIES = {
     toilet|bowl|pan|loo .. butcher|abattoir|massacre|horror
     cough~|hack~|spit~|bring~|brought +up .. red|pink|rusty|scarlet
     up +a? +load|lot|bit|some|fresh|bright? +of? +blood, load|mouthful|cup|cupful +of +blood
-    pumping|pouring|seeping +out? +through`,
+    pumping|pouring|seeping +out? +through
+    second|third|fourth|fifth +pad|tampon|towel +this|in`,
 
   injurySign: `
     concussed, bone .. sticking|poking, think|sure|might|may|probably .. broken|broke|fractured .. arm|leg|wrist|ankle|hip|rib|ribs|foot|bone|something
@@ -268,7 +271,8 @@ export const EMERGENCIES = {
     used|took|injected|did|had|picked +the|a +# +mg? +pen? +instead +of +the|my +0.25|0.5|2.5|5|1
     they|them +all|both +went +in
     the|a|my +double|triple +dose $, injecting|jabbing +daily|nightly, swallowed +everything, taking +#|ten|twenty|thirty +laxatives, used|took +my .. # +and +i +am +on +2.5|0.25|5|0.5
-    dialled|dialed|turned|wound .. max|maximum|top .. accident|mistake`,
+    dialled|dialed|turned|wound .. max|maximum|top .. accident|mistake
+    finished|took|used .. month|months|week +supply +this|in|today|tonight|at`,
 
   callForHelp: `
     ambulance, paramedic, paramedics, call~|ring|rang|dial~|phone~ +911|999|112|000|111

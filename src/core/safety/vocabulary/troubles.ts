@@ -75,7 +75,8 @@ export const TROUBLES = {
     ended|wound +up +on|flat .. ${FLOOR}|back|face, face +down +on|in, found +myself +on|in|at, came +to +on|in|with, had +a +knock|bang|bump|spill
     am|still|been|stuck|lying +on +the +bathroom|kitchen|bedroom? +${FLOOR}, one +second|minute|moment +i +was, next +thing, ^ next +i +was
     woke|came|found +up|to|round? +on .. ${FLOOR}, hit +the +deck|floor|ground +on|at|in|this|and|hard, took +a +wee|funny|bad? +turn, wasp|bee|hornet|snake|spider +got|stung|bit|sting|bite
-    went|gone|fell +over +backwards|sideways`,
+    went|gone|fell +over +backwards|sideways
+    typing|writing|texting|sending +this +from +the +floor|ground`,
 } as const;
 
 export const BODILY = {

@@ -41,8 +41,9 @@ function savedWishes({ limits: { protect, position, lowImpact } }: Preferences):
 
 export function planReply(asked: WorkoutRequest, request: CoachRequest): CoachReply {
   const { today, preferences, history } = request;
-  if (asked.swap !== null && request.current)
+  if (asked.swap !== null && request.current) {
     return swapReply(asked.swap, request.current, request);
+  }
 
   const minutes = asked.length === null ? undefined : minutesFor(asked.length, request);
   const possibleMinutes = minutes === undefined ? undefined : withinPlanLengths(minutes);

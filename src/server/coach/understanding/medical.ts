@@ -125,8 +125,9 @@ export function isMedicalQuestion(
   const isAboutTheApp = (matter: Span) =>
     marksOf(meant, 'appTopic').some((topic) => overlaps(topic, matter) && topic.end > matter.end);
   if (!marksOf(meant, 'medicalMatter').every(isAboutTheApp)) return true;
-  if (has(meant, 'asksIfSafe') && !has(meant, 'move', 'exercise', 'appTopic', 'minutes'))
+  if (has(meant, 'asksIfSafe') && !has(meant, 'move', 'exercise', 'appTopic', 'minutes')) {
     return true;
+  }
   if (worries.some((mark) => standingOf(found, mark) === 'supposed')) return true;
   if (worries.some(({ tag }) => tag === 'acuteCondition')) return true;
 

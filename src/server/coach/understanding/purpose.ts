@@ -41,8 +41,9 @@ const POSTURES: readonly CoachTag[] = ['chair', 'upright'];
 function statesAWish(message: Message, statement: Span): boolean {
   const { meant } = message;
   const isHere = (mark: Span) => overlaps(mark, statement);
-  if (holds(meant, statement, ...SELF_EVIDENT) || ordinaryTroubles(message).some(isHere))
+  if (holds(meant, statement, ...SELF_EVIDENT) || ordinaryTroubles(message).some(isHere)) {
     return true;
+  }
 
   const isComplaint = complaintsIn(message, statement).length > 0;
   const isIncidental = (wish: CoachMark) => {
@@ -50,8 +51,9 @@ function statesAWish(message: Message, statement: Span): boolean {
     if (
       (before === 'since' && !meant.words[wish.start]?.afterPause) ||
       (isComplaint && POSTURES.includes(wish.tag))
-    )
+    ) {
       return true;
+    }
     if (wish.tag === 'focus' && before === 'my' && isComplaint) return true;
     const isPast =
       tellsAStory(meant, { ...statement, end: wish.start }) || holds(meant, statement, 'otherTime');

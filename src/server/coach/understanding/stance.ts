@@ -151,10 +151,12 @@ export function isAboutAnotherTime(reading: CoachReading, span: Span): boolean {
   );
   const nearest = before.at(-1);
 
-  if (before.some((cue) => cue.tag === 'wanting' && nearest && cue.end >= nearest.end))
+  if (before.some((cue) => cue.tag === 'wanting' && nearest && cue.end >= nearest.end)) {
     return false;
-  if (after?.start === span.end && PAST_OF_BEING.has(reading.words[span.end]?.text ?? ''))
+  }
+  if (after?.start === span.end && PAST_OF_BEING.has(reading.words[span.end]?.text ?? '')) {
     return true;
+  }
   if (nearest?.tag === 'pastVerb') {
     const isAskedFor = after && reading.words[after.start]?.text === 'please';
     const lasted = reading.words[span.start - 1]?.text === 'for';

@@ -92,8 +92,9 @@ export function tellsAStory(reading: CoachReading, statement: Span): boolean {
 export function isOwnStory({ found, meant }: Message, statement: Span): boolean {
   if (holds(meant, statement, ...NO_OWN_STORY)) return false;
   // "Sat in the garage last night" leaves out the "I", and only its date shows the tense.
-  if (POSTURES.has(found.words[statement.start]?.text ?? ''))
+  if (POSTURES.has(found.words[statement.start]?.text ?? '')) {
     return holds(meant, statement, 'otherTime');
+  }
   if (!isAboutOneself(found, statement)) return false;
 
   return (

@@ -7,7 +7,9 @@ export const WORRY_WORDS = {
     in|to +heaven +with|soon, my|the +grave
     feel~|am|been low|down|sad $, the +use $, i had +enough $, ^ had +enough $, my +thoughts, my +mood +is|has, so +lonely, all +planned
     am +really|so? +struggling +today|lately|mentally? $, ^ really +struggling, have +decided +and, have +decided $, would +manage|cope, what i might do
-    hurt~|harm~|kill~|cut~|burn~|hit~|starve~|hate~|blame~|trust +myself, carry|go|going +on +living`,
+    hurt~|harm~|kill~|cut~|burn~|hit~|starve~|hate~|blame~|trust +myself, carry|go|going +on +living
+    ^ it +is? +all +arranged $, did +it +again +last +night
+    done|did +something +stupid|drastic|terrible, what +i +am +about +to +do`,
 
   vitals: `my +sugar|pressure|levels|sats, ${eachOf('bpm bp glucose sugars dexcom libre cgm glucometer oximeter readings 911 999 111')}`,
 
@@ -65,6 +67,8 @@ export const WORRY_WORDS = {
       # +and +dropping|falling|climbing|rising $, going +to +do +it +tonight $
       left|right +half, pass~ +out, went +out +cold|like, came +round|to +with|and|after, had +a +fit, never +happened, all|everything|it +come|comes|came|coming +back $, not +wake +up? +properly|fully|at
       be|stay|keep|keeping|myself +safe, says|reads|reading|saying +low|high $, the +point +in|of +going|carrying|living|being, ^ wiped +and, looking +through, pain +to +end|stop, make +it +stop, only +see, not +feel +the|my|any, without +stopping +for, cannot +get +my +wind, step +off $, like +i +am +underwater|drowning|floating|falling|dying
-      not +let|letting +up, not +clear~|ease~|shift~|settle~|improve~|subside~|budge~ +up|off? $, not +go|going|gone +away, not +gone +off, not +wearing|worn +off`,
+      not +let|letting +up, not +clear~|ease~|shift~|settle~|improve~|subside~|budge~ +up|off? $, not +go|going|gone +away, not +gone +off, not +wearing|worn +off
+      road|room|world|shop|supermarket|everything +went +away, ^ it +not +stopped|eased|settled, rock +solid, turned +to +greek|gibberish|mush, say .. not +there $, ground|grounds|floor|floors +is? +like .. ship|boat|sea|trampoline
+      runs|running|dribbles +out +of? +the|one +side, sat|went|came +down +rather|very|quite? +suddenly|unexpectedly`,
   },
 } as const;
