@@ -2,7 +2,6 @@ const UNCOMPILED_PACKAGES = [
   '@?react-native',
   '@noble',
   '@react-navigation',
-  '@shopify',
   'd3-',
   'internmap',
   'jotai',
@@ -19,7 +18,7 @@ const projectFor = (platform) => ({
   roots: ['<rootDir>/test/native'],
   testMatch: ['**/*.smoke.tsx'],
   testEnvironment: '<rootDir>/test/native/smoke/environment.cjs',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
 });

@@ -6,7 +6,7 @@ import { CHROMIUM_FLAGS, findChromium } from '#dev/chromium.ts';
 import { startStack } from '#dev/stack.ts';
 import { buildPreview } from '#dev/web/buildPreview.ts';
 import { throwawayDatabase } from '#test/support/throwawayDatabase.ts';
-import { takeScreens } from './screenshots/takeScreens.ts';
+import { takeScreens } from './takeScreens.ts';
 
 const PICTURE = 'docs/images/screens.png';
 const MAX_KILOBYTES = 600;
@@ -54,7 +54,7 @@ try {
   if (kilobytes > MAX_KILOBYTES) {
     throw new Error(`The picture is ${kilobytes} kB, over its ${MAX_KILOBYTES}.`);
   }
-  await writeFile(new URL(`../${PICTURE}`, import.meta.url), picture);
+  await writeFile(new URL(`../../${PICTURE}`, import.meta.url), picture);
   console.log(`${PICTURE}: ${kilobytes} kB`);
 } finally {
   await database.drop();
