@@ -1,4 +1,4 @@
-import { type ComponentType, Suspense, useState, useSyncExternalStore } from 'react';
+import { type ComponentType, useState, useSyncExternalStore } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,7 +7,7 @@ import type { Ports } from './ports/Ports.ts';
 import { Shell } from './shell/Shell.tsx';
 import { type AtomStore, startState } from './state/startState.ts';
 import { PickerContext } from './ui/DateTimeField.tsx';
-import { LoadingCanvas, ProblemState } from './ui/states.tsx';
+import { ProblemState } from './ui/states.tsx';
 import { ThemeProvider } from './ui/theme.tsx';
 
 /** The whole app, on whatever device the ports stand for. */
@@ -38,9 +38,7 @@ export function createApp(ports: Ports): ComponentType {
                   <ProblemState onRetry={resetErrorBoundary} />
                 )}
               >
-                <Suspense fallback={<LoadingCanvas />}>
-                  <Shell starting={starting} />
-                </Suspense>
+                <Shell starting={starting} />
               </ErrorBoundary>
             </PickerContext>
           </ThemeProvider>

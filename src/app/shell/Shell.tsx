@@ -1,5 +1,6 @@
 import { Provider, useAtomValue } from 'jotai';
-import { type ReactNode, use } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { LimitationsQuestion } from '#app/features/account/index.ts';
 import { SafetyNotice } from '#app/features/chat/index.ts';
 import { RootNavigator } from '#app/navigation/RootNavigator.tsx';
@@ -22,8 +23,14 @@ function LoadedApp(): ReactNode {
 }
 
 export function Shell({ starting }: { starting: Promise<AtomStore> }): ReactNode {
+  const { showBoundary } = useErrorBoundary();
+  const [store, setStore] = useState<AtomStore | null>(null);
+  // Not Suspense, which holds its fallback for 300 ms however soon the database opens.
+  useEffect(() => void starting.then(setStore, showBoundary), [starting, showBoundary]);
+
+  if (!store) return <LoadingCanvas />;
   return (
-    <Provider store={use(starting)}>
+    <Provider store={store}>
       <LoadedApp />
     </Provider>
   );

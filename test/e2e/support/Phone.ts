@@ -43,8 +43,8 @@ export class Phone {
 
   /** Text on the screen in front: tabs behind it stay in the page, hidden from screen readers. */
   text(text: string | RegExp) {
-    const inFront = this.page.locator(':not([aria-hidden="true"] *):visible');
-    return this.page.getByText(text).and(inFront);
+    const inFront = 'xpath=self::*[not(ancestor::*[@aria-hidden="true"])]';
+    return this.page.getByText(text).locator(inFront).filter({ visible: true });
   }
 
   field(label: string | RegExp) {
