@@ -23,6 +23,8 @@ export async function previewPhone() {
     openAsync({ name: 'coach.sqlite' }),
     movableClock(),
   ]);
+  // Only with this lock does the web build keep a write-ahead log, as a phone does.
+  await connection.execute('PRAGMA locking_mode = EXCLUSIVE');
   const { airplaneMode, ...network } = browserNetwork();
 
   const ports = {

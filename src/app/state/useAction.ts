@@ -6,6 +6,9 @@ const NOT_SAVED = "That wasn't saved. Please try again.";
 
 export interface Action<Args extends unknown[]> {
   run: (...args: Args) => void;
+}
+
+export interface SlowAction<Args extends unknown[]> extends Action<Args> {
   isRunning: boolean;
 }
 
@@ -23,14 +26,11 @@ export function useAction<Args extends unknown[]>(
 ): Action<Args> {
   const { crashes } = usePorts();
   const toast = useToast();
-  const [isRunning, setIsRunning] = useState(false);
-  // Two taps can land before React renders the first one's state.
   const isBusy = useRef(false);
 
   async function attempt(args: Args) {
     if (isBusy.current && !allowsRepeats) return;
     isBusy.current = true;
-    setIsRunning(true);
     try {
       await work(...args);
     } catch (error) {
@@ -38,9 +38,25 @@ export function useAction<Args extends unknown[]>(
       toast({ text: problem });
     } finally {
       isBusy.current = false;
-      setIsRunning(false);
     }
   }
 
-  return { run: (...args) => void attempt(args), isRunning };
+  return { run: (...args) => void attempt(args) };
+}
+
+/** For work that shows a spinner. It costs two renders, which a quick save is better without. */
+export function useSlowAction<Args extends unknown[]>(
+  work: (...args: Args) => Promise<unknown>,
+  options?: Options,
+): SlowAction<Args> {
+  const [isRunning, setIsRunning] = useState(false);
+  const { run } = useAction(async (...args: Args) => {
+    setIsRunning(true);
+    try {
+      await work(...args);
+    } finally {
+      setIsRunning(false);
+    }
+  }, options);
+  return { run, isRunning };
 }

@@ -3,9 +3,10 @@ import type { Records } from '#app/data/store/records.ts';
 import { readStreak } from '#app/data/tracking/streak.ts';
 import { readGlassCount } from '#app/data/tracking/water.ts';
 import { readPlanOnTable } from '#app/data/workout/plans.ts';
-import { readTrainingHistory } from '#app/data/workout/trainingHistory.ts';
+import { readSessions, readTrainingHistory } from '#app/data/workout/trainingHistory.ts';
 import { type CoachRequest, MAX_THREAD_LENGTH, type ThreadMessage } from '#core/api/coach.ts';
 import type { Facts } from '#core/coach/facts.ts';
+import { gainsIn } from '#core/coach/gains.ts';
 import { preferencesSchema } from '#core/plan/preferences.ts';
 import type { Profile } from '#core/records/kinds/profile.ts';
 import type { Day } from '#core/time/day.ts';
@@ -22,14 +23,29 @@ async function readWeighIns(records: Records): Promise<Facts['weighIns']> {
   };
 }
 
-async function readFacts(records: Records, profile: Profile, today: Day): Promise<Facts> {
-  const [streakDays, weighIns, glassesToday, [injection], schedule] = await Promise.all([
-    readStreak(records, today),
-    readWeighIns(records),
-    readGlassCount(records, today),
-    records.latest('injection', 1),
-    readSchedule(records),
+async function readChairStands(records: Records): Promise<Facts['chairStands']> {
+  const [first, [latest]] = await Promise.all([
+    records.earliest('chairStand'),
+    records.latest('chairStand', 1),
   ]);
+  if (!first || !latest) return null;
+  return {
+    first: { date: first.date, count: first.count },
+    latest: { date: latest.date, count: latest.count },
+  };
+}
+
+async function readFacts(records: Records, profile: Profile, today: Day): Promise<Facts> {
+  const [streakDays, weighIns, glassesToday, [injection], schedule, sessions, chairStands] =
+    await Promise.all([
+      readStreak(records, today),
+      readWeighIns(records),
+      readGlassCount(records, today),
+      records.latest('injection', 1),
+      readSchedule(records),
+      readSessions(records),
+      readChairStands(records),
+    ]);
 
   return {
     streakDays,
@@ -43,6 +59,8 @@ async function readFacts(records: Records, profile: Profile, today: Day): Promis
       ? { date: injection.taken.date, site: injection.site, side: injection.side }
       : null,
     injectionSlot: schedule.slot,
+    gains: gainsIn(sessions),
+    chairStands,
   };
 }
 

@@ -11,7 +11,7 @@ import type { ScreenProps } from '#app/navigation/routes.ts';
 import { accountAtom, useAccountActions } from '#app/state/account/account.ts';
 import { useManageSubscription } from '#app/state/account/useManageSubscription.ts';
 import { useToast } from '#app/state/toast.ts';
-import { useAction } from '#app/state/useAction.ts';
+import { useSlowAction } from '#app/state/useAction.ts';
 import { useIsOnline } from '#app/state/useIsOnline.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
@@ -42,7 +42,7 @@ export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>): Rea
   const { deleteData } = useAccountActions();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const deletion = useAction(
+  const deletion = useSlowAction(
     async () => {
       setIsConfirming(false);
       const outcome = await deleteData();

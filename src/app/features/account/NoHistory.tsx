@@ -6,7 +6,7 @@ import { useAppNavigation } from '#app/navigation/routes.ts';
 import { useAccountActions } from '#app/state/account/account.ts';
 import { profileAtom } from '#app/state/profile.ts';
 import { useRecords } from '#app/state/services.ts';
-import { useAction } from '#app/state/useAction.ts';
+import { useSlowAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Stack } from '#app/ui/layout.tsx';
 import { EmptyState } from '#app/ui/states.tsx';
@@ -21,7 +21,7 @@ export function NoHistory(): ReactNode {
   const { signOut } = useAccountActions();
   const { disclaimerAcceptedAt } = useAtomValue(profileAtom);
 
-  const tryAnother = useAction(async () => {
+  const tryAnother = useSlowAction(async () => {
     await signOut();
     // Signing out wipes the consent that this same person gave a moment ago.
     await saveProfile(records, { disclaimerAcceptedAt });

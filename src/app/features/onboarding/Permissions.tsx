@@ -4,7 +4,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useNotificationAccess } from '#app/state/tracking/reminders.ts';
 import { useHealthAccess } from '#app/state/tracking/steps.ts';
-import { useAction } from '#app/state/useAction.ts';
+import { useSlowAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { Pill } from '#app/ui/Pill.tsx';
@@ -13,7 +13,7 @@ import { copy } from './copy.ts';
 
 export function NotificationsCard(): ReactNode {
   const { access, request } = useNotificationAccess();
-  const ask = useAction(request);
+  const ask = useSlowAction(request);
   const permission = access?.permission ?? 'unasked';
   return (
     <Card title={copy.notifications} icon={Bell} tone="injection">
@@ -35,7 +35,7 @@ export function NotificationsCard(): ReactNode {
 
 export function HealthCard(): ReactNode {
   const { link = 'unasked', request } = useHealthAccess();
-  const ask = useAction(request);
+  const ask = useSlowAction(request);
   const cameUpEmpty = link !== 'unasked' && link !== 'connected';
   return (
     <Card title={copy.health} icon={Footprints} tone="steps">

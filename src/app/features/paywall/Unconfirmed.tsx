@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { missedChecksAtom, refreshEntitlementAtom } from '#app/state/account/access.ts';
-import { useAction } from '#app/state/useAction.ts';
+import { useSlowAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { EmptyState, Loading } from '#app/ui/states.tsx';
 import { copy } from './copy.ts';
@@ -12,7 +12,7 @@ import { copy } from './copy.ts';
 export function Unconfirmed({ needsSignIn }: { needsSignIn: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const hasMissedCheck = useAtomValue(missedChecksAtom) > 0;
-  const check = useAction(useSetAtom(refreshEntitlementAtom));
+  const check = useSlowAction(useSetAtom(refreshEntitlementAtom));
   const { message, signInMessage } = copy.unconfirmed;
 
   if (!needsSignIn && !hasMissedCheck) return <Loading />;

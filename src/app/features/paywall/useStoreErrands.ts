@@ -2,7 +2,7 @@ import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { purchaseAtom, restoreAtom } from '#app/state/account/access.ts';
 import { usePorts } from '#app/state/services.ts';
-import { useAction } from '#app/state/useAction.ts';
+import { useSlowAction } from '#app/state/useAction.ts';
 import type { ProPlan } from '#core/access/products.ts';
 import { copy, type Setback } from './copy.ts';
 
@@ -25,7 +25,7 @@ export function useStoreErrands(
   const [latest, setLatest] = useState<Errand | null>(null);
   const [setback, setSetback] = useState<Setback | null>(null);
 
-  const { run, isRunning } = useAction(
+  const { run, isRunning } = useSlowAction(
     async (errand: Errand) => {
       setLatest(errand);
       setSetback(null);

@@ -1,9 +1,8 @@
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import { type ReactNode, useCallback, useState } from 'react';
+import type { ReactNode } from 'react';
 import type { Plan } from '#app/data/workout/plans.ts';
 import { useAppNavigation } from '#app/navigation/routes.ts';
 import { useConstraints } from '#app/state/workout/plans.ts';
-import { useSetHidden } from '#app/state/workout/useSetHidden.ts';
 import type { WorkoutGate } from '#app/state/workout/useWorkoutGate.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
@@ -13,10 +12,9 @@ import { Screen } from '#app/ui/Screen.tsx';
 import { Text } from '#app/ui/Text.tsx';
 import { useTheme } from '#app/ui/theme.tsx';
 import { StopSigns } from '#app/ui/workout/StopSigns.tsx';
-import { SwapSheet } from '#app/ui/workout/SwapSheet.tsx';
 import { copy } from './copy.ts';
 import { PlanFacts } from './PlanFacts.tsx';
-import { PlanMoves } from './PlanMoves.tsx';
+import { SwappableMoves } from './SwappableMoves.tsx';
 import { UnfitPlan } from './UnfitPlan.tsx';
 import { usePlanNavigation } from './usePlanNavigation.ts';
 import { useProposal } from './useProposal.ts';
@@ -27,15 +25,8 @@ export function ProposalReview({ plan, gate }: { plan: Plan; gate: WorkoutGate }
   const navigation = useAppNavigation();
   const { isStacked } = useTheme();
   const { withPro } = usePlanNavigation();
-  const setHidden = useSetHidden();
   const constraints = useConstraints(plan);
   const { workout, ...proposal } = useProposal(plan, constraints);
-  const [swapIndex, setSwapIndex] = useState<number | null>(null);
-  // Unchanging, so that only the moves that change are drawn again.
-  const startSwap = useCallback(
-    (itemIndex: number) => withPro(() => setSwapIndex(itemIndex)),
-    [withPro],
-  );
 
   const title = plan.source === 'extra' ? copy.extra : copy.title;
   const discard = <Button label={words.discard} variant="plain" onPress={proposal.discard} />;
@@ -76,7 +67,7 @@ export function ProposalReview({ plan, gate }: { plan: Plan; gate: WorkoutGate }
         </Text>
         <Text color="inkSoft">{proposal.reason}</Text>
       </Stack>
-      <PlanMoves workout={workout} onSwap={startSwap} />
+      <SwappableMoves workout={workout} constraints={constraints} onSwap={proposal.takeSwap} />
       <Card>
         <StopSigns />
       </Card>
@@ -86,19 +77,6 @@ export function ProposalReview({ plan, gate }: { plan: Plan; gate: WorkoutGate }
         variant="plain"
         onPress={() => navigation.navigate('Moves')}
       />
-      {swapIndex !== null && (
-        <SwapSheet
-          workout={workout}
-          itemIndex={swapIndex}
-          constraints={constraints}
-          onSetHidden={setHidden}
-          onSwap={(swapped) => {
-            setSwapIndex(null);
-            proposal.takeSwap(swapped);
-          }}
-          onClose={() => setSwapIndex(null)}
-        />
-      )}
     </Screen>
   );
 }

@@ -62,10 +62,7 @@ function FeedbackForm({ plan, completion, lastLoadsKg, earlier }: FormProps): Re
   }
 
   return (
-    <Screen
-      exit="close"
-      footer={<Button label={words.save} isBusy={save.isRunning} onPress={save.run} />}
-    >
+    <Screen exit="close" footer={<Button label={words.save} onPress={save.run} />}>
       <Stack gap="xl">
         <Achievement minutes={minutesDone(completion)} />
         <Controller

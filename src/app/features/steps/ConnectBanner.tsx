@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePorts } from '#app/state/services.ts';
 import { useToast } from '#app/state/toast.ts';
 import { refreshStepsAtom, useHealthAccess } from '#app/state/tracking/steps.ts';
-import { useAction } from '#app/state/useAction.ts';
+import { useSlowAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Fill, Row } from '#app/ui/layout.tsx';
 import { Text } from '#app/ui/Text.tsx';
@@ -20,7 +20,7 @@ export function ConnectBanner(): ReactNode {
   const refresh = useSetAtom(refreshStepsAtom);
   const toast = useToast();
 
-  const connect = useAction(
+  const connect = useSlowAction(
     async () => {
       const outcome = await request();
       if (outcome !== link) return;

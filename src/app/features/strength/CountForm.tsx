@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { momentOf } from '#app/data/moment.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
 import { useToast } from '#app/state/toast.ts';
-import { useAction } from '#app/state/useAction.ts';
+import { useSlowAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { FormText } from '#app/ui/FormText.tsx';
 import { Screen } from '#app/ui/Screen.tsx';
@@ -21,7 +21,7 @@ export function CountForm(): ReactNode {
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, formState } = useForm({ defaultValues: { stands: '' } });
 
-  const save = useAction(
+  const save = useSlowAction(
     handleSubmit(async ({ stands }) => {
       const count = readStands(stands).value;
       if (count === undefined) return;

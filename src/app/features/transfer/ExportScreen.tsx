@@ -8,7 +8,7 @@ import { appointmentPdf } from '#app/data/transfer/appointmentPdf.ts';
 import { exportData } from '#app/data/transfer/exportData.ts';
 import type { OutgoingFile } from '#app/ports/Files.ts';
 import { usePorts, useRecords } from '#app/state/services.ts';
-import { useAction } from '#app/state/useAction.ts';
+import { useSlowAction } from '#app/state/useAction.ts';
 import { Button } from '#app/ui/Button.tsx';
 import { Card } from '#app/ui/Card.tsx';
 import { Notice } from '#app/ui/Notice.tsx';
@@ -39,8 +39,8 @@ export function ExportScreen(): ReactNode {
   const makePdf = (pace: Pace) =>
     appointmentPdf(records, { span, today: momentOf(clock).date }, pace);
   const makeJson = (pace: Pace) => exportData(records, momentOf(clock), pace);
-  const pdf = useAction(() => share(summary.working, makePdf), { problem });
-  const json = useAction(() => share(everything.working, makeJson), { problem });
+  const pdf = useSlowAction(() => share(summary.working, makePdf), { problem });
+  const json = useSlowAction(() => share(everything.working, makeJson), { problem });
 
   return (
     <Screen title={title} footer={progress && <ProgressFooter {...progress} onCancel={stop} />}>

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { commitImport, type Preview, previewImport } from '#app/data/transfer/importFile.ts';
 import { servicesAtom } from '#app/state/services.ts';
-import { type Action, useAction } from '#app/state/useAction.ts';
+import { type SlowAction, useSlowAction } from '#app/state/useAction.ts';
 import type { Answers } from '#core/import/csv/questions.ts';
 import { UnusableFile } from '#core/import/problems.ts';
 import { type FileContent, readFile } from '#core/import/readFile.ts';
@@ -32,9 +32,9 @@ type Stage = { step: 'choose'; refusal?: string } | Review | Outcome;
 
 export interface Importing extends Pick<LongWork, 'progress' | 'stop'> {
   stage: Stage;
-  choose: Action<[]>;
-  answer: Action<[Review, Answers]>;
-  save: Action<[Review]>;
+  choose: SlowAction<[]>;
+  answer: SlowAction<[Review, Answers]>;
+  save: SlowAction<[Review]>;
   change: (review: Review) => void;
 }
 
@@ -81,9 +81,9 @@ export function useImport(): Importing {
     stage,
     progress,
     stop,
-    choose: useAction(choose, { problem: copy.import.notRead }),
-    answer: useAction(answer, { problem: copy.import.notRead }),
-    save: useAction(save, { problem: copy.import.notSaved }),
+    choose: useSlowAction(choose, { problem: copy.import.notRead }),
+    answer: useSlowAction(answer, { problem: copy.import.notRead }),
+    save: useSlowAction(save, { problem: copy.import.notSaved }),
     change: setStage,
   };
 }
