@@ -24,7 +24,7 @@ export async function logWeight(phone: Phone, typed: string) {
   await phone.tap('Add weight');
   await phone.field('Weight').fill(typed);
   await phone.tap('Save');
-  await phone.sees('Weight saved');
+  await phone.sees(`${typed} kg`);
 }
 
 export function endCheckoutsAs({ page }: Phone, ending: string) {
