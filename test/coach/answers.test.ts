@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import type { CoachRequest } from '#core/api/coach.ts';
 import { CATALOG } from '#core/catalog/catalog.ts';
+import { NO_FACTS } from '#core/coach/facts.ts';
 import { readLimitations } from '#core/limits/readLimitations.ts';
 import { mainMoves } from '#core/plan/plannedMoves.ts';
 import { DEFAULT_PREFERENCES } from '#core/plan/preferences.ts';
@@ -31,11 +32,24 @@ const member: Partial<CoachRequest> = {
     waterGoalGlasses: 8,
     lastInjection: { date: '2026-05-29', site: 'thigh', side: 'left' },
     injectionSlot: { weekday: 5, time: '19:30' },
+    gains: [
+      {
+        exerciseId: 'chair-sit-to-stand',
+        first: { date: '2026-05-05', amount: 8 },
+        latest: { date: '2026-06-02', amount: 12 },
+      },
+    ],
+    chairStands: {
+      first: { date: '2026-05-05', count: 10 },
+      latest: { date: '2026-06-02', count: 13 },
+    },
   },
 };
 
 test.each([
   ['how am I doing', 'done 1 workout and 12 minutes, with a goal of 3 workouts'],
+  ['am I getting stronger?', 'went from 8 reps to 12 reps in 28 days.'],
+  ['have my reps gone up', 'Your chair-stand count went from 10 to 13.'],
   ['whats my streak', 'Your streak is 4 days.'],
   ['did i hit my steps yesterday', 'Yesterday: 7,200 steps, which met your goal of 6,000.'],
   ['have I lost any weight', 'You logged 104.6 kg today. That is up 0.4 kg over 30 days.'],
@@ -93,3 +107,19 @@ test('the first plan says back the limits that were just typed', async () => {
   const { reply } = await startChat({ preferences: { ...DEFAULT_PREFERENCES, limits } })(null);
   expect(reply).toMatch(/^Welcome\..*nothing on the floor, easy on your knees\./);
 });
+
+test.each([
+  [13, /^Yes\./],
+  [10, /^Your reps and weights show no rise yet\..* has held at 10\./],
+  [8, /^Your reps and weights show no rise yet\..* went from 10 to 8\./],
+])(
+  'claims strength only where the records show it: 10 chair stands, then %i',
+  async (count, answer) => {
+    const chairStands = {
+      first: { date: '2026-05-05', count: 10 },
+      latest: { date: '2026-06-02', count },
+    };
+    const say = startChat({ ...member, facts: { ...NO_FACTS, chairStands } });
+    expect((await say('am I getting stronger?')).reply).toMatch(answer);
+  },
+);

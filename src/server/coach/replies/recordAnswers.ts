@@ -7,6 +7,7 @@ import { formatAmount, formatDifference } from '#core/units/formatAmount.ts';
 import { counted, formatCount, listed } from '#core/words.ts';
 import type { RecordTopic } from '../understanding/vocabulary/questions.ts';
 import { sentences } from './reply.ts';
+import { strengthAnswer } from './strengthAnswer.ts';
 
 const STREAK_RULE = 'A day counts when you finish a workout or meet your step goal.';
 
@@ -106,12 +107,6 @@ function schedule(request: CoachRequest): string {
   );
 }
 
-function strength(request: CoachRequest): string {
-  return request.history.lastWorkoutOn === null
-    ? 'After a few workouts, Strength in Progress will show how your reps and weights have changed.'
-    : `Strength, in Progress, compares your reps and weights with where you began. ${workouts(request)}`;
-}
-
 function progress(request: CoachRequest): string {
   return sentences(
     workouts(request),
@@ -122,7 +117,7 @@ function progress(request: CoachRequest): string {
 
 export const RECORD_ANSWERS: Record<RecordTopic, (request: CoachRequest) => string> = {
   progress,
-  strength,
+  strength: strengthAnswer,
   workouts,
   streak: (request) => `${streak(request)} ${STREAK_RULE}`,
   steps,
