@@ -2,7 +2,7 @@ import type { Span } from './marks.ts';
 import type { Reading } from './reader.ts';
 
 /** How far a "no" reaches. It stops at the first word that is not named here. */
-export interface DenialScope {
+interface DenialScope {
   /** Whether the word at this place denies what follows it. */
   denies: (at: number) => boolean;
   /** Words that it passes over: "not *had any* dizziness". */

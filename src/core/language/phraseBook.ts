@@ -1,7 +1,7 @@
 import { ANY_NUMBER, markAt, parseVocabulary, type Mark, type Vocabulary } from './phrases.ts';
 import { isNumber, type Word } from './words.ts';
 
-export interface PhraseBook<Tag extends string> {
+interface PhraseBook<Tag extends string> {
   /** Every word that some phrase uses. */
   words: ReadonlySet<string>;
   /** In the order of the text and then of the vocabulary, overlaps included. */

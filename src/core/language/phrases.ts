@@ -38,7 +38,7 @@ interface Slot {
   skips: 'nothing' | 'fillers' | 'anything';
 }
 
-export interface Phrase<Tag extends string> {
+interface Phrase<Tag extends string> {
   tag: Tag;
   value: string;
   slots: Slot[];

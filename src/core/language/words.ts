@@ -34,6 +34,7 @@ const TOKEN = new RegExp(
 const SENTENCE_END = /^[.!?;…\n]/;
 const PAUSE = /^[\s\-,:()–—]/;
 const ROUGH_NUMBER = /(five|ten|teen|ty)ish$/;
+const FUSED_NUMBER = /^(twenty|thirty|forty|fifty)(five)$/;
 const APOSTROPHE = /['’‘`´]/;
 
 const CLAUSE_OPENERS = wordSet('but however although except because whereas otherwise anyway so');
@@ -56,6 +57,9 @@ function writeOut(token: string): readonly string[] {
   if (meaning) return meaning;
   if (EMOJI.test(token)) return [];
   if (ROUGH_NUMBER.test(joined)) return [joined.replace(/ish$/, ''), 'ish'];
+
+  const fused = FUSED_NUMBER.exec(joined);
+  if (fused) return fused.slice(1);
 
   const rest = ENDINGS.get(ending);
   return rest ? [...(SHORTHAND.get(stem) ?? [stem]), ...rest] : [joined];

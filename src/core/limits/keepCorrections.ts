@@ -1,9 +1,10 @@
+import { union } from '#core/lists.ts';
 import type { Limits } from './limits.ts';
 
 const POSITIONS_STRICTEST_FIRST = ['seated', 'standing', 'no_floor'] as const;
 
 /** What a text was read as, and the chips that the member made of it. */
-export interface Corrections {
+interface Corrections {
   read: Limits;
   chosen: Limits;
 }
@@ -11,7 +12,7 @@ export interface Corrections {
 function corrected<T>(fresh: T[], read: T[], chosen: T[]): T[] {
   const kept = fresh.filter((chip) => chosen.includes(chip) || !read.includes(chip));
   const added = chosen.filter((chip) => !read.includes(chip));
-  return [...new Set([...kept, ...added])];
+  return union(kept, added);
 }
 
 /** The chips for an edited text: its fresh reading, with what the member added or took away. */

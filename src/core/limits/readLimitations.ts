@@ -20,7 +20,7 @@ import { unreadParts } from './unreadParts.ts';
 import { LIMITS_VOCABULARY, type LimitsTag } from './vocabulary/index.ts';
 import { MOVE_NAMES } from './vocabulary/moves.ts';
 
-export interface LimitationsReading {
+interface LimitationsReading {
   limits: Limits;
   /** The parts that were not understood, as they were typed. */
   unread: string[];
@@ -29,6 +29,7 @@ export interface LimitationsReading {
 const DESCRIPTIONS = ['problem', 'replaced', 'recent', 'surgery', 'noLimit', 'move'] as const;
 
 const NEGATIVES = wordSet('no not cannot never hard trouble difficulty struggle hurts pain worse');
+const ONESELF = wordSet('i me my');
 const MAX_WORDS_TO_DATE = 5;
 
 const reader = createReader(LIMITS_VOCABULARY, () => pocketDictionary(LIMITS_VOCABULARY));
@@ -57,9 +58,24 @@ function isNegated({ words }: Reading, { start }: Mark): boolean {
   return before.slice(subjectAt + 1).some(({ text }) => NEGATIVES.has(text));
 }
 
+/** "I don't need to sit", and "my mother, who is in a wheelchair". */
+function isDisowned(reading: Reading<LimitsTag>, mark: Mark): boolean {
+  const { words } = reading;
+  const isOfAnother = marksOf(reading, 'someoneElse').some(
+    (who) =>
+      who.end <= mark.start &&
+      inSameBreath(reading, who, mark) &&
+      !words.slice(who.end, mark.start).some(({ text }) => ONESELF.has(text)),
+  );
+  return (
+    isOfAnother || (words[mark.start - 1]?.text === 'not' && words[mark.start]?.text === 'need')
+  );
+}
+
 function readPosition(reading: Reading<LimitsTag>): Limits['position'] {
   const isAskedFor = (mark: Mark) => !isNegated(reading, mark) && !isCalledFine(reading, mark);
-  if (has(reading, 'mustSit') || marksOf(reading, 'chair').some(isAskedFor)) return 'seated';
+  const mustSit = marksOf(reading, 'mustSit').some((mark) => !isDisowned(reading, mark));
+  if (mustSit || marksOf(reading, 'chair').some(isAskedFor)) return 'seated';
 
   if (has(reading, 'onlyUpright')) return 'standing';
 

@@ -5,6 +5,7 @@ import { awaitsClearance } from '#core/plan/preferences.ts';
 import { safetyReplyToReading } from '#core/safety/warningSigns.ts';
 import { SAFETY_REPLY_WITH_CRISIS_LINE } from '#core/safety/wording.ts';
 import type { Coach } from '#server/ports/Coach.ts';
+import { withSecondOpinion } from './caution/secondOpinion.ts';
 import { answerIn, combineRequests, heldRequests } from './openCheck.ts';
 import {
   CHECK_OPENINGS,
@@ -46,7 +47,10 @@ function replyToMessage(message: Message, request: CoachRequest): CoachReply {
   const answer = held && answerIn(message);
   if (answer === 'warning') return replyOf('safety', SAFETY_REPLY_WITH_CRISIS_LINE);
 
-  const understood = understand(message, request.preferences.clearedFor);
+  const { clearedFor } = request.preferences;
+  const understood = withSecondOpinion(understand(message, clearedFor), message, clearedFor);
+  // The weights cannot tell one sign from another, so this one may be self-harm.
+  if (understood.kind === 'safety') return replyOf('safety', SAFETY_REPLY_WITH_CRISIS_LINE);
   if (understood.kind === 'check') return leftoverReply(understood.leftover, message);
   if (understood.kind === 'medical') {
     return medicalReply(understood.needsClearance, request.preferences);

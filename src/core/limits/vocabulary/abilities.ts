@@ -18,7 +18,8 @@ export const ABILITY_WORDS = {
     refuse +to +stand, work|exercise|train +out? +from|in +my|a +chair|seat
     keep +me +in +a|my|the +seat|chair
     everything|exercises|all +from|in +my|a +recliner|armchair|seat|bed
-    too +bad|sore|painful|weak +to +stand`,
+    too +bad|sore|painful|weak +to +stand
+    cannot +to +stand, not +safe|steady|stable +to|when|while? +stand|standing, unsafe +to|when|while? +stand|standing, legs +not +hold +me +up? +for`,
 
   noFloor: `cannot|not|never get +back|myself? +up +again|off|from|after|afterwards|once|if|easily
     cannot|not|never get +back +up, cannot get +up|down $, cannot get +up|down +and|or +down|up|back
@@ -41,7 +42,9 @@ export const ABILITY_WORDS = {
     gentle|easy|light|low|careful on|with impact, keep .. impact +low|down, ^ impact $, high +impact
     feet leave|leaving|off ground|floor, leave|leaving +the +ground, one foot on ground|floor
     nothing|no|not|avoid .. jars|jolts|jarring|pounds|bounces|jiggles|thumps|thuds, nothing +bouncy|jumpy|springy, no +plyo|plyos|plyometrics, impact +free, non +jumping, cannot +run +or|and, cannot +do +impact, soft +landings, flat +below, both +feet +on|down
-    low +in +impact`,
+    low +in +impact
+    foot|feet +stay|stays|must|planted +stay|be? +on +the +ground|floor
+    away +from .. impact`,
 
   chair: `seated, sitting, sat, sit, chair, chairs, armchair, chairobics`,
   floor: `floor, floors, floorwork, ground, mat, mats, matwork, lying +down, lie|lay|laying +down

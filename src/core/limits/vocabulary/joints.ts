@@ -94,7 +94,8 @@ export const JOINT_WORDS = {
     footy, footie
     down .. leg +to|into +my|the +foot|toes|ankle|knee|heel, on +my +feet +all, elbow|knee|pain|sciatica|it +is? +back +again $
     hands +on, thought +it +was +my +hip|back|knee|shoulder|neck|ankle|wrist
-    and +back +is +more`,
+    and +back +is +more
+    lot|much|world +on +my +shoulders`,
 
   problem: `problem, problems, issue, issues, probs, trouble, troubles, pain, pains, injury,
     injuries, wrong, complaints, bother, concerns, limits, limitations, restrictions`,
@@ -165,5 +166,6 @@ export const JOINT_WORDS = {
     not +for|in +years|ages|decades $, years +since
     came|come +good|right, now +no +more, not +any +more $
     thing +of +the +past
-    thawed, full +movement|range|use, sweet +now`,
+    thawed, full +movement|range|use, sweet +now
+    never +think +about +it|them`,
 } as const;

@@ -17,7 +17,7 @@ import type { CoachMark, CoachReading } from './message.ts';
 import { isAboutAnotherTime, isRefused } from './stance.ts';
 
 /** What the member says about parts of the body: which to train, and which to spare. */
-export interface BodyWishes {
+interface BodyWishes {
   focus: Focus | undefined;
   protect: Joint[];
   /** Catalog tags of the areas that are ruled out. */
@@ -50,6 +50,7 @@ const OPENS_A_DESCRIPTION = wordSet(`is are has have been being a bit still feel
   playing giving acting very really both keep keeps went gone`);
 const ENDS_IN_IS = /['’]s$/i;
 const CONCLUDES = wordSet('so today');
+const ASKS_FOR = wordSet('me us want');
 const LIST_WORDS = wordSet('and or my the left right');
 
 const says = (reading: CoachReading, span: Span, words: ReadonlySet<string>) =>
@@ -122,7 +123,13 @@ function chooseFocus(reading: CoachReading, named: CoachMark[]): Focus | undefin
       reading.words[end]?.text === 'only' ||
       (CONCLUDES.has(reading.words[start - 1]?.text ?? '') && !reading.words[start]?.afterPause),
   );
-  const wanted = valuesOf([concluded, bare].find(({ length }) => length > 0) ?? named, FOCUSES);
+  // In "my legs need steadying, give me balance", the legs are the reason and not the wish.
+  const asked = bare.filter(
+    ({ value, start }) =>
+      !REGIONS.includes(value) && ASKS_FOR.has(reading.words[start - 1]?.text ?? ''),
+  );
+  const chosen = [concluded, asked, bare].find(({ length }) => length > 0) ?? named;
+  const wanted = valuesOf(chosen, FOCUSES);
   if (wanted.includes('upper') && wanted.includes('lower')) {
     return wanted.find((focus) => !REGIONS.includes(focus));
   }

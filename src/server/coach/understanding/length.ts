@@ -25,7 +25,7 @@ const HALF = 0.5;
 
 const BEFORE_BARE_MINUTES =
   wordSet(`today with but so no in you us make said under day get take sweaty think do it got have want need only just maybe about quick easy gentle light me for
-  to say not like try manage spare actually that or another extra of sorry mean meant a full than`);
+  to say not like try manage spare actually that or another extra of sorry mean meant a full than go now normal usual standard solid`);
 const AFTER_BARE_MINUTES =
   wordSet(`rather fat not please today tonight max tops instead then is would will and of
   with seated standing or this now ish only for if before in on thanks might should could sounds seems while at

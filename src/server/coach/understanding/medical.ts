@@ -105,6 +105,7 @@ function hasOtherSubject(reading: CoachReading): boolean {
       'gear',
       'floor',
       'upright',
+      'timesAWeek',
       'offTopic',
       'aside',
     ) || marksOf(reading, 'everyday').some(({ value }) => value !== 'food')

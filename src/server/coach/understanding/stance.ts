@@ -5,11 +5,13 @@ import {
   inSameClause,
   inSameSentence,
   isBeside,
+  isOneOf,
   marksOf,
   wordsBetween,
   type Span,
 } from '#core/language/marks.ts';
 import { wordSet } from '#core/language/wordSet.ts';
+import { sumOf } from '#core/lists.ts';
 import type { CoachMark, CoachReading } from './message.ts';
 import { PLAIN_WORDS } from './vocabulary/neutral.ts';
 
@@ -29,6 +31,7 @@ const AFTER_A_REFUSAL = wordSet(`${[...AFTER_NO].join(' ')} a an do doing want u
   bicycle modified single`);
 
 const IN_A_LIST = wordSet('and or the my them those also out');
+const COMPARES = wordSet('from than');
 const PAST_OF_BEING = wordSet('was were');
 
 const MAX_WORDS_TO_VERDICT = 3;
@@ -64,9 +67,10 @@ function isRefusedBefore(reading: CoachReading, span: Span): boolean {
 /** "Lunges are out", and "squats and lunges hurt". */
 function isRefusedAfter(reading: CoachReading, mark: CoachMark): boolean {
   return marksOf(reading, 'refusedAfter').some((verdict) => {
-    const listedWords = marksOf(reading, mark.tag)
-      .filter(({ start, end }) => start >= mark.end && end <= verdict.start)
-      .reduce((count, { start, end }) => count + end - start + 1, 0);
+    const listed = marksOf(reading, mark.tag).filter(
+      ({ start, end }) => start >= mark.end && end <= verdict.start,
+    );
+    const listedWords = sumOf(listed, ({ start, end }) => end - start + 1);
     return (
       verdict.start >= mark.end &&
       reading.words[verdict.start - 1]?.text !== 'not' &&
@@ -94,7 +98,7 @@ export function isRefused(reading: CoachReading, mark: CoachMark): boolean {
   if (isRefusedBefore(reading, mark)) return true;
 
   // "Stretch it out" refuses nothing.
-  const isThing = (LISTABLE as readonly string[]).includes(mark.tag) && mark.value !== 'mobility';
+  const isThing = isOneOf(mark.tag, LISTABLE) && mark.value !== 'mobility';
   const isSetAside = marksOf(reading, 'setAside').some((phrase) => covers(phrase, mark));
   return isThing && (isSetAside || isRefusedAfter(reading, mark));
 }
@@ -162,6 +166,8 @@ export function isAboutAnotherTime(reading: CoachReading, span: Span): boolean {
     const lasted = reading.words[span.start - 1]?.text === 'for';
     return !isAskedFor && (lasted || wordsBetween(nearest, span) <= MAX_WORDS_FROM_VERB);
   }
+  // "Tone it down from last time" compares with another day, and asks of this one.
+  if (after && COMPARES.has(reading.words[after.start - 1]?.text ?? '')) return false;
   if (nearest?.tag === 'otherTime') return before.length === 1 && after === undefined;
   return after?.tag === 'otherTime' && inSameBreath(reading, span, after) && !nearest;
 }

@@ -46,5 +46,8 @@ export const ASIDES = {
     live|living +on|in|at|with|above|upstairs|alone|near, near +death +experience
     fallen +out, took +me +#|two|three|a|all|ages +years|months|weeks|while|morning?, wall +kind|ones|version
     race +tomorrow|day|on|this
-    wish +i +had +longer|more`,
+    wish +i +had +longer|more
+    give .. a +shot|go|try|whirl $, for +all +of +it, feel~ perfectly|totally|completely +normal|fine, at +it +again, diddly +squat, nothing +sinister|unusual|untoward
+    nothing +out +of +the +ordinary, drop +dead +gorgeous, did|worked|pulled +a +double +shift|yesterday, a +dead +#|hour|half
+    am +new +here|to`,
 } as const;

@@ -44,7 +44,8 @@ export const EFFORT_WORDS = {
       go +gently|softly|lightly, softly +softly, easy +on +the +effort, ratchet|notch|wind|gear +it? +down, downshift, step +down $, dumb +it +down, light +touch|duties, half +measures, bare +bones
       featherweight, featherlight, whisper, recovery +vibes|mode|please $, handle +with +care
       absolute +basics, keep +it +civilised|civilized|sensible|modest|cosy|cozy|breezy, not +get +carried +away, not +go +mad|crazy|overboard|nuts|wild
-      extra +gentle|easy|light|slow`,
+      extra +gentle|easy|light|slow
+      go +steady +with|on +me, back +it|er|her +off, something +tender`,
 
     harder: `${eachOf(`
       hard harder hardest tough tougher toughest toughen intense intensive challenge challenging
@@ -87,7 +88,8 @@ export const EFFORT_WORDS = {
       step +on +it $
       through +the +wringer|mill|ringer, take +no +prisoners, unleash, up +the +voltage|volume|heat|spice, hot +sauce, be +a +puddle, drain +my +battery
       extra +hard|tough
-      ask +more +of +me, pour +it +on, increase +the +work|load, stiffen +it, full|total +effort`,
+      ask +more +of +me, pour +it +on, increase +the +work|load, stiffen +it, full|total +effort
+      stop|quit +going +easy +on +me, not +for +the +faint +hearted, was +for +babies|toddlers|kids|wimps`,
   },
 
   /** A verdict on an earlier workout, by the change that it calls for. */

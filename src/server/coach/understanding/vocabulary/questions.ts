@@ -6,9 +6,11 @@ const record = {
   progress: `how +am +i +doing|getting, how +have|did +i +done|do|been, how +i +am +doing, progress, my +stats|numbers|summary|history|week $
     am i getting better|anywhere, on +track, summary, recap, how was|is|did my week|month, am +i doing ok|well|enough|alright
     have +i +done +more|less|better|enough, better|more|less +than +last +week|month, compare~ .. last +week|month
-    how +consistent`,
+    how +consistent
+    this +week|month +better|worse +than`,
   strength: `am i improving|progressing, am|have i getting|got|gotten any? stronger|fitter, have i improved|progressed
-    have|has|are|is +my .. gone|going +up|down, chair stand count|test|score`,
+    have|has|are|is +my .. gone|going +up|down, chair stand count|test|score
+    am +i +any? +stronger, am +i +lifting +more|heavier, how +is +my +strength, what|how .. did +i +lift, how +much +stronger`,
   workouts: `how many workouts|sessions|minutes|times, how much|often .. exercised|trained|done|worked, when .. last workout|session|train|exercise|work
     what did i do, did|have +i work|worked|train|trained|exercise|exercised, weekly goal $
     how +many +days|weeks +have +i, how +long +have +i +been, did +i +do +one|anything|it

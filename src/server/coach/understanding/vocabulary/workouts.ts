@@ -11,7 +11,8 @@ const focus: Record<Focus, string> = {
     tris, bis, delt, lat
     only|just +the? +top $, top +only
     upper +limbs|extremities, bingo|bat +wings +must|have|need|can +to? +go
-    above +the +belt`,
+    above +the +belt
+    hit +arms`,
   lower: `lower, lower|bottom +body|half, waist +down, below the waist, leg, legs, glute,
     glutes, thigh, thighs, quad, quads, hamstring, hamstrings, hammies, calves, bum, bums, butt, booty, buttocks
     my +pins, peach, rear +end, derriere
@@ -19,7 +20,9 @@ const focus: Record<Focus, string> = {
     saddlebags, thunder +thighs, inner|outer +thighs, adductors, abductors, gams, pegs, bottom +end|part|bit, downstairs +bit|half, south +of, hips +down, bum|butt .. disappeared|vanished|flat|gone|deflated, pancake +bum|butt, sea +legs, stronger +for|on +the? +stairs
     lower +limbs|extremities, the +pins, hams, trotters, stems, getaway +sticks
     below +the +belt
-    stronger +pins`,
+    stronger +pins
+    ^ pins, upper +legs
+    hit +legs|glutes`,
   core: `core, ab, abs, abdominals, obliques, midsection, mid section, midriff, tummy, tum, tums, belly,
     stomach, trunk, waist, waistline, six +pack, my +middle, love handles, muffin top
     pilates +style|type|ish
@@ -28,7 +31,8 @@ const focus: Record<Focus, string> = {
     jelly|wobbly|flabby|mummy|mommy|beer|pot|apron|meno +belly|tummy|gut, the +middle $, middle +bit|section|part, spare +tyres|tires, paunch, my +gut $, washboard, torso, stomach|tummy|ab +muscles, corset +muscles, centre|center +strength, abbs, sixpack
     the +gut $
     abdominal +region|area|muscles|work|exercises|workout
-    lower|upper +abs|belly|tummy, ^ abdominal`,
+    lower|upper +abs|belly|tummy, ^ abdominal
+    hit +abs|core`,
   cardio: `cardio, aerobic, aerobics, cardiovascular, hiit, stamina, endurance, conditioning, dance, dancy, boxing
     get|gets|getting that|old? heart|pulse|blood|ticker rate? +pumping|going|up|racing|moving|flowing|pounding
     raise~|elevate~ heart|pulse rate?, heart|blood +pumping, heart +rate +up, get|gets me puffing|breathless|puffed
@@ -42,7 +46,8 @@ const focus: Record<Focus, string> = {
     to +get +sweaty
     ^ make +my +heart +pound|race|pump|thump
     old +pump +going
-    motor|engine +running|going|revving`,
+    motor|engine +running|going|revving
+    make +me +puff|pant`,
   mobility: `mobility, mobilise, mobilize, stretch~, stretchy, flexibility, flexible, yoga, yogaish, limber~,
     loosen~, loosener, supple, bendy, range of motion|movement, unwind, wind +down, unkink, kinks, unstiffen, unknot
     iron out, hunched, touch my toes, open +up +my, unstick, destiffen, de +stiffen|stress, creases, ease out, release .. tension
@@ -69,7 +74,8 @@ const focus: Record<Focus, string> = {
     not +to? +fall +on|over|this
     single|one +leg +steadiness|balance|stability
     surefootedness, sure +footedness, footing
-    less +wobble|wobbles|wobbling`,
+    less +wobble|wobbles|wobbling
+    not +wobble, steadying, steadiness +drills|work|practice|training`,
 };
 
 const gear: Record<Gear, string> = {
@@ -94,7 +100,8 @@ export const WORKOUT_WORDS = {
     get|be|become +stronger|fitter|fit|strong
     arms +and +legs, legs +and +arms, upper +and +lower, top +and +bottom`,
 
-  trainIt: `work +on? +my|the, train, target, focus, hit +my|the, build, sculpt, stronger`,
+  trainIt: `work +on? +my|the, train, target, focus, hit +my|the, build, sculpt, stronger
+    hit +legs|arms|abs|core|glutes`,
   bodyPart: `${eachOf(`arm arms leg legs hand hands foot feet toe toes finger fingers thigh calves knee
     ankle ankles hip shoulder wrist neck chest stomach tummy belly`)}, my +back|body|middle|front|side`,
 
@@ -109,7 +116,8 @@ export const WORKOUT_WORDS = {
     nothing to use
     nothing +but +a|the|my +towel|wall|mat|bed|floor|body, no +toys|stuff|tools|gadgets|accessories|implements|extras, kit|gear +free, hands +free $, bare +hands|handed, unequipped, nothing +needed|required, not +need +anything +for|to, nothing +to +hold, without +anything $, not +have +anything +with|here|to, got +nothing +here|with|at, only +myself, travelling|traveling +light
     left +everything|it +all? +at +home, nothing +but +the +clothes
-    not +bring|pack +anything`,
+    not +bring|pack +anything
+    nothing +but +myself`,
 
   seat: `at|from my|the +desk, desk +workout|exercises|friendly|stretches|stretch|session|based, from +the|my +sofa|couch|settee|recliner|seat
     do .. on +the|my +sofa|couch|settee|recliner|plane, couch|sofa +workout|friendly, without|not get~|stand~ +up $, in +my +seat
@@ -121,7 +129,8 @@ export const WORKOUT_WORDS = {
     bum|butt|bottom +stays +on|in
     desk +break
     in|from +my|the|a +rocker|recliner|wheelchair|armchair|lazyboy|lounger
-    recliner|armchair +workout|exercises|session`,
+    recliner|armchair +workout|exercises|session
+    on +the|my +couch|sofa|settee +and +staying`,
   upright: `standing, stood, upright, stand, stand +up, stay|staying|keep|keeps|be|something|do|all|everything|remain me|it? +on +my +feet
     on +my +feet
     vertical
@@ -164,7 +173,8 @@ export const WORKOUT_WORDS = {
     want|fancy|need|like +a +second $
     go +round|around +again, second +please
     my +second +today|one|of
-    a +further, on +top +please, have +seconds`,
+    a +further, on +top +please, have +seconds
+    another +on +top, on +top +of +this|my|today`,
   another: `another, another +one
     something|anything +else
     what +else, what +is +next, ^ next $, want|need|do|have|fancy +some? +more $, keep +going, bit +more, another +#|five|ten`,
@@ -228,7 +238,8 @@ export const WORKOUT_WORDS = {
     normal|regular|standard|usual +one
     ^ something, version +please $
     give +me +it $, replace +today
-    put +something +together, where +is +my|me +workout|plan +then`,
+    put +something +together, where +is +my|me +workout|plan +then
+    ^ what +we +doing $, line +one|something +up, set +me +going|off, talk +me +into +it, cook|fix|whip +me +something +up, fix|hook|set +me +up +with, ^ where +is +my +workout $`,
 
   opener: `can|could +i|we +have|get +a|an|something|some|#, can|could +you +give|make, can|could +we +do, give +me +a|an|something|#`,
   wanting: `want, wants, wanted, need, needs, fancy, give, make, lets, let, please, prefer, rather, something, anything,
@@ -273,7 +284,8 @@ export const WORKOUT_WORDS = {
     anything|everything +save|bar|other|barring|excepting, decline +to?, leave +off, omit, dispense +with, forgo, forego, eschew, not +be +giving
     neither, nor, hell +with, enough +already? +with, draw +the +line +at, never +see +another, live +without, disinclined +to, no +have
     retire, against, shelve, junk, banish, outlaw, abolish, delete, eliminate, withdraw, ^ can +the
-    no +like|want`,
+    no +like|want
+    sooner .. than, ^ over`,
   keeping: `keep, add, include, bring, put, more, do, doing, and +the, just|only +the, on|in|for|of +the, use, repeat, again`,
   setAside: `leave|take|cut|miss|swap|switch|sub|rule .. out, put|pack|packed .. away, give .. miss|rest|break`,
   dropThem: `leave|take|cut|swap|switch|miss them|those|these|it|that|em +out, skip|drop|ditch|remove|lose|scrap|bin|swap|replace|avoid|hate|change +them|those|these|em
