@@ -142,8 +142,9 @@ test('with only a chair, 100 plans with every move swapped need no other equipme
     const offered = workout.items.flatMap((_, index) => swapChoices(workout, index, constraints));
     const planned = plannedMoves(workout.items).map(({ exercise }) => exercise);
     expect(offered).not.toEqual([]);
-    for (const item of [...planned, ...offered].flatMap((move) => move.equipment))
+    for (const item of [...planned, ...offered].flatMap((move) => move.equipment)) {
       equipment.add(item);
+    }
   }
   expect([...equipment]).toEqual(['chair']);
 });

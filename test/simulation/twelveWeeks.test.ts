@@ -159,8 +159,9 @@ describe(`${PEOPLE} people over ${WEEKS} weeks`, () => {
   });
 
   test('the history that the coach is sent fits its contract', () => {
-    for (const run of runs)
+    for (const run of runs) {
       expect(trainingHistorySchema.safeParse(run.at(-1)?.history).error).toBeUndefined();
+    }
   });
 });
 

@@ -32,8 +32,9 @@ function gapUnder(figure: Figure, clearance: Clearance, side: Side, bones: Bone[
   for (const { skin } of figure) {
     for (const { position, influences } of skin.surface.vertices) {
       const owner = influences[0];
-      if (owner?.side === side && bones.includes(owner.bone))
+      if (owner?.side === side && bones.includes(owner.bone)) {
         gap = Math.min(gap, clearance(position));
+      }
     }
   }
   return gap;
@@ -61,13 +62,14 @@ export function* contacts(
     };
   }
   const isMidHop = supports.length === 0;
-  if (!isMidHop)
+  if (!isMidHop) {
     yield {
       check: 'balance',
       value: offBalance(skeleton, supports),
       subject: 'centre of mass',
       seconds,
     };
+  }
 
   for (const side of SIDES) {
     if (isHandPlanted(pose, side)) {

@@ -26,8 +26,9 @@ function floorUnder({ stance }: Move): Surface {
   const spread = (u: number) => 0.7 * u + 1.3 * u ** 5;
   const grid = new PlaneGeometry(2, 2, FLOOR_CELLS, FLOOR_CELLS).rotateX(-Math.PI / 2);
   const floor = paintGeometry(grid, LOOK.backdrop);
-  for (const { position } of floor.vertices)
+  for (const { position } of floor.vertices) {
     position.set(spread(position.x), height, spread(position.z));
+  }
   return floor;
 }
 

@@ -64,8 +64,9 @@ export function currentStage(sessions: readonly Session[]): Stage | null {
 
   let stage = stageAt(firstRated.workout.difficulty);
   for (const { workout } of sessions) {
-    if (workout.stage && (workout.stage.ratedAt ?? '') >= (stage.ratedAt ?? ''))
+    if (workout.stage && (workout.stage.ratedAt ?? '') >= (stage.ratedAt ?? '')) {
       stage = workout.stage;
+    }
   }
 
   const countedUntil = stage.ratedAt ?? '';

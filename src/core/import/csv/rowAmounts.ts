@@ -80,8 +80,9 @@ export function amountReader(
 
     // A row of its own that gives "%" for its unit is no weight, whatever its type says.
     const foreignUnit = type && !rowUnit && unitCells.find((cell) => !isBlank(cell));
-    if (foreignUnit)
+    if (foreignUnit) {
       return [{ subject, text: `${text} ${foreignUnit}`, amount: null, source: null }];
+    }
 
     const unit =
       (type && (rowUnit ?? unitIn(type.words, measured))) ??

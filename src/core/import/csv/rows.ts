@@ -83,11 +83,12 @@ function linesIn(cells: readonly string[]): number {
 }
 
 export function cellAt({ cells }: Row, column: CellSource | undefined): string {
-  if (column?.parts)
+  if (column?.parts) {
     return column.parts
       .map((index) => cells[index])
       .join(' ')
       .trim();
+  }
   return (column && cells[column.index]) ?? '';
 }
 
@@ -110,8 +111,9 @@ export function readRows(file: string, pace: Pace): Promise<Row[]> {
       if (misquoted.has(index) && lineCount > 1) throw new UnusableFile(refusals.openQuote(line));
 
       // Spreadsheets can pad a row with thousands of empty cells.
-      if (written.slice(MAX_CSV_COLUMNS).some(Boolean))
+      if (written.slice(MAX_CSV_COLUMNS).some(Boolean)) {
         throw new UnusableFile(refusals.tooWide(line));
+      }
       const cells = written.slice(0, MAX_CSV_COLUMNS).map((cell) => cell && tidied(cell));
       if (cells.some(Boolean)) rows.push({ line, cells, delimiter });
       line += lineCount;
@@ -119,8 +121,9 @@ export function readRows(file: string, pace: Pace): Promise<Row[]> {
 
     chunksInOneRow = data.length === 0 ? chunksInOneRow + 1 : 0;
     if (chunksInOneRow > MAX_CHUNKS_IN_A_ROW) throw new UnusableFile(refusals.endlessRow(line));
-    if (rows.length > MAX_CSV_LINES || line > MAX_LINES_WITH_EMPTY_ONES)
+    if (rows.length > MAX_CSV_LINES || line > MAX_LINES_WITH_EMPTY_ONES) {
       throw new UnusableFile(refusals.tooLong);
+    }
     await pace(meta.cursor / text.length);
   }
 

@@ -80,8 +80,9 @@ function rotationOf({ request }: Brief): ReadonlyMap<string, number> {
   }
   if (!current) return points;
 
-  for (const { exerciseId } of current.workout.items)
+  for (const { exerciseId } of current.workout.items) {
     points.set(exerciseId, POINTS.onTheTable[current.change]);
+  }
   return points;
 }
 

@@ -54,8 +54,9 @@ function fillRounds(line: readonly PlannedMove[], rounds: number, shape: Circuit
     // Two moves in three stay in focus.
     const crowdsFocus =
       isOffFocus && moves.length >= MIN_ITEMS && 3 * (offFocusMoves + 1) > moves.length + 1;
-    if (crowdsFocus || (!isNeeded && isHeavy && (strengthMoves + 1) * rounds > maxStrengthSets))
+    if (crowdsFocus || (!isNeeded && isHeavy && (strengthMoves + 1) * rounds > maxStrengthSets)) {
       continue;
+    }
 
     moves.push(move);
     strengthMoves += Number(isHeavy);

@@ -53,8 +53,9 @@ export function suitsFloor(
       groups.some((group) => group === groupOf(move)),
   );
   const gearAsked = wishes.equipment ?? [];
-  if (!gearAsked.every((gear) => withinReach.some(({ equipment }) => equipment.includes(gear))))
+  if (!gearAsked.every((gear) => withinReach.some(({ equipment }) => equipment.includes(gear)))) {
     return false;
+  }
   if (wishes.position === 'floor' && wishes.focus === 'mobility' && gearAsked.length === 0) {
     // One stretch is kept for the cool-down.
     const stretches = pool.filter((move) => isOnFloor(move) && move.pattern === 'mobility');
@@ -70,8 +71,9 @@ export function suitsFloor(
 
   const moves = withinReach.filter(({ level }) => level <= difficulty);
   const countIn = (group: StrengthGroup) => moves.filter((move) => groupOf(move) === group).length;
-  if (wishes.focus)
+  if (wishes.focus) {
     return wishes.focus === 'core' && minutes <= MAX_MINUTES.core && countIn('core') >= MIN_ITEMS;
+  }
 
   const trainsAll = STRENGTH_GROUPS.every((group) => countIn(group) > 0);
   return trainsAll && minutes <= MAX_MINUTES.wholeBody && isFloorDayDue(history, moves);

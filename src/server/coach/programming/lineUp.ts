@@ -63,8 +63,9 @@ export function lineUp(
     const fits = (exercise: Exercise) => exercise.pattern === pattern;
     const isInGroup = (exercise: Exercise) => groupOf(exercise) === group;
     const fitsWithGear = (exercise: Exercise) => fits(exercise) && usesGear(exercise);
-    if (gearAsked.length > 0 && take(fitsWithGear, has(fitsWithGear) ? isWorthwhile : isAny))
+    if (gearAsked.length > 0 && take(fitsWithGear, has(fitsWithGear) ? isWorthwhile : isAny)) {
       continue;
+    }
     if (!group || has(isInGroup)) {
       take(fits, isWorthwhile);
       continue;

@@ -57,8 +57,9 @@ export function firstGo(exercise: Exercise, brief: Brief): PlannedMove {
     brief.minutes >= LONG_CARDIO_MINUTES;
   const start = isLongCardio ? range.top : range.start;
   const steps = Math.max(-mostStepsCut(exercise), BIG_STEP * (brief.difficulty - exercise.level));
-  if (exercise.startKg === null)
+  if (exercise.startKg === null) {
     return planned(exercise, stepAmount(exercise, start, steps), undefined);
+  }
 
   const loadKg = loadFor(exercise, usualLoadFactor(exercise, brief), brief.constraints.dumbbellsKg);
   return planned(exercise, stepAmount(exercise, start, Math.min(0, steps)), loadKg);
@@ -91,8 +92,9 @@ export function advance(
   const jump = loadKg && nextKg ? nextKg / loadKg - 1 : Infinity;
   const extraSteps = Math.max(0, Math.round((jump - JUMP.small) / JUMP.perStep));
   const isInReach = loadKg && nextKg && nextKg - loadKg <= Math.max(loadKg, JUMP.alwaysKg);
-  if (!isInReach || amount < stepAmount(exercise, top, extraSteps))
+  if (!isInReach || amount < stepAmount(exercise, top, extraSteps)) {
     return planned(exercise, more, loadKg);
+  }
 
   return planned(
     exercise,
@@ -122,8 +124,9 @@ export function nextAfter(
   const isInTraining = history.workouts.length >= WORKOUTS_WHILE_IN_TRAINING;
   const daysAway = isInTraining ? 0 : daysBetween(record.date, today);
 
-  if (daysAway >= LONG_BREAK_DAYS)
+  if (daysAway >= LONG_BREAK_DAYS) {
     return backOff(exercise, { amount: Math.min(amount, start), loadKg }, brief);
+  }
   if (rating === 'hard') return backOff(exercise, record, brief);
 
   const isHeldBack = brief.stage.run < 0 || brief.stage.change === 'lowered';

@@ -89,8 +89,9 @@ function progressReason({ request }: Brief, workout: Workout): string | null {
       return `${name} has reached the top of its range, so there is a heavier dumbbell to try.`;
     }
     const amount = amountOf(item, exercise);
-    if (amount > last.amount)
+    if (amount > last.amount) {
       longerSet ??= `${name} goes from ${last.amount} to ${amount} ${measure}.`;
+    }
   }
   return newRung ?? longerSet;
 }
@@ -102,8 +103,9 @@ function ordinaryReason(brief: Brief, workout: Workout): string {
   if (brief.onFloor && !brief.request.wishes.position) return REASONS.floorDay;
   if (brief.request.history.lastWorkoutOn === null) return REASONS.first;
   if (brief.walking === 'much' && moves.length > STRENGTH_GROUPS.length) return REASONS.muchWalking;
-  if (brief.walking === 'little' && moves.some(({ pattern }) => pattern === 'cardio'))
+  if (brief.walking === 'little' && moves.some(({ pattern }) => pattern === 'cardio')) {
     return REASONS.littleWalking;
+  }
 
   const trainsAll = STRENGTH_GROUPS.every((group) => moves.some((move) => groupOf(move) === group));
   return progressReason(brief, workout) ?? (trainsAll ? REASONS.balanced : REASONS.suitable);
