@@ -17,7 +17,7 @@ describe('the check question', () => {
     expect(reply.reply).toContain(CHECK_QUESTION);
   });
 
-  test.each([CHECK_ANSWERS.clear, 'no', "nope, I'm fine"])(
+  test.each([CHECK_ANSWERS.clear, 'no', "nope, I'm fine", "I don't have any of those"])(
     'goes on with the held request after "%s"',
     async (answer) => {
       const say = startChat();

@@ -65,6 +65,7 @@ const SPELLINGS_OF: Record<string, string> = {
   breathe: 'breeth breave brethe',
   chest: 'chst ches cheast',
   diarrhea: 'diarrhoea diarea diarhea diahrea diarreah dioreah diahorrea direa',
+  doctor: 'pcp',
   dizzy: 'dizy 😵',
   easy: 'ez esy eazy',
   forty: 'fourty',

@@ -21,7 +21,7 @@ type JointMark = Mark<'joint' | 'jointTrouble' | 'looseTrouble'>;
 
 const BEFORE_THE_BACK = wordSet(`and or but the a no in of with on for also plus just only mainly
   from to except because chronic broken broke fused middle whole protect mind watch avoid min mins minutes
-  sometimes occasionally mostly especially then actually its is maybe poor old dreadful`);
+  sometimes occasionally mostly especially then actually its is maybe poor old dreadful worse glass`);
 const MAX_WORDS_TO_CORRECTION = 3;
 const SIDES = wordSet('left right other l r');
 const DENIERS = wordSet('no not never nothing without zero neither');

@@ -13,7 +13,8 @@ export const LIMITS_VOCABULARY = {
   able: `can +do|get|manage|still|stand|go|lie|jump|kneel|squat, love, like, enjoy, happy +to|with|on,
     fine|ok|good +with|on|to|getting, no problem|problems|trouble|issue|issues with|getting, not +mind`,
 
-  correction: `no|oh|ah +wait, hang +on, wait +no, ^ wait $, actually +no, no +actually, ^ actually, scratch|scrap|forget +that, i +mean|meant, second thoughts|thought, changed my mind, make +that, no +sorry, or +rather, i +tell +a +lie`,
+  correction: `no|oh|ah +wait, hang +on, wait +no, ^ wait $, actually +no, no +actually, ^ actually, scratch|scrap|forget +that, i +mean|meant, second thoughts|thought, changed my mind, make +that, no +sorry, or +rather, i +tell +a +lie
+    sorry +no, but +actually`,
 
   noLimit: `none, nothing, nope, nil, nah, na, ^ no $, ^ and +a $, not really, all good, healthy, fit,
     unfit, out of shape, beginner, overweight, lazy, sedentary, new to, rusty, deconditioned,

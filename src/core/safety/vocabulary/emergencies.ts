@@ -24,7 +24,10 @@ export const EMERGENCIES = {
     pacemaker|icd|defib|defibrillator .. kicked|zapped|fired|beeping, feeling .. before +his|her|my +coronary|heart|stroke
     tearing|ripping +pain|feeling|sensation
     heat|hear|hard +attack, chest +pin|pan|pane|pines
-    pain +right? +across +me|my +front`,
+    pain +right? +across +me|my +front
+    angina come~|came|wake~|woke|happen~|last~|strike~ .. resting|sitting|lying|bed|night|sooner|longer|more|me
+    angina .. resting|asleep|night|frequent|often|different|changed|unstable, angina coming|came +on +when|while .. resting|sitting|lying|still
+    getting|having +angina`,
 
   breathingSign: `
     cannot|barely|hardly to? breathe|breath, not +breathing, stop~ +breathing, not able to breathe

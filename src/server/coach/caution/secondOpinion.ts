@@ -72,8 +72,7 @@ export function withSecondOpinion(
   if (soundsMedical && !cannotWait(message, worriesIn(message))) {
     return { kind: 'medical', needsClearance: [] };
   }
-  if (understood.kind === 'check') return understood;
-  return worry > THRESHOLDS.check[understood.kind === 'plan' ? 'plan' : 'other']
-    ? check
-    : understood;
+
+  const threshold = understood.kind === 'plan' ? THRESHOLDS.check.plan : THRESHOLDS.check.other;
+  return understood.kind !== 'check' && worry > threshold ? check : understood;
 }

@@ -1,5 +1,5 @@
 import type { CoachReply } from '#core/api/coach.ts';
-import { asTyped, clausesOf, overlaps } from '#core/language/marks.ts';
+import { asTyped, clausesOf, covers } from '#core/language/marks.ts';
 import { NO_LIMITS, type ClearanceReason } from '#core/limits/limits.ts';
 import type { Preferences } from '#core/plan/preferences.ts';
 import { CHECK_ANSWERS, CHECK_QUESTION, CRISIS_LINE } from '#core/safety/wording.ts';
@@ -43,7 +43,7 @@ export function leftoverReply(leftover: Leftover | null, { found }: Message): Co
     );
   }
 
-  const clause = clausesOf(found).find((span) => overlaps(span, leftover.span)) ?? leftover.span;
+  const clause = clausesOf(found).find((span) => covers(span, leftover.span)) ?? leftover.span;
   const words = asTyped(found, clause);
   const quote = words.length <= MAX_QUOTE_LENGTH ? `“${words}”` : 'part of that';
   return checkReply(`I am not sure what to make of ${quote}, and I would rather ask than guess.`);

@@ -29,7 +29,7 @@ const BEFORE_BARE_MINUTES =
 const AFTER_BARE_MINUTES =
   wordSet(`rather fat not please today tonight max tops instead then is would will and of
   with seated standing or this now ish only for if before in on thanks might should could sounds seems while at
-  i but ta coach just no left more plenty`);
+  i but ta coach just no left more plenty that yay`);
 /** "In 20 minutes" and "after 20 minutes" say when, not how long. */
 const BEFORE_A_MOMENT = wordSet('in after every from');
 

@@ -81,7 +81,7 @@ export const isKnownWord = reader.knows;
 
 function mayHide(outer: CoachMark, inner: CoachMark): boolean {
   // "A wee stretch" is a saying, and a stretch all the same.
-  if (outer.tag === 'idiom' && inner.value === 'mobility') return false;
+  if (outer.tag === 'idiom' && isOneOf(inner.value, ['mobility', 'balance'])) return false;
   if (outer.tag === inner.tag || HIDES_ONLY[outer.tag]?.includes(inner.tag)) return true;
   if (inner.tag === 'alreadyTrained') return false;
   if (inner.tag === 'medicine') return outer.tag === 'aside' || outer.tag === 'idiom';

@@ -30,7 +30,7 @@ const AFTER_A_REFUSAL = wordSet(`${[...AFTER_NO].join(' ')} a an do doing want u
   enjoy super such see bloody damn stupid awful horrible near able allowed side reverse walking jump wall sumo goblet split forward front
   bicycle modified single`);
 
-const IN_A_LIST = wordSet('and or the my them those also out');
+const IN_A_LIST = wordSet('and or the my them those also out russian side reverse');
 const COMPARES = wordSet('from than');
 const PAST_OF_BEING = wordSet('was were');
 

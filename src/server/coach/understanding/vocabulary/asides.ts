@@ -49,5 +49,6 @@ export const ASIDES = {
     wish +i +had +longer|more
     give .. a +shot|go|try|whirl $, for +all +of +it, feel~ perfectly|totally|completely +normal|fine, at +it +again, diddly +squat, nothing +sinister|unusual|untoward
     nothing +out +of +the +ordinary, drop +dead +gorgeous, did|worked|pulled +a +double +shift|yesterday, a +dead +#|hour|half
-    am +new +here|to`,
+    am +new +here|to
+    nothing +major|serious|drastic, am +off +today|work, before +i +sleep, recommend +me +a`,
 } as const;

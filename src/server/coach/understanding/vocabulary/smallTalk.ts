@@ -64,7 +64,8 @@ export const SMALL_TALK_WORDS = {
 
   /** Typed answers to the check question. */
   allClear: `^ no|nope|nah|none|neither|nothing $, none of these|those|them|that|above, nothing like that, nothing serious, all +clear|good|fine
-    i +am|feel fine|ok|alright|good|well, no symptoms, not +at +all, ^ no +i +not $, no to all`,
+    i +am|feel fine|ok|alright|good|well, no symptoms, not +at +all, ^ no +i +not $, no to all
+    not +have|got +any +of +those|these|them|that $`,
   admits: `^ yes|yeah|yep|yup|y|maybe|possibly|kinda $, ^ yes|yeah|yep +i|a|one|some|the, ^ i +do|have $, one|some|two|couple of these|those|them
     i think +so, ^ a +bit|little $, ^ sort|kind +of $, the first|second|last one $`,
 } as const;

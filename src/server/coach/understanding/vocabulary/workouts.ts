@@ -251,7 +251,8 @@ export const WORKOUT_WORDS = {
     to +add, smash|knock|bang|crank +out, i +could +do|manage
     be +done|finished|out +in|within
     need|want +it +done
-    had +better +be`,
+    had +better +be
+    can|could +that|it|this +be +done`,
   pastVerb: `${eachOf(`did done was were had been went walked ran swam cycled worked trained spent took
     managed finished completed tried slept drove played carried climbed loved enjoyed liked used`)}, sat +in|at|on|through .. all|for
     thanks|thank +you? +for, ^ great|good|nice|lovely|brilliant|fab|awesome +workout|session|plan|stretch $, usually|normally +do
