@@ -18,6 +18,15 @@ test.each([
   ['commas in unquoted dates', 'Date,kg\nJan 5, 2026,92.4\nJanuary 19th, 2026,91.1'],
   ['thousands marks in serial dates', 'Date,kg\n"46,027",92.4\n"46,041.00",91.1'],
   ['a labelled target', 'Label,Date,kg\n,2026-01-05,92.4\n,2026-01-19,91.1\nTarget,2026-06-01,80'],
+  [
+    'a goal in an unnamed column',
+    ',Date,kg\n,2026-01-05,92.4\n,2026-01-19,91.1\nGoal,2026-06-01,80',
+  ],
+  ['a goal past the last column', 'Date,kg\n2026-01-05,92.4\n2026-01-19,91.1\n2026-06-01,80,Goal'],
+  [
+    'a goal among unnamed notes',
+    'Date,kg,\n2026-01-05,92.4,\n2026-01-19,91.1,hit my goal\n2026-06-01,80,Goal weight',
+  ],
   ['a current weight', 'Date,Start (kg),Current (kg)\n2026-01-05,99,92.4\n2026-01-19,99,91.1'],
 ])('weights with %s', async (_, text) => expect(await entriesIn(text)).toEqual(TWO_WEIGHTS));
 

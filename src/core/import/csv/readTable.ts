@@ -31,14 +31,27 @@ export interface Findings {
 
 const SOURCE_IN_BRACKETS = /\([^()]*\)$/;
 
+/** A column with no heading may hold notes, so "Goal weight" labels a row and "hit my goal" does not. */
+function isBareLabel({ words }: Heading): boolean {
+  const telling = [...words].filter((word) => word !== 'weight');
+  return telling.length === 1 && hasAny(telling, NOT_A_READING);
+}
+
 /** Gives the reader of what a row says that it is, where it says so. */
 function typeReader(table: Table, layout: Layout): (row: Row) => Heading | undefined {
   const readHeading = remembering(headingOf);
   const { type: column } = layout;
   if (!column) {
     const [label] = columnsFor(table, 'type');
+    const unnamed = table.columns.filter(({ text }) => text === '');
     return (row) => {
-      const type = readHeading(cellAt(row, label));
+      const looseCells = [
+        ...unnamed.map((loose) => cellAt(row, loose)),
+        ...row.cells.slice(table.columns.length),
+      ];
+      const type =
+        looseCells.map((cell) => readHeading(cell)).find(isBareLabel) ??
+        readHeading(cellAt(row, label));
       return hasAny(type.words, NOT_A_READING) ? { ...type, role: 'other' } : undefined;
     };
   }
