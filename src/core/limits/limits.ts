@@ -6,6 +6,13 @@ export const MAX_LIMITATIONS_LENGTH = 300;
 export const CLEARANCE_REASONS = ['pregnancy', 'surgery', 'heart'] as const;
 export type ClearanceReason = (typeof CLEARANCE_REASONS)[number];
 
+/** As each reads inside a sentence. */
+export const CLEARANCE_PHRASES: Record<ClearanceReason, string> = {
+  pregnancy: 'a pregnancy',
+  surgery: 'recent surgery',
+  heart: 'a heart condition',
+};
+
 /** Catalog tags ("plank") or exercise ids. */
 export const moveNamesSchema = z.array(z.string().max(60)).max(200);
 

@@ -1,5 +1,6 @@
 import type { CoachReply } from '#core/api/coach.ts';
 import { coachReplyContract } from '#core/api/coachReply.ts';
+import { replyOf } from '#core/coach/replyOf.ts';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
 import { isEntitled } from '#server/entitlements/isEntitled.ts';
 import type { Api } from '#server/http/api.ts';
@@ -10,9 +11,7 @@ export function coachRoutes(api: Api, { coach, clock }: Pick<Services, 'coach' |
   api.serve(coachReplyContract, async ({ body, caller }): Promise<CoachReply> => {
     // Ahead of the paywall: someone describing chest pain gets an answer, paid up or not.
     const reply = body.text && safetyReplyTo(body.text);
-    if (reply) {
-      return { kind: 'safety', reply, understood: {}, plan: null, answers: [], offer: null };
-    }
+    if (reply) return replyOf('safety', reply);
 
     if (!isEntitled(caller, clock.now())) throw new Refusal('pro_required');
     return coach.reply(body);

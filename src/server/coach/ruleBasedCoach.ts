@@ -1,4 +1,5 @@
 import type { CoachReply, CoachRequest } from '#core/api/coach.ts';
+import { replyOf } from '#core/coach/replyOf.ts';
 import { has } from '#core/language/marks.ts';
 import { distinct } from '#core/lists.ts';
 import { awaitsClearance } from '#core/plan/preferences.ts';
@@ -16,7 +17,6 @@ import {
 } from './replies/cautionReplies.ts';
 import { offerFor } from './replies/offers.ts';
 import { planReply } from './replies/planReply.ts';
-import { replyOf } from './replies/reply.ts';
 import { INVITATION } from './replies/stockAnswers.ts';
 import { say, talkReply } from './replies/talkReply.ts';
 import { readMessage, type Message } from './understanding/message.ts';

@@ -3,6 +3,7 @@ import type { Api } from '#app/data/api/createApi.ts';
 import type { Records } from '#app/data/store/records.ts';
 import type { CoachReply } from '#core/api/coach.ts';
 import { coachReplyContract } from '#core/api/coachReply.ts';
+import { replyOf } from '#core/coach/replyOf.ts';
 import type { Preferences } from '#core/plan/preferences.ts';
 import { starterWorkout } from '#core/plan/starter.ts';
 import { validateWorkout } from '#core/plan/validate.ts';
@@ -46,12 +47,11 @@ export async function askCoach(
 }
 
 export function starterReply(preferences: Preferences): CoachOutcome {
-  return checked({
-    kind: 'plan',
-    reply: 'Here is a gentle starter plan that keeps to your limits and needs no connection.',
-    understood: {},
-    plan: starterWorkout(preferences),
-    answers: [],
-    offer: null,
-  });
+  return checked(
+    replyOf(
+      'plan',
+      'Here is a gentle starter plan that keeps to your limits and needs no connection.',
+      { plan: starterWorkout(preferences) },
+    ),
+  );
 }

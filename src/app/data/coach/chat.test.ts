@@ -1,17 +1,18 @@
 import { expect, test } from 'vitest';
 import { momentOf } from '#app/data/moment.ts';
+import { replyOf } from '#core/coach/replyOf.ts';
 import { DEFAULT_PREFERENCES } from '#core/plan/preferences.ts';
 import { CHECK_ANSWERS } from '#core/safety/wording.ts';
 import { addDays, DAY_MS } from '#core/time/day.ts';
 import { testStore } from '#test/support/testStore.ts';
 import { starterReply } from './askCoach.ts';
-import { readNeedsCheck, readReplyInPlaceOfPlan, safetyReplyOf, saveExchange } from './chat.ts';
+import { readNeedsCheck, readReplyInPlaceOfPlan, saveExchange } from './chat.ts';
 
 test('the thread keeps its order when the clock is set back', async () => {
   const { records, clock } = await testStore();
-  await saveExchange(records, { id: 'z', text: '1' }, safetyReplyOf('2'), momentOf(clock));
+  await saveExchange(records, { id: 'z', text: '1' }, replyOf('safety', '2'), momentOf(clock));
   clock.advance(-2 * DAY_MS);
-  await saveExchange(records, { id: 'a', text: '3' }, safetyReplyOf('4'), momentOf(clock));
+  await saveExchange(records, { id: 'a', text: '3' }, replyOf('safety', '4'), momentOf(clock));
 
   const newestFirst = await records.latest('chatMessage', 10);
   expect(newestFirst.map(({ text }) => text)).toEqual(['4', '3', '2', '1']);
@@ -39,7 +40,7 @@ test.each([
 ])('whether %s stands in place of a plan, for that day only', async (_, sent, kind, stands) => {
   const { records, clock } = await testStore();
   const moment = momentOf(clock);
-  await saveExchange(records, sent, { ...safetyReplyOf('reply'), kind }, moment);
+  await saveExchange(records, sent, replyOf(kind, 'reply'), moment);
 
   expect((await readReplyInPlaceOfPlan(records, moment.date)) !== null).toBe(stands);
   expect(await readReplyInPlaceOfPlan(records, addDays(moment.date, 1))).toBeNull();
@@ -53,12 +54,7 @@ test('a check question holds workouts until it is answered, whatever is said in 
     ['thanks', 'talk', true],
     [CHECK_ANSWERS.clear, 'talk', false],
   ]) {
-    await saveExchange(
-      records,
-      { id: crypto.randomUUID(), text },
-      { ...safetyReplyOf('reply'), kind },
-      moment,
-    );
+    await saveExchange(records, { id: crypto.randomUUID(), text }, replyOf(kind, 'reply'), moment);
     expect(await readNeedsCheck(records, moment.date)).toBe(needsCheck);
   }
 });

@@ -17,10 +17,6 @@ export const unsentMessagesSlot = defineSlot('unsentMessages', z.array(outgoingS
 
 const NO_EXTRAS = { answers: [], offer: null };
 
-export function safetyReplyOf(reply: string): CoachReply {
-  return { ...NO_EXTRAS, kind: 'safety', reply, understood: {}, plan: null };
-}
-
 async function sourceOf(records: Records, { understood }: CoachReply): Promise<Proposal['source']> {
   if (understood.extra) return 'extra';
   return (await records.earliest('plan')) ? 'chat' : 'onboarding';

@@ -5,12 +5,7 @@ import {
   type CoachProblem,
   starterReply,
 } from '#app/data/coach/askCoach.ts';
-import {
-  type OutgoingMessage,
-  readNeedsCheck,
-  safetyReplyOf,
-  saveExchange,
-} from '#app/data/coach/chat.ts';
+import { type OutgoingMessage, readNeedsCheck, saveExchange } from '#app/data/coach/chat.ts';
 import { momentOf } from '#app/data/moment.ts';
 import { readProfile } from '#app/data/profile.ts';
 import { takeTurns } from '#app/data/takeTurns.ts';
@@ -20,6 +15,7 @@ import { memberAtom, wipeCountAtom } from '#app/state/memberAtom.ts';
 import { servicesAtom, usePorts } from '#app/state/services.ts';
 import { todayAtom } from '#app/state/time.ts';
 import { useAction } from '#app/state/useAction.ts';
+import { replyOf } from '#core/coach/replyOf.ts';
 import { awaitsClearance } from '#core/plan/preferences.ts';
 import { safetyReplyTo } from '#core/safety/warningSigns.ts';
 import { CHECK_ANSWERS, SAFETY_REPLY_WITH_CRISIS_LINE } from '#core/safety/wording.ts';
@@ -82,7 +78,7 @@ function urgentReplyTo(text: string): string | null {
 /** A warning sign is answered on the phone, at once. Other questions go to the server in turn. */
 export const askAtom = atom(null, async (get, set, question: Question) => {
   const safetyReply = question && urgentReplyTo(question.text);
-  if (safetyReply) return set(settleAtom, question, { reply: safetyReplyOf(safetyReply) });
+  if (safetyReply) return set(settleAtom, question, { reply: replyOf('safety', safetyReply) });
   // A double tap on a chip brings the same words twice.
   if (get(awaitedQuestionsAtom).some((other) => other?.text === question?.text)) return;
 

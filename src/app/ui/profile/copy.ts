@@ -1,12 +1,10 @@
-import { type ClearanceReason, MAX_LIMITATIONS_LENGTH } from '#core/limits/limits.ts';
+import {
+  CLEARANCE_PHRASES,
+  type ClearanceReason,
+  MAX_LIMITATIONS_LENGTH,
+} from '#core/limits/limits.ts';
 import { STEP_GOAL } from '#core/records/kinds/stepDay.ts';
 import { formatCount, listed } from '#core/words.ts';
-
-const CLEARANCE_PHRASES: Record<ClearanceReason, string> = {
-  pregnancy: 'pregnancy',
-  surgery: 'recent surgery',
-  heart: 'a heart condition',
-};
 
 export const copy = {
   units: 'Units',

@@ -1,12 +1,12 @@
 import type { CoachReply } from '#core/api/coach.ts';
+import { replyOf } from '#core/coach/replyOf.ts';
 import { asTyped, clausesOf, covers } from '#core/language/marks.ts';
-import { NO_LIMITS, type ClearanceReason } from '#core/limits/limits.ts';
+import { CLEARANCE_PHRASES, NO_LIMITS, type ClearanceReason } from '#core/limits/limits.ts';
 import type { Preferences } from '#core/plan/preferences.ts';
 import { CHECK_ANSWERS, CHECK_QUESTION, CRISIS_LINE } from '#core/safety/wording.ts';
 import { listed } from '#core/words.ts';
 import type { Leftover } from '../understanding/leftovers.ts';
 import type { Message } from '../understanding/message.ts';
-import { replyOf } from './reply.ts';
 
 export const CHECK_OPENINGS = {
   afterSafety: 'You mentioned a warning sign earlier today, so I need to ask first.',
@@ -18,12 +18,6 @@ const MEDICAL_REPLY =
   'That is one for your clinician or pharmacist: I cannot give medical advice, and that includes ' +
   'doses, side effects and diet. If anything feels severe or is getting worse, contact them or ' +
   'emergency services now.';
-
-const CLEARANCE_WORDS: Record<ClearanceReason, string> = {
-  pregnancy: 'a pregnancy',
-  surgery: 'recent surgery',
-  heart: 'a heart condition',
-};
 
 const MAX_QUOTE_LENGTH = 80;
 
@@ -50,7 +44,7 @@ export function leftoverReply(leftover: Leftover | null, { found }: Message): Co
 }
 
 function needsClinician(reasons: readonly ClearanceReason[]): string {
-  const condition = listed(reasons.map((reason) => CLEARANCE_WORDS[reason]));
+  const condition = listed(reasons.map((reason) => CLEARANCE_PHRASES[reason]));
   return `With ${condition}, your clinician needs to say what exercise is right for you.`;
 }
 

@@ -1,4 +1,5 @@
 import type { CoachReply, CoachRequest } from '#core/api/coach.ts';
+import { replyOf } from '#core/coach/replyOf.ts';
 import type { Preferences } from '#core/plan/preferences.ts';
 import type { Wishes } from '#core/plan/wishes.ts';
 import { MAX_MINUTES, MIN_MINUTES } from '#core/plan/workout.ts';
@@ -6,7 +7,7 @@ import { planWorkout } from '../programming/planWorkout.ts';
 import { LOW_ENERGY } from '../understanding/effort.ts';
 import { listOrNothing, statedOnly, type WorkoutRequest } from '../understanding/request.ts';
 import { mergeWishes, minutesFor, wishesForTheDay, withinPlanLengths } from './followUp.ts';
-import { replyOf, sentences, vary, type Wordings } from './reply.ts';
+import { sentences, vary, type Wordings } from './reply.ts';
 import { keepsEveryWish, sayBack } from './sayBack.ts';
 import { swapReply } from './swapReply.ts';
 

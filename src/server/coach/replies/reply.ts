@@ -1,16 +1,7 @@
-import type { CoachReply, CoachRequest } from '#core/api/coach.ts';
-import type { ReplyKind } from '#core/coach/conversation.ts';
+import type { CoachRequest } from '#core/api/coach.ts';
 import { weekdayOf } from '#core/time/day.ts';
 
 export type Wordings = readonly [string, ...string[]];
-
-export function replyOf(
-  kind: ReplyKind,
-  reply: string,
-  rest: Partial<CoachReply> = {},
-): CoachReply {
-  return { kind, reply, understood: {}, plan: null, answers: [], offer: null, ...rest };
-}
 
 export function sentences(...parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' ');

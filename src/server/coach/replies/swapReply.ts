@@ -1,9 +1,9 @@
 import type { CoachReply, CoachRequest } from '#core/api/coach.ts';
+import { replyOf } from '#core/coach/replyOf.ts';
 import { constraintsFor } from '#core/plan/constraints.ts';
 import { mainMoves } from '#core/plan/plannedMoves.ts';
 import { swapChoices, swapMove } from '#core/plan/swap.ts';
 import type { WorkoutRequest } from '../understanding/request.ts';
-import { replyOf } from './reply.ts';
 
 const MAX_ANSWERS = 12;
 

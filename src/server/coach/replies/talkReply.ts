@@ -2,13 +2,14 @@ import type { CoachReply, CoachRequest } from '#core/api/coach.ts';
 import { CATALOG } from '#core/catalog/catalog.ts';
 import type { Exercise } from '#core/catalog/exercise.ts';
 import { MUSCLE_NAMES } from '#core/catalog/names.ts';
+import { replyOf } from '#core/coach/replyOf.ts';
 import { distinct } from '#core/lists.ts';
 import { constraintsFor, isAllowed } from '#core/plan/constraints.ts';
 import { mainMoves, plannedMoves } from '#core/plan/plannedMoves.ts';
 import { listed } from '#core/words.ts';
 import type { Topic } from '../understanding/topic.ts';
 import { RECORD_ANSWERS } from './recordAnswers.ts';
-import { replyOf, sentences, vary } from './reply.ts';
+import { sentences, vary } from './reply.ts';
 import { jointWords } from './sayBack.ts';
 import {
   APP_ANSWERS,
